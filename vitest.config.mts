@@ -1,0 +1,32 @@
+import { defineConfig } from 'vitest/config';
+
+const serverOptions = {
+  globalSetup: ['apps/server/test/globalSetup.ts'],
+  setupFiles: ['packages/domain/test/setup.ts', 'apps/server/test/testServer.ts'],
+  testTimeout: 30_000,
+  hookTimeout: 30_000,
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'domain',
+          include: ['packages/domain/**/*.test.ts'],
+          setupFiles: ['packages/domain/test/setup.ts'],
+        },
+      },
+      {
+        test: { ...serverOptions, name: 'server', include: ['apps/server/{src,dev}/**/*.test.ts'] },
+      },
+      {
+        test: {
+          ...serverOptions,
+          name: 'conformance',
+          include: ['apps/server/test/conformance/*.test.ts'],
+        },
+      },
+    ],
+  },
+});
