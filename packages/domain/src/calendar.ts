@@ -1,0 +1,78 @@
+import { DateTime, IANAZone, type DurationLikeObject } from 'luxon';
+import { z } from 'zod';
+import { describeIssue } from './validation';
+
+/** A calendar date as `YYYY-MM-DD`. Two of them compare correctly as strings. */
+export type LocalDate = string;
+
+export const DEFAULT_TIME_ZONE = 'America/Mexico_City';
+
+/** The zones that the app offers. The API accepts any IANA zone. */
+export const mexicanTimeZones = [
+  'America/Mexico_City',
+  'America/Monterrey',
+  'America/Matamoros',
+  'America/Chihuahua',
+  'America/Ciudad_Juarez',
+  'America/Ojinaga',
+  'America/Mazatlan',
+  'America/Hermosillo',
+  'America/Tijuana',
+  'America/Cancun',
+] as const;
+
+export const dateSchema = z.iso
+  .date({ abort: true })
+  .refine(
+    (date) => date >= '1900-01-01' && date <= '2099-12-31',
+    describeIssue('DATE_OUT_OF_RANGE', 'year must be between 1900 and 2099'),
+  );
+
+/** A wall-clock time as `HH:mm`. */
+export const timeSchema = z.iso.time({ precision: -1 });
+
+/** An ISO 8601 instant with any offset, normalized to UTC. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((instant) => new Date(instant).toISOString());
+
+// The slash excludes abbreviations and offsets, which PostgreSQL and Intl interpret differently.
+export const timeZoneSchema = z
+  .string()
+  .refine(
+    (timeZone) => timeZone.includes('/') && IANAZone.isValidZone(timeZone),
+    describeIssue('INVALID_TIME_ZONE', 'must be an IANA time zone such as America/Mexico_City'),
+  );
+
+export function parseLocalDate(date: LocalDate): DateTime {
+  return DateTime.fromISO(date, { zone: 'utc' });
+}
+
+export function serializeLocalDate(dateTime: DateTime): LocalDate {
+  const date = dateTime.toISODate();
+  if (date === null) throw new RangeError(`dateTime is invalid: ${dateTime.invalidExplanation}`);
+  return date;
+}
+
+/** The date that a wall clock in `timeZone` shows at `instant`. */
+export function getLocalDate(instant: Date, timeZone: string): LocalDate {
+  return serializeLocalDate(DateTime.fromJSDate(instant, { zone: timeZone }));
+}
+
+export function addDuration(instant: Date, duration: DurationLikeObject): Date {
+  return DateTime.fromJSDate(instant, { zone: 'utc' }).plus(duration).toJSDate();
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return serializeLocalDate(parseLocalDate(date).plus({ days: dayCount }));
+}
+
+/** Counts `start` and `end` too. */
+export function countDays(start: LocalDate, end: LocalDate): number {
+  return parseLocalDate(end).diff(parseLocalDate(start), 'days').days + 1;
+}
+
+/** Every date from `start` through `end`. */
+export function listDates(start: LocalDate, end: LocalDate): LocalDate[] {
+  return Array.from({ length: countDays(start, end) }, (_, index) => addDays(start, index));
+}

@@ -1,0 +1,48 @@
+import { requireReadInAny, type AccessRule } from './access';
+
+/** The modules that show employees by name, and so also their plants and projects. */
+export const directoryReadRule = requireReadInAny('employees', 'attendance', 'payroll', 'projects');
+
+export const plantReadRule: AccessRule = {
+  anyOf: [directoryReadRule, { recruit: 'read' }, 'employee'],
+};
+
+/**
+ * Every company table, with the members that are notified when it changes: those who read the
+ * table, or a figure derived from it. Employees are left out where a table changes for all of them
+ * at once and often, such as `check_ins`, or each check-in would make every phone refetch.
+ */
+export const entityEventRules = {
+  companies: 'member',
+  members: 'member',
+  memberships: 'member',
+  invitations: { employees: 'write', payroll: 'read' },
+  plants: plantReadRule,
+  projects: plantReadRule,
+  employees: { anyOf: [directoryReadRule, { dashboard: 'read' }] },
+  employee_identities: requireReadInAny('employees', 'payroll'),
+  employee_wages: requireReadInAny('employees', 'payroll'),
+  shifts: { anyOf: [requireReadInAny('attendance', 'dashboard'), 'employee'] },
+  check_ins: requireReadInAny('attendance', 'dashboard'),
+  attendance_adjustments: requireReadInAny('attendance', 'dashboard'),
+  alerts: requireReadInAny('attendance', 'dashboard'),
+  payroll_parameters: { payroll: 'read' },
+  payroll_periods: { anyOf: [requireReadInAny('payroll', 'cfo'), 'employee'] },
+  payroll_lines: requireReadInAny('payroll', 'cfo'),
+} satisfies Record<string, AccessRule>;
+
+export type Entity = keyof typeof entityEventRules;
+
+/** Says that rows of `entity` changed. It never carries row data. */
+export interface ChangeEvent {
+  companyId: string;
+  entity: Entity;
+}
+
+/** What the server sends on the `/events` WebSocket. */
+export type ServerMessage = { type: 'ready' | 'heartbeat' } | ({ type: 'change' } & ChangeEvent);
+
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+
+/** The WebSocket close code for a missing, invalid or revoked access token. */
+export const UNAUTHORIZED_CLOSE_CODE = 4401;

@@ -1,0 +1,39 @@
+import DecimalBase from 'decimal.js';
+import { z } from 'zod';
+import { describeIssue } from './validation';
+
+/** 34 significant digits keep a product of amount, rate and days exact until it is rounded. */
+export const Decimal = DecimalBase.clone({ precision: 34 });
+export type Decimal = DecimalBase;
+export type DecimalValue = DecimalBase.Value;
+
+export function roundHalfUp(value: Decimal, decimalCount: number): Decimal {
+  return value.toDecimalPlaces(decimalCount, Decimal.ROUND_HALF_UP);
+}
+
+export function roundMoney(amount: Decimal): Decimal {
+  return roundHalfUp(amount, 2);
+}
+
+/** The form of an amount in JSON and SQL parameters, such as `6000.00`. */
+export function serializeMoney(amount: DecimalValue): string {
+  return roundMoney(new Decimal(amount)).toFixed(2);
+}
+
+/** A non-negative amount that fits `numeric(14, 2)`, normalized to two decimals. */
+export const moneySchema = z
+  .string()
+  .trim()
+  .refine(
+    (text) => /^\d{1,12}(\.\d{1,2})?$/.test(text),
+    describeIssue(
+      'INVALID_AMOUNT',
+      'must be a decimal string with at most 12 digits and 2 decimals',
+    ),
+  )
+  .transform((text) => serializeMoney(text));
+
+export const positiveMoneySchema = moneySchema.refine(
+  (amount) => amount !== '0.00',
+  describeIssue('NOT_POSITIVE', 'must be greater than 0'),
+);
