@@ -1,0 +1,137 @@
+-- The audit log, written by statement-level triggers in the transaction of each write.
+
+create table audit_log (
+  company_id uuid not null,
+  id bigint not null generated always as identity,
+  -- Null for a scheduled job. Not a foreign key: the log outlives an account.
+  user_id uuid default get_current_user_id(),
+  entity text not null,
+  entity_ids uuid[] not null,
+  action text not null check (action in ('insert', 'update', 'delete')),
+  old_values jsonb,
+  new_values jsonb,
+  at timestamptz not null default get_current_time(),
+  primary key (company_id, id)
+);
+
+alter table audit_log enable row level security;
+create policy select_as_owner on audit_log for select
+  using (company_id = any ((select get_owned_company_ids())::uuid[]));
+grant select on audit_log to workforce_app;
+
+-- For tables whose rows are final. The server maps the message to a 409 with that code.
+create function reject_change() returns trigger
+language plpgsql as $$
+begin
+  raise exception 'RECORD_IS_FINAL' using detail = format('%s rejects %s', tg_table_name, tg_op);
+end $$;
+
+create trigger reject_change before update or delete or truncate on audit_log
+  for each statement execute function reject_change();
+
+-- Adds to the list of changes that the server reads at commit and publishes as events.
+create function track_changes(entity text, company_ids uuid[]) returns void
+language plpgsql as $$
+declare
+  changes jsonb := coalesce(nullif(current_setting('app.changes', true), ''), '[]');
+  change jsonb;
+  company_id uuid;
+begin
+  foreach company_id in array coalesce(company_ids, '{}') loop
+    change := jsonb_build_array(jsonb_build_object('companyId', company_id, 'entity', entity));
+    if not changes @> change then
+      changes := set_config('app.changes', (changes || change)::text, true);
+    end if;
+  end loop;
+end $$;
+
+-- One log row for each statement and company, with the ids of the affected rows.
+create function audit_row_ids() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  company_ids uuid[];
+begin
+  with logged as (
+    insert into audit_log (company_id, entity, entity_ids, action)
+    select company_id, tg_table_name, array_agg(id), lower(tg_op)
+    from affected_rows
+    group by company_id
+    returning company_id
+  )
+  select array_agg(company_id) into company_ids from logged;
+
+  perform track_changes(tg_table_name, company_ids);
+  return null;
+end $$;
+
+-- One log row for each updated row, with the old and new values of the columns that changed.
+create function audit_updated_values() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  company_ids uuid[];
+begin
+  -- Grouping pairs the rows. A join would keep the nested loop planned for a one-row update.
+  with row_versions as (
+    select company_id, id, jsonb_object_agg(version, row_values) as versions
+    from (
+      select company_id, id, 'old' as version, to_jsonb(old_rows) as row_values from old_rows
+      union all
+      select company_id, id, 'new', to_jsonb(new_rows) from new_rows
+    ) as all_rows
+    group by company_id, id
+  ), logged as (
+    insert into audit_log (company_id, entity, entity_ids, action, old_values, new_values)
+    select company_id, tg_table_name, array[id], 'update', changed.old_values, changed.new_values
+    from row_versions, lateral (
+      select jsonb_object_agg(key, versions -> 'old' -> key), jsonb_object_agg(key, value)
+      from jsonb_each((versions -> 'new') - 'search_text')
+      where value is distinct from versions -> 'old' -> key
+    ) as changed (old_values, new_values)
+    where changed.new_values is not null
+    returning company_id
+  )
+  select array_agg(distinct company_id) into company_ids from logged;
+
+  perform track_changes(tg_table_name, company_ids);
+  return null;
+end $$;
+
+-- One log row for each deleted row, with all its values.
+create function audit_deleted_values() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  company_ids uuid[];
+begin
+  with logged as (
+    insert into audit_log (company_id, entity, entity_ids, action, old_values)
+    select company_id, tg_table_name, array[id], 'delete', to_jsonb(affected_rows) - 'search_text'
+    from affected_rows
+    returning company_id
+  )
+  select array_agg(distinct company_id) into company_ids from logged;
+
+  perform track_changes(tg_table_name, company_ids);
+  return null;
+end $$;
+
+-- Call this for every company table. The table needs `company_id` and `id`, and must hold no
+-- secret. `is_calculated` logs ids only, for rows that a calculation rewrites in bulk.
+create procedure enable_audit(audited_table regclass, is_calculated boolean default false)
+language plpgsql as $$
+declare
+  trigger_template constant text := 'create trigger audit_%2$s after %2$s on %1$s '
+    'referencing %3$s for each statement execute function %4$s()';
+begin
+  execute format(trigger_template, audited_table, 'insert', 'new table affected_rows', 'audit_row_ids');
+  if is_calculated then
+    execute format(trigger_template, audited_table, 'update', 'new table affected_rows', 'audit_row_ids');
+    execute format(trigger_template, audited_table, 'delete', 'old table affected_rows', 'audit_row_ids');
+  else
+    execute format(trigger_template, audited_table, 'update', 'old table old_rows new table new_rows', 'audit_updated_values');
+    execute format(trigger_template, audited_table, 'delete', 'old table affected_rows', 'audit_deleted_values');
+  end if;
+end $$;
+
+call enable_audit('companies');
+call enable_audit('members');
+call enable_audit('memberships');

@@ -1,0 +1,1 @@
+export const registerAttendanceRoutes: (...dependencies: unknown[]) => void = () => undefined;

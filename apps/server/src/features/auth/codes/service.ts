@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import type {
+  AcceptInviteInput,
+  CodeDetails,
+  ResetPasswordInput,
+  SignInResult,
+} from '@workforce/domain/auth/schemas';
+import { ValidationError } from '@workforce/domain/errors';
+import type { SystemContext } from '../../../database/context';
+import { setAuditUser } from '../../../database/transactions';
+import { enqueueJob } from '../../../jobs/job';
+import type { Services } from '../../../services';
+import { applyInvitation } from '../../members/invitations/service';
+import { sendAccountCodeJob, type AccountCodeRequest } from '../jobs';
+import { deleteUserSessions } from '../sessions/repository';
+import { startSession, verifyCredentials } from '../sessions/service';
+import { findAccount, insertAccount, updatePasswordHash } from '../userRepository';
+import {
+  deleteCode,
+  deletePasswordResetCodes,
+  findCodeDetails,
+  type AccountCode,
+} from './repository';
+
+class InvalidCodeError extends ValidationError {
+  constructor() {
+    super({
+      code: { code: 'INVALID_CODE', detail: 'is unknown, used, expired or for another purpose' },
+    });
+  }
+}
+
+/** Does the same work for every address. Only the job looks for the account. */
+export async function requestCode(services: Services, request: AccountCodeRequest): Promise<void> {
+  await services.rateLimiter.consumePoint('codeMailsPerAddress', request.email);
+  await services.transactions.runAsSystem((context) =>
+    enqueueJob(context, sendAccountCodeJob, request),
+  );
+}
+
+export async function inspectCode(services: Services, code: string): Promise<CodeDetails> {
+  const details = await services.transactions.runAsSystem((context) =>
+    findCodeDetails(context, code),
+  );
+  if (!details) throw new InvalidCodeError();
+  return details;
+}
+
+async function consumeCode(context: SystemContext, code: string): Promise<AccountCode> {
+  const accountCode = await deleteCode(context, code);
+  if (!accountCode) throw new InvalidCodeError();
+  return accountCode;
+}
+
+/** Creates the account. If it exists, `password` must be its password, and nothing of it changes. */
+export async function acceptInvite(
+  services: Services,
+  { code, displayName, password }: AcceptInviteInput,
+): Promise<SignInResult> {
+  const { purpose, email, hasAccount } = await inspectCode(services, code);
+  if (purpose === 'passwordReset') throw new InvalidCodeError();
+
+  const account = hasAccount
+    ? await verifyCredentials(services, { email, password })
+    : { id: randomUUID(), email, displayName, passwordHash: await hash(password) };
+
+  return services.transactions.runAsSystem(async (context) => {
+    const { invitationCompanyId, invitationId } = await consumeCode(context, code);
+    if (!hasAccount) await insertAccount(context.db, account);
+    if (invitationCompanyId && invitationId) {
+      await setAuditUser(context, account.id);
+      await applyInvitation(context, { companyId: invitationCompanyId, invitationId }, account.id);
+    }
+    return startSession(services, context, account);
+  });
+}
+
+/** Also signs out every other device. */
+export async function resetPassword(
+  services: Services,
+  { code, password }: ResetPasswordInput,
+): Promise<SignInResult> {
+  const { purpose, email } = await inspectCode(services, code);
+  const account = await findAccount(services.db, email);
+  if (purpose !== 'passwordReset' || !account) throw new InvalidCodeError();
+
+  const passwordHash = await hash(password);
+  await services.rateLimiter.resetPoints('failedSignInsPerAccount', email);
+  return services.transactions.runAsSystem(async (context) => {
+    await consumeCode(context, code);
+    await deletePasswordResetCodes(context, email);
+    await updatePasswordHash(context.db, account.id, passwordHash);
+    await deleteUserSessions(context, account.id);
+    return startSession(services, context, account);
+  });
+}

@@ -1,0 +1,1 @@
+export const registerRosterRoutes: (...dependencies: unknown[]) => void = () => undefined;

@@ -1,0 +1,1 @@
+export const registerEmployeeRoutes: (...dependencies: unknown[]) => void = () => undefined;

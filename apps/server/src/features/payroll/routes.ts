@@ -1,0 +1,1 @@
+export const registerPayrollRoutes: (...dependencies: unknown[]) => void = () => undefined;

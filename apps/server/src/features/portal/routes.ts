@@ -1,0 +1,1 @@
+export const registerPortalRoutes: (...dependencies: unknown[]) => void = () => undefined;

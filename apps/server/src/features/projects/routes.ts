@@ -1,0 +1,1 @@
+export const registerProjectRoutes: (...dependencies: unknown[]) => void = () => undefined;

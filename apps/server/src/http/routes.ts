@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { registerAttendanceRoutes } from '../features/attendance/routes';
+import { registerAuthRoutes } from '../features/auth/routes';
+import { registerCompanyRoutes } from '../features/companies/routes';
+import { registerRosterRoutes } from '../features/employees/roster/routes';
+import { registerEmployeeRoutes } from '../features/employees/routes';
+import { registerFileRoutes } from '../features/files/routes';
+import { registerInvitationRoutes } from '../features/members/invitations/routes';
+import { registerMemberRoutes } from '../features/members/routes';
+import { registerPayrollRoutes } from '../features/payroll/routes';
+import { registerPortalRoutes } from '../features/portal/routes';
+import { registerPlantRoutes } from '../features/projects/plants/routes';
+import { registerProjectRoutes } from '../features/projects/routes';
+import type { Services } from '../services';
+import type { Api } from './api';
+
+export function registerRoutes(api: Api, services: Services): void {
+  api.get('/health', {
+    config: { access: 'public' },
+    schema: { response: { 200: z.object({ status: z.literal('ok') }) } },
+    async handler() {
+      await sql`select`.execute(services.db);
+      return { status: 'ok' } as const;
+    },
+  });
+
+  api.get('/openapi.json', { config: { access: 'public' }, handler: async () => api.swagger() });
+
+  registerAttendanceRoutes(api);
+  registerAuthRoutes(api, services);
+  registerCompanyRoutes(api);
+  registerEmployeeRoutes(api);
+  registerFileRoutes(api, services);
+  registerInvitationRoutes(api, services);
+  registerMemberRoutes(api);
+  registerPayrollRoutes(api);
+  registerPlantRoutes(api);
+  registerPortalRoutes(api, services);
+  registerProjectRoutes(api);
+  registerRosterRoutes(api);
+}

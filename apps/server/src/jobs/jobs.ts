@@ -1,0 +1,5 @@
+import { deleteExpiredCredentialsJob, sendAccountCodeJob } from '../features/auth/jobs';
+import { sendInvitationJob } from '../features/members/invitations/jobs';
+import type { Job } from './job';
+
+export const jobs: Job[] = [deleteExpiredCredentialsJob, sendAccountCodeJob, sendInvitationJob];
