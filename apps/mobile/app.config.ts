@@ -1,0 +1,46 @@
+import type { ExpoConfig } from 'expo/config';
+
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Workforce',
+  slug: 'workforce-erp',
+  version: '1.0.0',
+  scheme: 'workforce',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { es: './assets/locales/es.json' },
+  ios: { bundleIdentifier: 'mx.workforce.erp' },
+  android: {
+    package: 'mx.workforce.erp',
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#2B5C8A' },
+    // A restored database could not be opened: its key never leaves the device.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
+  },
+  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks the app.' }],
+    ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location confirms that you are at the plant, only while the app is open.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+  ],
+};
+
+export default config;

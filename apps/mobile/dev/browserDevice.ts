@@ -1,0 +1,40 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { FileExchange, KeyValueStore } from '../src/device/device';
+import { createFakeDevice, type FakeDevice } from './fakeDevice';
+
+/** `sessionStorage` survives a reload and belongs to one tab, so each tab is a separate phone. */
+const tabStore: KeyValueStore = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+};
+
+const files: FileExchange = {
+  async pickFile(mimeTypes) {
+    const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
+    const file = assets?.[0]?.file;
+    return file && { name: file.name, content: file };
+  },
+
+  async shareFile({ name, mimeType, bytes }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    link.download = name;
+    link.click();
+  },
+};
+
+export function createBrowserDevice(): FakeDevice {
+  const device = createFakeDevice();
+  device.openedLink.setValue(location.href);
+  // Removes `?code=`, so that a reload does not open a used code again.
+  history.replaceState(null, '', location.pathname);
+
+  return {
+    ...device,
+    languageCode: navigator.language.slice(0, 2),
+    secureStore: tabStore,
+    encryptedStore: tabStore,
+    files,
+  };
+}

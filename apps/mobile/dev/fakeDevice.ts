@@ -1,0 +1,93 @@
+import type { Geofence } from '@workforce/domain/projects/geofence';
+import type {
+  AppStatus,
+  AuthenticationResult,
+  Device,
+  FileExchange,
+  KeyValueStore,
+  LocationPermission,
+  PickedFile,
+  Position,
+} from '../src/device/device';
+import { createObservable, type WritableObservable } from '../src/device/observable';
+import { createFakeMap } from './FakeMap';
+import { FakePdfViewer } from './FakePdfViewer';
+
+/** Inside the geofence of the demo employee's plant. */
+const DEFAULT_POSITION: Position = { lat: 25.7804, lng: -100.1803, accuracyM: 12, isMocked: false };
+
+/** A device whose inputs the dev panel and the tests set. */
+export interface FakeDevice extends Device {
+  appStatus: WritableObservable<AppStatus>;
+  isConnected: WritableObservable<boolean>;
+  authenticationResult: WritableObservable<AuthenticationResult>;
+  /** `undetermined` becomes `granted` when the app requests it. */
+  locationPermission: WritableObservable<LocationPermission>;
+  /** While undefined, a position request never resolves. */
+  position: WritableObservable<Position | undefined>;
+  /** The geofence that a map drew last. */
+  displayedGeofence: WritableObservable<Geofence | undefined>;
+  openedLink: WritableObservable<string | undefined>;
+  /** What the file picker returns. */
+  pickedFile: WritableObservable<PickedFile | undefined>;
+  sharedFiles: Parameters<FileExchange['shareFile']>[0][];
+}
+
+export function createMemoryStore(): KeyValueStore & { items: Map<string, string> } {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+export function createFakeDevice(): FakeDevice {
+  const authenticationResult = createObservable<AuthenticationResult>('success');
+  const locationPermission = createObservable<LocationPermission>('undetermined');
+  const position = createObservable<Position | undefined>(DEFAULT_POSITION);
+  const displayedGeofence = createObservable<Geofence | undefined>(undefined);
+  const openedLink = createObservable<string | undefined>(undefined);
+  const pickedFile = createObservable<PickedFile | undefined>(undefined);
+  const sharedFiles: FakeDevice['sharedFiles'] = [];
+
+  return {
+    authenticationResult,
+    locationPermission,
+    position,
+    displayedGeofence,
+    openedLink,
+    pickedFile,
+    sharedFiles,
+    languageCode: 'en',
+    appStatus: createObservable<AppStatus>('active'),
+    isConnected: createObservable(true),
+    secureStore: createMemoryStore(),
+    encryptedStore: createMemoryStore(),
+    location: {
+      getPermission: async () => locationPermission.getValue(),
+      async requestPermission() {
+        if (locationPermission.getValue() === 'undetermined')
+          locationPermission.setValue('granted');
+        return locationPermission.getValue();
+      },
+      getCurrentPosition: async () => position.getValue() ?? new Promise(() => undefined),
+      openSettings: async () => locationPermission.setValue('granted'),
+    },
+    files: {
+      pickFile: async () => pickedFile.getValue(),
+      shareFile: async (file) => void sharedFiles.push(file),
+    },
+    authenticateUser: async () => authenticationResult.getValue(),
+    subscribeToLinks(listener) {
+      const launchLink = openedLink.getValue();
+      if (launchLink) listener(launchLink);
+      return openedLink.subscribe((url) => url && listener(url));
+    },
+    generateUuid: () => crypto.randomUUID(),
+    createWebSocket: (url) => new WebSocket(url),
+    GeofenceMap: createFakeMap(displayedGeofence.setValue),
+    PdfViewer: FakePdfViewer,
+  };
+}

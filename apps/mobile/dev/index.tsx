@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../src/App';
+import { createBrowserDevice } from './browserDevice';
+import { DevPanel } from './DevPanel';
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:3000';
+const device = createBrowserDevice();
+
+registerRootComponent(() => (
+  <>
+    <App device={device} serverUrl={serverUrl} />
+    <DevPanel device={device} />
+  </>
+));

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createPhoneDevice } from './src/device/phone/phoneDevice';
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the app was bundled');
+
+const device = createPhoneDevice();
+
+registerRootComponent(() => createElement(App, { device, serverUrl }));

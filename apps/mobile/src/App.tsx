@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { DeviceContext, type Device } from './device/device';
+import { CodeLinkProvider } from './features/auth/CodeLinkProvider';
+import { SessionProvider } from './features/auth/session/SessionProvider';
+import { createI18n } from './i18n/createI18n';
+import { SignedInApp } from './navigation/SignedInApp';
+import { SignedOutApp } from './navigation/SignedOutApp';
+import { UiProvider } from './ui/UiProvider';
+
+interface AppProps {
+  device: Device;
+  serverUrl: string;
+}
+
+export function App({ device, serverUrl }: AppProps): ReactNode {
+  const [i18n] = useState(() => createI18n(device.languageCode));
+  return (
+    <DeviceContext value={device}>
+      <I18nextProvider i18n={i18n}>
+        <UiProvider>
+          <CodeLinkProvider>
+            <SessionProvider serverUrl={serverUrl} signedOutContent={<SignedOutApp />}>
+              <SignedInApp />
+            </SessionProvider>
+          </CodeLinkProvider>
+        </UiProvider>
+      </I18nextProvider>
+    </DeviceContext>
+  );
+}

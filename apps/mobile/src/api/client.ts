@@ -1,0 +1,53 @@
+import { ProblemError, problemSchema } from '@workforce/domain/errors';
+import createClient, { type Client } from 'openapi-fetch';
+import type { Observable } from '../device/device';
+import type { paths } from './schema.generated';
+
+const READ_TIMEOUT_MS = 15_000;
+const WRITE_TIMEOUT_MS = 60_000;
+
+export type ApiClient = Client<paths>;
+export type SendRequest = (request: Request) => Promise<Response>;
+
+/** The request got no response from the API, so a write may or may not have been applied. */
+export class NetworkError extends Error {}
+
+/** Whether repeating the same request later can succeed. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ProblemError)) return true;
+  return error.problem.status >= 500 || error.problem.status === 429;
+}
+
+export function createRequestSender(isConnected: Observable<boolean>): SendRequest {
+  return async (request) => {
+    if (!isConnected.getValue()) throw new NetworkError('the device is offline');
+
+    const controller = new AbortController();
+    const timeoutMs = request.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      return await fetch(request, { signal: controller.signal });
+    } catch (cause) {
+      throw new NetworkError(`${request.method} request failed or timed out`, { cause });
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}
+
+export function createApiClient(serverUrl: string, sendRequest: SendRequest): ApiClient {
+  return createClient<paths>({ baseUrl: serverUrl, fetch: sendRequest });
+}
+
+/** The body of a successful call. Throws a `ProblemError` or a `NetworkError` otherwise. */
+export async function getData<Data>(
+  call: Promise<{ data?: Data; error?: unknown; response: Response }>,
+): Promise<Data> {
+  const { data, error, response } = await call;
+  if (response.ok) return data as Data;
+
+  // Any other body comes from a proxy or a captive portal, not from the API.
+  const problem = problemSchema.safeParse(error);
+  if (!problem.success) throw new NetworkError(`status ${response.status} without a problem body`);
+  throw new ProblemError(problem.data);
+}

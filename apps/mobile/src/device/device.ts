@@ -1,0 +1,99 @@
+import type { Coordinates, Geofence } from '@workforce/domain/projects/geofence';
+import { createContext, type ComponentType } from 'react';
+import { useRequiredContext } from '../useRequiredContext';
+
+export type Unsubscribe = () => void;
+
+export interface Observable<Value> {
+  getValue(): Value;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** iOS is `inactive` in the app switcher and during Face ID. */
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+/** `unavailable`: the device has neither biometrics nor a passcode. */
+export type AuthenticationResult = 'success' | 'failure' | 'cancelled' | 'unavailable';
+
+/** `approximate`: granted, but never accurate enough for a geofence. */
+export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'undetermined';
+
+export interface Position extends Coordinates {
+  accuracyM: number;
+  /** Android reports positions that come from a mock-location app. */
+  isMocked: boolean;
+}
+
+/** Foreground location only. */
+export interface LocationSource {
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** Has no timeout of its own. */
+  getCurrentPosition(): Promise<Position>;
+  openSettings(): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  /** Can be appended to a `FormData`. */
+  content: Blob;
+}
+
+export interface FileExchange {
+  /** Resolves to undefined if the user cancels. */
+  pickFile(mimeTypes: string[]): Promise<PickedFile | undefined>;
+  shareFile(file: {
+    name: string;
+    mimeType: string;
+    bytes: Uint8Array<ArrayBuffer>;
+  }): Promise<void>;
+}
+
+export interface GeofenceMapProps {
+  geofence?: Geofence;
+  position?: Coordinates;
+  accessibilityLabel: string;
+  /** Makes the map pannable, and reports the tapped point. */
+  onPressPoint?: (point: Coordinates) => void;
+}
+
+export interface PdfViewerProps {
+  url: string;
+  onError: (error: unknown) => void;
+}
+
+/** Everything outside the JavaScript process. An entry point hands it to `App`. */
+export interface Device {
+  languageCode: string;
+  appStatus: Observable<AppStatus>;
+  isConnected: Observable<boolean>;
+  /** The keychain or keystore. Values must stay under 2 KB. */
+  secureStore: KeyValueStore;
+  /** For large values. Encrypted with a key in `secureStore`. */
+  encryptedStore: KeyValueStore;
+  location: LocationSource;
+  files: FileExchange;
+  /** Prompts for biometrics, with the device passcode as the fallback. */
+  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
+  /** Reports the link that launched the app, then each link opened while it runs. */
+  subscribeToLinks(listener: (url: string) => void): Unsubscribe;
+  /** From a cryptographically secure generator. */
+  generateUuid(): string;
+  createWebSocket(url: string): WebSocket;
+  /** Fills its parent. Undefined where the device cannot draw a map. */
+  GeofenceMap?: ComponentType<GeofenceMapProps>;
+  /** Fills its parent. */
+  PdfViewer: ComponentType<PdfViewerProps>;
+}
+
+export const DeviceContext = createContext<Device | undefined>(undefined);
+
+export function useDevice(): Device {
+  return useRequiredContext(DeviceContext, 'DeviceContext');
+}

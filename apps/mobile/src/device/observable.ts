@@ -1,0 +1,22 @@
+import type { Observable } from './device';
+
+export interface WritableObservable<Value> extends Observable<Value> {
+  setValue(value: Value): void;
+}
+
+export function createObservable<Value>(initialValue: Value): WritableObservable<Value> {
+  let currentValue = initialValue;
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      if (value === currentValue) return;
+      currentValue = value;
+      for (const listener of listeners) listener(value);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

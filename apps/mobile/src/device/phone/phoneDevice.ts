@@ -1,0 +1,61 @@
+import NetInfo from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
+import type { AppStatus, Device, Unsubscribe } from '../device';
+import { createObservable } from '../observable';
+import { authenticateUser } from './authentication';
+import { clearTemporaryFiles, files } from './files';
+import { GeofenceMap } from './GeofenceMap';
+import { location } from './location';
+import { PdfViewer } from './PdfViewer';
+import { createEncryptedStore, secureStore } from './stores';
+
+function mapAppState(state: AppStateStatus): AppStatus {
+  return state === 'inactive' || state === 'background' ? state : 'active';
+}
+
+function subscribeToLinks(listener: (url: string) => void): Unsubscribe {
+  void Linking.getInitialURL().then((url) => url && listener(url));
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}
+
+/** The system takes its snapshot before JavaScript can draw the lock screen. */
+function hideAppSwitcherSnapshot(): Promise<void> {
+  return Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync();
+}
+
+export function createPhoneDevice(): Device {
+  hideAppSwitcherSnapshot().catch(console.error);
+  clearTemporaryFiles();
+
+  const appStatus = createObservable(mapAppState(AppState.currentState));
+  AppState.addEventListener('change', (state) => appStatus.setValue(mapAppState(state)));
+
+  // `isConnected` is null while unknown.
+  const isConnected = createObservable(true);
+  NetInfo.addEventListener((state) => isConnected.setValue(state.isConnected !== false));
+
+  // Google's map view crashes the app when the build has no API key.
+  const canDrawMap =
+    Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapKey === true;
+
+  return {
+    languageCode: getLocales()[0].languageCode ?? 'es',
+    appStatus,
+    isConnected,
+    secureStore,
+    encryptedStore: createEncryptedStore(),
+    location,
+    files,
+    authenticateUser,
+    subscribeToLinks,
+    generateUuid: randomUUID,
+    createWebSocket: (url) => new WebSocket(url),
+    GeofenceMap: canDrawMap ? GeofenceMap : undefined,
+    PdfViewer,
+  };
+}

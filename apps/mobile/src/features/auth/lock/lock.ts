@@ -1,0 +1,75 @@
+import type { Device, Observable, Unsubscribe } from '../../../device/device';
+import { createObservable } from '../../../device/observable';
+import type { Session } from '../session/session';
+
+export const MAX_FAILURE_COUNT = 3;
+
+export interface LockState {
+  isLocked: boolean;
+  /** True when the device has neither biometrics nor a passcode. */
+  needsPassword: boolean;
+  failureCount: number;
+}
+
+export interface Lock {
+  state: Observable<LockState>;
+  /** Locks whenever the app goes to the background, and prompts when it returns. */
+  watchAppStatus(): Unsubscribe;
+  unlockWithDevice(): Promise<void>;
+  unlockWithPassword(password: string): Promise<void>;
+}
+
+export function createLock(device: Device, session: Session, promptMessage: string): Lock {
+  const state = createObservable<LockState>({
+    isLocked: session.isRestored,
+    needsPassword: false,
+    failureCount: 0,
+  });
+  let isPrompting = false;
+  let shouldPromptWhenActive = session.isRestored;
+
+  function updateState(changes: Partial<LockState>): void {
+    state.setValue({ ...state.getValue(), ...changes });
+  }
+
+  /** The count is stored, so restarting the app does not reset it. */
+  async function recordAttempt(isSuccess: boolean): Promise<void> {
+    const earlierFailureCount = Number(await session.storage.getItem('unlockFailureCount'));
+    const failureCount = isSuccess ? 0 : earlierFailureCount + 1;
+    if (failureCount >= MAX_FAILURE_COUNT) return session.signOut();
+
+    await session.storage.setItem('unlockFailureCount', String(failureCount));
+    updateState({ isLocked: !isSuccess || shouldPromptWhenActive, failureCount });
+  }
+
+  async function unlockWithDevice(): Promise<void> {
+    if (isPrompting) return;
+    isPrompting = true;
+    shouldPromptWhenActive = false;
+    const result = await device.authenticateUser(promptMessage).catch(() => 'unavailable');
+    isPrompting = false;
+
+    updateState({ needsPassword: result === 'unavailable' });
+    if (result === 'success' || result === 'failure') await recordAttempt(result === 'success');
+  }
+
+  function handleAppStatus(): void {
+    const appStatus = device.appStatus.getValue();
+    // Android's passcode screen sends the app to the background. Reacting to it would prompt forever.
+    if (appStatus === 'background' && !isPrompting) {
+      shouldPromptWhenActive = true;
+      updateState({ isLocked: true });
+    }
+    if (appStatus === 'active' && shouldPromptWhenActive) void unlockWithDevice();
+  }
+
+  return {
+    state,
+    unlockWithDevice,
+    unlockWithPassword: async (password) => recordAttempt(await session.verifyPassword(password)),
+    watchAppStatus() {
+      handleAppStatus();
+      return device.appStatus.subscribe(handleAppStatus);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type {
+  AcceptInviteInput,
+  CodeDetails,
+  Credentials,
+  ResetPasswordInput,
+} from '@workforce/domain/auth/schemas';
+import { getData } from '../../api/client';
+import { useLanguage } from '../../i18n/useFormatter';
+import { useAuthenticator } from './session/sessionContext';
+
+interface AuthRequests {
+  signIn(credentials: Credentials): Promise<void>;
+  requestCode(purpose: 'signUp' | 'passwordReset', email: string): Promise<unknown>;
+  inspectCode(code: string): Promise<CodeDetails>;
+  acceptInvite(input: AcceptInviteInput): Promise<void>;
+  resetPassword(input: ResetPasswordInput): Promise<void>;
+}
+
+/** Plain calls instead of mutations: they run without a session, and so without a query cache. */
+export function useAuthRequests(): AuthRequests {
+  const { publicApi, startSession } = useAuthenticator();
+  const language = useLanguage();
+  return {
+    signIn: async (body) =>
+      startSession(await getData(publicApi.POST('/auth/login', { body })), body.password),
+    requestCode(purpose, email) {
+      const path = purpose === 'signUp' ? '/auth/sign-up' : '/auth/request-password-reset';
+      return getData(publicApi.POST(path, { body: { email, language } }));
+    },
+    inspectCode: (code) => getData(publicApi.POST('/auth/inspect-code', { body: { code } })),
+    acceptInvite: async (body) =>
+      startSession(await getData(publicApi.POST('/auth/accept-invite', { body })), body.password),
+    resetPassword: async (body) =>
+      startSession(await getData(publicApi.POST('/auth/reset-password', { body })), body.password),
+  };
+}

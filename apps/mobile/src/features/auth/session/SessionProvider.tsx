@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { createApiClient, createRequestSender } from '../../../api/client';
+import { useDevice } from '../../../device/device';
+import { createPasswordVerifier } from './passwordVerifier';
+import { createSession, type Session } from './session';
+import { AuthenticatorContext, SessionContext, type Authenticator } from './sessionContext';
+import { loadSession, saveSession } from './storedSession';
+
+interface SessionProviderProps {
+  serverUrl: string;
+  signedOutContent: ReactNode;
+  /** Mounted anew for each session, so nothing of one user is left for the next. */
+  children: ReactNode;
+}
+
+export function SessionProvider({
+  serverUrl,
+  signedOutContent,
+  children,
+}: SessionProviderProps): ReactNode {
+  const device = useDevice();
+  const [session, setSession] = useState<Session>();
+  const [isRestoring, setIsRestoring] = useState(true);
+  const [sessionOptions] = useState({ device, serverUrl, onEnd: () => setSession(undefined) });
+
+  useEffect(() => {
+    loadSession(sessionOptions.device)
+      .then((storedSession) => {
+        if (storedSession)
+          setSession(createSession({ ...sessionOptions, storedSession, isRestored: true }));
+      })
+      .catch(console.error)
+      .finally(() => setIsRestoring(false));
+  }, [sessionOptions]);
+
+  const authenticator: Authenticator = {
+    publicApi: createApiClient(serverUrl, createRequestSender(device.isConnected)),
+    async startSession({ user, ...tokens }, password) {
+      const passwordVerifier = await createPasswordVerifier(password, device.generateUuid());
+      const storedSession = { user, tokens, passwordVerifier };
+      await session?.signOut();
+      await saveSession(device, storedSession);
+      setSession(createSession({ ...sessionOptions, storedSession, isRestored: false }));
+    },
+  };
+
+  if (isRestoring) return null;
+  return (
+    <AuthenticatorContext value={authenticator}>
+      <SessionContext key={session?.key} value={session}>
+        {session ? children : signedOutContent}
+      </SessionContext>
+    </AuthenticatorContext>
+  );
+}

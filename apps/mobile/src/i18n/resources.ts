@@ -1,0 +1,45 @@
+import * as checkIn from '../features/attendance/checkIn/translations';
+import * as attendance from '../features/attendance/translations';
+import * as auth from '../features/auth/translations';
+import * as companies from '../features/companies/translations';
+import * as dashboard from '../features/dashboard/translations';
+import * as roster from '../features/employees/roster/translations';
+import * as employees from '../features/employees/translations';
+import * as members from '../features/members/translations';
+import * as payrollParameters from '../features/payroll/parameters/translations';
+import * as payroll from '../features/payroll/translations';
+import * as portal from '../features/portal/translations';
+import * as projects from '../features/projects/translations';
+import * as common from './translations';
+
+const translationFiles = {
+  attendance,
+  auth,
+  checkIn,
+  common,
+  companies,
+  dashboard,
+  employees,
+  members,
+  payroll,
+  payrollParameters,
+  portal,
+  projects,
+  roster,
+};
+
+type Translation = {
+  [Name in keyof typeof translationFiles]: (typeof translationFiles)[Name]['en'];
+};
+
+function getTranslation(language: 'en' | 'es'): Translation {
+  const entries = Object.entries(translationFiles).map(([name, file]) => [name, file[language]]);
+  return Object.fromEntries(entries) as Translation;
+}
+
+export const translationFileNames = Object.keys(translationFiles);
+
+export const resources = {
+  en: { translation: getTranslation('en') },
+  es: { translation: getTranslation('es') },
+};

@@ -1,0 +1,32 @@
+import { ProblemError, type ErrorDescription } from '@workforce/domain/errors';
+import { useTranslation } from 'react-i18next';
+import { NetworkError } from '../api/client';
+import { translationFileNames } from './resources';
+
+interface ErrorTranslator {
+  /** Finds `code` under `errors` in any translation file, and interpolates its parameters. */
+  translateCode(description: Pick<ErrorDescription, 'code' | 'parameters'>): string;
+  translateError(error: unknown): string;
+}
+
+export function useErrorTranslator(): ErrorTranslator {
+  const { t } = useTranslation();
+
+  function translateCode({
+    code,
+    parameters,
+  }: Pick<ErrorDescription, 'code' | 'parameters'>): string {
+    const keys = translationFileNames.map((name) => `${name}.errors.${code}`);
+    return t(keys, { replace: parameters, defaultValue: t('common.errors.UNKNOWN') });
+  }
+
+  function translateError(error: unknown): string {
+    if (error instanceof ProblemError) {
+      const [firstFieldError] = Object.values(error.problem.errors ?? {});
+      return translateCode(firstFieldError ?? error.problem);
+    }
+    return translateCode({ code: error instanceof NetworkError ? 'NETWORK' : 'UNKNOWN' });
+  }
+
+  return { translateCode, translateError };
+}

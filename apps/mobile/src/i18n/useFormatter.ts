@@ -1,0 +1,56 @@
+import type { LocalDate } from '@workforce/domain/calendar';
+import { localesByLanguage, type Language } from '@workforce/domain/language';
+import { useTranslation } from 'react-i18next';
+
+export interface Formatter {
+  /** `$6,000.00`, from the API's `6000.00`. */
+  formatMoney(amount: string): string;
+  formatNumber(value: number | string): string;
+  /** `Jan 15, 2027` */
+  formatDate(date: LocalDate): string;
+  /** `Fri, Jan 15` */
+  formatWeekdayDate(date: LocalDate): string;
+  /** `Jan 1 – Jan 15, 2027` */
+  formatDateRange(start: LocalDate, end: LocalDate): string;
+  /** `06:05`, on the wall clock of `timeZone` and not the phone's. */
+  formatTime(instant: string, timeZone: string): string;
+}
+
+// In both languages, because `en-US` writes pesos as `MX$`.
+const moneyFormat = new Intl.NumberFormat('es-MX', { style: 'currency', currency: 'MXN' });
+
+function createFormatter(locale: string): Formatter {
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const dayOptions = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
+  const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);
+  const dateFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
+  const weekdayFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, weekday: 'short' });
+
+  return {
+    formatMoney: (amount) => moneyFormat.format(Number(amount)),
+    formatNumber: (value) => numberFormat.format(Number(value)),
+    formatDate: (date) => dateFormat.format(new Date(date)),
+    formatWeekdayDate: (date) => weekdayFormat.format(new Date(date)),
+    formatDateRange: (start, end) =>
+      `${dayFormat.format(new Date(start))} – ${dateFormat.format(new Date(end))}`,
+    formatTime: (instant, timeZone) =>
+      new Date(instant).toLocaleTimeString('en-GB', {
+        hour: '2-digit',
+        minute: '2-digit',
+        timeZone,
+      }),
+  };
+}
+
+const formatters: Record<Language, Formatter> = {
+  es: createFormatter(localesByLanguage.es),
+  en: createFormatter(localesByLanguage.en),
+};
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}
+
+export function useFormatter(): Formatter {
+  return formatters[useLanguage()];
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { attendanceScreens } from '../features/attendance/screens';
+import { codeScreens } from '../features/auth/screens';
+import { useCompanySelection } from '../features/companies/companyContext';
+import { companyScreens } from '../features/companies/screens';
+import { rosterScreens } from '../features/employees/roster/screens';
+import { employeeScreens } from '../features/employees/screens';
+import { memberScreens } from '../features/members/screens';
+import { payrollParameterScreens } from '../features/payroll/parameters/screens';
+import { payrollScreens } from '../features/payroll/screens';
+import { portalScreens } from '../features/portal/screens';
+import { projectScreens } from '../features/projects/screens';
+import { CompanyScreenLayout } from './CompanyScreenLayout';
+import { SectionScreen } from './SectionScreen';
+import { renderScreens, Stack, stackScreenOptions } from './stack';
+import { Tabs } from './Tabs';
+
+const selectedCompanyScreens = {
+  Tabs,
+  Section: SectionScreen,
+  ...attendanceScreens,
+  ...employeeScreens,
+  ...memberScreens,
+  ...payrollParameterScreens,
+  ...payrollScreens,
+  ...portalScreens,
+  ...projectScreens,
+  ...rosterScreens,
+};
+
+/** Starts at the tabs or, while no company is selected, at the company picker. */
+export function MainStack(): ReactNode {
+  const hasCompany = useCompanySelection().selectedCompany !== undefined;
+  return (
+    <Stack.Navigator screenOptions={stackScreenOptions}>
+      {hasCompany && (
+        <Stack.Group
+          screenLayout={({ children }) => <CompanyScreenLayout>{children}</CompanyScreenLayout>}
+        >
+          {renderScreens(selectedCompanyScreens)}
+        </Stack.Group>
+      )}
+      {/* A new key closes these screens, so that the stack starts again at its first. */}
+      <Stack.Group navigationKey={String(hasCompany)}>
+        {renderScreens({ ...companyScreens, ...codeScreens })}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../features/auth/session/sessionContext';
+import { SignOutRow } from '../features/auth/SignOutRow';
+import { useCompany } from '../features/companies/companyContext';
+import { Avatar } from '../ui/Avatar';
+import { Row } from '../ui/layout/Row';
+import { Screen } from '../ui/layout/Screen';
+import { ScrollContent } from '../ui/layout/ScrollContent';
+import { Section } from '../ui/layout/Section';
+import { useOpenSection, useSections } from './sections';
+
+/** The sections that did not fit in the tab bar, and the settings. */
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const company = useCompany();
+  const { overflowSections } = useSections();
+  const openSection = useOpenSection();
+
+  return (
+    <Screen title={t('common.sections.More')}>
+      <ScrollContent>
+        <Section>
+          <Row
+            leading={<Avatar name={user.displayName} size={48} />}
+            title={user.displayName}
+            subtitle={user.email}
+          />
+        </Section>
+        {overflowSections.length > 0 && (
+          <Section>
+            {overflowSections.map(({ name, icon }) => (
+              <Row
+                key={name}
+                icon={icon}
+                title={t(`common.sections.${name}`)}
+                onPress={() => openSection(name)}
+              />
+            ))}
+          </Section>
+        )}
+        <Section title={t('common.settings')}>
+          {company.isOwner && (
+            <Row
+              icon="domain"
+              title={t('companies.details')}
+              onPress={() => navigation.navigate('CompanyForm', { company })}
+            />
+          )}
+          <SignOutRow />
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ComponentType, ReactNode } from 'react';
+import { AttendanceScreen } from '../features/attendance/AttendanceScreen';
+import { CheckInScreen } from '../features/attendance/checkIn/CheckInScreen';
+import { HomeScreen } from '../features/dashboard/HomeScreen';
+import { EmployeesScreen } from '../features/employees/EmployeesScreen';
+import { PayrollScreen } from '../features/payroll/PayrollScreen';
+import { OwnAttendanceScreen } from '../features/portal/OwnAttendanceScreen';
+import { PayslipsScreen } from '../features/portal/PayslipsScreen';
+import { ProjectsScreen } from '../features/projects/ProjectsScreen';
+import type { ScreenProps, SectionName } from './screenParams';
+
+export const sectionComponents: Record<SectionName, ComponentType> = {
+  Home: HomeScreen,
+  CheckIn: CheckInScreen,
+  Attendance: AttendanceScreen,
+  Employees: EmployeesScreen,
+  Payroll: PayrollScreen,
+  Projects: ProjectsScreen,
+  Payslips: PayslipsScreen,
+  OwnAttendance: OwnAttendanceScreen,
+};
+
+export function SectionScreen({ route }: ScreenProps<'Section'>): ReactNode {
+  const Component = sectionComponents[route.params.name];
+  return <Component />;
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { satisfiesAccessRule, type AccessRule } from '@workforce/domain/access';
+import { useCompany } from '../features/companies/companyContext';
+import type { IconName } from '../ui/theme';
+import type { SectionName } from './screenParams';
+
+/** The fifth tab is More. */
+const MAX_TAB_SECTION_COUNT = 4;
+
+export interface AppSection {
+  name: SectionName;
+  icon: IconName;
+  access: AccessRule;
+}
+
+/** In order of priority for the tab bar. */
+const sections: AppSection[] = [
+  { name: 'Home', icon: 'view-dashboard-outline', access: { dashboard: 'read' } },
+  { name: 'CheckIn', icon: 'map-marker-check-outline', access: 'employee' },
+  { name: 'Attendance', icon: 'clock-check-outline', access: { attendance: 'read' } },
+  { name: 'Employees', icon: 'account-group-outline', access: { employees: 'read' } },
+  { name: 'Payroll', icon: 'cash-multiple', access: { payroll: 'read' } },
+  { name: 'Projects', icon: 'factory', access: { projects: 'read' } },
+  { name: 'Payslips', icon: 'receipt-text-outline', access: 'employee' },
+  { name: 'OwnAttendance', icon: 'history', access: 'employee' },
+];
+
+/** The sections that the user may open in the selected company. */
+export function useSections(): { tabSections: AppSection[]; overflowSections: AppSection[] } {
+  const company = useCompany();
+  const permittedSections = sections.filter(({ access }) => satisfiesAccessRule(company, access));
+  return {
+    tabSections: permittedSections.slice(0, MAX_TAB_SECTION_COUNT),
+    overflowSections: permittedSections.slice(MAX_TAB_SECTION_COUNT),
+  };
+}
+
+export function useOpenSection(): (name: SectionName) => void {
+  const navigation = useNavigation();
+  const { tabSections } = useSections();
+  return (name) => {
+    if (tabSections.some((section) => section.name === name))
+      navigation.navigate('Tabs', { screen: name });
+    else navigation.navigate('Section', { name });
+  };
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useFormatter } from '../i18n/useFormatter';
+import { AppText, type AppTextProps } from './AppText';
+
+interface MoneyTextProps extends Omit<AppTextProps, 'children'> {
+  amount: string;
+}
+
+/** An amount shrinks to fit, and is never cut off or wrapped. */
+export function MoneyText({ amount, ...textProps }: MoneyTextProps): ReactNode {
+  const { formatMoney } = useFormatter();
+  return (
+    <AppText numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+      {formatMoney(amount)}
+    </AppText>
+  );
+}

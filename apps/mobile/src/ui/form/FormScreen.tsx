@@ -1,0 +1,78 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { useFeedback } from '../feedback/feedbackContext';
+import { Screen } from '../layout/Screen';
+import { Notice } from '../Notice';
+import { FormContent } from './FormContent';
+import { FormError } from './FormError';
+import { useSubmit } from './useSubmit';
+
+interface FormScreenProps<Input extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  /** "Save" by default. */
+  submitLabel?: string;
+  /** Disables the submit button, for a user whose level is `read`. */
+  isReadOnly?: boolean;
+  /** When it resolves, the screen closes, unless `onSubmit` has navigated elsewhere. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A screen with one form. It shows a failed save, and asks before discarding typed values. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel,
+  isReadOnly = false,
+  onSubmit,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { requestConfirmation } = useFeedback();
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+
+  const submitForm = useSubmit(form, async (values) => {
+    await onSubmit(values);
+    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
+  });
+
+  usePreventRemove(
+    isDirty && !isReadOnly && !isSubmitting && !isSubmitSuccessful,
+    async ({ data }) => {
+      const isConfirmed = await requestConfirmation({
+        title: t('common.form.discardTitle'),
+        message: t('common.form.discardMessage'),
+        confirmLabel: t('common.form.discard'),
+        isDestructive: true,
+      });
+      if (isConfirmed) navigation.dispatch(data.action);
+    },
+  );
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            isDisabled={isReadOnly}
+            requiresConnection
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <FormContent>
+        {isReadOnly && <Notice tone="neutral" message={t('common.readOnly')} />}
+        {children}
+      </FormContent>
+    </Screen>
+  );
+}

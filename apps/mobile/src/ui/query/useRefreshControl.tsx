@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useIsConnected } from '../../device/hooks';
+import { useAppTheme } from '../theme';
+
+/** The spinner shows only for the user's own pull, not for background refetches. */
+export function useRefreshControl(
+  onRefresh?: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useAppTheme();
+  const isConnected = useIsConnected();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  return (
+    <RefreshControl
+      // Offline, a refetch is paused and does not settle.
+      refreshing={isRefreshing && isConnected}
+      colors={[colors.primary]}
+      tintColor={colors.primary}
+      onRefresh={async () => {
+        setIsRefreshing(true);
+        await onRefresh();
+        setIsRefreshing(false);
+      }}
+    />
+  );
+}
