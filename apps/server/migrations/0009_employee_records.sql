@@ -1,0 +1,97 @@
+-- The part of an employee's record that only employees, payroll and that employee may read.
+
+-- One row for every employee, under the employee's id.
+create table employee_identities (
+  company_id uuid not null,
+  id uuid not null,
+  curp text check (char_length(curp) = 18),
+  rfc text check (char_length(rfc) in (12, 13)),
+  nss text check (char_length(nss) = 11),
+  clabe text check (char_length(clabe) = 18),
+  -- The credit's number. Nothing is withheld until the type and value are set too.
+  infonavit_credit text,
+  infonavit_credit_type text,
+  -- A percentage of the SBC (20 is 20%), pesos a month, or a multiple of the UMI.
+  infonavit_credit_value numeric(12, 4) check (infonavit_credit_value > 0),
+  -- The first day of withholding. Null means from the hire date.
+  infonavit_start_date date,
+  work_days_per_week integer not null default 6 check (work_days_per_week between 1 and 6),
+  applies_subsidy boolean not null default true,
+  primary key (company_id, id),
+  unique (company_id, curp),
+  unique (company_id, nss),
+  foreign key (company_id, id) references employees,
+  check (
+    (infonavit_credit_type is null) = (infonavit_credit_value is null)
+    and infonavit_credit_type in ('percentage', 'fixedFee', 'umiFactor')
+  )
+);
+
+alter table employee_identities enable row level security;
+create policy select_by_level_or_own on employee_identities for select using (
+  company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'read'))::uuid[])
+  or (company_id, id) in (select * from get_own_employees())
+);
+create policy insert_by_level on employee_identities for insert
+  with check (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
+create policy update_by_level on employee_identities for update
+  using (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
+grant select, insert, update (
+  curp, rfc, nss, clabe, infonavit_credit, infonavit_credit_type, infonavit_credit_value,
+  infonavit_start_date, work_days_per_week, applies_subsidy
+) on employee_identities to workforce_app;
+call enable_audit('employee_identities');
+
+-- At least one row for every employee.
+create table employee_wages (
+  company_id uuid not null,
+  id uuid not null default gen_random_uuid(),
+  employee_id uuid not null,
+  valid_from date not null,
+  daily_wage numeric(14, 2) not null check (daily_wage > 0),
+  primary key (company_id, id),
+  unique (company_id, employee_id, valid_from),
+  foreign key (company_id, employee_id) references employees
+);
+
+alter table employee_wages enable row level security;
+create policy select_by_level_or_own on employee_wages for select using (
+  company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'read'))::uuid[])
+  or (company_id, employee_id) in (select * from get_own_employees())
+);
+create policy insert_by_level on employee_wages for insert
+  with check (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
+create policy update_by_level on employee_wages for update
+  using (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
+create policy delete_by_level on employee_wages for delete
+  using (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
+grant select, insert, update (valid_from, daily_wage), delete on employee_wages to workforce_app;
+call enable_audit('employee_wages');
+
+-- The latest row with `valid_from <= wage_date`, or else the earliest row. The planner inlines it
+-- in a lateral join.
+create function get_wage_on_date(wage_company_id uuid, wage_employee_id uuid, wage_date date)
+returns setof employee_wages
+language sql stable as $$
+  select *
+  from employee_wages
+  where company_id = wage_company_id and employee_id = wage_employee_id
+  order by valid_from > wage_date, abs(valid_from - wage_date)
+  limit 1
+$$;
+
+-- Moves the first wage back with the hire date. Left in place, it would override a later raise
+-- dated between the new hire date and the old one.
+create function backdate_first_wage() returns trigger
+language plpgsql as $$
+begin
+  update employee_wages
+  set valid_from = new.hire_date
+  where company_id = new.company_id
+    and id = (select id from get_wage_on_date(new.company_id, new.id, new.hire_date))
+    and valid_from > new.hire_date;
+  return null;
+end $$;
+
+create trigger backdate_first_wage after update of hire_date on employees
+  for each row when (new.hire_date < old.hire_date) execute function backdate_first_wage();

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { dateSchema } from '../calendar';
+import { Decimal } from '../money';
+import { createTextSchema } from '../text';
+import { describeIssue } from '../validation';
+
+/** The value is a percentage of the SBC (20 is 20%), pesos a month, or a multiple of the UMI. */
+export const infonavitCreditTypes = ['percentage', 'fixedFee', 'umiFactor'] as const;
+export type InfonavitCreditType = (typeof infonavitCreditTypes)[number];
+
+const MAX_PERCENTAGE = 100;
+
+/** A positive decimal that fits `numeric(12, 4)`, normalized to four decimals. */
+const creditValueSchema = z
+  .string()
+  .trim()
+  .refine(
+    (text) => /^\d{1,8}(\.\d{1,4})?$/.test(text) && Number(text) > 0,
+    describeIssue(
+      'INVALID_CREDIT_VALUE',
+      'must be a positive decimal string with at most 8 digits and 4 decimals',
+    ),
+  )
+  .transform((text) => new Decimal(text).toFixed(4));
+
+export const infonavitFieldsSchema = z.object({
+  /** The credit's number. Nothing is withheld until the type and value are set too. */
+  infonavitCredit: createTextSchema(30).nullable(),
+  infonavitCreditType: z.enum(infonavitCreditTypes).nullable(),
+  infonavitCreditValue: creditValueSchema.nullable(),
+  /** The first day of withholding. Null means from the hire date. */
+  infonavitStartDate: dateSchema.nullable(),
+});
+export type InfonavitFields = z.infer<typeof infonavitFieldsSchema>;
+
+type CreditCheck = z.core.$ZodCheck<Partial<InfonavitFields>>;
+
+function requireField(
+  field: keyof InfonavitFields,
+  dependentField: keyof InfonavitFields,
+): CreditCheck {
+  return z.refine(
+    (credit) => !credit[dependentField] || Boolean(credit[field]),
+    describeIssue('REQUIRED', `is required with ${dependentField}`, { path: [field] }),
+  );
+}
+
+/** The rules between a credit's fields, for the `check` of any schema that has them. */
+export const infonavitCreditChecks: CreditCheck[] = [
+  requireField('infonavitCredit', 'infonavitCreditType'),
+  requireField('infonavitCredit', 'infonavitStartDate'),
+  requireField('infonavitCreditType', 'infonavitCreditValue'),
+  requireField('infonavitCreditValue', 'infonavitCreditType'),
+  z.refine(
+    ({ infonavitCreditType, infonavitCreditValue }) =>
+      infonavitCreditType !== 'percentage' || Number(infonavitCreditValue) <= MAX_PERCENTAGE,
+    describeIssue('TOO_BIG', `a percentage must be at most ${MAX_PERCENTAGE}`, {
+      path: ['infonavitCreditValue'],
+      parameters: { maximum: MAX_PERCENTAGE },
+    }),
+  ),
+];
+
+export const infonavitCreditSchema = infonavitFieldsSchema.check(...infonavitCreditChecks);
