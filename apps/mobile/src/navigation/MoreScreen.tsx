@@ -45,6 +45,13 @@ export function MoreScreen(): ReactNode {
         <Section title={t('common.settings')}>
           {company.isOwner && (
             <Row
+              icon="account-key-outline"
+              title={t('members.title')}
+              onPress={() => navigation.navigate('Members')}
+            />
+          )}
+          {company.isOwner && (
+            <Row
               icon="domain"
               title={t('companies.details')}
               onPress={() => navigation.navigate('CompanyForm', { company })}

@@ -40,7 +40,7 @@ export function useOpenSection(): (name: SectionName) => void {
   const { tabSections } = useSections();
   return (name) => {
     if (tabSections.some((section) => section.name === name))
-      navigation.navigate('Tabs', { screen: name });
+      navigation.navigate('Tabs', { screen: name }, { pop: true });
     else navigation.navigate('Section', { name });
   };
 }

@@ -1,4 +1,5 @@
-import { modules, resolveAccessLevels, type AccessLevels } from '../access';
+import { z } from 'zod';
+import { accessLevelsSchema, modules, resolveAccessLevels, type AccessLevels } from '../access';
 
 export const presetNames = [
   'owner',
@@ -12,10 +13,8 @@ export const presetNames = [
 export type PresetName = (typeof presetNames)[number];
 
 /** One row of the access matrix: a user's access to one company. */
-export interface Grant {
-  isOwner: boolean;
-  accessLevels: AccessLevels;
-}
+export const grantSchema = z.object({ isOwner: z.boolean(), accessLevels: accessLevelsSchema });
+export type Grant = z.infer<typeof grantSchema>;
 
 const levelsByPreset: Record<PresetName, Partial<AccessLevels>> = {
   owner: {},
