@@ -13,18 +13,27 @@ import { createDevServerOptions } from './serverOptions';
 const ROW_TYPES_URL = new URL('../src/database/schema.generated.ts', import.meta.url);
 const API_TYPES_URL = new URL('../../mobile/src/api/schema.generated.ts', import.meta.url);
 
+interface CheckedColumn {
+  name: string;
+  definition: string;
+  hasDefault: boolean;
+  isNullable: boolean;
+}
+
 /** Maps each text column with a `check (column in (…))` to the union of its values. */
 async function getCheckedColumnTypes(db: Database): Promise<Record<string, string>> {
-  const { rows } = await sql<{ name: string; definition: string; hasDefault: boolean }>`
+  const { rows } = await sql<CheckedColumn>`
     select conrelid::regclass || '.' || attname as name, pg_get_constraintdef(oid) as definition,
-      atthasdef as has_default
+      atthasdef as has_default, not attnotnull as is_nullable
     from pg_constraint
     join pg_attribute on attrelid = conrelid and array[attnum] = conkey
     where contype = 'c' and pg_get_constraintdef(oid) like '%= ANY (ARRAY[''%'
   `.execute(db);
   return Object.fromEntries(
-    rows.map(({ name, definition, hasDefault }) => {
-      const union = [...definition.matchAll(/'[^']*'/g)].join(' | ');
+    rows.map(({ name, definition, hasDefault, isNullable }) => {
+      const union = [...definition.matchAll(/'[^']*'/g), ...(isNullable ? ['null'] : [])].join(
+        ' | ',
+      );
       return [name, hasDefault ? `Generated<${union}>` : union];
     }),
   );
