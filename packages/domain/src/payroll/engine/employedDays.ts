@@ -1,0 +1,77 @@
+import type { LocalDate } from '../../calendar';
+import { Decimal } from '../../money';
+import type { LineInput } from './lineInput';
+import type { PeriodDay } from './periodRules';
+import { calculateSbc, getServiceYear } from './sbc';
+import { splitIntoSegments } from './segments';
+
+/** LSS art. 31-I. */
+const MAX_IMSS_ABSENCES_PER_MONTH = 7;
+
+export const minimumWageNames = {
+  general: 'minimumWageGeneral',
+  northernBorder: 'minimumWageNorthernBorder',
+} as const;
+
+interface WageTerms {
+  dailyWage: Decimal;
+  minimumWage: Decimal;
+  /** Also true below the minimum wage, which blocks Approve. */
+  isMinimumWage: boolean;
+  sbc: Decimal;
+}
+
+export interface EmployedDay extends PeriodDay {
+  terms: WageTerms;
+  isAbsent: boolean;
+  /** One of the absences that reduce IMSS contributions. */
+  isImssAbsence: boolean;
+  isSick: boolean;
+}
+
+function getDailyWage({ wages }: LineInput, date: LocalDate): string {
+  const wage = wages.find(({ validFrom }) => validFrom <= date) ?? wages.at(-1);
+  if (!wage) throw new RangeError('wages is empty');
+  return wage.dailyWage;
+}
+
+function getWageTerms(input: LineInput, { date, parameters: { values } }: PeriodDay): WageTerms {
+  const dailyWage = new Decimal(getDailyWage(input, date));
+  const minimumWage = values[minimumWageNames[input.wageZone]];
+  const serviceYear = getServiceYear(input.hireDate, date);
+  const sbc = calculateSbc(dailyWage, serviceYear, { minimumWage, uma: values.uma });
+  return { dailyWage, minimumWage, isMinimumWage: dailyWage.lte(minimumWage), sbc };
+}
+
+function hasSameWageTerms(input: LineInput, first: PeriodDay, second: PeriodDay): boolean {
+  return (
+    first.parameters === second.parameters &&
+    getDailyWage(input, first.date) === getDailyWage(input, second.date) &&
+    getServiceYear(input.hireDate, first.date) === getServiceYear(input.hireDate, second.date)
+  );
+}
+
+function countMonthToDateAbsences({ absenceDates }: LineInput, date: LocalDate): number {
+  const month = date.slice(0, 'YYYY-MM'.length);
+  return absenceDates.filter((absence) => absence.startsWith(month) && absence <= date).length;
+}
+
+/** The days of the period from the hire date on, each with its wage, SBC and attendance. */
+export function listEmployedDays(periodDays: PeriodDay[], input: LineInput): EmployedDay[] {
+  const days = periodDays.filter(({ date }) => date >= input.hireDate);
+  const segments = splitIntoSegments(days, (first, day) => hasSameWageTerms(input, first, day));
+  return segments.flatMap((segment) => {
+    const terms = getWageTerms(input, segment[0]);
+    return segment.map(({ date, bimester, parameters }) => {
+      const isAbsent = input.absenceDates.includes(date);
+      const isImssAbsence =
+        isAbsent && countMonthToDateAbsences(input, date) <= MAX_IMSS_ABSENCES_PER_MONTH;
+      const isSick = input.sickDates.includes(date);
+      return { date, bimester, parameters, terms, isAbsent, isImssAbsence, isSick };
+    });
+  });
+}
+
+export function isPaidDay({ isAbsent, isSick }: EmployedDay): boolean {
+  return !isAbsent && !isSick;
+}

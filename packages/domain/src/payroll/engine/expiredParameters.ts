@@ -1,0 +1,31 @@
+import type { ExpiredParameter, ScalarParameterName } from '../parameters/schemas';
+import { mergeExpiredParameters } from '../parameters/validity';
+import { minimumWageNames, type EmployedDay } from './employedDays';
+import { isCreditDay } from './infonavit';
+import type { LineInput } from './lineInput';
+import type { PeriodRules } from './periodRules';
+
+const subsidyNames: ScalarParameterName[] = ['uma', 'subsidyUmaPercent', 'subsidyIncomeCap'];
+
+// The IMSS rates and the damage insurance are not listed, because they never expire.
+function isNeededOnDay(name: ScalarParameterName, input: LineInput, day: EmployedDay): boolean {
+  const { credit, wageZone } = input;
+  if (name === 'umi') return credit?.type === 'umiFactor' && isCreditDay(credit, day.date);
+  return name === 'uma' || name === minimumWageNames[wageZone];
+}
+
+/** The expired parameters that this employee's line depends on. */
+export function listExpiredParameters(
+  { paymentParameters }: PeriodRules,
+  input: LineInput,
+  days: EmployedDay[],
+): ExpiredParameter[] {
+  return mergeExpiredParameters([
+    ...days.flatMap((day) =>
+      day.parameters.expired.filter(({ name }) => isNeededOnDay(name, input, day)),
+    ),
+    ...paymentParameters.expired.filter(
+      ({ name }) => input.appliesSubsidy && subsidyNames.includes(name),
+    ),
+  ]);
+}

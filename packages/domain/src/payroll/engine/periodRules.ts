@@ -1,0 +1,73 @@
+import {
+  addDays,
+  countDays,
+  listDates,
+  parseLocalDate,
+  serializeLocalDate,
+  type LocalDate,
+} from '../../calendar';
+import { getPeriodLength } from '../frequency';
+import type { ParameterEntry, PayrollSettings } from '../parameters/schemas';
+import { resolveParameters, type ResolvedParameters } from '../parameters/validity';
+import type { PeriodDates } from '../periodSchemas';
+import { getTaxTable, type TaxTable } from './isr';
+import { getSubsidyRule, type SubsidyRule } from './subsidy';
+
+/** January and February, March and April, and so on. */
+interface Bimester {
+  start: LocalDate;
+  dayCount: number;
+}
+
+export interface PeriodDay {
+  date: LocalDate;
+  bimester: Bimester;
+  /** Consecutive days share one object until an entry starts or expires. */
+  parameters: ResolvedParameters;
+}
+
+/** Everything about a period that is the same for all employees, derived once. */
+export interface PeriodRules extends PayrollSettings {
+  baseDays: number;
+  days: PeriodDay[];
+  paymentParameters: ResolvedParameters;
+  taxTable: TaxTable;
+  subsidyRule: SubsidyRule;
+}
+
+function getBimester(date: LocalDate): Bimester {
+  const monthStart = parseLocalDate(date).startOf('month');
+  const firstMonthStart = monthStart.minus({ months: (monthStart.month - 1) % 2 });
+  const start = serializeLocalDate(firstMonthStart);
+  const end = serializeLocalDate(firstMonthStart.plus({ months: 1 }).endOf('month'));
+  return { start, dayCount: countDays(start, end) };
+}
+
+function listPeriodDays({ start, end }: PeriodDates, entries: ParameterEntry[]): PeriodDay[] {
+  const changeDates = new Set(
+    entries.flatMap(({ validFrom, validTo }) => [validFrom, validTo && addDays(validTo, 1)]),
+  );
+  let parameters = resolveParameters(entries, start);
+  return listDates(start, end).map((date) => {
+    if (changeDates.has(date)) parameters = resolveParameters(entries, date);
+    return { date, bimester: getBimester(date), parameters };
+  });
+}
+
+/** ISR and the subsidy follow the payment date. IMSS and INFONAVIT follow each day covered. */
+export function derivePeriodRules(
+  period: PeriodDates,
+  entries: ParameterEntry[],
+  settings: PayrollSettings,
+): PeriodRules {
+  const periodLength = getPeriodLength(period);
+  const paymentParameters = resolveParameters(entries, period.paymentDate);
+  return {
+    ...settings,
+    baseDays: periodLength.baseDays,
+    days: listPeriodDays(period, entries),
+    paymentParameters,
+    taxTable: getTaxTable(entries, period.paymentDate, periodLength),
+    subsidyRule: getSubsidyRule(paymentParameters, periodLength),
+  };
+}

@@ -1,0 +1,41 @@
+import type { LocalDate } from '../../calendar';
+import { Decimal, roundHalfUp, roundMoney } from '../../money';
+
+const DAYS_PER_YEAR = 365;
+/** LFT art. 87. */
+const AGUINALDO_DAYS = 15;
+/** LFT art. 80. */
+const VACATION_PREMIUM_RATE = new Decimal('0.25');
+/** LSS art. 28. */
+const SBC_CAP_IN_UMA = 25;
+
+interface SbcLimits {
+  minimumWage: Decimal;
+  uma: Decimal;
+}
+
+/** The year of service in progress on `date`: 1 until the first anniversary. */
+export function getServiceYear(hireDate: LocalDate, date: LocalDate): number {
+  const hasReachedAnniversary = date.slice(5) >= hireDate.slice(5);
+  return Number(date.slice(0, 4)) - Number(hireDate.slice(0, 4)) + Number(hasReachedAnniversary);
+}
+
+/** LFT art. 76: 12 days, 2 more each year up to 20, and then 2 more every 5 years. */
+function getVacationDays(serviceYear: number): number {
+  return serviceYear <= 5 ? 10 + 2 * serviceYear : 20 + 2 * Math.ceil((serviceYear - 5) / 5);
+}
+
+/** LSS arts. 27 and 30-I: the wage with the daily share of aguinaldo and vacation premium. */
+function calculateIntegrationFactor(serviceYear: number): Decimal {
+  const premiumDays = VACATION_PREMIUM_RATE.times(getVacationDays(serviceYear));
+  return roundHalfUp(premiumDays.plus(DAYS_PER_YEAR + AGUINALDO_DAYS).dividedBy(DAYS_PER_YEAR), 4);
+}
+
+/** LSS art. 28: at least the minimum wage, and at most 25 UMA. */
+export function limitSbc(sbc: Decimal, { minimumWage, uma }: SbcLimits): Decimal {
+  return Decimal.min(Decimal.max(sbc, minimumWage), uma.times(SBC_CAP_IN_UMA));
+}
+
+export function calculateSbc(dailyWage: Decimal, serviceYear: number, limits: SbcLimits): Decimal {
+  return limitSbc(roundMoney(dailyWage.times(calculateIntegrationFactor(serviceYear))), limits);
+}

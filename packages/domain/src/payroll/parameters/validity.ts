@@ -1,0 +1,84 @@
+import { addDays, type LocalDate } from '../../calendar';
+import { Decimal } from '../../money';
+import {
+  scalarParameterNames,
+  type ExpiredParameter,
+  type ParameterEntry,
+  type ParameterName,
+  type ScalarEntry,
+  type ScalarParameterName,
+  type TableEntry,
+} from './schemas';
+
+type NamedEntry<Name> = Name extends ScalarParameterName ? ScalarEntry : TableEntry;
+
+/** The single-value parameters of one date. */
+export interface ResolvedParameters {
+  values: Record<ScalarParameterName, Decimal>;
+  expired: ExpiredParameter[];
+}
+
+/** The days of the year, as `MM-DD`, on which the authorities replace a parameter. */
+const renewalDays: Partial<Record<ParameterName, string[]>> = {
+  uma: ['02-01'],
+  umi: ['01-01'],
+  minimumWageGeneral: ['01-01'],
+  minimumWageNorthernBorder: ['01-01'],
+  subsidyUmaPercent: ['01-01', '02-01'],
+  subsidyIncomeCap: ['01-01'],
+};
+
+/** A company's entry expires at the next renewal, so that it is never carried over unnoticed. */
+export function calculateValidTo(name: ParameterName, validFrom: LocalDate): LocalDate | null {
+  const firstYear = Number(validFrom.slice(0, 4));
+  const nextRenewalDate = [firstYear, firstYear + 1]
+    .flatMap((year) => (renewalDays[name] ?? []).map((day) => `${year}-${day}`))
+    .find((date) => date > validFrom);
+  return nextRenewalDate ? addDays(nextRenewalDate, -1) : null;
+}
+
+/** The entries of `name`, latest first. Of two with one date, the company's own comes first. */
+export function listEntriesByPrecedence<Name extends ParameterName>(
+  entries: ParameterEntry[],
+  name: Name,
+): NamedEntry<Name>[] {
+  return entries
+    .filter((entry): entry is NamedEntry<Name> => entry.name === name)
+    .sort((left, right) => right.validFrom.localeCompare(left.validFrom) || (left.id ? -1 : 1));
+}
+
+/** The entry that applies on `date`. It may have expired. */
+export function getLatestEntry<Name extends ParameterName>(
+  entries: ParameterEntry[],
+  name: Name,
+  date: LocalDate,
+): NamedEntry<Name> {
+  const entry = listEntriesByPrecedence(entries, name).find(({ validFrom }) => validFrom <= date);
+  if (!entry) throw new RangeError(`parameter ${name} has no entry on or before ${date}`);
+  return entry;
+}
+
+export function isExpired({ validTo }: ParameterEntry, date: LocalDate): boolean {
+  return validTo !== null && validTo < date;
+}
+
+export function resolveParameters(entries: ParameterEntry[], date: LocalDate): ResolvedParameters {
+  const latestEntries = scalarParameterNames.map((name) => getLatestEntry(entries, name, date));
+  const values = Object.fromEntries(
+    latestEntries.map(({ name, value }) => [name, new Decimal(value)]),
+  ) as ResolvedParameters['values'];
+  const expired = latestEntries
+    .filter((entry) => isExpired(entry, date))
+    .map(({ name, value }) => ({ name, date, value }));
+  return { values, expired };
+}
+
+/** One item for each parameter, with the earliest date on which it is needed. */
+export function mergeExpiredParameters(parameters: ExpiredParameter[]): ExpiredParameter[] {
+  const earliestByName = new Map<ScalarParameterName, ExpiredParameter>();
+  for (const parameter of parameters) {
+    const earliest = earliestByName.get(parameter.name);
+    if (!earliest || parameter.date < earliest.date) earliestByName.set(parameter.name, parameter);
+  }
+  return [...earliestByName.values()];
+}

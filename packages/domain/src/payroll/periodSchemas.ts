@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { countDays, dateSchema } from '../calendar';
+import { idSchema } from '../text';
+import { canTransition, type Transitions } from '../transitions';
+import { describeIssue } from '../validation';
+import { FIRST_SUPPORTED_DATE } from './parameters/legalEntries';
+import { expiredParameterSchema } from './parameters/schemas';
+
+const MAX_PERIOD_DAY_COUNT = 31;
+
+const periodStatuses = ['draft', 'calculated', 'approved', 'closed'] as const;
+export type PeriodStatus = (typeof periodStatuses)[number];
+
+export const periodTransitions: Transitions<PeriodStatus> = {
+  draft: ['calculated'],
+  calculated: ['calculated', 'approved'],
+  approved: ['closed'],
+  closed: [],
+};
+
+/** A final period's lines no longer change, and its employees see them as payslips. */
+export function isFinalStatus(status: PeriodStatus): boolean {
+  return !canTransition(periodTransitions, status, 'calculated');
+}
+
+/** `paymentDate` defaults to `end`. */
+export const newPeriodSchema = z
+  .object({
+    id: idSchema.optional(),
+    start: dateSchema.refine(
+      (start) => start >= FIRST_SUPPORTED_DATE,
+      describeIssue('PERIOD_TOO_EARLY', `must be ${FIRST_SUPPORTED_DATE} or later`),
+    ),
+    end: dateSchema,
+    paymentDate: dateSchema.optional(),
+  })
+  .refine(
+    ({ start, end }) => start <= end,
+    describeIssue('BEFORE_PERIOD_START', 'must not be before start', { path: ['end'] }),
+  )
+  .refine(
+    ({ start, end }) => countDays(start, end) <= MAX_PERIOD_DAY_COUNT,
+    describeIssue('PERIOD_TOO_LONG', `a period has at most ${MAX_PERIOD_DAY_COUNT} days`, {
+      path: ['end'],
+      parameters: { maximum: MAX_PERIOD_DAY_COUNT },
+    }),
+  )
+  .refine(
+    ({ start, paymentDate = start }) => start <= paymentDate,
+    describeIssue('BEFORE_PERIOD_START', 'must not be before start', { path: ['paymentDate'] }),
+  );
+export type NewPeriod = z.infer<typeof newPeriodSchema>;
+
+export const periodDatesSchema = z.object({
+  start: z.string(),
+  end: z.string(),
+  paymentDate: z.string(),
+});
+export type PeriodDates = z.infer<typeof periodDatesSchema>;
+
+/** The totals and counts are those of the calculated lines, so a draft's are zero. */
+export const periodSchema = periodDatesSchema.extend({
+  id: z.string(),
+  companyId: z.string(),
+  status: z.enum(periodStatuses),
+  grossTotal: z.string(),
+  imssTotal: z.string(),
+  isrTotal: z.string(),
+  infonavitTotal: z.string(),
+  netTotal: z.string(),
+  lineCount: z.number(),
+  enteredCount: z.number(),
+  shortfallCount: z.number(),
+  /** Blocks Approve unless 0. */
+  belowMinimumWageCount: z.number(),
+  /** Blocks Approve unless empty. */
+  expiredParameters: z.array(expiredParameterSchema),
+});
+export type PayrollPeriod = z.infer<typeof periodSchema>;

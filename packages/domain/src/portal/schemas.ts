@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { lineSchema } from '../payroll/lineSchemas';
+import { periodDatesSchema } from '../payroll/periodSchemas';
+
+/** An approved line with its period's dates and employer, and none of the period's totals. */
+export const payslipSchema = lineSchema.extend({
+  ...periodDatesSchema.shape,
+  employerName: z.string(),
+  employerRfc: z.string(),
+  employerReg: z.string(),
+});
+export type Payslip = z.infer<typeof payslipSchema>;
