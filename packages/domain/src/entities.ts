@@ -27,8 +27,10 @@ export const entityEventRules = {
   attendance_adjustments: requireReadInAny('attendance', 'dashboard'),
   alerts: requireReadInAny('attendance', 'dashboard'),
   payroll_parameters: { payroll: 'read' },
+  payroll_settings: { payroll: 'read' },
   payroll_periods: { anyOf: [requireReadInAny('payroll', 'cfo'), 'employee'] },
-  payroll_lines: requireReadInAny('payroll', 'cfo'),
+  payroll_lines: { payroll: 'read' },
+  payroll_entered_values: { payroll: 'read' },
 } satisfies Record<string, AccessRule>;
 
 export type Entity = keyof typeof entityEventRules;

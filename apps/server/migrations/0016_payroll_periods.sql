@@ -1,0 +1,103 @@
+-- Payroll periods. They hold the company's totals, so employees never read this table.
+
+create table payroll_periods (
+  company_id uuid not null references companies,
+  id uuid not null,
+  start_date date not null,
+  end_date date not null,
+  payment_date date not null,
+  status text not null default 'draft' check (status in ('draft', 'calculated', 'approved', 'closed')),
+  -- Sums and counts of the period's lines, written in the transaction that changes those.
+  gross_total numeric(24, 2) not null default 0,
+  imss_total numeric(24, 2) not null default 0,
+  isr_total numeric(24, 2) not null default 0,
+  infonavit_total numeric(24, 2) not null default 0,
+  net_total numeric(24, 2) not null default 0,
+  line_count integer not null default 0,
+  entered_count integer not null default 0,
+  shortfall_count integer not null default 0,
+  below_minimum_wage_count integer not null default 0,
+  expired_parameters jsonb not null default '[]',
+  -- Copied from the company on approval, for the payslips.
+  employer_name text,
+  employer_rfc text,
+  employer_reg text,
+  primary key (company_id, id),
+  check (start_date <= end_date),
+  exclude using gist (company_id with =, daterange(start_date, end_date, '[]') with &&)
+);
+create index on payroll_periods (company_id, start_date);
+
+alter table payroll_periods enable row level security;
+create policy select_by_level on payroll_periods for select
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
+create policy manage_by_level on payroll_periods
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
+create policy finalize_as_approver on payroll_periods as restrictive for update
+  using (true)
+  with check (
+    status in ('draft', 'calculated')
+    or company_id = any ((select get_permitted_company_ids('{payroll}', 'approve'))::uuid[])
+  );
+grant select, insert (company_id, id, start_date, end_date, payment_date), delete, update (
+  status, gross_total, imss_total, isr_total, infonavit_total, net_total, line_count, entered_count,
+  shortfall_count, below_minimum_wage_count, expired_parameters
+) on payroll_periods to workforce_app;
+call enable_audit('payroll_periods');
+
+create function copy_employer() returns trigger
+language plpgsql as $$
+begin
+  select name, rfc, employer_reg into new.employer_name, new.employer_rfc, new.employer_reg
+  from companies
+  where id = new.company_id;
+  return new;
+end $$;
+
+create trigger copy_employer before update on payroll_periods
+  for each row when (old.status = 'calculated' and new.status = 'approved')
+  execute function copy_employer();
+
+-- Closing an approved period is the only change to a final one.
+create trigger reject_final_update before update on payroll_periods
+  for each row when (
+    old.status = 'closed'
+    or old.status = 'approved' and to_jsonb(new) <> to_jsonb(old) || '{"status": "closed"}'
+  )
+  execute function reject_change();
+
+create trigger reject_final_delete before delete on payroll_periods
+  for each row when (old.status in ('approved', 'closed'))
+  execute function reject_change();
+
+create function assert_periods_are_open() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  period payroll_periods;
+begin
+  -- The lock waits for an approval in progress, and holds one off until this write commits.
+  for period in
+    select *
+    from payroll_periods
+    where (company_id, id) in (select company_id, period_id from affected_rows)
+    for share
+  loop
+    if period.status in ('approved', 'closed') then
+      raise exception 'RECORD_IS_FINAL'
+        using detail = format('payroll period %s is %s', period.id, period.status);
+    end if;
+  end loop;
+  return null;
+end $$;
+
+-- Rejects writes to the rows of an approved or closed period. The table needs `period_id`.
+create procedure protect_final_periods(protected_table regclass)
+language plpgsql as $$
+declare
+  trigger_template constant text := 'create trigger reject_final_%2$s after %2$s on %1$s '
+    'referencing %3$s table affected_rows for each statement execute function assert_periods_are_open()';
+begin
+  execute format(trigger_template, protected_table, 'insert', 'new');
+  execute format(trigger_template, protected_table, 'update', 'new');
+  execute format(trigger_template, protected_table, 'delete', 'old');
+end $$;

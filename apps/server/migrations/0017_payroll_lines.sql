@@ -1,0 +1,84 @@
+-- What Calculate writes for each employee, and what the clerk enters in its place.
+
+-- A name-based (version 3) UUID. A draft has no stored lines, because it must list employees who
+-- are added after it. Its lines have the ids that Calculate later stores.
+create function get_payroll_line_id(period_id uuid, employee_id uuid) returns uuid
+language sql immutable parallel safe
+return overlay(
+  overlay(md5(uuid_send(period_id) || uuid_send(employee_id)) placing '3' from 13) placing '8' from 17
+)::uuid;
+
+create table payroll_lines (
+  company_id uuid not null,
+  id uuid not null,
+  period_id uuid not null,
+  employee_id uuid not null,
+  -- Copies, so that an approved payslip keeps what it showed.
+  employee_name text not null,
+  employee_number text not null,
+  search_text text collate "C" not null,
+  curp text,
+  rfc text,
+  nss text,
+  hire_date date not null,
+  days_worked numeric not null,
+  daily_wage numeric not null,
+  gross numeric(18, 2) not null,
+  imss numeric(18, 2) not null,
+  isr numeric(18, 2) not null,
+  infonavit numeric(18, 2) not null,
+  net numeric(18, 2) not null check (net >= 0),
+  shortfall numeric not null,
+  unmet_minimum_wage numeric(14, 2),
+  -- The employee's other lines of the month and bimester depend on these two.
+  subsidy numeric(18, 2) not null,
+  insured_bimesters date[] not null,
+  entered jsonb not null,
+  breakdown jsonb not null,
+  primary key (company_id, id),
+  unique (company_id, employee_id, period_id),
+  foreign key (company_id, period_id) references payroll_periods on delete cascade,
+  foreign key (company_id, employee_id) references employees,
+  check (gross = round(days_worked * daily_wage, 2)),
+  check (net = gross - imss - isr - infonavit)
+);
+create index on payroll_lines (company_id, period_id, search_text, employee_id);
+
+alter table payroll_lines enable row level security;
+create policy select_by_level on payroll_lines for select
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
+create policy manage_by_level on payroll_lines
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
+grant select, insert, delete, update (
+  employee_name, employee_number, search_text, curp, rfc, nss, hire_date, days_worked, daily_wage,
+  gross, imss, isr, infonavit, net, shortfall, unmet_minimum_wage, subsidy, insured_bimesters,
+  entered, breakdown
+) on payroll_lines to workforce_app;
+call enable_audit('payroll_lines', is_calculated => true);
+call protect_final_periods('payroll_lines');
+
+-- Apart from the lines, so that they survive recalculation and the audit log records their values.
+create table payroll_entered_values (
+  company_id uuid not null,
+  -- The line's id.
+  id uuid not null generated always as (get_payroll_line_id(period_id, employee_id)) stored,
+  period_id uuid not null,
+  employee_id uuid not null,
+  days_worked numeric check (days_worked >= 0),
+  imss numeric(14, 2) check (imss >= 0),
+  isr numeric(14, 2) check (isr >= 0),
+  infonavit numeric(14, 2) check (infonavit >= 0),
+  primary key (company_id, period_id, employee_id),
+  foreign key (company_id, period_id) references payroll_periods on delete cascade,
+  foreign key (company_id, employee_id) references employees
+);
+
+alter table payroll_entered_values enable row level security;
+create policy select_by_level on payroll_entered_values for select
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
+create policy manage_by_level on payroll_entered_values
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
+grant select, insert, update (days_worked, imss, isr, infonavit) on payroll_entered_values
+  to workforce_app;
+call enable_audit('payroll_entered_values');
+call protect_final_periods('payroll_entered_values');
