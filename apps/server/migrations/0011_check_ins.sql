@@ -1,0 +1,120 @@
+-- Check-ins, and the rule that assigns each one to a shift.
+
+create table check_ins (
+  company_id uuid not null,
+  id uuid not null default gen_random_uuid(),
+  employee_id uuid not null,
+  plant_id uuid not null,
+  -- Follows the schedule. Every other column is final.
+  shift_id uuid,
+  kind text not null check (kind in ('in', 'out')),
+  at timestamptz not null,
+  -- What the phone's clock read. Null unless the server corrected `at`.
+  device_at timestamptz,
+  is_clock_corrected boolean not null generated always as (device_at is not null) stored,
+  received_at timestamptz not null default get_current_time(),
+  lat double precision not null,
+  lng double precision not null,
+  accuracy_m double precision not null,
+  distance_m integer not null,
+  is_mocked boolean not null default false,
+  primary key (company_id, id),
+  foreign key (company_id, employee_id) references employees,
+  foreign key (company_id, plant_id) references plants,
+  foreign key (company_id, shift_id) references shifts
+);
+create index on check_ins (company_id, shift_id, at, kind);
+create index on check_ins (company_id, employee_id, at);
+create index on check_ins (company_id, at);
+
+alter table check_ins enable row level security;
+create policy select_by_level_or_own on check_ins for select using (
+  company_id = any ((select get_permitted_company_ids('{attendance,payroll}', 'read'))::uuid[])
+  or (company_id, employee_id) in (select * from get_own_employees())
+);
+create policy insert_own on check_ins for insert
+  with check ((company_id, employee_id) in (select * from get_own_employees()));
+grant select, insert on check_ins to workforce_app;
+call enable_audit('check_ins');
+
+create trigger reject_change before delete or truncate or update of
+  company_id, id, employee_id, plant_id, kind, at, device_at, received_at, lat, lng, accuracy_m,
+  distance_m, is_mocked
+  on check_ins for each statement execute function reject_change();
+
+-- How long before its start, and after its end, a shift takes check-ins.
+create function get_early_check_in_limit() returns interval
+language sql immutable
+return interval '4 hours';
+
+create function get_late_check_out_limit() returns interval
+language sql immutable
+return interval '8 hours';
+
+-- An `in` belongs to the unfinished shift with the nearest start. An `out` belongs to the shift of
+-- the `in` just before it, or else to the started shift with the nearest end.
+create function find_check_in_shift_id(
+  target_company_id uuid, target_employee_id uuid, target_kind text, target_at timestamptz
+) returns uuid
+language plpgsql stable as $$
+declare
+  -- Bounds the index scans: a shift lasts under 25 hours, also when the clocks go back.
+  earliest_start constant timestamptz := target_at - get_late_check_out_limit() - interval '25 hours';
+  latest_start constant timestamptz := target_at + get_early_check_in_limit();
+  open_shift_id uuid;
+begin
+  if target_kind = 'in' then
+    return (
+      select id from shifts
+      where company_id = target_company_id and employee_id = target_employee_id
+        and starts_at between earliest_start and latest_start and ends_at - target_at > '0'
+      order by greatest(starts_at - target_at, target_at - starts_at), starts_at
+      limit 1
+    );
+  end if;
+
+  select case when kind = 'in' then find_check_in_shift_id(company_id, employee_id, kind, at) end
+  into open_shift_id
+  from check_ins
+  where company_id = target_company_id and employee_id = target_employee_id and at < target_at
+  order by at desc
+  limit 1;
+
+  return (
+    select id from shifts
+    where company_id = target_company_id and employee_id = target_employee_id
+      and starts_at between earliest_start and latest_start
+      and target_at - ends_at <= get_late_check_out_limit()
+      and (id = open_shift_id or starts_at <= target_at)
+    order by id is distinct from open_shift_id, greatest(ends_at - target_at, target_at - ends_at)
+    limit 1
+  );
+end $$;
+
+-- The shift of the caller's next check-in, and the geofence that applies: that of the shift's
+-- plant, or of `requested_plant_id` without a shift. The result holds until the transaction ends.
+create function lock_check_in_target(
+  target_company_id uuid, requested_plant_id uuid, target_kind text, target_at timestamptz
+) returns table (
+  employee_id uuid, employee_status text, shift_id uuid, plant_id uuid,
+  lat double precision, lng double precision, radius_m integer
+)
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  select id, status into employee_id, employee_status
+  from employees where company_id = target_company_id and user_id = get_current_user_id();
+  if not found then
+    return;
+  end if;
+
+  perform pg_advisory_xact_lock_shared(get_schedule_lock_key(target_company_id));
+  shift_id := find_check_in_shift_id(target_company_id, employee_id, target_kind, target_at);
+
+  return query
+  select employee_id, employee_status, shift_id, plants.id, plants.lat, plants.lng, plants.radius_m
+  from plants
+  where company_id = target_company_id and id = coalesce(
+    (select shifts.plant_id from shifts where company_id = target_company_id and id = shift_id),
+    requested_plant_id
+  );
+end $$;

@@ -1,0 +1,18 @@
+import { satisfiesAccessRule, type AccessRule } from '@workforce/domain/access';
+import { sql, type Expression } from 'kysely';
+import type { CompanyContext } from '../../database/context';
+
+export const attendanceReadRule: AccessRule = { anyOf: [{ attendance: 'read' }, 'employee'] };
+
+/**
+ * Limits a caller without `attendance` to their own rows. The policies alone would show every row
+ * to a linked employee who also has `payroll`.
+ */
+export function matchVisibleEmployees(
+  { member }: CompanyContext,
+  employeeIdColumn: string,
+): Expression<boolean> {
+  return satisfiesAccessRule(member, { attendance: 'read' })
+    ? sql.lit(true)
+    : sql<boolean>`${sql.ref(employeeIdColumn)} = ${member.employeeId}`;
+}

@@ -1,0 +1,42 @@
+import {
+  adjustmentSchema,
+  checkInAcceptanceSchema,
+  newAdjustmentSchema,
+} from '@workforce/domain/attendance/adjustmentSchemas';
+import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
+import { recordParamsSchema, type Api } from '../../../http/api';
+import { attendanceReadRule } from '../access';
+import { listAdjustments } from './repository';
+import { acceptCheckIn, adjustShift } from './service';
+
+export function registerAdjustmentRoutes(api: Api): void {
+  api.get('/companies/:companyId/shifts/:id/adjustments', {
+    config: { access: attendanceReadRule },
+    schema: {
+      params: recordParamsSchema,
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(adjustmentSchema) },
+    },
+    handler: ({ context, params, query }) => listAdjustments(context, params.id, query),
+  });
+
+  api.post('/companies/:companyId/shifts/:id/adjustments', {
+    config: { access: { attendance: 'write' } },
+    schema: {
+      params: recordParamsSchema,
+      body: newAdjustmentSchema,
+      response: { 201: adjustmentSchema },
+    },
+    handler: ({ context, params, body }) => adjustShift(context, params.id, body),
+  });
+
+  api.post('/companies/:companyId/check-ins/:id/accept', {
+    config: { access: { attendance: 'write' } },
+    schema: {
+      params: recordParamsSchema,
+      body: checkInAcceptanceSchema,
+      response: { 200: adjustmentSchema },
+    },
+    handler: ({ context, params, body }) => acceptCheckIn(context, params.id, body),
+  });
+}

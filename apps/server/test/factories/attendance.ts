@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { getBody } from '../client';
+
+/** `date` is required. The shift is from 06:00 to 14:00 unless `start` and `end` are given. */
+export function createShift(company, { employee, plant, ...fields }) {
+  return getBody(
+    company.owner.post('/shifts', {
+      employeeId: employee.id,
+      plantId: plant.id,
+      start: '06:00',
+      end: '14:00',
+      ...fields,
+    }),
+  );
+}
+
+export function adjustShift(company, shift, fields) {
+  return company.owner.post(`/shifts/${shift.id}/adjustments`, { reason: 'Ajuste', ...fields });
+}
+
+/** The shift must have ended by the server's clock. */
+export function markShiftWorked(company, shift) {
+  const times = { checkInTime: shift.start, checkOutTime: shift.end };
+  return getBody(adjustShift(company, shift, { type: 'worked', ...times }));
+}
+
+export function markShiftExcused(company, shift) {
+  return getBody(adjustShift(company, shift, { type: 'excused' }));
+}
+
+/** Checks in at the center of `plant` as the linked employee of `client`. `fields` needs `at`. */
+export function sendCheckIn(client, plant, fields) {
+  return client.post('/check-ins', {
+    id: randomUUID(),
+    plantId: plant.id,
+    kind: 'in',
+    lat: plant.lat,
+    lng: plant.lng,
+    accuracyM: 10,
+    ...fields,
+  });
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { timeSchema } from '../calendar';
+import { createTextSchema, idSchema } from '../text';
+import { describeIssue } from '../validation';
+
+/** The results that a supervisor can give a shift. */
+export const adjustmentTypes = ['worked', 'excused', 'absent'] as const;
+
+export const reasonSchema = createTextSchema(500);
+
+export const newAdjustmentSchema = z
+  .object({
+    id: idSchema.optional(),
+    type: z.enum(adjustmentTypes),
+    /** In the plant's time zone. The times apply only to `worked`. */
+    checkInTime: timeSchema.nullish(),
+    /** Without it, the employee's own check-out applies. */
+    checkOutTime: timeSchema.nullish(),
+    reason: reasonSchema,
+  })
+  .refine(
+    ({ type, checkInTime }) => type !== 'worked' || checkInTime,
+    describeIssue('REQUIRED', 'is required when type is worked', { path: ['checkInTime'] }),
+  )
+  .refine(
+    ({ type, checkInTime, checkOutTime }) =>
+      type !== 'worked' || !checkOutTime || checkOutTime !== checkInTime,
+    describeIssue('SHIFT_WITHOUT_DURATION', 'must differ from checkInTime', {
+      path: ['checkOutTime'],
+    }),
+  );
+export type NewAdjustment = z.infer<typeof newAdjustmentSchema>;
+
+export const checkInAcceptanceSchema = z.object({ reason: reasonSchema });
+export type CheckInAcceptance = z.infer<typeof checkInAcceptanceSchema>;
+
+export const adjustmentSchema = z.object({
+  id: z.string(),
+  shiftId: z.string(),
+  type: z.enum([...adjustmentTypes, 'checkInAccepted']),
+  checkInAt: z.string().nullable(),
+  checkOutAt: z.string().nullable(),
+  checkInId: z.string().nullable(),
+  reason: z.string(),
+  authorName: z.string(),
+  createdAt: z.string(),
+});
+export type Adjustment = z.infer<typeof adjustmentSchema>;

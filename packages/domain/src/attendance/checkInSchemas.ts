@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { instantSchema } from '../calendar';
+import { pageQuerySchema } from '../pagination';
+import { coordinatesSchema } from '../projects/geofence';
+import { idSchema } from '../text';
+import { describeIssue } from '../validation';
+
+const checkInKindSchema = z.enum(['in', 'out']);
+export type CheckInKind = z.infer<typeof checkInKindSchema>;
+
+// Wide enough for a phone whose clock was reset to 1970.
+const deviceInstantSchema = instantSchema.refine(
+  (instant) => instant >= '1900' && instant < '2100',
+  describeIssue('DATE_OUT_OF_RANGE', 'year must be between 1900 and 2099'),
+);
+
+export const newCheckInSchema = z.object({
+  id: idSchema.optional(),
+  /** Applies only without a shift. With one, the plant is the shift's. */
+  plantId: idSchema,
+  kind: checkInKindSchema,
+  at: deviceInstantSchema,
+  /** The phone's clock at the upload, which reveals how wrong that clock is. */
+  sentAt: deviceInstantSchema.optional(),
+  ...coordinatesSchema.shape,
+  accuracyM: z.number().min(0),
+  isMocked: z.boolean().optional(),
+});
+export type NewCheckIn = z.infer<typeof newCheckInSchema>;
+
+export const checkInSchema = z.object({
+  id: z.string(),
+  employeeId: z.string(),
+  plantId: z.string(),
+  shiftId: z.string().nullable(),
+  kind: checkInKindSchema,
+  at: z.string(),
+  /** What the phone's clock read, if `isClockCorrected`. */
+  deviceAt: z.string().nullable(),
+  receivedAt: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  accuracyM: z.number(),
+  distanceM: z.number(),
+  isClockCorrected: z.boolean(),
+  isMocked: z.boolean(),
+});
+export type CheckIn = z.infer<typeof checkInSchema>;
+
+export const listedCheckInSchema = checkInSchema.extend({
+  plantName: z.string(),
+  timeZone: z.string(),
+  /** False for a mock location that no supervisor has accepted. */
+  isCounted: z.boolean(),
+});
+export type ListedCheckIn = z.infer<typeof listedCheckInSchema>;
+
+export const checkInQuerySchema = pageQuerySchema.extend({
+  employeeId: idSchema.optional(),
+  shiftId: idSchema.optional(),
+  hasShift: z.stringbool().optional(),
+});
+export type CheckInQuery = z.infer<typeof checkInQuerySchema>;
