@@ -4,10 +4,15 @@ import { verifyAccessToken } from '../features/auth/accessTokens';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { startChangeListener } from './changeListener';
-import { notifySubscribers, sendMessage, type Subscribers } from './subscribers';
+import {
+  loadSubscriber,
+  notifySubscribers,
+  RECONNECT_CLOSE_CODE,
+  sendMessage,
+  type Subscribers,
+} from './subscribers';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-const SERVICE_RESTART_CLOSE_CODE = 1012;
 
 /** The token is the first message, `{ "accessToken": … }`, because a URL ends up in proxy logs. */
 function acceptSocket(socket: WebSocket, subscribers: Subscribers, services: Services): void {
@@ -19,12 +24,10 @@ function acceptSocket(socket: WebSocket, subscribers: Subscribers, services: Ser
   socket.once('message', async (message) => {
     clearTimeout(authenticationTimer);
     try {
-      const { sessionId } = await verifyAccessToken(
-        services,
-        JSON.parse(String(message)).accessToken,
-      );
+      const caller = await verifyAccessToken(services, JSON.parse(String(message)).accessToken);
+      const subscriber = await loadSubscriber(services.db, caller);
       if (socket.readyState !== socket.OPEN) return;
-      subscribers.set(socket, sessionId);
+      subscribers.set(socket, subscriber);
       sendMessage(socket, { type: 'ready' });
     } catch {
       socket.close(UNAUTHORIZED_CLOSE_CODE);
@@ -51,9 +54,9 @@ export async function registerEventRoutes(
     onChanges(changes) {
       notifySubscribers(db, subscribers, changes).catch((error) => logger.error(error));
     },
-    // Events may have been missed. An app refetches everything when it reconnects.
+    // Events may have been missed.
     onConnect() {
-      for (const socket of subscribers.keys()) socket.close(SERVICE_RESTART_CLOSE_CODE);
+      for (const socket of subscribers.keys()) socket.close(RECONNECT_CLOSE_CODE);
     },
   });
 

@@ -2,12 +2,34 @@ import { satisfiesAccessRule, type MemberAccess } from '@workforce/domain/access
 import { entityEventRules, type ServerMessage } from '@workforce/domain/entities';
 import { sql } from 'kysely';
 import type { WebSocket } from 'ws';
+import type { Caller } from '../database/context';
 import type { Database } from '../database/database';
 import { mapRowToMemberAccess, memberAccessColumns } from '../features/members/memberAccess';
 import type { CompanyChanges } from './changePublisher';
 
-/** The authenticated sockets of this process, each with its session id. */
-export type Subscribers = Map<WebSocket, string>;
+/** Makes the app reconnect, and so refetch everything. */
+export const RECONNECT_CLOSE_CODE = 1012;
+
+interface Subscriber {
+  sessionId: string;
+  /** The companies that the user has been a member of while connected. */
+  companyIds: Set<string>;
+}
+
+/** The authenticated sockets of this process. */
+export type Subscribers = Map<WebSocket, Subscriber>;
+
+export async function loadSubscriber(
+  db: Database,
+  { userId, sessionId }: Caller,
+): Promise<Subscriber> {
+  const members = await db
+    .selectFrom('members')
+    .select('companyId')
+    .where('userId', '=', userId)
+    .execute();
+  return { sessionId, companyIds: new Set(members.map((member) => member.companyId)) };
+}
 
 export function sendMessage(socket: WebSocket, message: ServerMessage): void {
   socket.send(JSON.stringify(message));
@@ -36,11 +58,19 @@ export async function notifySubscribers(
 ): Promise<void> {
   if (subscribers.size === 0) return;
 
-  const accessBySessionId = await getAccessBySessionId(db, companyId, [...subscribers.values()]);
-  for (const [socket, sessionId] of subscribers) {
+  const recipients = [...subscribers];
+  const sessionIds = recipients.map(([, subscriber]) => subscriber.sessionId);
+  const accessBySessionId = await getAccessBySessionId(db, companyId, sessionIds);
+  for (const [socket, { sessionId, companyIds }] of recipients) {
     const member = accessBySessionId.get(sessionId);
+    if (!member) {
+      if (companyIds.has(companyId)) socket.close(RECONNECT_CLOSE_CODE);
+      continue;
+    }
+
+    companyIds.add(companyId);
     for (const entity of entities) {
-      if (member && satisfiesAccessRule(member, entityEventRules[entity])) {
+      if (satisfiesAccessRule(member, entityEventRules[entity])) {
         sendMessage(socket, { type: 'change', companyId, entity });
       }
     }

@@ -35,8 +35,12 @@ function mapDatabaseError(error: pg.DatabaseError): ProblemError | undefined {
       );
     case '42501': // insufficient_privilege
       return new ForbiddenError(error.message);
-    case 'P0001': // `raise exception 'CODE' using detail = …` in a migration
-      return new BusinessRuleError(error.message, error.detail ?? error.message);
+    case 'P0001': // `raise exception 'CODE' using detail = …, hint = <parameters as JSON>`
+      return new BusinessRuleError(
+        error.message,
+        error.detail ?? error.message,
+        error.hint && JSON.parse(error.hint),
+      );
     default:
       return undefined;
   }
