@@ -27,6 +27,7 @@ export default defineConfig({
           include: ['apps/server/test/conformance/*.test.ts'],
         },
       },
+      { test: { name: 'bundles', include: ['apps/mobile/test/bundles/*.test.ts'] } },
     ],
   },
 });

@@ -50,3 +50,15 @@ export async function setDeviceValue(observable, value) {
 export async function waitUntilCached(device, text: string) {
   await waitFor(() => expect([...device.encryptedStore.items.values()].join()).toContain(text));
 }
+
+export async function signIn({ email, password }) {
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+/** Sends the app to the background and brings it back. */
+export async function reopenApp(device) {
+  await setDeviceValue(device.appStatus, 'background');
+  await setDeviceValue(device.appStatus, 'active');
+}

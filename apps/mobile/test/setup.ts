@@ -29,3 +29,5 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+afterEach(() => globalThis.fetch.mockRestore?.());
