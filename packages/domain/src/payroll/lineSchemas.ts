@@ -3,8 +3,9 @@ import { moneySchema } from '../money';
 import { searchQuerySchema } from '../pagination';
 import { describeIssue } from '../validation';
 
-export const enterableFields = ['daysWorked', 'isr', 'imss', 'infonavit'] as const;
-export type EnterableField = (typeof enterableFields)[number];
+/** In the order in which they are withheld. */
+export const deductionNames = ['isr', 'imss', 'infonavit'] as const;
+export type DeductionName = (typeof deductionNames)[number];
 
 const dayCountSchema = z
   .string()

@@ -1,1 +1,34 @@
-export const registerPortalRoutes: (...dependencies: unknown[]) => void = () => undefined;
+import type { AccessRule } from '@workforce/domain/access';
+import { signedUrlSchema } from '@workforce/domain/files/schemas';
+import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
+import { payslipSchema } from '@workforce/domain/portal/schemas';
+import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
+import type { Services } from '../../services';
+import { getPayslip, listOwnPayslips } from './repository';
+import { createPayslipPdfUrl } from './service';
+
+const payslipReadRule: AccessRule = { anyOf: ['employee', { payroll: 'read' }] };
+
+export function registerPortalRoutes(api: Api, services: Services): void {
+  api.get('/companies/:companyId/payslips', {
+    config: { access: 'employee' },
+    schema: {
+      params: companyParamsSchema,
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(payslipSchema) },
+    },
+    handler: ({ context, query }) => listOwnPayslips(context, query),
+  });
+
+  api.get('/companies/:companyId/payslips/:id', {
+    config: { access: payslipReadRule },
+    schema: { params: recordParamsSchema, response: { 200: payslipSchema } },
+    handler: ({ context, params }) => getPayslip(context, params.id),
+  });
+
+  api.get('/companies/:companyId/payslips/:id/pdf-url', {
+    config: { access: payslipReadRule },
+    schema: { params: recordParamsSchema, response: { 200: signedUrlSchema } },
+    handler: ({ context, params }) => createPayslipPdfUrl(services, context, params.id),
+  });
+}

@@ -44,7 +44,7 @@ export function calculateLine(rules: PeriodRules, input: LineInput): LineResult 
   // LISR art. 96: nothing is withheld from an employee who earns only the minimum wage.
   const isr = isMinimumWage ? applySubsidy(ZERO, ZERO) : calculateWithholding(rules, input, gross);
   const imss = calculateImss(days);
-  const infonavit = calculateInfonavit(input, days);
+  const infonavit = calculateInfonavit(input.credit, days);
   const creditPayment = isMinimumWage
     ? capCreditPayment(infonavit.creditPayment, gross)
     : infonavit.creditPayment;

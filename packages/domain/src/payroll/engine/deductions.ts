@@ -1,7 +1,8 @@
 import type { Decimal } from '../../money';
+import type { DeductionName } from '../lineSchemas';
 import { calculateExcess, sumValues } from './arithmetic';
 
-export type Deductions = Record<'isr' | 'imss' | 'infonavit', Decimal>;
+type Deductions = Record<DeductionName, Decimal>;
 
 interface NetPay extends Deductions {
   net: Decimal;

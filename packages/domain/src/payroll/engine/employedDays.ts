@@ -66,7 +66,7 @@ export function listEmployedDays(periodDays: PeriodDay[], input: LineInput): Emp
       const isAbsent = input.absenceDates.includes(date);
       const isImssAbsence =
         isAbsent && countMonthToDateAbsences(input, date) <= MAX_IMSS_ABSENCES_PER_MONTH;
-      const isSick = input.sickDates.includes(date);
+      const isSick = input.sickDates?.includes(date) ?? false;
       return { date, bimester, parameters, terms, isAbsent, isImssAbsence, isSick };
     });
   });

@@ -2,7 +2,7 @@ import type { LocalDate } from '../../calendar';
 import { Decimal, roundMoney } from '../../money';
 import { applyPercent, sumValues, ZERO } from './arithmetic';
 import { isPaidDay, type EmployedDay } from './employedDays';
-import type { InfonavitCredit, LineInput } from './lineInput';
+import type { InfonavitCredit } from './lineInput';
 import { splitIntoSegments, type Segment } from './segments';
 
 const MONTHS_PER_BIMESTER = 2;
@@ -40,7 +40,7 @@ function calculateBimesterPayment(credit: InfonavitCredit, days: Segment<Employe
 
 /** The credit by bimester, and its damage insurance once in each (Ley del INFONAVIT art. 51). */
 export function calculateInfonavit(
-  { credit, insuredBimesters }: LineInput,
+  credit: InfonavitCredit | null,
   days: EmployedDay[],
 ): InfonavitDiscount {
   if (!credit) return { creditPayment: ZERO, damageInsurance: ZERO, insuredBimesters: [] };
@@ -51,7 +51,7 @@ export function calculateInfonavit(
   );
   const insuranceDays = segments
     .map(([firstDay]) => firstDay)
-    .filter(({ bimester }) => !insuredBimesters.includes(bimester.start));
+    .filter(({ bimester }) => !credit.insuredBimesters.includes(bimester.start));
   return {
     creditPayment: sumValues(segments.map((segment) => calculateBimesterPayment(credit, segment))),
     damageInsurance: sumValues(insuranceDays.map((day) => day.parameters.values.damageInsurance)),

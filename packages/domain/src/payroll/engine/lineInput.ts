@@ -11,8 +11,10 @@ export interface InfonavitCredit {
   type: 'percentage' | 'fixedFee' | 'umiFactor';
   /** A percentage of the SBC, pesos a month, or daily UMIs a month. */
   value: string;
-  /** The first day that is discounted. Null: before any period. */
+  /** The first day that is discounted. Null: from the hire date. */
   startDate: LocalDate | null;
+  /** The first days of the bimesters whose damage insurance is on another line. */
+  insuredBimesters: LocalDate[];
 }
 
 /** What the engine needs to know about one employee, who is hired by the period's last day. */
@@ -27,10 +29,8 @@ export interface LineInput {
   /** Ascending, from the first day of the month in which the period starts. */
   absenceDates: LocalDate[];
   /** Calendar days on an IMSS certificate. None of them is in `absenceDates`. */
-  sickDates: LocalDate[];
+  sickDates?: LocalDate[];
   /** The subsidy on the employee's other lines that are paid in the same month. */
   earlierSubsidy: string;
-  /** The first days of the bimesters whose damage insurance is on another line. */
-  insuredBimesters: LocalDate[];
   entered: EnteredValues;
 }

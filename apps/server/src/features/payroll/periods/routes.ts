@@ -1,0 +1,60 @@
+import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
+import { newPeriodSchema, periodSchema } from '@workforce/domain/payroll/periodSchemas';
+import {
+  companyParamsSchema,
+  emptyResponseSchema,
+  recordParamsSchema,
+  type Api,
+} from '../../../http/api';
+import { deletePeriod, insertPeriod, listPeriods } from './repository';
+import { approvePeriod, calculatePeriod, closePeriod, getPeriodDetail } from './service';
+
+const periodRouteSchema = { params: recordParamsSchema, response: { 200: periodSchema } };
+
+export function registerPeriodRoutes(api: Api): void {
+  api.get('/companies/:companyId/payroll-periods', {
+    config: { access: { payroll: 'read' } },
+    schema: {
+      params: companyParamsSchema,
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(periodSchema) },
+    },
+    handler: ({ context, query }) => listPeriods(context, query),
+  });
+
+  api.post('/companies/:companyId/payroll-periods', {
+    config: { access: { payroll: 'write' } },
+    schema: { params: companyParamsSchema, body: newPeriodSchema, response: { 201: periodSchema } },
+    handler: ({ context, body }) => insertPeriod(context, body),
+  });
+
+  api.get('/companies/:companyId/payroll-periods/:id', {
+    config: { access: { payroll: 'read' } },
+    schema: periodRouteSchema,
+    handler: ({ context, params }) => getPeriodDetail(context, params.id),
+  });
+
+  api.delete('/companies/:companyId/payroll-periods/:id', {
+    config: { access: { payroll: 'write' } },
+    schema: { params: recordParamsSchema, response: { 204: emptyResponseSchema } },
+    handler: ({ context, params }) => deletePeriod(context, params.id),
+  });
+
+  api.post('/companies/:companyId/payroll-periods/:id/calculate', {
+    config: { access: { payroll: 'write' } },
+    schema: periodRouteSchema,
+    handler: ({ context, params }) => calculatePeriod(context, params.id),
+  });
+
+  api.post('/companies/:companyId/payroll-periods/:id/approve', {
+    config: { access: { payroll: 'approve' }, isolationLevel: 'repeatable read' },
+    schema: periodRouteSchema,
+    handler: ({ context, params }) => approvePeriod(context, params.id),
+  });
+
+  api.post('/companies/:companyId/payroll-periods/:id/close', {
+    config: { access: { payroll: 'approve' } },
+    schema: periodRouteSchema,
+    handler: ({ context, params }) => closePeriod(context, params.id),
+  });
+}

@@ -1,0 +1,102 @@
+import iconv from 'iconv-lite';
+
+export const colors = {
+  text: '#16191D',
+  secondaryText: '#565D66',
+  separator: '#DDE0E5',
+  accent: '#2B5C8A',
+  accentBackground: '#DEEAF5',
+};
+
+const textStyles = {
+  title: { font: 'Helvetica-Bold', size: 18, color: colors.accent },
+  name: { font: 'Helvetica-Bold', size: 12, color: colors.text },
+  heading: { font: 'Helvetica-Bold', size: 9, color: colors.accent },
+  strong: { font: 'Helvetica-Bold', size: 10, color: colors.text },
+  body: { font: 'Helvetica', size: 10, color: colors.text },
+  caption: { font: 'Helvetica', size: 8.5, color: colors.secondaryText },
+};
+export type TextStyle = keyof typeof textStyles;
+
+/** A horizontal extent in points. Each function draws at `document.y`, and advances it. */
+export interface Column {
+  x: number;
+  width: number;
+}
+
+const COLUMN_GAP = 24;
+const LINE_GAP = 3;
+const AMOUNT_WIDTH = 90;
+
+function isWinAnsi(text: string): boolean {
+  return iconv.decode(iconv.encode(text, 'windows-1252'), 'windows-1252') === text;
+}
+
+/** The standard fonts cover Spanish. Another letter loses its accents, or else becomes `?`. */
+function replaceMissingGlyphs(text: string): string {
+  return text.replace(/\s+/g, ' ').replace(/\P{ASCII}/gu, (character) => {
+    const baseLetter = character.normalize('NFD').replace(/\p{Mark}/gu, '');
+    return [character, baseLetter].find(isWinAnsi) ?? '?';
+  });
+}
+
+export function drawText(
+  document: PDFKit.PDFDocument,
+  { x, width }: Column,
+  style: TextStyle,
+  text: string,
+  align: 'left' | 'center' | 'right' = 'left',
+): void {
+  const { font, size, color } = textStyles[style];
+  document.font(font).fontSize(size).fillColor(color);
+  document.text(replaceMissingGlyphs(text), x, document.y, { width, align, lineGap: LINE_GAP });
+}
+
+export function drawSeparator(
+  document: PDFKit.PDFDocument,
+  { x, width }: Column,
+  color = colors.separator,
+): void {
+  document.moveTo(x, document.y).lineTo(x + width, document.y);
+  document.lineWidth(0.75).stroke(color);
+  document.y += 8;
+}
+
+/** Starts each of `drawParts` at the same height, and continues below the tallest. */
+function drawSideBySide(document: PDFKit.PDFDocument, drawParts: (() => void)[]): void {
+  const top = document.y;
+  const bottoms = drawParts.map((drawPart) => {
+    document.y = top;
+    drawPart();
+    return document.y;
+  });
+  document.y = Math.max(...bottoms);
+}
+
+/** Divides `column` equally among `items`. */
+export function drawColumns<Item>(
+  document: PDFKit.PDFDocument,
+  column: Column,
+  items: Item[],
+  drawItem: (item: Item, itemColumn: Column) => void,
+): void {
+  const step = (column.width + COLUMN_GAP) / items.length;
+  const width = step - COLUMN_GAP;
+  drawSideBySide(
+    document,
+    items.map((item, index) => () => drawItem(item, { x: column.x + index * step, width })),
+  );
+}
+
+export function drawAmountRow(
+  document: PDFKit.PDFDocument,
+  column: Column,
+  style: TextStyle,
+  { label, amount }: { label: string; amount?: string },
+): void {
+  const labelColumn = { x: column.x, width: column.width - (amount ? AMOUNT_WIDTH : 0) };
+  drawSideBySide(document, [
+    () => drawText(document, labelColumn, style, label),
+    () => drawText(document, column, style, amount ?? '', 'right'),
+  ]);
+}

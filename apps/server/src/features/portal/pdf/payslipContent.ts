@@ -1,0 +1,121 @@
+import { Decimal, serializeMoney } from '@workforce/domain/money';
+import {
+  listDeductionParts,
+  type DeductionPartName,
+} from '@workforce/domain/payroll/deductionParts';
+import { getPeriodLength, type Frequency } from '@workforce/domain/payroll/frequency';
+import { deductionNames, type DeductionName } from '@workforce/domain/payroll/lineSchemas';
+import type { Payslip } from '@workforce/domain/portal/schemas';
+import { formatDate, formatDayCount, formatMoney } from './formatting';
+
+export interface FieldGroup {
+  heading: string;
+  name: string;
+  /** Each row maps labels to values. */
+  rows: Record<string, string | null>[];
+}
+
+export interface ConceptTable {
+  heading: string;
+  concepts: { label: string; amount: string; details: { label: string; amount?: string }[] }[];
+  total: { label: string; amount: string };
+}
+
+const frequencyLabels: Record<Frequency, string> = {
+  daily: 'Diaria',
+  weekly: 'Semanal',
+  tenDay: 'Decenal',
+  biweekly: 'Catorcenal',
+  semimonthly: 'Quincenal',
+  monthly: 'Mensual',
+  other: 'Otra',
+};
+
+const deductionLabels: Record<DeductionName | DeductionPartName, string> = {
+  isr: 'ISR',
+  tax: 'Impuesto según tarifa',
+  subsidyApplied: 'Subsidio para el empleo',
+  imss: 'IMSS',
+  excessOver3Uma: 'Excedente de 3 UMA',
+  cashBenefits: 'Prestaciones en dinero',
+  pensionersMedical: 'Gastos médicos de pensionados',
+  disabilityAndLife: 'Invalidez y vida',
+  oldAge: 'Cesantía y vejez',
+  infonavit: 'INFONAVIT',
+  creditPayment: 'Amortización del crédito',
+  damageInsurance: 'Seguro de daños',
+};
+
+export function listFieldGroups(payslip: Payslip): FieldGroup[] {
+  const { sbc, absenceDates } = payslip.breakdown;
+  return [
+    {
+      heading: 'Patrón',
+      name: payslip.employerName,
+      rows: [{ RFC: payslip.employerRfc, 'Registro patronal': payslip.employerReg }],
+    },
+    {
+      heading: 'Persona trabajadora',
+      name: payslip.employeeName,
+      rows: [
+        {
+          'Número de empleado': payslip.employeeNumber,
+          RFC: payslip.rfc,
+          NSS: payslip.nss,
+          'Fecha de ingreso': formatDate(payslip.hireDate),
+        },
+        { CURP: payslip.curp, 'Salario base de cotización': formatMoney(sbc) },
+      ],
+    },
+    {
+      heading: 'Periodo',
+      name: `Del ${formatDate(payslip.start)} al ${formatDate(payslip.end)}`,
+      rows: [
+        {
+          Periodicidad: frequencyLabels[getPeriodLength(payslip).frequency],
+          'Fecha de pago': formatDate(payslip.paymentDate),
+          'Días pagados': formatDayCount(payslip.daysWorked),
+          'Faltas registradas': String(absenceDates.length),
+        },
+      ],
+    },
+  ];
+}
+
+export function getEarningsTable({ gross, breakdown: { wages } }: Payslip): ConceptTable {
+  const amount = formatMoney(gross);
+  const details = wages.map(({ validFrom, dailyWage }) => {
+    const label = `Salario diario de ${formatMoney(dailyWage)}`;
+    return { label: wages.length > 1 ? `${label} desde el ${formatDate(validFrom)}` : label };
+  });
+  return {
+    heading: 'Percepciones',
+    concepts: [{ label: 'Sueldo', amount, details }],
+    total: { label: 'Total de percepciones', amount },
+  };
+}
+
+export function getDeductionsTable(payslip: Payslip): ConceptTable {
+  const total = serializeMoney(Decimal.sub(payslip.gross, payslip.net));
+  return {
+    heading: 'Deducciones',
+    concepts: deductionNames.map((deduction) => ({
+      label: deductionLabels[deduction],
+      amount: formatMoney(payslip[deduction]),
+      details: listDeductionParts(payslip, deduction).map(({ name, amount }) => ({
+        label: deductionLabels[name],
+        amount: formatMoney(amount),
+      })),
+    })),
+    total: { label: 'Total de deducciones', amount: formatMoney(total) },
+  };
+}
+
+export function listNotes({ id, shortfall }: Payslip): string[] {
+  const shortfallNote = `El pago no cubrió ${formatMoney(shortfall)} de deducciones, que no se retuvieron.`;
+  return [
+    ...(Number(shortfall) > 0 ? [shortfallNote] : []),
+    'Importes en pesos mexicanos. Este recibo no es un CFDI timbrado ni sustituye al comprobante fiscal de nómina.',
+    `Folio interno: ${id}`,
+  ];
+}
