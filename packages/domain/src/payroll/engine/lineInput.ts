@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../calendar';
+import type { InfonavitCreditType } from '../../employees/infonavitCredit';
 import type { WageZone } from '../../projects/plantSchemas';
 import type { EnteredValues } from '../lineSchemas';
 
@@ -8,7 +9,7 @@ export interface DatedWage {
 }
 
 export interface InfonavitCredit {
-  type: 'percentage' | 'fixedFee' | 'umiFactor';
+  type: InfonavitCreditType;
   /** A percentage of the SBC, pesos a month, or daily UMIs a month. */
   value: string;
   /** The first day that is discounted. Null: from the hire date. */

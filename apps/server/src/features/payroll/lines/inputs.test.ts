@@ -1,0 +1,174 @@
+import { addDays, listDates } from '@workforce/domain/calendar';
+import { describe, expect, it } from 'vitest';
+import {
+  createShift,
+  markShiftExcused,
+  markShiftWorked,
+} from '../../../../test/factories/attendance';
+import { createMember } from '../../../../test/factories/companies';
+import { setWage } from '../../../../test/factories/employees';
+import {
+  createCreditFields,
+  createPayroll,
+  createPeriod,
+  fetchLines,
+  sendPeriodAction,
+} from '../../../../test/factories/payroll';
+import { createPlant } from '../../../../test/factories/plants';
+import { createProject } from '../../../../test/factories/projects';
+import { testServer } from '../../../../test/testServer';
+
+const secondHalf = { start: '2027-01-16', end: '2027-01-31' };
+
+/** Calculates as a clerk with no other module, whose policies must not hide an input. */
+async function calculateOnlyLine({ company, period }) {
+  const clerk = await createMember(company, { payroll: 'write' });
+  expect((await sendPeriodAction(clerk, period, 'calculate')).status).toBe(200);
+  return (await fetchLines(company, period))[0];
+}
+
+async function scheduleShift({ company, employee }, { wageZone = 'general', ...fields }) {
+  const plant = await createPlant(company, { wageZone });
+  return createShift(company, { employee, plant, ...fields });
+}
+
+it('pays each wage of the history from its date', async () => {
+  const payroll = await createPayroll({ employeeFields: { dailyWage: '450.00' } });
+  await setWage(payroll.company, payroll.employee, {
+    validFrom: '2027-01-11',
+    dailyWage: '500.00',
+  });
+
+  expect((await calculateOnlyLine(payroll)).gross).toBe('7000.00');
+});
+
+describe('attendance', () => {
+  it("deducts a finished shift without a check-in, by the employee's work week", async () => {
+    const payroll = await createPayroll({ employeeFields: { workDaysPerWeek: 5 } });
+    await scheduleShift(payroll, { date: '2027-01-05' });
+
+    expect(await calculateOnlyLine(payroll)).toMatchObject({
+      daysWorked: '13.6', // 15 − 7/5
+      breakdown: { absenceDates: ['2027-01-05'] },
+    });
+  });
+
+  it("deducts only the day itself by the company's setting", async () => {
+    const payroll = await createPayroll();
+    await scheduleShift(payroll, { date: '2027-01-05' });
+    await payroll.company.owner.patch('/payroll-settings', { deductsRestDayShare: false });
+
+    expect((await calculateOnlyLine(payroll)).daysWorked).toBe('14');
+  });
+
+  it('pays shifts that have not finished', async () => {
+    testServer.clock.setTime('2027-01-13T18:00:00Z');
+    const payroll = await createPayroll();
+    for (const date of listDates('2027-01-13', '2027-01-15'))
+      await scheduleShift(payroll, { date });
+
+    expect((await calculateOnlyLine(payroll)).daysWorked).toBe('15');
+  });
+
+  it('pays an excused shift', async () => {
+    const payroll = await createPayroll();
+    await markShiftExcused(payroll.company, await scheduleShift(payroll, { date: '2027-01-05' }));
+
+    expect((await calculateOnlyLine(payroll)).daysWorked).toBe('15');
+  });
+
+  it('pays a day on which one of two shifts was worked', async () => {
+    const payroll = await createPayroll();
+    await markShiftWorked(payroll.company, await scheduleShift(payroll, { date: '2027-01-05' }));
+    await scheduleShift(payroll, { date: '2027-01-05', start: '16:00', end: '20:00' });
+
+    expect((await calculateOnlyLine(payroll)).daysWorked).toBe('15');
+  });
+
+  it("counts the month's earlier absences towards the 7 that reduce IMSS", async () => {
+    const payroll = await createPayroll({ start: '2027-01-11', end: '2027-01-25' });
+    for (const date of listDates('2027-01-04', '2027-01-11'))
+      await scheduleShift(payroll, { date });
+
+    expect(await calculateOnlyLine(payroll)).toMatchObject({ gross: '5533.33', imss: '153.60' });
+  });
+});
+
+describe('the wage zone', () => {
+  it.each([
+    ['northernBorder', 'general', '462.91'],
+    ['general', 'northernBorder', null],
+  ])("is the project's %s and not a shift's %s", async (wageZone, shiftZone, expected) => {
+    const payroll = await createPayroll();
+    const { company, employee } = payroll;
+    const project = await createProject(company, {
+      plant: await createPlant(company, { wageZone }),
+    });
+    await company.owner.patch(`/employees/${employee.id}`, { projectId: project.id });
+    await scheduleShift(payroll, { date: '2027-01-14', wageZone: shiftZone });
+
+    expect((await calculateOnlyLine(payroll)).unmetMinimumWage).toBe(expected);
+  });
+
+  it.each([
+    ['2027-01-14', '462.91'],
+    ['2027-01-16', null],
+  ])("without a project follows the period's shifts: %s", async (date, expected) => {
+    const payroll = await createPayroll();
+    await scheduleShift(payroll, { date, wageZone: 'northernBorder' });
+
+    expect((await calculateOnlyLine(payroll)).unmetMinimumWage).toBe(expected);
+  });
+});
+
+describe('the subsidy', () => {
+  it('is not applied to an employee whose appliesSubsidy is off', async () => {
+    const payroll = await createPayroll({ employeeFields: { appliesSubsidy: false } });
+
+    expect((await calculateOnlyLine(payroll)).isr).toBe('475.71');
+  });
+
+  it("stops at the month's amount on a fifth weekly payment, and restarts next month", async () => {
+    const { company } = await createPayroll({ start: '2026-12-01', end: '2026-12-07' });
+    const subsidies = [];
+
+    for (const weekIndex of [0, 1, 2, 3, 4, 5]) {
+      const start = addDays('2026-12-28', 7 * weekIndex);
+      const period = await createPeriod(company, {
+        start,
+        end: addDays(start, 6),
+        status: 'calculated',
+      });
+      const [line] = await fetchLines(company, period);
+      subsidies.push(line.breakdown.subsidyApplied);
+    }
+
+    // 635.50 × 7/30.4, then 635.50 − 4 × 146.33, then 3566.22 × 17.13% × 7/30.4
+    expect(subsidies).toEqual(['146.33', '146.33', '146.33', '146.33', '50.18', '140.67']);
+  });
+});
+
+describe('an INFONAVIT credit', () => {
+  const employeeFields = createCreditFields('fixedFee', '1770');
+
+  it('is discounted from its start date', async () => {
+    const payroll = await createPayroll({
+      employeeFields: { ...employeeFields, infonavitStartDate: '2027-01-11' },
+    });
+
+    expect((await calculateOnlyLine(payroll)).infonavit).toBe('315.00'); // 3540 × 5/59 + 15
+  });
+
+  it.each([
+    [{ status: 'calculated' }, secondHalf, '0.00'],
+    [{ status: 'approved', ...secondHalf }, {}, '0.00'],
+    [{ status: 'approved', start: '2026-12-16', end: '2026-12-31' }, {}, '15.00'],
+  ])('after the period %j has in %j an insurance of %s', async (existing, fields, expected) => {
+    const { company } = await createPayroll({ employeeFields, ...existing });
+    const period = await createPeriod(company, fields);
+
+    const line = await calculateOnlyLine({ company, period });
+
+    expect(line.breakdown.damageInsurance).toBe(expected);
+  });
+});

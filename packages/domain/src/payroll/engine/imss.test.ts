@@ -1,0 +1,78 @@
+import { describe, expect, it } from 'vitest';
+import { calculateTestLine } from '../../../test/payroll';
+import { listDates } from '../../calendar';
+
+function calculateBranches(fields) {
+  const { imssBranches } = calculateTestLine(fields).breakdown;
+  return Object.fromEntries(imssBranches.map(({ branch, amount }) => [branch, amount]));
+}
+
+describe('SBC', () => {
+  it.each([
+    ['2026-01-16', '419.72'], // 400 × (380 + 12 × 25%) / 365, the factor at 4 decimals
+    ['2026-01-15', '420.28'], // 14 vacation days
+    ['2022-01-15', '422.48'], // 22
+    ['2017-01-15', '423.00'], // 24
+  ])('integrates the vacation days of an employee hired on %s', (hireDate, sbc) => {
+    expect(calculateTestLine({ hireDate }).breakdown.sbc).toBe(sbc);
+  });
+
+  it.each([
+    ['300.00', '348.12'],
+    ['5000.00', '2932.75'], // 25 × 117.31
+  ])('limits that of dailyWage %s to %s', (dailyWage, sbc) => {
+    expect(calculateTestLine({ dailyWage }).breakdown.sbc).toBe(sbc);
+  });
+});
+
+describe('IMSS', () => {
+  it('rounds each branch on an SBC of 419.72 for 15 days', () => {
+    expect(calculateBranches({})).toEqual({
+      excessOver3Uma: '4.07', // (419.72 − 3 × 117.31) × 15 × 0.40%
+      cashBenefits: '15.74', // 6295.80 × 0.25%
+      pensionersMedical: '23.61', // × 0.375%
+      disabilityAndLife: '39.35', // × 0.625%
+      oldAge: '70.83', // × 1.125%
+    });
+  });
+
+  it('counts the 16 calendar days of a half-month that pays 15', () => {
+    const branches = calculateBranches({ start: '2027-01-16', end: '2027-01-31' });
+
+    expect(branches.oldAge).toBe('75.55'); // 419.72 × 16 × 1.125%
+  });
+
+  it('subtracts an absence except from illness and maternity', () => {
+    expect(calculateBranches({ absenceDates: ['2027-01-05'] })).toMatchObject({
+      cashBenefits: '15.74',
+      disabilityAndLife: '36.73', // 419.72 × 14 × 0.625%
+      oldAge: '66.11',
+    });
+  });
+
+  it('subtracts at most 7 absences a month, counting those before the period', () => {
+    const absenceDates = listDates('2027-01-11', '2027-01-20');
+
+    const branches = calculateBranches({ start: '2027-01-16', end: '2027-01-31', absenceDates });
+
+    expect(branches.oldAge).toBe('66.11'); // 419.72 × (16 − 2) × 1.125%
+  });
+
+  it('splits the period at an anniversary', () => {
+    // 419.72 × 10 × 1.125% = 47.22, and 420.28 × 5 × 1.125% = 23.64
+    expect(calculateBranches({ hireDate: '2026-01-11' }).oldAge).toBe('70.86');
+  });
+
+  it('splits the period where the UMA changes', () => {
+    const week = { start: '2026-01-28', end: '2026-02-03', hireDate: '2025-06-01' };
+
+    // (419.72 − 3 × 113.14) × 4 × 0.40% = 1.28, and (419.72 − 3 × 117.31) × 3 × 0.40% = 0.81
+    expect(calculateBranches(week).excessOver3Uma).toBe('2.09');
+  });
+
+  it('charges only the days after a raise from the minimum wage', () => {
+    const raise = { validFrom: '2027-01-06', dailyWage: '400.00' };
+
+    expect(calculateBranches({ dailyWage: '348.12', raise }).oldAge).toBe('47.22'); // 10 days
+  });
+});

@@ -1,0 +1,55 @@
+import { expect, it } from 'vitest';
+import { calculateTestLine } from '../../../test/payroll';
+
+const percentage = { type: 'percentage', value: '20' };
+const fixedFee = { type: 'fixedFee', value: '1770' };
+const umiFactor = { type: 'umiFactor', value: '20' };
+
+function calculateCreditPayment(fields) {
+  return calculateTestLine(fields).breakdown.creditPayment;
+}
+
+it.each([
+  [percentage, '1259.16'], // 419.72 × 20% × 15
+  [fixedFee, '900.00'], // 1770 × 2 × 15/59
+  [umiFactor, '1025.19'], // 20 × 100.81 × 2 × 15/59
+])('discounts the credit %j', (credit, expected) => {
+  expect(calculateCreditPayment({ credit })).toBe(expected);
+});
+
+it.each([
+  [percentage, '1175.22'], // 419.72 × 20% × 14
+  [fixedFee, '900.00'],
+  [umiFactor, '1025.19'],
+])('subtracts an absence only from a percentage: %j', (credit, expected) => {
+  expect(calculateCreditPayment({ credit, absenceDates: ['2027-01-05'] })).toBe(expected);
+});
+
+it('discounts from startDate', () => {
+  const credit = { ...fixedFee, startDate: '2027-01-11' };
+
+  expect(calculateCreditPayment({ credit })).toBe('300.00'); // 1770 × 2 × 5/59
+});
+
+it('withholds neither credit nor insurance before startDate', () => {
+  const credit = { ...fixedFee, startDate: '2027-01-16' };
+
+  expect(calculateTestLine({ credit }).infonavit).toBe('0.00');
+});
+
+it('calculates each bimester by its own length, and insures only the new one', () => {
+  const credit = { ...fixedFee, insuredBimesters: ['2026-11-01'] };
+
+  expect(calculateTestLine({ credit, start: '2026-12-28', end: '2027-01-03' })).toMatchObject({
+    // 3540 × 4/61 = 232.13, and 3540 × 3/59 = 180.00
+    breakdown: { creditPayment: '412.13', damageInsurance: '15.00' },
+    insuredBimesters: ['2027-01-01'],
+    infonavit: '427.13',
+  });
+});
+
+it("caps a minimum-wage employee's credit, but not the insurance, at 20% of the pay", () => {
+  const line = calculateTestLine({ dailyWage: '348.12', credit: { ...fixedFee, value: '5000' } });
+
+  expect(line.infonavit).toBe('1059.36'); // 5221.80 × 20% + 15.00
+});
