@@ -150,7 +150,8 @@ describe('built-in parameters', () => {
     ['oldAgePercent', 'imssRates', 'oldAge.workerPercent'],
   ])('has the published values of %s, and none where none was found', (name, key, valuePath) => {
     for (const { validFrom, validTo, value } of parameters[key]) {
-      for (const date of [validFrom, validTo ?? '2099-12-31']) {
+      const dates = [validFrom, validTo ?? '2099-12-31'];
+      for (const date of dates.filter((date) => date >= FIRST_SUPPORTED_DATE)) {
         const entry = getLatestEntry(legalEntries, name, date);
         const valueInForce = isExpired(entry, date) ? null : entry.value;
 

@@ -48,9 +48,11 @@ function listPeriodDays({ start, end }: PeriodDates, entries: ParameterEntry[]):
     entries.flatMap(({ validFrom, validTo }) => [validFrom, validTo && addDays(validTo, 1)]),
   );
   let parameters = resolveParameters(entries, start);
+  let bimester = getBimester(start);
   return listDates(start, end).map((date) => {
+    if (date.endsWith('-01')) bimester = getBimester(date);
     if (changeDates.has(date)) parameters = resolveParameters(entries, date);
-    return { date, bimester: getBimester(date), parameters };
+    return { date, bimester, parameters };
   });
 }
 
