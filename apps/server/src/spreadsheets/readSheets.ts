@@ -1,0 +1,88 @@
+import { SizeLimitError, ValidationError } from '@workforce/domain/errors';
+import { normalizeCellText, type Cell } from '@workforce/domain/spreadsheets/cells';
+import type { ParseError } from 'papaparse';
+import type { CellValue, Sheet as RawSheet } from 'read-excel-file/universal';
+import { mapInBatches } from './batches';
+import { runTask, SpreadsheetSizeError, TaskError } from './subprocess/runTask';
+
+/** Of one sheet, without its empty rows. */
+const MAX_ROW_COUNT = 25_000;
+const MAX_COLUMN_COUNT = 250;
+
+const ZIP_SIGNATURE = '504b0304';
+/** The container of an `.xls` file, and of a workbook with a password. */
+const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+
+export interface SheetRow {
+  /** As the spreadsheet numbers it, from 1. */
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface Sheet {
+  /** Empty for a CSV file. */
+  name: string;
+  /** Without the empty ones. */
+  rows: SheetRow[];
+}
+
+async function parseCsv(bytes: Buffer): Promise<RawSheet[]> {
+  const { data, quoteError } = await runTask<{ data: string[][]; quoteError?: ParseError }>(
+    'parseCsv',
+    bytes,
+  );
+  if (!quoteError) return [{ sheet: '', data }];
+
+  // An unbalanced quote joins the following rows into one cell.
+  const row = (quoteError.row ?? 0) + 1;
+  const detail = `row ${row} has an unbalanced quotation mark`;
+  throw new ValidationError({ file: { code: 'UNBALANCED_QUOTE', detail, parameters: { row } } });
+}
+
+/** The content decides the format: a phone's upload has no reliable file name or MIME type. */
+async function parseFile(bytes: Buffer): Promise<RawSheet[]> {
+  if (bytes.length === 0) return [];
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === COMPOUND_FILE_SIGNATURE) {
+    const detail = 'is an .xls or password-protected workbook; save it as .xlsx without a password';
+    throw new ValidationError({ file: { code: 'UNSUPPORTED_WORKBOOK', detail } });
+  }
+
+  try {
+    return signature === ZIP_SIGNATURE ? await runTask('parseXlsx', bytes) : await parseCsv(bytes);
+  } catch (error) {
+    if (!(error instanceof TaskError)) throw error;
+    const detail = `is damaged, or is not a CSV or XLSX file (${error.message})`;
+    throw new ValidationError({ file: { code: 'UNREADABLE_SPREADSHEET', detail } });
+  }
+}
+
+function mapValueToCell(value: CellValue | null): Cell {
+  if (value === null || value === '') return '';
+  if (typeof value === 'number') return value;
+  if (value instanceof Date) return (value.toJSON() ?? '#NUM!').slice(0, 'YYYY-MM-DD'.length);
+  return normalizeCellText(String(value));
+}
+
+async function mapRawSheet({ sheet: name, data }: RawSheet): Promise<Sheet> {
+  if (data.some((values) => values.length > MAX_COLUMN_COUNT)) {
+    throw new SpreadsheetSizeError(`column count exceeds ${MAX_COLUMN_COUNT}`);
+  }
+  const allRows = await mapInBatches(data, (values, index) => ({
+    rowNumber: index + 1,
+    cells: values.map(mapValueToCell),
+  }));
+  const rows = allRows.filter(({ cells }) => cells.some((cell) => cell !== ''));
+  if (rows.length > MAX_ROW_COUNT) {
+    throw new SizeLimitError('TOO_MANY_ROWS', `row count ${rows.length} exceeds ${MAX_ROW_COUNT}`, {
+      maximum: MAX_ROW_COUNT,
+    });
+  }
+  return { name, rows };
+}
+
+/** The sheets of a CSV or XLSX file that have a value. */
+export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  const sheets = await Promise.all((await parseFile(bytes)).map(mapRawSheet));
+  return sheets.filter((sheet) => sheet.rows.length > 0);
+}

@@ -1,0 +1,28 @@
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import Papa from 'papaparse';
+import { assertCellCount, LimitError, serveTask } from './serveTask.mjs';
+
+const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
+/** Empty lines too. */
+const MAX_LINE_COUNT = 100_000;
+
+/** @param {Buffer} bytes */
+function parseCsv(bytes) {
+  // The default `maxBytes` misses a first accent that comes late in a large file.
+  const text = iconv.decode(
+    bytes,
+    chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length }).encoding,
+  );
+
+  // A file edited on two systems mixes line ends. Excel does not count a `sep=;` line as a row.
+  const { data, errors, meta } = Papa.parse(text.replace(/\r\n?/g, '\n').trimEnd(), {
+    comments: 'sep=',
+    preview: MAX_LINE_COUNT,
+  });
+  if (meta.truncated) throw new LimitError(`line count exceeds ${MAX_LINE_COUNT}`);
+  assertCellCount([{ data }]);
+  return { data, quoteError: errors.find((error) => error.type === 'Quotes') };
+}
+
+serveTask(parseCsv);

@@ -1,0 +1,60 @@
+import { fork } from 'node:child_process';
+import { SizeLimitError } from '@workforce/domain/errors';
+
+const MAX_HEAP_MB = 256;
+const TIMEOUT_MS = 20_000;
+
+/** The modules beside this one. They are JavaScript, so that they start without a compiler. */
+type TaskName = 'parseCsv' | 'parseXlsx' | 'writeXlsx';
+
+interface TaskResponse<Result> {
+  result: Result;
+  failure?: { message: string; isLimit: boolean };
+}
+
+/** The task's library rejected the input. */
+export class TaskError extends Error {}
+
+export class SpreadsheetSizeError extends SizeLimitError {
+  constructor(detail: string) {
+    super('SPREADSHEET_TOO_LARGE', detail);
+  }
+}
+
+let previousTask = Promise.resolve();
+
+function startTask<Result>(name: TaskName, input: object): Promise<Result> {
+  const child = fork(new URL(`${name}.mjs`, import.meta.url), {
+    env: { TZ: 'UTC' },
+    execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+    serialization: 'advanced',
+    stdio: 'ignore',
+    timeout: TIMEOUT_MS,
+  });
+
+  return new Promise<Result>((resolve, reject) => {
+    child.on('error', reject);
+    child.once('message', ({ result, failure }: TaskResponse<Result>) => {
+      if (!failure) resolve(result);
+      else if (failure.isLimit) reject(new SpreadsheetSizeError(failure.message));
+      else reject(new TaskError(failure.message));
+    });
+    child.once('exit', (exitCode, signal) => {
+      const limitDetail = `${name} exceeded ${MAX_HEAP_MB} MB or ${TIMEOUT_MS} ms`;
+      if (signal) reject(new SpreadsheetSizeError(limitDetail));
+      else reject(new Error(`${name} exited with code ${exitCode}`));
+    });
+    child.send(input);
+  }).finally(() => child.kill());
+}
+
+/**
+ * Runs a spreadsheet library in a child process. The libraries block the event loop, and one
+ * distant cell in a small workbook makes them allocate gigabytes, which aborts the whole process
+ * even from a worker thread. Tasks run one at a time, so `MAX_HEAP_MB` bounds their total.
+ */
+export function runTask<Result>(name: TaskName, input: object): Promise<Result> {
+  const task = previousTask.then(() => startTask<Result>(name, input));
+  previousTask = Promise.allSettled([task]).then(() => undefined);
+  return task;
+}

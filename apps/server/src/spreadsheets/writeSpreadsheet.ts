@@ -1,0 +1,47 @@
+import type { SpreadsheetFormat } from '@workforce/domain/spreadsheets/schemas';
+import Papa from 'papaparse';
+import { mapInBatches } from './batches';
+import { runTask } from './subprocess/runTask';
+
+/** Without it, Excel reads a CSV file as Windows-1252. */
+const BYTE_ORDER_MARK = '\ufeff';
+/** The formatted rows of a workbook that has no data. */
+const TEMPLATE_ROW_COUNT = 1000;
+/** A formula, or digits that Excel would convert. A short integer survives the conversion. */
+const CONVERTIBLE_TEXT_PATTERN = /^(?![1-9]\d{0,10}$)[=+\-@\t\r\d]/;
+
+export interface OutputColumn {
+  label: string;
+  type: 'text' | 'identifier' | 'number' | 'amount' | 'date';
+  /** In characters. */
+  width: number;
+}
+
+export interface OutputSheet {
+  name: string;
+  columns: OutputColumn[];
+  /** Numbers are decimal strings, and dates are `YYYY-MM-DD`. */
+  rows: (string | null)[][];
+}
+
+/** CSV has no cell types. A leading apostrophe keeps text as text, and the reader removes it. */
+function escapeCsvValue(value: string, { type }: OutputColumn): string {
+  const isText = type === 'text' || type === 'identifier';
+  return isText && CONVERTIBLE_TEXT_PATTERN.test(value) ? `'${value}` : value;
+}
+
+async function writeCsv({ columns, rows }: OutputSheet): Promise<Buffer> {
+  const header = columns.map(({ label }) => label);
+  const body = await mapInBatches(rows, (row) =>
+    columns.map((column, index) => escapeCsvValue(row[index] ?? '', column)),
+  );
+  // Where Excel splits at semicolons, an unquoted `;=` would start a formula.
+  const text = Papa.unparse([header, ...body], { quotes: (value) => /[;\t]/.test(value) });
+  return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
+}
+
+export function writeSpreadsheet(sheet: OutputSheet, format: SpreadsheetFormat): Promise<Buffer> {
+  if (format === 'csv') return writeCsv(sheet);
+  const rows = sheet.rows.length > 0 ? sheet.rows : Array(TEMPLATE_ROW_COUNT).fill([]);
+  return runTask('writeXlsx', { ...sheet, rows });
+}

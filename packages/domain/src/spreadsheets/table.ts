@@ -1,0 +1,37 @@
+import type { ErrorDescription } from '../errors';
+import type { Language } from '../language';
+import type { Cell } from './cells';
+
+/** The label in each language, which an export writes, and the other spellings that are read. */
+export interface Labels extends Record<Language, string> {
+  aliases?: string[];
+}
+
+export interface ColumnNames extends Labels {
+  /** Vague names, such as `No.`. The first that is present counts, if no other name is. */
+  fallbacks?: string[];
+}
+
+export interface TableRow<Field extends string> {
+  /** As the spreadsheet numbers it, from 1. */
+  rowNumber: number;
+  /** Without the empty ones. */
+  cells: Partial<Record<Field, Cell>>;
+  /** The row is longer than the header: an unquoted separator has shifted its cells. */
+  hasExtraCells: boolean;
+}
+
+export interface Table<Field extends string> {
+  headerRowNumber: number;
+  /** The file's own name for each column that it has. */
+  columnNames: Partial<Record<Field, string>>;
+  rows: TableRow<Field>[];
+  ignoredColumns: string[];
+  ignoredSheets: string[];
+}
+
+/** An error or a warning. Without `field`, it concerns the whole row. */
+export interface FieldIssue<Field extends string> extends ErrorDescription {
+  rowNumber: number;
+  field?: Field;
+}
