@@ -1,1 +1,42 @@
-export const registerRosterRoutes: (...dependencies: unknown[]) => void = () => undefined;
+import {
+  rosterExportQuerySchema,
+  rosterImportQuerySchema,
+  rosterImportSchema,
+} from '@workforce/domain/employees/roster/schemas';
+import { spreadsheetMimeTypes } from '@workforce/domain/spreadsheets/schemas';
+import { z } from 'zod';
+import { companyParamsSchema, type Api } from '../../../http/api';
+import { exportRoster } from './exportService';
+import { importRoster } from './importService';
+
+const uploadSchema = z.object({
+  file: z.instanceof(Buffer, { error: 'must be a multipart file' }).meta({ format: 'binary' }),
+});
+
+export function registerRosterRoutes(api: Api): void {
+  api.post('/companies/:companyId/employee-imports', {
+    config: { access: { employees: 'write' } },
+    schema: {
+      consumes: ['multipart/form-data'],
+      params: companyParamsSchema,
+      querystring: rosterImportQuerySchema,
+      body: uploadSchema,
+      response: { 200: rosterImportSchema },
+    },
+    handler: ({ context, body, query }) => importRoster(context, body.file, query),
+  });
+
+  api.get('/companies/:companyId/employee-export', {
+    config: { access: { employees: 'read' } },
+    schema: { params: companyParamsSchema, querystring: rosterExportQuerySchema },
+    async handler({ context, query }, reply) {
+      const content = await exportRoster(context, query);
+      reply.headers({
+        'content-type': spreadsheetMimeTypes[query.format],
+        'content-disposition': `attachment; filename="employees.${query.format}"`,
+        'cache-control': 'no-store',
+      });
+      return content;
+    },
+  });
+}

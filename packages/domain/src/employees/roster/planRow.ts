@@ -1,0 +1,101 @@
+import type { LocalDate } from '../../calendar';
+import type { FieldErrors } from '../../errors';
+import { validateInput } from '../../validation';
+import { infonavitCreditSchema } from '../infonavitCredit';
+import { newEmployeeSchema, type EmployeeChanges, type NewEmployee } from '../schemas';
+import { getCurrentWageDate } from '../wages';
+import { getChanges } from './changes';
+import type { RosterField } from './columns';
+import { createProjectResolver } from './projects';
+import { checkCreditPercentage, checkStatus, checkTypos, checkWageDate } from './rowChecks';
+import type { RosterEmployee, RosterIssue, RosterProject, RosterValues, RowMatch } from './types';
+
+export interface EmployeeUpdate extends EmployeeChanges {
+  id: string;
+  /** The first day of `dailyWage`. */
+  wageValidFrom: LocalDate;
+}
+
+/** What the import does with one row. With no errors, `newEmployee` or `update`, it is unchanged. */
+export interface RowPlan {
+  rowNumber: number;
+  employee?: RosterEmployee;
+  changes: RosterValues;
+  newEmployee?: NewEmployee;
+  update?: EmployeeUpdate;
+  errors: RosterIssue[];
+  warnings: RosterIssue[];
+}
+
+export interface ImportDates {
+  today: LocalDate;
+  wageValidFrom: LocalDate;
+}
+
+type PlannedWrite = Pick<RowPlan, 'newEmployee' | 'update'> & { errors?: FieldErrors };
+
+function planCreation(changes: EmployeeChanges): PlannedWrite {
+  // The empty name reports a missing one together with the other required fields.
+  const { value, errors } = validateInput(newEmployeeSchema, { givenNames: '', ...changes });
+  return { newEmployee: value, errors };
+}
+
+function planUpdate(
+  changes: EmployeeChanges,
+  employee: RosterEmployee,
+  dates: ImportDates,
+): PlannedWrite {
+  if (Object.keys(changes).length === 0) return {};
+  const updatedEmployee = { ...employee, ...changes };
+  const wageValidFrom = getCurrentWageDate(updatedEmployee.hireDate, dates.wageValidFrom);
+  return {
+    update: { ...changes, id: employee.id, wageValidFrom },
+    errors: {
+      ...validateInput(infonavitCreditSchema, updatedEmployee).errors,
+      ...checkWageDate(changes, employee, wageValidFrom),
+    },
+  };
+}
+
+function listIssues(rowNumber: number, fieldErrors: FieldErrors): RosterIssue[] {
+  return Object.entries(fieldErrors).map(([field, error]) => ({
+    ...error,
+    rowNumber,
+    field: field as RosterField,
+  }));
+}
+
+export function createRowPlanner(
+  activeProjects: RosterProject[],
+  dates: ImportDates,
+): (match: RowMatch) => RowPlan {
+  const resolveProject = createProjectResolver(activeProjects);
+
+  return (match) => {
+    const { row, employee } = match;
+    const { rowNumber } = row;
+    if (match.error) {
+      return { rowNumber, changes: {}, errors: [...row.errors, match.error], warnings: [] };
+    }
+
+    const { project, errors: projectErrors, warnings: projectWarnings } = resolveProject(match);
+    const changes = { ...getChanges(row, employee), ...project };
+    const { errors: writeErrors, ...write } = employee
+      ? planUpdate(changes, employee, dates)
+      : planCreation(changes);
+    const ruleErrors = listIssues(rowNumber, {
+      ...writeErrors,
+      ...projectErrors,
+      ...checkStatus(match, dates.today),
+      ...checkCreditPercentage(changes, employee),
+    });
+
+    // An invalid cell has no value, so the rules would also report it as missing.
+    const errors = [
+      ...row.errors,
+      ...ruleErrors.filter(({ field }) => !row.errors.some((error) => error.field === field)),
+    ];
+    const warnings = listIssues(rowNumber, { ...checkTypos(changes), ...projectWarnings });
+    return { rowNumber, employee, changes, ...(errors.length === 0 && write), errors, warnings };
+  };
+}
