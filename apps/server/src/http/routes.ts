@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { registerAttendanceRoutes } from '../features/attendance/routes';
 import { registerAuthRoutes } from '../features/auth/routes';
 import { registerCompanyRoutes } from '../features/companies/routes';
+import { registerDashboardRoutes } from '../features/dashboard/routes';
 import { registerRosterRoutes } from '../features/employees/roster/routes';
 import { registerEmployeeRoutes } from '../features/employees/routes';
 import { registerFileRoutes } from '../features/files/routes';
@@ -30,6 +31,7 @@ export function registerRoutes(api: Api, services: Services): void {
   registerAttendanceRoutes(api);
   registerAuthRoutes(api, services);
   registerCompanyRoutes(api);
+  registerDashboardRoutes(api);
   registerEmployeeRoutes(api);
   registerFileRoutes(api, services);
   registerInvitationRoutes(api, services);
