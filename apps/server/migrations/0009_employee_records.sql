@@ -10,7 +10,8 @@ create table employee_identities (
   clabe text check (char_length(clabe) = 18),
   -- The credit's number. Nothing is withheld until the type and value are set too.
   infonavit_credit text,
-  infonavit_credit_type text,
+  infonavit_credit_type text
+    check (infonavit_credit_type in ('percentage', 'fixedFee', 'umiFactor')),
   -- A percentage of the SBC (20 is 20%), pesos a month, or a multiple of the UMI.
   infonavit_credit_value numeric(12, 4) check (infonavit_credit_value > 0),
   -- The first day of withholding. Null means from the hire date.
@@ -21,10 +22,7 @@ create table employee_identities (
   unique (company_id, curp),
   unique (company_id, nss),
   foreign key (company_id, id) references employees,
-  check (
-    (infonavit_credit_type is null) = (infonavit_credit_value is null)
-    and infonavit_credit_type in ('percentage', 'fixedFee', 'umiFactor')
-  )
+  check ((infonavit_credit_type is null) = (infonavit_credit_value is null))
 );
 
 alter table employee_identities enable row level security;

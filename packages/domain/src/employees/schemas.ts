@@ -15,6 +15,8 @@ import { splitFullName, type NameParts } from './names';
 /** LFT article 69 gives one day of rest for every six worked. */
 export const MAX_WORK_DAYS_PER_WEEK = 6;
 
+export const employeeIdentifierKinds = ['curp', 'rfc', 'nss', 'clabe'] as const;
+
 const nameSchema = createTextSchema(120);
 
 /** The editable columns of the `employees` table. */
@@ -47,6 +49,12 @@ export const employeeFieldsSchema = z.object({
   ...identityFieldsSchema.shape,
   dailyWage: positiveMoneySchema,
 });
+
+/** The app's form, which always has every field. */
+export const employeeFormSchema = employeeFieldsSchema
+  .extend({ employeeNumber: profileFieldsSchema.shape.employeeNumber.nullable() })
+  .check(...infonavitCreditChecks);
+export type EmployeeFormValues = z.infer<typeof employeeFormSchema>;
 
 /** `name` is split into its parts. It is ignored when `givenNames` is present. */
 export const employeeChangesSchema = employeeFieldsSchema.extend({ name: nameSchema }).partial();
@@ -114,3 +122,7 @@ export const employeeSchema = employeeProfileSchema.extend({
   wageValidFrom: z.string(),
 });
 export type Employee = z.infer<typeof employeeSchema>;
+
+export function hasConfidentialFields(employee: Employee | EmployeeProfile): employee is Employee {
+  return 'dailyWage' in employee;
+}

@@ -1,8 +1,70 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { isFilterEmpty, type EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/layout/Screen';
+import { EmptyState, NoResults } from '../../ui/query/EmptyState';
+import { PagedList } from '../../ui/query/PagedList';
+import { useHasAccess } from '../companies/companyContext';
+import { EmployeeFilterBar } from './EmployeeFilterBar';
+import { EmployeeRow } from './EmployeeRow';
+import { useEmployees } from './queries';
 
 export function EmployeesScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.sections.Employees')}>{null}</Screen>;
+  const navigation = useNavigation();
+  const canWrite = useHasAccess({ employees: 'write' });
+  const [filter, setFilter] = useState<EmployeeFilter>({});
+
+  function openForm(): void {
+    navigation.navigate('EmployeeForm', {});
+  }
+
+  function openRoster(): void {
+    navigation.navigate('Roster');
+  }
+
+  const noEmployees = (
+    <EmptyState
+      icon="account-group-outline"
+      title={t('employees.emptyTitle')}
+      message={t('employees.emptyMessage')}
+      action={{ label: t('employees.import'), isDisabled: !canWrite, onPress: openRoster }}
+      secondaryAction={{ label: t('employees.add'), isDisabled: !canWrite, onPress: openForm }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('common.sections.Employees')}
+      actions={
+        <>
+          <IconButton
+            icon="file-table-outline"
+            label={t('employees.importOrExport')}
+            onPress={openRoster}
+          />
+          <IconButton
+            icon="plus"
+            label={t('employees.new')}
+            isDisabled={!canWrite}
+            onPress={openForm}
+          />
+        </>
+      }
+    >
+      <EmployeeFilterBar onChange={setFilter} />
+      <PagedList
+        query={useEmployees(filter)}
+        emptyState={isFilterEmpty(filter) ? noEmployees : <NoResults />}
+        renderRow={(employee) => (
+          <EmployeeRow
+            employee={employee}
+            onPress={() => navigation.navigate('Employee', { employeeId: employee.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
 }

@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { createMember, createTestCompany } from '@workforce/server/test/factories/companies';
 import { createPlant } from '@workforce/server/test/factories/plants';
-import { fillField, openSection, pressButton, pressText } from '../../../../test/interactions';
+import {
+  fillField,
+  openSection,
+  pressButton,
+  pressOption,
+  pressText,
+} from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 
 async function openPlants(company, member = company.owner) {
   const app = await renderSignedInApp(member, company);
   await openSection('Projects');
+  await pressOption('Plants');
   return app;
 }
 

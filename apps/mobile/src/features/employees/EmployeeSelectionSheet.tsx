@@ -1,0 +1,114 @@
+import { NavigationContext } from '@react-navigation/native';
+import { isFilterEmpty, type EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
+import { use, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Sheet } from '../../ui/layout/Sheet';
+import { EmptyState, NoResults } from '../../ui/query/EmptyState';
+import { PagedList } from '../../ui/query/PagedList';
+import { spacing } from '../../ui/theme';
+import { EmployeeFilterBar } from './EmployeeFilterBar';
+import { EmployeeRow } from './EmployeeRow';
+import { useEmployees, useFetchEmployeeIds } from './queries';
+
+interface EmployeeSelectionSheetProps {
+  title: string;
+  selectedIds: string[];
+  /** Offers only this project's employees. */
+  projectId?: string;
+  /** The bottom button. By default it closes the sheet. */
+  action?: ButtonProps;
+  onChange: (selectedIds: string[]) => void;
+  onClose: () => void;
+}
+
+/** A choice of many employees. The selection is kept when the search or a filter changes. */
+export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): ReactNode {
+  const { title, selectedIds, projectId, action, onChange, onClose } = props;
+  const { t } = useTranslation();
+  const navigation = use(NavigationContext);
+  const fetchEmployeeIds = useFetchEmployeeIds();
+  const [userFilter, setUserFilter] = useState<EmployeeFilter>({});
+  const filter: EmployeeFilter = { projectId, status: 'notTerminated', ...userFilter };
+  const query = useEmployees(filter);
+  const selectedIdSet = new Set(selectedIds);
+  const isOneProject = projectId !== undefined;
+
+  function toggleEmployee(employeeId: string): void {
+    onChange(
+      selectedIdSet.has(employeeId)
+        ? selectedIds.filter((id) => id !== employeeId)
+        : [...selectedIds, employeeId],
+    );
+  }
+
+  async function selectAllMatches(): Promise<void> {
+    onChange([...new Set([...selectedIds, ...(await fetchEmployeeIds(filter))])]);
+  }
+
+  return (
+    <Sheet title={title} isFullHeight onClose={onClose}>
+      {/* A sheet's content renders outside the navigator, which the filters' own sheets need. */}
+      <NavigationContext value={navigation}>
+        <EmployeeFilterBar isSearchOnly={isOneProject} onChange={setUserFilter} />
+      </NavigationContext>
+      <PagedList
+        query={query}
+        emptyState={
+          isFilterEmpty(userFilter) ? (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('employees.emptyTitle')}
+              message={t('employees.selection.emptyMessage')}
+            />
+          ) : (
+            <NoResults />
+          )
+        }
+        renderRow={(employee) => (
+          <EmployeeRow
+            employee={employee}
+            isProjectHidden={isOneProject}
+            selection={{ role: 'checkbox', isSelected: selectedIdSet.has(employee.id) }}
+            onPress={() => toggleEmployee(employee.id)}
+          />
+        )}
+      />
+      <View style={styles.selectionBar}>
+        <AppText aria-live="polite" variant="secondary" style={styles.count}>
+          {t('employees.selection.count', { count: selectedIds.length })}
+        </AppText>
+        {selectedIds.length > 0 && (
+          <Button
+            variant="text"
+            label={t('employees.selection.clear')}
+            onPress={() => onChange([])}
+          />
+        )}
+        <Button
+          variant="text"
+          label={t('employees.selection.selectAll')}
+          isDisabled={!query.data?.length}
+          requiresConnection
+          onPress={selectAllMatches}
+        />
+      </View>
+      <View style={styles.footer}>
+        <Button {...(action ?? { label: t('common.done'), onPress: onClose })} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  selectionBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  count: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

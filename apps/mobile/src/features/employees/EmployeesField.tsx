@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { FieldProps } from '../../ui/form/field';
+import { PickerField } from '../../ui/form/PickerField';
+import { EmployeeSelectionSheet } from './EmployeeSelectionSheet';
+
+/** A choice of many employees. The form value is the array of their ids. */
+export function EmployeesField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output>,
+): ReactNode {
+  const { form, name, label, hint } = props;
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const selectedIds: string[] = field.value ?? [];
+  const count = selectedIds.length;
+
+  return (
+    <PickerField
+      label={label}
+      hint={hint}
+      icon="account-multiple-plus-outline"
+      error={fieldState.error?.message}
+      valueLabel={count > 0 ? t('employees.count', { count }) : undefined}
+      renderPicker={(closePicker) => (
+        <EmployeeSelectionSheet
+          title={label}
+          selectedIds={selectedIds}
+          onChange={field.onChange}
+          onClose={closePicker}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { getLocalDate } from '@workforce/domain/calendar';
+import {
+  employeeFormSchema,
+  employeeIdentifierKinds,
+  type EmployeeFormValues,
+} from '@workforce/domain/employees/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNewRecordId } from '../../../device/hooks';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { FormScreen } from '../../../ui/form/FormScreen';
+import { getChangedFields } from '../../../ui/form/getChangedFields';
+import { IdentifierField } from '../../../ui/form/IdentifierField';
+import { TextField } from '../../../ui/form/TextField';
+import { useZodForm } from '../../../ui/form/useZodForm';
+import { Section } from '../../../ui/layout/Section';
+import { useCompany, useHasAccess } from '../../companies/companyContext';
+import { useCreateEmployee, useUpdateEmployee } from '../queries';
+import { EmploymentFields } from './EmploymentFields';
+import { createEmptyValues, mapEmployeeToValues } from './formValues';
+import { InfonavitCreditFields } from './InfonavitCreditFields';
+
+const nameFields = ['givenNames', 'paternalSurname', 'maternalSurname'] as const;
+
+export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeForm'>): ReactNode {
+  const { employee } = route.params;
+  const { t } = useTranslation();
+  const { timeZone } = useCompany();
+  const canWrite = useHasAccess({ employees: 'write' });
+  const newEmployeeId = useNewRecordId();
+  const createEmployee = useCreateEmployee();
+  const updateEmployee = useUpdateEmployee();
+  const form = useZodForm(
+    employeeFormSchema,
+    employee
+      ? mapEmployeeToValues(employee)
+      : createEmptyValues(getLocalDate(new Date(), timeZone)),
+  );
+
+  async function saveEmployee(values: EmployeeFormValues): Promise<void> {
+    if (employee) {
+      const fields = {
+        ...values,
+        employeeNumber: values.employeeNumber ?? employee.employeeNumber,
+      };
+      await updateEmployee.mutateAsync({ id: employee.id, ...getChangedFields(employee, fields) });
+    } else {
+      await createEmployee.mutateAsync({ id: newEmployeeId, ...values });
+      navigation.replace('Employee', { employeeId: newEmployeeId });
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(employee ? 'employees.edit' : 'employees.new')}
+      form={form}
+      isReadOnly={!canWrite}
+      onSubmit={saveEmployee}
+    >
+      <Section>
+        {nameFields.map((name) => (
+          <TextField
+            key={name}
+            form={form}
+            name={name}
+            kind="name"
+            isNullable={name !== 'givenNames'}
+            label={t(`employees.fields.${name}`)}
+          />
+        ))}
+      </Section>
+      <EmploymentFields form={form} employee={employee} />
+      <Section title={t('employees.identifiers')} footnote={t('employees.form.identifiersHint')}>
+        {employeeIdentifierKinds.map((kind) => (
+          <IdentifierField
+            key={kind}
+            form={form}
+            name={kind}
+            kind={kind}
+            isNullable
+            label={t(`employees.fields.${kind}`)}
+          />
+        ))}
+      </Section>
+      <InfonavitCreditFields form={form} />
+    </FormScreen>
+  );
+}
