@@ -10,8 +10,11 @@ export type InfonavitCreditType = (typeof infonavitCreditTypes)[number];
 
 const MAX_PERCENTAGE = 100;
 
-/** A positive decimal that fits `numeric(12, 4)`, normalized to four decimals. */
-const creditValueSchema = z
+/** Pesos and centavos, as typed or as normalized to four decimals. */
+const FEE_PATTERN = /^\d+(\.\d|\.\d\d|\.\d\d00)?$/;
+
+/** A positive decimal that fits `numeric(12, 4)`. */
+export const creditValueSchema = z
   .string()
   .trim()
   .refine(
@@ -20,14 +23,15 @@ const creditValueSchema = z
       'INVALID_CREDIT_VALUE',
       'must be a positive decimal string with at most 8 digits and 4 decimals',
     ),
-  )
-  .transform((text) => new Decimal(text).toFixed(4));
+  );
 
 export const infonavitFieldsSchema = z.object({
   /** The credit's number. Nothing is withheld until the type and value are set too. */
   infonavitCredit: createTextSchema(30).nullable(),
   infonavitCreditType: z.enum(infonavitCreditTypes).nullable(),
-  infonavitCreditValue: creditValueSchema.nullable(),
+  infonavitCreditValue: creditValueSchema
+    .transform((text) => new Decimal(text).toFixed(4))
+    .nullable(),
   /** The first day of withholding. Null means from the hire date. */
   infonavitStartDate: dateSchema.nullable(),
 });
@@ -57,6 +61,13 @@ export const infonavitCreditChecks: CreditCheck[] = [
     describeIssue('TOO_BIG', `a percentage must be at most ${MAX_PERCENTAGE}`, {
       path: ['infonavitCreditValue'],
       parameters: { maximum: MAX_PERCENTAGE },
+    }),
+  ),
+  z.refine(
+    ({ infonavitCreditType, infonavitCreditValue }) =>
+      infonavitCreditType !== 'fixedFee' || FEE_PATTERN.test(infonavitCreditValue ?? ''),
+    describeIssue('INVALID_AMOUNT', 'a fixedFee must have at most 2 decimals', {
+      path: ['infonavitCreditValue'],
     }),
   ),
 ];

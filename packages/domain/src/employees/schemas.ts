@@ -6,6 +6,7 @@ import { createTextSchema, idSchema } from '../text';
 import { describeIssue } from '../validation';
 import { directoryEntrySchema } from './directorySchemas';
 import {
+  creditValueSchema,
   infonavitCreditChecks,
   infonavitCreditTypes,
   infonavitFieldsSchema,
@@ -52,7 +53,11 @@ export const employeeFieldsSchema = z.object({
 
 /** The app's form, which always has every field. */
 export const employeeFormSchema = employeeFieldsSchema
-  .extend({ employeeNumber: profileFieldsSchema.shape.employeeNumber.nullable() })
+  .extend({
+    employeeNumber: profileFieldsSchema.shape.employeeNumber.nullable(),
+    // Not normalized, so that a fee typed as 1.250 is rejected and not read as 1.25.
+    infonavitCreditValue: creditValueSchema.nullable(),
+  })
   .check(...infonavitCreditChecks);
 export type EmployeeFormValues = z.infer<typeof employeeFormSchema>;
 

@@ -39,11 +39,15 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
 
   async function saveEmployee(values: EmployeeFormValues): Promise<void> {
     if (employee) {
-      const fields = {
-        ...values,
-        employeeNumber: values.employeeNumber ?? employee.employeeNumber,
-      };
-      await updateEmployee.mutateAsync({ id: employee.id, ...getChangedFields(employee, fields) });
+      const { employeeNumber, ...changes } = getChangedFields(
+        mapEmployeeToValues(employee),
+        values,
+      );
+      await updateEmployee.mutateAsync({
+        ...changes,
+        id: employee.id,
+        employeeNumber: employeeNumber ?? undefined,
+      });
     } else {
       await createEmployee.mutateAsync({ id: newEmployeeId, ...values });
       navigation.replace('Employee', { employeeId: newEmployeeId });
