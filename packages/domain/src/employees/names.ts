@@ -7,9 +7,6 @@ export interface NameParts {
 /** Words that belong to the word after them. A CURP skips them. */
 const PARTICLE_PATTERN = /^(?:DAS?|DEL?|DER|DI|EL|LAS?|LES?|LOS|MA?C|V[AO]N|Y)$/;
 
-/** These also belong to the word after them, but a CURP takes its letters from them. */
-const PREFIX_PATTERN = /^(?:SAN|SANTA)$/;
-
 /** A CURP skips these when another given name follows. */
 const COMMON_GIVEN_NAME_PATTERN = /^(?:MARIA|MA?\.?|JOSE|J\.?)$/;
 
@@ -34,8 +31,8 @@ function splitTerms(text: string): string[] {
     terms.push(isTermOpen ? `${terms.pop()} ${word}` : word);
     const letters = convertToCurpAlphabet(word);
     // As the first word, Santa is a given name.
-    isTermOpen =
-      PARTICLE_PATTERN.test(letters) || (terms.length > 1 && PREFIX_PATTERN.test(letters));
+    const isPrefix = letters === 'SAN' || (letters === 'SANTA' && terms.length > 1);
+    isTermOpen = isPrefix || PARTICLE_PATTERN.test(letters);
   }
   return terms;
 }
