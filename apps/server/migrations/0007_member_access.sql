@@ -38,25 +38,35 @@ select
 from members;
 grant select on member_access to workforce_app;
 
--- The first statement of every request. It reads the caller's access, then drops to the
--- unprivileged role for the rest of the transaction. `is_owner` is null for a non-member.
-create function begin_request(
-  request_user_id uuid, request_session_id uuid, request_company_id uuid, request_time text,
-  out is_session_active boolean, out is_owner boolean, out granted_levels jsonb,
-  out employee_id uuid
-)
+-- The first statement of every transaction. For a user, it reads their access and then drops to the
+-- unprivileged role for the rest of the transaction. It returns null unless the session is active.
+create function prepare_transaction(
+  clock_time text, caller_user_id uuid, caller_session_id uuid, target_company_id uuid
+) returns json
 language plpgsql as $$
+declare
+  caller_access json;
+  -- An assignment evaluates set_config without the executor that PERFORM would start.
+  setting text;
 begin
-  select true, access.is_owner, access.granted_levels, access.employee_id
-  into is_session_active, is_owner, granted_levels, employee_id
-  from sessions
-  left join member_access as access
-    on access.company_id = request_company_id and access.user_id = request_user_id
-  where sessions.id = request_session_id;
+  setting := set_config('app.now', clock_time, true);
+  setting := set_config('app.changes', '[]', true);
+  -- Policies inflate cost estimates, and compiling then takes longer than the query.
+  setting := set_config('jit', 'off', true);
+  if caller_user_id is null then
+    return null;
+  end if;
 
-  perform
-    set_config('app.user_id', request_user_id::text, true),
-    set_config('app.now', request_time, true),
-    set_config('role', 'workforce_app', true);
+  select json_build_object(
+    'isOwner', is_owner, 'grantedLevels', granted_levels, 'employeeId', employee_id
+  )
+  into caller_access
+  from sessions
+  left join member_access on company_id = target_company_id and member_access.user_id = caller_user_id
+  where sessions.id = caller_session_id;
+
+  setting := set_config('app.user_id', caller_user_id::text, true);
+  setting := set_config('role', 'workforce_app', true);
+  return caller_access;
 end $$;
-revoke execute on function begin_request from workforce_app;
+revoke execute on function prepare_transaction from workforce_app;

@@ -64,7 +64,7 @@ export async function createServices(options: ServiceOptions): Promise<Services>
     logger,
     db,
     auxiliaryPool,
-    transactions: createTransactions(db, clock, publishChanges),
+    transactions: createTransactions(requestPool, clock, publishChanges),
     fileStore: createEncryptedFileStore(options.fileStore, options.fileEncryptionKey),
     rateLimiter: createRateLimiter(auxiliaryPool),
     tokenSigner: await createTokenSigner(options.tokenSecret, clock),

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './schema.generated';
@@ -6,6 +6,9 @@ import type { DB } from './schema.generated';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+
+// Shared, because it memoizes the names that it converts.
+const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
 /** Rows hold dates, times and instants in the API's own formats. `numeric` is already a string. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -36,9 +39,9 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+export function createDatabase(pool: PostgresPool): Database {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [camelCasePlugin],
   });
 }

@@ -40,8 +40,9 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
   direction: 'asc' | 'desc' = 'asc',
 ): Promise<Page<Row>> {
   const columns = sortColumns.map((column) => sql.ref(column));
-  // The extra row tells whether another page follows.
-  let pageQuery = query.limit(limit + 1);
+  // The extra row tells whether another page follows. With a parameter here, a prepared
+  // statement would be planned anew each time.
+  let pageQuery = query.limit(sql.lit(limit + 1));
   for (const column of columns) pageQuery = pageQuery.orderBy(column, direction);
   if (cursor) {
     const values = decodeCursor(cursor, columns.length);

@@ -48,3 +48,9 @@ it('serves the next request after a connection is lost in a transaction', async 
   await expect(transaction).rejects.toThrow();
   expect((await company.owner.get('/plants')).status).toBe(200);
 });
+
+it('rejects a query that is sent after its transaction has ended', async () => {
+  const { db } = await transactions.runAsSystem(async (context) => context);
+
+  await expect(sql`select 1`.execute(db)).rejects.toThrow('after its transaction ended');
+});

@@ -2,15 +2,24 @@ import { resolveAccessLevels, type AccessLevels } from '@workforce/domain/access
 import type { ChangeEvent } from '@workforce/domain/entities';
 import { NotFoundError, UnauthorizedError } from '@workforce/domain/errors';
 import { sql, type IsolationLevel } from 'kysely';
+import pg from 'pg';
 import type { Clock } from '../adapters/clock';
 import type { Caller, CompanyContext, SystemContext, UserContext } from './context';
-import type { Database } from './database';
+import { withTransactionDatabase } from './transactionDatabase';
 
 type Work<Context, Result> = (context: Context) => Promise<Result>;
 
-interface CompanyScope extends Caller {
-  companyId: string;
+export interface TransactionOptions {
   isolationLevel?: IsolationLevel;
+  /**
+   * Prepares each statement once per connection. For frequent, small requests, where planning
+   * costs more than executing. Not for bulk work: a plan made while a table was small stays slow.
+   */
+  reusesPlans?: boolean;
+}
+
+interface CompanyScope extends Caller, TransactionOptions {
+  companyId: string;
 }
 
 /** Each method runs `work` in one transaction, and publishes its changes after the commit. */
@@ -20,74 +29,85 @@ export interface Transactions {
   runAsMember<Result>(scope: CompanyScope, work: Work<CompanyContext, Result>): Promise<Result>;
 }
 
-interface RequestAccess {
-  isSessionActive: boolean | null;
+/** The result of the SQL function `prepare_transaction`. */
+interface CallerAccess {
+  /** Null for a user who is not a member. */
   isOwner: boolean | null;
   grantedLevels: Partial<AccessLevels>;
   employeeId: string | null;
 }
 
-async function beginRequest(
-  { db, now }: SystemContext,
-  { userId, sessionId }: Caller,
-  companyId: string | null,
-): Promise<RequestAccess> {
-  const { rows } = await sql<RequestAccess>`
-    select * from begin_request(${userId}, ${sessionId}, ${companyId}, ${now.toISOString()})
-  `.execute(db);
-  const access = rows[0];
-  if (!access?.isSessionActive) {
+/** Two statements share one round trip only without parameters, so values are escaped literals. */
+async function runStatementPair(
+  client: pg.PoolClient,
+  first: string,
+  second: string,
+): Promise<[pg.QueryResult, pg.QueryResult]> {
+  return (await client.query(`${first}; ${second}`)) as unknown as [pg.QueryResult, pg.QueryResult];
+}
+
+async function beginTransaction(
+  client: pg.PoolClient,
+  scope: Partial<CompanyScope>,
+  now: Date,
+): Promise<CallerAccess> {
+  const { userId, sessionId, companyId, isolationLevel = 'read committed' } = scope;
+  const literals = [now.toISOString(), userId, sessionId, companyId].map((value) =>
+    value ? pg.escapeLiteral(value) : 'null',
+  );
+  const [, { rows }] = await runStatementPair(
+    client,
+    `begin isolation level ${isolationLevel}`,
+    `select prepare_transaction(${literals.join(', ')}) as access`,
+  );
+  if (userId && !rows[0].access) {
     throw new UnauthorizedError('SESSION_REVOKED', `session ${sessionId} has ended`);
   }
-  return access;
+  return rows[0].access;
+}
+
+/** Reading the changes also fails an aborted transaction, which COMMIT alone rolls back silently. */
+async function commitTransaction(client: pg.PoolClient): Promise<ChangeEvent[]> {
+  const [{ rows }] = await runStatementPair(client, 'show app.changes', 'commit');
+  return JSON.parse(rows[0]['app.changes']);
 }
 
 export function createTransactions(
-  database: Database,
+  pool: pg.Pool,
   clock: Clock,
   publishChanges: (changes: ChangeEvent[]) => void,
 ): Transactions {
   async function runTransaction<Result>(
-    work: Work<SystemContext, Result>,
-    isolationLevel: IsolationLevel = 'read committed',
+    scope: Partial<CompanyScope>,
+    work: (context: SystemContext, access: CallerAccess) => Promise<Result>,
   ): Promise<Result> {
-    const { result, changes } = await database
-      .transaction()
-      .setIsolationLevel(isolationLevel)
-      .execute(async (db) => {
-        const result = await work({ db, now: clock.getCurrentTime() });
-        const { rows } = await sql<{ changes: ChangeEvent[] | null }>`
-          select nullif(current_setting('app.changes', true), '')::json as changes
-        `.execute(db);
-        return { result, changes: rows[0]?.changes ?? [] };
-      });
-    publishChanges(changes);
-    return result;
+    const client = await pool.connect();
+    let isConnectionBroken = false;
+    try {
+      const now = clock.getCurrentTime();
+      const access = await beginTransaction(client, scope, now);
+      const result = await withTransactionDatabase(client, scope.reusesPlans ?? false, (db) =>
+        work({ db, now }, access),
+      );
+      publishChanges(await commitTransaction(client));
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (isConnectionBroken = true));
+      throw error;
+    } finally {
+      client.release(isConnectionBroken);
+    }
   }
 
   return {
-    runAsSystem: (work) =>
-      runTransaction(async (context) => {
-        await sql`select set_config('app.now', ${context.now.toISOString()}, true)`.execute(
-          context.db,
-        );
-        return work(context);
-      }),
+    runAsSystem: (work) => runTransaction({}, (context) => work(context)),
 
     runAsUser: (caller, work) =>
-      runTransaction(async (context) => {
-        await beginRequest(context, caller, null);
-        return work({ ...context, userId: caller.userId });
-      }),
+      runTransaction(caller, (context) => work({ ...context, userId: caller.userId })),
 
     runAsMember: (scope, work) =>
-      runTransaction(async (context) => {
+      runTransaction(scope, (context, { isOwner, grantedLevels, employeeId }) => {
         const { userId, companyId } = scope;
-        const { isOwner, grantedLevels, employeeId } = await beginRequest(
-          context,
-          scope,
-          companyId,
-        );
         if (isOwner === null) throw new NotFoundError('company', companyId);
 
         const accessLevels = resolveAccessLevels(grantedLevels, isOwner);
@@ -97,7 +117,7 @@ export function createTransactions(
           companyId,
           member: { isOwner, accessLevels, employeeId },
         });
-      }, scope.isolationLevel),
+      }),
   };
 }
 

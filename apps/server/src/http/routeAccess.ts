@@ -2,17 +2,16 @@ import { assertAccessRule, type AccessRule } from '@workforce/domain/access';
 import { UnauthorizedError } from '@workforce/domain/errors';
 import { parseInput } from '@workforce/domain/validation';
 import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
-import type { IsolationLevel } from 'kysely';
 import type { Caller, CompanyContext, UserContext } from '../database/context';
+import type { TransactionOptions } from '../database/transactions';
 import { verifyAccessToken } from '../features/auth/accessTokens';
 import type { Services } from '../services';
 import { companyParamsSchema, type Api } from './api';
 
 declare module 'fastify' {
-  interface FastifyContextConfig {
+  interface FastifyContextConfig extends TransactionOptions {
     /** `user` is anyone signed in. An `AccessRule` applies to the company in the path. */
     access?: 'public' | 'user' | AccessRule;
-    isolationLevel?: IsolationLevel;
   }
 
   interface FastifyRequest {
@@ -33,7 +32,7 @@ async function authenticateRequest(services: Services, request: FastifyRequest):
 }
 
 function protectRoute(api: Api, services: Services, route: RouteOptions): void {
-  const { access, isolationLevel } = route.config ?? {};
+  const { access, isolationLevel, reusesPlans } = route.config ?? {};
   if (!access) throw new Error(`route ${route.method} ${route.url} has no config.access`);
   if (access === 'public') return;
 
@@ -57,7 +56,7 @@ function protectRoute(api: Api, services: Services, route: RouteOptions): void {
     }
 
     const { companyId } = parseInput(companyParamsSchema, request.params);
-    const scope = { ...request.caller, companyId, isolationLevel };
+    const scope = { ...request.caller, companyId, isolationLevel, reusesPlans };
     return services.transactions.runAsMember(scope, (context) => {
       assertAccessRule(context.member, access);
       request.context = context;
