@@ -3,7 +3,7 @@ import type { Plant } from '@workforce/domain/projects/plantSchemas';
 import type { Project } from '@workforce/domain/projects/schemas';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Toolbar } from '../../ui/layout/Toolbar';
 import { SearchField } from '../../ui/SearchField';
 import { spacing } from '../../ui/theme';
@@ -47,7 +47,13 @@ export function EmployeeFilterBar({ isSearchOnly, onChange }: EmployeeFilterBarP
         onSearch={(search) => onChange((filter) => ({ ...filter, search }))}
       />
       {hasProjects && !isSearchOnly && (
-        <View style={styles.chips}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.chipScroller}
+          contentContainerStyle={styles.chips}
+        >
           <PlantFilter plant={plant} onChange={(value) => changeAssignment({ plant: value })} />
           <ProjectFilter
             project={project}
@@ -58,7 +64,7 @@ export function EmployeeFilterBar({ isSearchOnly, onChange }: EmployeeFilterBarP
             isUnassigned={isUnassigned}
             onChange={(value) => changeAssignment({ isUnassigned: value })}
           />
-        </View>
+        </ScrollView>
       )}
     </Toolbar>
   );
@@ -66,5 +72,6 @@ export function EmployeeFilterBar({ isSearchOnly, onChange }: EmployeeFilterBarP
 
 const styles = StyleSheet.create({
   // The chips' touch targets are taller than the chips, and already provide the vertical space.
-  chips: { flexDirection: 'row', gap: spacing.sm, marginVertical: -spacing.xs },
+  chipScroller: { marginVertical: -spacing.xs, marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -2,16 +2,14 @@ import { NavigationContext } from '@react-navigation/native';
 import { isFilterEmpty, type EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../ui/AppText';
-import { Button, type ButtonProps } from '../../ui/Button';
+import type { ButtonProps } from '../../ui/Button';
 import { Sheet } from '../../ui/layout/Sheet';
 import { EmptyState, NoResults } from '../../ui/query/EmptyState';
 import { PagedList } from '../../ui/query/PagedList';
-import { spacing } from '../../ui/theme';
 import { EmployeeFilterBar } from './EmployeeFilterBar';
 import { EmployeeRow } from './EmployeeRow';
 import { useEmployees, useFetchEmployeeIds } from './queries';
+import { SelectionFooter } from './SelectionFooter';
 
 interface EmployeeSelectionSheetProps {
   title: string;
@@ -76,39 +74,13 @@ export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): Reac
           />
         )}
       />
-      <View style={styles.selectionBar}>
-        <AppText aria-live="polite" variant="secondary" style={styles.count}>
-          {t('employees.selection.count', { count: selectedIds.length })}
-        </AppText>
-        {selectedIds.length > 0 && (
-          <Button
-            variant="text"
-            label={t('employees.selection.clear')}
-            onPress={() => onChange([])}
-          />
-        )}
-        <Button
-          variant="text"
-          label={t('employees.selection.selectAll')}
-          isDisabled={!query.data?.length}
-          requiresConnection
-          onPress={selectAllMatches}
-        />
-      </View>
-      <View style={styles.footer}>
-        <Button {...(action ?? { label: t('common.done'), onPress: onClose })} />
-      </View>
+      <SelectionFooter
+        selectedCount={selectedIds.length}
+        hasMatches={Boolean(query.data?.length)}
+        action={action ?? { label: t('common.done'), onPress: onClose }}
+        onSelectAll={selectAllMatches}
+        onClear={() => onChange([])}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  selectionBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-  },
-  count: { flex: 1 },
-  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

@@ -19,9 +19,10 @@ export function InvitationRow({ employeeId }: { employeeId: string }): ReactNode
       <Row
         title={t('members.invitations.invitation')}
         subtitle={invitation.email}
-        trailing={<InvitationStatusChip invitation={invitation} />}
         onPress={() => setOpenInvitationId(invitation.id)}
-      />
+      >
+        <InvitationStatusChip invitation={invitation} />
+      </Row>
       {openInvitationId === invitation.id && (
         <InvitationSheet invitation={invitation} onClose={() => setOpenInvitationId(undefined)} />
       )}

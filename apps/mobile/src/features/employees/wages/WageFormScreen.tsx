@@ -11,6 +11,8 @@ import { useZodForm } from '../../../ui/form/useZodForm';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { useCompany, useHasAccess } from '../../companies/companyContext';
+import { EmployeeRow } from '../EmployeeRow';
+import { useEmployee } from '../queries';
 import { useSetWage } from './queries';
 import { RemoveWageButton } from './RemoveWageButton';
 
@@ -21,6 +23,7 @@ export function WageFormScreen({ route, navigation }: ScreenProps<'WageForm'>): 
   const { formatDate } = useFormatter();
   const { timeZone } = useCompany();
   const canWrite = useHasAccess({ employees: 'write' });
+  const employee = useEmployee(employeeId).data;
   const setWage = useSetWage(employeeId);
   const form = useZodForm(
     wageFieldsSchema,
@@ -34,6 +37,11 @@ export function WageFormScreen({ route, navigation }: ScreenProps<'WageForm'>): 
       isReadOnly={!canWrite}
       onSubmit={(fields) => setWage.mutateAsync(fields)}
     >
+      {employee && (
+        <Section>
+          <EmployeeRow employee={employee} />
+        </Section>
+      )}
       <Section footnote={t('employees.wages.payrollHint')}>
         <TextField
           form={form}
