@@ -1,3 +1,4 @@
+import { Decimal, serializeMoney } from '../money';
 import type { DeductionName, ImssBranch, LineAmounts } from './lineSchemas';
 
 export type DeductionPartName =
@@ -28,4 +29,8 @@ export function listDeductionParts(line: LineAmounts, deduction: DeductionName):
     ],
   };
   return partsByDeduction[deduction].filter(({ amount }) => Number(amount) !== 0);
+}
+
+export function sumDeductions({ isr, imss, infonavit }: LineAmounts): string {
+  return serializeMoney(Decimal.sum(isr, imss, infonavit));
 }

@@ -52,7 +52,6 @@ const breakdownSchema = z.object({
     imss: z.string(),
     infonavit: z.string(),
   }),
-  baseDays: z.number(),
   absenceDates: z.array(z.string()),
   wages: z.array(z.object({ validFrom: z.string(), dailyWage: z.string() })),
   isMinimumWage: z.boolean(),

@@ -51,6 +51,10 @@ export const newPeriodSchema = z
   );
 export type NewPeriod = z.infer<typeof newPeriodSchema>;
 
+/** `netTotal` is the total that the approver saw. Someone may have recalculated it since. */
+export const approvalQuerySchema = z.object({ netTotal: z.string().max(30).optional() });
+export type ApprovalQuery = z.infer<typeof approvalQuerySchema>;
+
 export const periodDatesSchema = z.object({
   start: z.string(),
   end: z.string(),

@@ -1,1 +1,24 @@
-export const payrollScreens = {};
+import type { LineFilter, PayrollLine } from '@workforce/domain/payroll/lineSchemas';
+import { LineFormScreen } from './lines/LineFormScreen';
+import { LineScreen } from './lines/LineScreen';
+import { LineSearchScreen } from './lines/LineSearchScreen';
+import { PeriodFormScreen } from './periods/PeriodFormScreen';
+import { PeriodScreen } from './periods/PeriodScreen';
+
+declare module '../../navigation/screenParams' {
+  interface ScreenParams {
+    PayrollLine: { line: PayrollLine };
+    PayrollLineForm: { line: PayrollLine };
+    PayrollLineSearch: { periodId: string; filter?: LineFilter };
+    PayrollPeriod: { periodId: string };
+    PayrollPeriodForm: undefined;
+  }
+}
+
+export const payrollScreens = {
+  PayrollLine: LineScreen,
+  PayrollLineForm: LineFormScreen,
+  PayrollLineSearch: LineSearchScreen,
+  PayrollPeriod: PeriodScreen,
+  PayrollPeriodForm: PeriodFormScreen,
+};

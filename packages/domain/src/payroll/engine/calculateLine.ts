@@ -73,7 +73,6 @@ export function calculateLine(rules: PeriodRules, input: LineInput): LineResult 
         imss: serializeMoney(imss.total),
         infonavit: serializeMoney(infonavitTotal),
       },
-      baseDays: earnings.baseDays,
       absenceDates: days.filter((day) => day.isAbsent).map((day) => day.date),
       wages: earnings.wages,
       isMinimumWage,

@@ -9,7 +9,6 @@ const DAYS_PER_WEEK = 7;
 const FACTOR_DECIMAL_COUNT = 10;
 
 export interface Earnings {
-  baseDays: number;
   /** By law. `daysWorked` is the entered value instead, if there is one. */
   paidDays: Decimal;
   daysWorked: Decimal;
@@ -79,5 +78,5 @@ export function calculateEarnings(
   }));
 
   const gross = roundMoney(daysWorked.times(dailyWage));
-  return { baseDays, paidDays, daysWorked, wages, dailyWage, gross };
+  return { paidDays, daysWorked, wages, dailyWage, gross };
 }

@@ -111,6 +111,10 @@ export type TableEntry = z.infer<typeof tableEntrySchema>;
 export const parameterEntrySchema = z.union([scalarEntrySchema, tableEntrySchema]);
 export type ParameterEntry = ScalarEntry | TableEntry;
 
+export function isScalarEntry(entry: ParameterEntry): entry is ScalarEntry {
+  return typeof entry.value === 'string';
+}
+
 /** A parameter with no entry in force on `date`, and the latest `value`, which was used instead. */
 export const expiredParameterSchema = z.object({
   name: z.enum(scalarParameterNames),

@@ -58,6 +58,16 @@ describe('after Calculate', () => {
   });
 });
 
+it('rejects Approve of a netTotal that someone has recalculated since', async () => {
+  const { company, period } = await createPayroll({ status: 'calculated' });
+  await createEmployee(company);
+  await sendPeriodAction(company.owner, period, 'calculate');
+
+  const response = await sendPeriodAction(company.owner, period, 'approve?netTotal=5684.26');
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'CONCURRENT_UPDATE' } });
+});
+
 describe('an expired UMA', () => {
   const february = { status: 'calculated', start: '2027-02-01', end: '2027-02-15' };
 

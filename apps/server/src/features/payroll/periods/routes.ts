@@ -1,5 +1,9 @@
 import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
-import { newPeriodSchema, periodSchema } from '@workforce/domain/payroll/periodSchemas';
+import {
+  approvalQuerySchema,
+  newPeriodSchema,
+  periodSchema,
+} from '@workforce/domain/payroll/periodSchemas';
 import {
   companyParamsSchema,
   emptyResponseSchema,
@@ -48,8 +52,8 @@ export function registerPeriodRoutes(api: Api): void {
 
   api.post('/companies/:companyId/payroll-periods/:id/approve', {
     config: { access: { payroll: 'approve' }, isolationLevel: 'repeatable read' },
-    schema: periodRouteSchema,
-    handler: ({ context, params }) => approvePeriod(context, params.id),
+    schema: { ...periodRouteSchema, querystring: approvalQuerySchema },
+    handler: ({ context, params, query }) => approvePeriod(context, params.id, query),
   });
 
   api.post('/companies/:companyId/payroll-periods/:id/close', {

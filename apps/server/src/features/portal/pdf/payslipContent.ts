@@ -1,6 +1,6 @@
-import { Decimal, serializeMoney } from '@workforce/domain/money';
 import {
   listDeductionParts,
+  sumDeductions,
   type DeductionPartName,
 } from '@workforce/domain/payroll/deductionParts';
 import { getPeriodLength, type Frequency } from '@workforce/domain/payroll/frequency';
@@ -96,7 +96,6 @@ export function getEarningsTable({ gross, breakdown: { wages } }: Payslip): Conc
 }
 
 export function getDeductionsTable(payslip: Payslip): ConceptTable {
-  const total = serializeMoney(Decimal.sub(payslip.gross, payslip.net));
   return {
     heading: 'Deducciones',
     concepts: deductionNames.map((deduction) => ({
@@ -107,7 +106,7 @@ export function getDeductionsTable(payslip: Payslip): ConceptTable {
         amount: formatMoney(amount),
       })),
     })),
-    total: { label: 'Total de deducciones', amount: formatMoney(total) },
+    total: { label: 'Total de deducciones', amount: formatMoney(sumDeductions(payslip)) },
   };
 }
 

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, type AppTextProps } from '../../ui/AppText';
+import { MoneyText } from '../../ui/MoneyText';
+import { spacing } from '../../ui/theme';
+
+interface AmountLineProps extends Pick<AppTextProps, 'variant'> {
+  label: string;
+  amount: string;
+}
+
+/** A label with its amount at the right. A screen reader reads the two together. */
+export function AmountLine({ label, amount, variant }: AmountLineProps): ReactNode {
+  return (
+    <View accessible style={styles.line}>
+      <AppText variant={variant} style={styles.label}>
+        {label}
+      </AppText>
+      <MoneyText variant={variant} amount={amount} />
+    </View>
+  );
+}
+
+/** One row of a `Section` that holds several lines. */
+export function AmountGroup({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.group}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.md },
+  label: { flex: 1 },
+  group: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

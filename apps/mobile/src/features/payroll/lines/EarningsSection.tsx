@@ -1,0 +1,42 @@
+import type { PayrollLine } from '@workforce/domain/payroll/lineSchemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { AppText } from '../../../ui/AppText';
+import { Section } from '../../../ui/layout/Section';
+import { AmountGroup, AmountLine } from '../AmountLine';
+import { DaysAndWage } from './DaysAndWage';
+import { LineChip } from './LineChip';
+
+export function EarningsSection({ line }: { line: PayrollLine }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatDate, formatWeekdayDate } = useFormatter();
+  const { wages, absenceDates } = line.breakdown;
+
+  return (
+    <Section title={t('payroll.lines.earnings')}>
+      <AmountGroup>
+        <AmountLine label={t('payroll.lines.wages')} amount={line.gross} />
+        <DaysAndWage line={line} />
+        {wages.length > 1 &&
+          wages.map(({ validFrom, dailyWage }) => (
+            <AppText key={validFrom} variant="secondary">
+              {t('payroll.lines.wageFrom', {
+                wage: formatMoney(dailyWage),
+                date: formatDate(validFrom),
+              })}
+            </AppText>
+          ))}
+        {absenceDates.length > 0 && (
+          <AppText variant="secondary">
+            {t('payroll.lines.absences', {
+              count: absenceDates.length,
+              dates: absenceDates.map(formatWeekdayDate).join(' · '),
+            })}
+          </AppText>
+        )}
+        {line.entered.daysWorked !== null && <LineChip filter="entered" />}
+      </AmountGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  isPercentParameter,
+  newScalarEntrySchema,
+  type NewScalarEntry,
+} from '@workforce/domain/payroll/parameters/schemas';
+import { calculateValidTo } from '@workforce/domain/payroll/parameters/validity';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { DateField } from '../../../ui/form/DateField';
+import { FormScreen } from '../../../ui/form/FormScreen';
+import { TextField } from '../../../ui/form/TextField';
+import { useZodForm } from '../../../ui/form/useZodForm';
+import { Section } from '../../../ui/layout/Section';
+import { Notice } from '../../../ui/Notice';
+import { useCalculatePeriod } from '../periods/queries';
+import { useSaveParameterEntry } from './queries';
+import { useParameterFormatter } from './useParameterFormatter';
+
+export function ParameterFormScreen({ route }: ScreenProps<'PayrollParameterForm'>): ReactNode {
+  const { entry, periodId } = route.params;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { formatValue } = useParameterFormatter();
+  const saveEntry = useSaveParameterEntry();
+  const calculatePeriod = useCalculatePeriod();
+  const form = useZodForm(newScalarEntrySchema, entry);
+  const [value, validFrom] = useWatch({ control: form.control, name: ['value', 'validFrom'] });
+  const validTo = calculateValidTo(entry.name, validFrom);
+  const isNewValue = value !== entry.value;
+
+  async function handleSubmit(newEntry: NewScalarEntry): Promise<void> {
+    await saveEntry.mutateAsync(newEntry);
+    if (periodId && isNewValue) await calculatePeriod.mutateAsync(periodId);
+  }
+
+  return (
+    <FormScreen
+      title={t(`payrollParameters.names.${entry.name}`)}
+      form={form}
+      submitLabel={
+        isNewValue ? undefined : t('payrollParameters.confirm', { value: formatValue(entry) })
+      }
+      onSubmit={handleSubmit}
+    >
+      <Notice
+        tone="info"
+        message={t('payrollParameters.formHint', { value: formatValue(entry) })}
+      />
+      <Section
+        footnote={
+          validTo
+            ? t('payrollParameters.appliesThrough', { date: formatDate(validTo) })
+            : t('payrollParameters.appliesUntilReplaced')
+        }
+      >
+        <TextField
+          form={form}
+          name="value"
+          kind="decimal"
+          unit={isPercentParameter(entry.name) ? '%' : 'MXN'}
+          label={t('payrollParameters.value')}
+        />
+        <DateField form={form} name="validFrom" label={t('payrollParameters.validFrom')} />
+      </Section>
+    </FormScreen>
+  );
+}

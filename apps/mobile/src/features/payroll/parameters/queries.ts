@@ -1,0 +1,67 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  NewParameterEntry,
+  ParameterEntry,
+  PayrollSettings,
+} from '@workforce/domain/payroll/parameters/schemas';
+import { getData } from '../../../api/client';
+import { useCompanyApi } from '../../companies/companyContext';
+
+const PARAMETERS_PATH = '/companies/{companyId}/payroll-parameters';
+const SETTINGS_PATH = '/companies/{companyId}/payroll-settings';
+
+export function useParameterEntries(): UseQueryResult<ParameterEntry[]> {
+  const { api, companyId } = useCompanyApi();
+  return useQuery({
+    queryKey: [companyId, 'payrollParameters'],
+    meta: { entities: ['payroll_parameters'] },
+    queryFn: () => getData(api.GET(PARAMETERS_PATH, { params: { path: { companyId } } })),
+    select: (page) => page.items,
+  });
+}
+
+export function useSaveParameterEntry(): UseMutationResult<
+  ParameterEntry,
+  Error,
+  NewParameterEntry
+> {
+  const { api, companyId } = useCompanyApi();
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.POST(PARAMETERS_PATH, { params: { path: { companyId } }, body })),
+  });
+}
+
+export function useDeleteParameterEntry(): UseMutationResult<unknown, Error, string> {
+  const { api, companyId } = useCompanyApi();
+  return useMutation({
+    mutationFn: (id) =>
+      getData(api.DELETE(`${PARAMETERS_PATH}/{id}`, { params: { path: { companyId, id } } })),
+  });
+}
+
+export function usePayrollSettings(): UseQueryResult<PayrollSettings> {
+  const { api, companyId } = useCompanyApi();
+  return useQuery({
+    queryKey: [companyId, 'payrollSettings'],
+    meta: { entities: ['payroll_settings'] },
+    queryFn: () => getData(api.GET(SETTINGS_PATH, { params: { path: { companyId } } })),
+  });
+}
+
+export function useUpdatePayrollSettings(): UseMutationResult<
+  PayrollSettings,
+  Error,
+  PayrollSettings
+> {
+  const { api, companyId } = useCompanyApi();
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.PATCH(SETTINGS_PATH, { params: { path: { companyId } }, body })),
+  });
+}

@@ -1,0 +1,80 @@
+import { findApprovalError } from '@workforce/domain/payroll/approval';
+import { periodTransitions, type PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import { canTransition } from '@workforce/domain/transitions';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { Button } from '../../../ui/Button';
+import { useFeedback } from '../../../ui/feedback/feedbackContext';
+import { spacing } from '../../../ui/theme';
+import { useHasAccess } from '../../companies/companyContext';
+import { useApprovePeriod, useCalculatePeriod, useClosePeriod } from './queries';
+
+/** The steps that remain for a period that is not closed. The next one is the filled button. */
+export function PeriodActions({ period }: { period: PayrollPeriod }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { requestConfirmation } = useFeedback();
+  const canWrite = useHasAccess({ payroll: 'write' });
+  const canApprove = useHasAccess({ payroll: 'approve' });
+  const calculatePeriod = useCalculatePeriod();
+  const approvePeriod = useApprovePeriod();
+  const closePeriod = useClosePeriod();
+
+  function confirmAction(action: 'approve' | 'close'): Promise<boolean> {
+    return requestConfirmation({
+      title: t(`payroll.periods.${action}Title`),
+      message: t(`payroll.periods.${action}Message`, { amount: formatMoney(period.netTotal) }),
+      confirmLabel: t(`payroll.periods.${action}`),
+    });
+  }
+
+  async function handleApprove(): Promise<void> {
+    if (await confirmAction('approve')) await approvePeriod.mutateAsync(period);
+  }
+
+  async function handleClose(): Promise<void> {
+    if (await confirmAction('close')) await closePeriod.mutateAsync(period.id);
+  }
+
+  if (canTransition(periodTransitions, period.status, 'closed')) {
+    return (
+      <Button
+        label={t('payroll.periods.close')}
+        isDisabled={!canApprove}
+        requiresConnection
+        onPress={handleClose}
+      />
+    );
+  }
+
+  const isApprovable =
+    canTransition(periodTransitions, period.status, 'approved') && !findApprovalError(period);
+  return (
+    <View style={styles.row}>
+      <View style={styles.cell}>
+        <Button
+          label={t('payroll.periods.calculate')}
+          variant={isApprovable ? 'tonal' : 'filled'}
+          isDisabled={!canWrite || approvePeriod.isPending}
+          requiresConnection
+          onPress={() => calculatePeriod.mutateAsync(period.id)}
+        />
+      </View>
+      <View style={styles.cell}>
+        <Button
+          label={t('payroll.periods.approve')}
+          isDisabled={!canApprove || !isApprovable || calculatePeriod.isPending}
+          requiresConnection
+          onPress={handleApprove}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { isFinalStatus } from '@workforce/domain/payroll/periodSchemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/layout/Screen';
+import { EmptyState } from '../../../ui/query/EmptyState';
+import { PagedList } from '../../../ui/query/PagedList';
+import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
+import { useHasAccess } from '../../companies/companyContext';
+import { LineRow } from '../lines/LineRow';
+import { useLines } from '../lines/queries';
+import { DeletePeriodButton } from './DeletePeriodButton';
+import { PeriodActions } from './PeriodActions';
+import { PeriodNotices } from './PeriodNotices';
+import { PeriodSummary } from './PeriodSummary';
+import { usePeriod } from './queries';
+
+export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>): ReactNode {
+  const { periodId } = route.params;
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const canAddEmployee = useHasAccess({ employees: 'write' });
+  const periodQuery = usePeriod(periodId);
+  const linesQuery = useLines(periodId);
+  const period = getVisibleData(periodQuery);
+
+  if (!period) {
+    return (
+      <Screen title={t('common.sections.Payroll')}>
+        <QueryView query={periodQuery}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={formatDateRange(period.start, period.end)}
+      footer={period.status !== 'closed' && <PeriodActions period={period} />}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label={t('payroll.lines.search')}
+            onPress={() => navigation.navigate('PayrollLineSearch', { periodId })}
+          />
+          {!isFinalStatus(period.status) && <DeletePeriodButton period={period} />}
+        </>
+      }
+    >
+      <PagedList
+        // A pull refreshes the totals too.
+        query={{
+          ...linesQuery,
+          refetch: () => periodQuery.refetch().then(() => linesQuery.refetch()),
+        }}
+        renderRow={(line) => <LineRow line={line} status={period.status} />}
+        header={
+          <>
+            <PeriodSummary period={period} />
+            {period.status === 'calculated' && <PeriodNotices period={period} />}
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="account-group-outline"
+            title={t('payroll.lines.emptyTitle')}
+            message={t('payroll.lines.emptyMessage')}
+            action={{
+              label: t('payroll.lines.addEmployee'),
+              variant: 'tonal',
+              isDisabled: !canAddEmployee,
+              onPress: () => navigation.navigate('EmployeeForm', {}),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
