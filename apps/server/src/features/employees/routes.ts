@@ -21,7 +21,7 @@ const employeeResponseSchema = employeeSchema.or(employeeProfileSchema);
 
 export function registerEmployeeRoutes(api: Api): void {
   api.get('/companies/:companyId/employees', {
-    config: { access: directoryReadRule },
+    config: { access: directoryReadRule, reusesPlans: true },
     schema: {
       params: companyParamsSchema,
       querystring: employeeQuerySchema,
