@@ -16,6 +16,8 @@ import { FakePdfViewer } from './FakePdfViewer';
 /** Inside the geofence of the demo employee's plant. */
 const DEFAULT_POSITION: Position = { lat: 25.7804, lng: -100.1803, accuracyM: 12, isMocked: false };
 
+const POSITION_INTERVAL_MS = 2000;
+
 /** A device whose inputs the dev panel and the tests set. */
 export interface FakeDevice extends Device {
   appStatus: WritableObservable<AppStatus>;
@@ -25,6 +27,7 @@ export interface FakeDevice extends Device {
   locationPermission: WritableObservable<LocationPermission>;
   /** While undefined, a position request never resolves. */
   position: WritableObservable<Position | undefined>;
+  isWatchingPosition: WritableObservable<boolean>;
   /** The geofence that a map drew last. */
   displayedGeofence: WritableObservable<Geofence | undefined>;
   openedLink: WritableObservable<string | undefined>;
@@ -47,6 +50,7 @@ export function createFakeDevice(): FakeDevice {
   const authenticationResult = createObservable<AuthenticationResult>('success');
   const locationPermission = createObservable<LocationPermission>('undetermined');
   const position = createObservable<Position | undefined>(DEFAULT_POSITION);
+  const isWatchingPosition = createObservable(false);
   const displayedGeofence = createObservable<Geofence | undefined>(undefined);
   const openedLink = createObservable<string | undefined>(undefined);
   const pickedFile = createObservable<PickedFile | undefined>(undefined);
@@ -56,6 +60,7 @@ export function createFakeDevice(): FakeDevice {
     authenticationResult,
     locationPermission,
     position,
+    isWatchingPosition,
     displayedGeofence,
     openedLink,
     pickedFile,
@@ -73,6 +78,22 @@ export function createFakeDevice(): FakeDevice {
         return locationPermission.getValue();
       },
       getCurrentPosition: async () => position.getValue() ?? new Promise(() => undefined),
+      watchPosition(onPosition) {
+        function reportPosition(): void {
+          const currentPosition = position.getValue();
+          if (currentPosition) onPosition(currentPosition);
+        }
+
+        reportPosition();
+        const timer = setInterval(reportPosition, POSITION_INTERVAL_MS);
+        const unsubscribe = position.subscribe(reportPosition);
+        isWatchingPosition.setValue(true);
+        return () => {
+          clearInterval(timer);
+          unsubscribe();
+          isWatchingPosition.setValue(false);
+        };
+      },
       openSettings: async () => locationPermission.setValue('granted'),
     },
     files: {

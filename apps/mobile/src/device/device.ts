@@ -36,6 +36,8 @@ export interface LocationSource {
   requestPermission(): Promise<LocationPermission>;
   /** Has no timeout of its own. */
   getCurrentPosition(): Promise<Position>;
+  /** Reports new positions every few seconds, also while the phone is still. Has no timeout. */
+  watchPosition(onPosition: (position: Position) => void, onError: () => void): Unsubscribe;
   openSettings(): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import type { LocationSource, Position } from './device';
+import type { LocationSource, Position, Unsubscribe } from './device';
 
 const LOCATION_TIMEOUT_MS = 15_000;
 
@@ -21,4 +21,34 @@ export async function locatePhone(location: LocationSource): Promise<LocationRes
       .catch(() => resolve({ failure: 'unavailable' }))
       .finally(() => clearTimeout(timer));
   });
+}
+
+/**
+ * Reports each new position. After 15 seconds without one it reports a failure, so that the last
+ * position is never taken for the current one. The permission must be granted.
+ */
+export function trackPhone(
+  location: LocationSource,
+  listener: (result: LocationResult) => void,
+): Unsubscribe {
+  let isTracking = true;
+  let timer = setTimeout(reportFailure, LOCATION_TIMEOUT_MS);
+
+  function reportFailure(): void {
+    if (isTracking) listener({ failure: 'unavailable' });
+  }
+
+  function reportPosition(position: Position): void {
+    if (!isTracking) return;
+    clearTimeout(timer);
+    timer = setTimeout(reportFailure, LOCATION_TIMEOUT_MS);
+    listener({ position });
+  }
+
+  const unsubscribe = location.watchPosition(reportPosition, reportFailure);
+  return () => {
+    isTracking = false;
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }

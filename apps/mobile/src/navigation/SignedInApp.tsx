@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { LiveUpdates } from '../api/LiveUpdates';
 import { PersistedQueryProvider } from '../api/PersistedQueryProvider';
+import { CheckInDataLoader } from '../features/attendance/checkIn/CheckInDataLoader';
+import { CheckInQueueProvider } from '../features/attendance/checkIn/queue/CheckInQueueProvider';
 import { AppLock } from '../features/auth/lock/AppLock';
 import { useSession } from '../features/auth/session/sessionContext';
 import { CompanyProvider } from '../features/companies/CompanyProvider';
@@ -13,11 +15,14 @@ export function SignedInApp(): ReactNode {
     <AppLock>
       <PersistedQueryProvider storage={storage}>
         <LiveUpdates />
-        <CompanyProvider>
-          <NavigationRoot>
-            <MainStack />
-          </NavigationRoot>
-        </CompanyProvider>
+        <CheckInDataLoader />
+        <CheckInQueueProvider>
+          <CompanyProvider>
+            <NavigationRoot>
+              <MainStack />
+            </NavigationRoot>
+          </CompanyProvider>
+        </CheckInQueueProvider>
       </PersistedQueryProvider>
     </AppLock>
   );

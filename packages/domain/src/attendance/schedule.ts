@@ -1,4 +1,5 @@
-import { listDates, parseLocalDate, type LocalDate } from '../calendar';
+import { DateTime } from 'luxon';
+import { addDays, listDates, parseLocalDate, type LocalDate } from '../calendar';
 import { SizeLimitError, ValidationError } from '../errors';
 import type { Schedule } from './shiftSchemas';
 
@@ -12,6 +13,16 @@ export function listScheduleDates({
   return listDates(startDate, endDate).filter((date) =>
     weekdays.includes(parseLocalDate(date).weekday),
   );
+}
+
+/** Whether saving `schedule` would create a shift that has ended, and so can be an absence. */
+export function hasFinishedShift(schedule: Schedule, timeZone: string, now: Date): boolean {
+  const [firstDate] = listScheduleDates(schedule);
+  if (!firstDate) return false;
+
+  const { start, end } = schedule;
+  const endDate = addDays(firstDate, end < start ? 1 : 0);
+  return DateTime.fromISO(`${endDate}T${end}`, { zone: timeZone }).toJSDate() <= now;
 }
 
 export function assertScheduleSize(shiftCount: number): void {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countDays, dateSchema, timeSchema } from '../calendar';
 import { pageQuerySchema, searchQuerySchema } from '../pagination';
+import { plantSchema } from '../projects/plantSchemas';
 import { idSchema } from '../text';
 import { describeIssue } from '../validation';
 
@@ -106,10 +107,8 @@ export type Shift = z.infer<typeof shiftSchema>;
 export const plantAttendanceQuerySchema = pageQuerySchema.extend(dayFilterSchema.shape);
 export type PlantAttendanceQuery = z.infer<typeof plantAttendanceQuerySchema>;
 
-/** One plant's shifts on one day. */
-export const plantAttendanceSchema = z.object({
-  plantId: z.string(),
-  plantName: z.string(),
+/** A plant, with the counts of its shifts on one day. */
+export const plantAttendanceSchema = plantSchema.extend({
   scheduledCount: z.number(),
   presentCount: z.number(),
   /** Started or finished, with no check-in or excuse. */

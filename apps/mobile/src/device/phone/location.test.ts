@@ -1,4 +1,4 @@
-import { mapPermission, mapPosition } from './location';
+import { isCachedPosition, mapPermission, mapPosition } from './location';
 
 it.each([
   [{ granted: false, status: 'undetermined' }, 'undetermined'],
@@ -23,4 +23,12 @@ it.each([null, -1])('treats the accuracy %s as worse than 100 m', (accuracy) => 
   expect(
     mapPosition({ coords: { latitude: 25, longitude: -100, accuracy } }).accuracyM,
   ).toBeGreaterThan(100);
+});
+
+it.each([
+  ['ios', 60_000, true],
+  ['ios', 1000, false],
+  ['android', 60_000, false],
+])('on %s, takes a position stamped %i ms ago as cached: %s', (platform, ageMs, expected) => {
+  expect(isCachedPosition({ timestamp: 0 }, platform, ageMs)).toBe(expected);
 });

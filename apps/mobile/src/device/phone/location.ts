@@ -3,14 +3,26 @@ import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
+  watchPositionAsync,
   type LocationObject,
+  type LocationOptions,
   type LocationPermissionResponse,
 } from 'expo-location';
-import { Linking } from 'react-native';
-import type { LocationPermission, LocationSource, Position } from '../device';
+import { Linking, Platform } from 'react-native';
+import type { LocationPermission, LocationSource, Position, Unsubscribe } from '../device';
 
 /** Stands for an accuracy that the platform did not report. No geofence accepts it. */
 const UNKNOWN_ACCURACY_M = 9999;
+
+const MAX_POSITION_AGE_MS = 10_000;
+
+const watchOptions: LocationOptions = {
+  accuracy: Accuracy.Highest,
+  timeInterval: 2000,
+  distanceInterval: 0,
+  // Android's dialog backgrounds and locks the app, and unlocking would open the dialog again.
+  mayShowUserSettingsDialog: false,
+};
 
 export function mapPermission(response: LocationPermissionResponse): LocationPermission {
   if (!response.granted) return response.status === 'undetermined' ? 'undetermined' : 'denied';
@@ -30,10 +42,34 @@ export function mapPosition({ coords, mocked = false }: LocationObject): Positio
   };
 }
 
+/**
+ * iOS starts a watch with its last known position. Android does not, and its timestamps can come
+ * from the satellites, so a wrong phone clock would make every position look old.
+ */
+export function isCachedPosition(
+  { timestamp }: LocationObject,
+  platform: string,
+  nowMs: number,
+): boolean {
+  return platform === 'ios' && nowMs - timestamp > MAX_POSITION_AGE_MS;
+}
+
+function watchPosition(onPosition: (position: Position) => void, onError: () => void): Unsubscribe {
+  function handleUpdate(update: LocationObject): void {
+    if (!isCachedPosition(update, Platform.OS, Date.now())) onPosition(mapPosition(update));
+  }
+
+  const pendingSubscription = watchPositionAsync(watchOptions, handleUpdate, onError).catch(
+    onError,
+  );
+  return () => void pendingSubscription.then((subscription) => subscription?.remove());
+}
+
 export const location: LocationSource = {
   getPermission: async () => mapPermission(await getForegroundPermissionsAsync()),
   requestPermission: async () => mapPermission(await requestForegroundPermissionsAsync()),
   getCurrentPosition: async () =>
     mapPosition(await getCurrentPositionAsync({ accuracy: Accuracy.High })),
+  watchPosition,
   openSettings: () => Linking.openSettings(),
 };

@@ -1,8 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../ui/layout/Screen';
+import { EmptyState } from '../../../ui/query/EmptyState';
+import { QueryView } from '../../../ui/query/QueryView';
+import { useCompany } from '../../companies/companyContext';
+import { CheckInContent } from './CheckInContent';
+import { useCheckInData } from './queries';
 
 export function CheckInScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.sections.CheckIn')}>{null}</Screen>;
+  const query = useCheckInData(useCompany());
+  return (
+    <Screen title={t('common.sections.CheckIn')}>
+      <QueryView query={query}>
+        {(data) =>
+          data.plants.length > 0 ? (
+            <CheckInContent {...data} onRefresh={query.refetch} />
+          ) : (
+            <EmptyState
+              icon="factory"
+              title={t('projects.plants.emptyTitle')}
+              message={t('checkIn.noPlants')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

@@ -66,11 +66,18 @@ function selectShifts(
     .$castTo<Shift & { searchText: string }>();
 }
 
-/** One `date` is ordered as a roll call, by start and name. Any other list is newest first. */
+/** One `date` is ordered as a roll call, by hours, plant and name. Any other list is newest first. */
 export function listShifts(context: CompanyContext, query: ShiftQuery): Promise<Page<Shift>> {
   const selection = selectShifts(context, query);
   return query.date
-    ? fetchPage(selection, query, ['date', 'startsAt', 'employees.searchText', 'shift.id'])
+    ? fetchPage(selection, query, [
+        'date',
+        'startsAt',
+        'endsAt',
+        'plantId',
+        'employees.searchText',
+        'shift.id',
+      ])
     : fetchPage(selection, query, ['date', 'startsAt', 'shift.id'], 'desc');
 }
 
@@ -89,15 +96,13 @@ export function listPlantAttendance(
   query: PlantAttendanceQuery,
 ): Promise<Page<PlantAttendance>> {
   const selection = filterShifts(context, query)
+    .selectAll('plants')
     .select(({ fn }) => [
-      'plantId',
-      'plants.name as plantName',
-      'plants.searchText',
       fn.countAll().as('scheduledCount'),
       fn.count('checkInAt').as('presentCount'),
       fn.countAll().filterWhere('status', 'in', ['missing', 'absent']).as('missingCount'),
     ])
-    .groupBy(['plants.searchText', 'plantId', 'plants.name'])
+    .groupBy(['plants.companyId', 'plants.id'])
     .$castTo<PlantAttendance & { searchText: string }>();
-  return fetchPage(selection, query, ['plants.searchText', 'plantId']);
+  return fetchPage(selection, query, ['plants.searchText', 'plants.id']);
 }

@@ -199,8 +199,8 @@ describe("a day's shifts", () => {
     await addShift({ date, plant, start: '22:00', end: '05:00' });
 
     expect(await listItems(`/plant-attendance?date=${date}`)).toMatchObject([
-      { plantName: 'Planta Apodaca', scheduledCount: 2, presentCount: 1, missingCount: 1 },
-      { plantName: 'Planta Sur', scheduledCount: 1, presentCount: 0, missingCount: 0 },
+      { name: 'Planta Apodaca', scheduledCount: 2, presentCount: 1, missingCount: 1 },
+      { name: 'Planta Sur', scheduledCount: 1, presentCount: 0, missingCount: 0 },
     ]);
   });
 });

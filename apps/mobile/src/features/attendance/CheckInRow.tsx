@@ -1,0 +1,49 @@
+import { CLOCK_TOLERANCE_MS } from '@workforce/domain/attendance/checkInRules';
+import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../ui/AppText';
+import { Row } from '../../ui/layout/Row';
+import { checkInIcons } from './statusStyles';
+import { useAttendanceFormatter } from './useAttendanceFormatter';
+
+interface CheckInRowProps {
+  checkIn: ListedCheckIn;
+  onPress?: () => void;
+}
+
+/** An original check-in, with whatever was unusual about it. */
+export function CheckInRow({ checkIn, onPress }: CheckInRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatInstant } = useAttendanceFormatter();
+  const { kind, at, deviceAt, receivedAt, timeZone, plantName, isMocked, isCounted } = checkIn;
+  const wasQueued = Date.parse(receivedAt) - Date.parse(at) > CLOCK_TOLERANCE_MS;
+
+  return (
+    <Row
+      icon={checkInIcons[kind]}
+      title={`${t(`attendance.checkIns.kinds.${kind}`)} · ${formatInstant(at, timeZone)}`}
+      subtitle={t('attendance.checkIns.position', {
+        plantName,
+        distance: formatDistance(checkIn.distanceM),
+      })}
+      onPress={onPress}
+    >
+      {wasQueued && (
+        <AppText variant="caption">
+          {t('attendance.checkIns.receivedAt', { instant: formatInstant(receivedAt, timeZone) })}
+        </AppText>
+      )}
+      {deviceAt && (
+        <AppText variant="caption" tone="warning">
+          {t('attendance.checkIns.clockCorrected', { instant: formatInstant(deviceAt, timeZone) })}
+        </AppText>
+      )}
+      {isMocked && (
+        <AppText variant="caption" tone={isCounted ? 'warning' : 'critical'}>
+          {t(isCounted ? 'attendance.checkIns.mockAccepted' : 'attendance.checkIns.mockNotCounted')}
+        </AppText>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  Adjustment,
+  CheckInAcceptance,
+  NewAdjustment,
+} from '@workforce/domain/attendance/adjustmentSchemas';
+import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
+import { getData } from '../../../api/client';
+import { fetchAllPages } from '../../../api/pagedQuery';
+import { useCompanyApi } from '../../companies/companyContext';
+
+export function useShiftRecords(
+  shiftId: string,
+): UseQueryResult<{ checkIns: ListedCheckIn[]; adjustments: Adjustment[] }> {
+  const { api, companyId } = useCompanyApi();
+  return useQuery({
+    queryKey: [companyId, 'shiftRecords', shiftId],
+    meta: { entities: ['check_ins', 'attendance_adjustments'] },
+    async queryFn() {
+      const [checkIns, adjustments] = await Promise.all([
+        fetchAllPages((cursor) =>
+          getData(
+            api.GET('/companies/{companyId}/check-ins', {
+              params: { path: { companyId }, query: { shiftId, cursor } },
+            }),
+          ),
+        ),
+        fetchAllPages((cursor) =>
+          getData(
+            api.GET('/companies/{companyId}/shifts/{id}/adjustments', {
+              params: { path: { companyId, id: shiftId }, query: { cursor } },
+            }),
+          ),
+        ),
+      ]);
+      return { checkIns: checkIns.reverse(), adjustments };
+    },
+  });
+}
+
+export function useAdjustShift(id: string): UseMutationResult<Adjustment, Error, NewAdjustment> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id } };
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.POST('/companies/{companyId}/shifts/{id}/adjustments', { params, body })),
+  });
+}
+
+export function useAcceptCheckIn(
+  id: string,
+): UseMutationResult<Adjustment, Error, CheckInAcceptance> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id } };
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.POST('/companies/{companyId}/check-ins/{id}/accept', { params, body })),
+  });
+}

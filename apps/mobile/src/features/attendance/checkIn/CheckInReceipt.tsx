@@ -1,0 +1,73 @@
+import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
+import { MAX_WORKDAY_MS } from '@workforce/domain/attendance/nextCheckIn';
+import { getLocalDate } from '@workforce/domain/calendar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { AppText } from '../../../ui/AppText';
+import type { StatusStyle } from '../../../ui/StatusChip';
+import { CORNER_RADIUS, spacing, useAppTheme } from '../../../ui/theme';
+import type { QueuedCheckIn } from './queue/checkInQueue';
+
+const receiptStyles = {
+  pending: { tone: 'info', icon: 'cloud-upload-outline' },
+  recorded: { tone: 'success', icon: 'check-circle' },
+  inReview: { tone: 'warning', icon: 'alert-outline' },
+} satisfies Record<string, StatusStyle>;
+
+interface CheckInReceiptProps {
+  pendingCheckIns: QueuedCheckIn[];
+  lastCheckIn: ListedCheckIn | undefined;
+  now: Date;
+}
+
+/** The proof of the latest check-in, while it is pending or recent. */
+export function CheckInReceipt({
+  pendingCheckIns,
+  lastCheckIn,
+  now,
+}: CheckInReceiptProps): ReactNode {
+  const { t } = useTranslation();
+  const { tones } = useAppTheme();
+  const { formatTime, formatWeekdayDate } = useFormatter();
+  const isRecent = lastCheckIn && now.getTime() - Date.parse(lastCheckIn.at) <= MAX_WORKDAY_MS;
+  const checkIn = pendingCheckIns.at(-1) ?? (isRecent ? lastCheckIn : undefined);
+  if (!checkIn) return null;
+
+  const { kind, at, timeZone } = checkIn;
+  const uploadedStatus = lastCheckIn?.isCounted ? 'recorded' : 'inReview';
+  const status = pendingCheckIns.length > 0 ? 'pending' : uploadedStatus;
+  const { tone, icon } = receiptStyles[status];
+
+  return (
+    <View
+      accessible
+      aria-live="polite"
+      style={[styles.card, { backgroundColor: tones[tone].background }]}
+    >
+      <Icon source={icon} size={48} color={tones[tone].foreground} />
+      <View style={styles.texts}>
+        <AppText variant="strong" tone={tone}>
+          {t(`checkIn.receipt.${kind}`)} · {formatWeekdayDate(getLocalDate(new Date(at), timeZone))}
+        </AppText>
+        <AppText variant="figure">{formatTime(at, timeZone)}</AppText>
+        <AppText variant="secondary" tone={tone}>
+          {t(`checkIn.receipt.${status}`, { count: pendingCheckIns.length })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: CORNER_RADIUS,
+  },
+  texts: { flex: 1 },
+});

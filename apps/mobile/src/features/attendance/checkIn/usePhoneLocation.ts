@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDevice, type Position, type Unsubscribe } from '../../../device/device';
+import { useAppStatus } from '../../../device/hooks';
+import { trackPhone, type LocationFailure } from '../../../device/locatePhone';
+import { useIsCovered } from '../../../ui/coveredContext';
+
+/** With no field set, the phone is still searching. */
+interface LocationState {
+  position?: Position;
+  failure?: LocationFailure;
+  /** The user has not been asked yet. */
+  needsPermission?: boolean;
+}
+
+export interface PhoneLocation extends LocationState {
+  requestPermission(): Promise<void>;
+  restartTracking(): void;
+}
+
+/** Follows the position only while the user can see the screen, and forgets it afterwards. */
+export function usePhoneLocation(): PhoneLocation {
+  const { location } = useDevice();
+  const isFocused = useIsFocused();
+  const isCovered = useIsCovered();
+  const isVisible = useAppStatus() !== 'background' && isFocused && !isCovered;
+  const [state, setState] = useState<LocationState>({});
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+
+    let isCancelled = false;
+    let stopTracking: Unsubscribe | undefined;
+    void location.getPermission().then((permission) => {
+      if (isCancelled) return;
+      if (permission === 'granted') stopTracking = trackPhone(location, setState);
+      else if (permission === 'undetermined') setState({ needsPermission: true });
+      else setState({ failure: permission });
+    });
+    return () => {
+      isCancelled = true;
+      stopTracking?.();
+      setState({});
+    };
+  }, [location, isVisible, attemptCount]);
+
+  function restartTracking(): void {
+    setAttemptCount((count) => count + 1);
+  }
+
+  return {
+    ...state,
+    restartTracking,
+    requestPermission: () => location.requestPermission().then(restartTracking),
+  };
+}

@@ -1,0 +1,42 @@
+import { shiftChangesSchema } from '@workforce/domain/attendance/shiftSchemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { DateField } from '../../../ui/form/DateField';
+import { FormScreen } from '../../../ui/form/FormScreen';
+import { getChangedFields } from '../../../ui/form/getChangedFields';
+import { RecordField } from '../../../ui/form/RecordField';
+import { useZodForm } from '../../../ui/form/useZodForm';
+import { Section } from '../../../ui/layout/Section';
+import { PlantSheet } from '../../projects/plants/PlantSheet';
+import { useUpdateShift } from './queries';
+import { ShiftHeaderRow } from './ShiftHeaderRow';
+import { ShiftTimeFields } from './ShiftTimeFields';
+
+export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>): ReactNode {
+  const { shift } = route.params;
+  const { t } = useTranslation();
+  const updateShift = useUpdateShift(shift.id);
+  const form = useZodForm(shiftChangesSchema, shift);
+
+  return (
+    <FormScreen
+      title={t('attendance.shifts.edit')}
+      form={form}
+      onSubmit={(fields) => updateShift.mutateAsync(getChangedFields(shift, fields))}
+    >
+      <Section>
+        <ShiftHeaderRow shift={shift} />
+        <RecordField
+          form={form}
+          name="plantId"
+          label={t('projects.plants.plant')}
+          Sheet={PlantSheet}
+          initialName={shift.plantName}
+        />
+        <DateField form={form} name="date" label={t('attendance.day.date')} />
+      </Section>
+      <ShiftTimeFields form={form} startName="start" endName="end" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { AppText } from '../../../ui/AppText';
+import { Row } from '../../../ui/layout/Row';
+import { spacing } from '../../../ui/theme';
+import { ShiftStatusChip } from './ShiftStatusChip';
+
+/** A shift's result, which opens the shift. */
+export function ShiftRow({ shift, title }: { shift: Shift; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useFormatter();
+  const { checkInAt, checkOutAt, timeZone } = shift;
+  const times = [
+    checkInAt && t('attendance.shifts.checkInTime', { time: formatTime(checkInAt, timeZone) }),
+    checkOutAt && t('attendance.shifts.checkOutTime', { time: formatTime(checkOutAt, timeZone) }),
+  ];
+
+  return (
+    <Row title={title} onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
+      <View style={styles.result}>
+        <ShiftStatusChip status={shift.status} />
+        <AppText variant="secondary">{times.filter(Boolean).join(' · ')}</AppText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});

@@ -1,0 +1,78 @@
+import {
+  useMutation,
+  useQuery,
+  type QueryMeta,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  Schedule,
+  ScheduleResult,
+  Shift,
+  ShiftChanges,
+  ShiftQuery,
+} from '@workforce/domain/attendance/shiftSchemas';
+import { getData } from '../../../api/client';
+import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
+import { useCompanyApi } from '../../companies/companyContext';
+
+export interface ShiftFilter extends Omit<ShiftQuery, 'limit' | 'cursor' | 'includeInProgress'> {
+  includeInProgress?: 'true';
+}
+
+/** Includes `alerts`, the only event when a status changes because time has passed. */
+export const shiftResultMeta: QueryMeta = {
+  entities: ['shifts', 'check_ins', 'attendance_adjustments', 'alerts', 'plants', 'employees'],
+};
+
+export function useShifts(filter: ShiftFilter): PagedQuery<Shift> {
+  const { api, companyId } = useCompanyApi();
+  return usePagedQuery({
+    queryKey: [companyId, 'shifts', filter],
+    meta: shiftResultMeta,
+    fetchPage: (cursor) =>
+      getData(
+        api.GET('/companies/{companyId}/shifts', {
+          params: { path: { companyId }, query: { ...filter, cursor } },
+        }),
+      ),
+  });
+}
+
+export function useShift(id: string): UseQueryResult<Shift> {
+  const { api, companyId } = useCompanyApi();
+  return useQuery({
+    queryKey: [companyId, 'shifts', id],
+    meta: shiftResultMeta,
+    queryFn: () =>
+      getData(
+        api.GET('/companies/{companyId}/shifts/{id}', { params: { path: { companyId, id } } }),
+      ),
+  });
+}
+
+export function useScheduleShifts(): UseMutationResult<ScheduleResult, Error, Schedule> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId } };
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.POST('/companies/{companyId}/shift-schedules', { params, body })),
+  });
+}
+
+export function useUpdateShift(id: string): UseMutationResult<Shift, Error, ShiftChanges> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id } };
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.PATCH('/companies/{companyId}/shifts/{id}', { params, body })),
+  });
+}
+
+export function useDeleteShift(id: string): UseMutationResult<unknown, Error, void> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id } };
+  return useMutation({
+    mutationFn: () => getData(api.DELETE('/companies/{companyId}/shifts/{id}', { params })),
+  });
+}

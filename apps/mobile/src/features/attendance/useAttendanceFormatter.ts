@@ -1,0 +1,25 @@
+import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
+import { getLocalDate } from '@workforce/domain/calendar';
+import { useFormatter } from '../../i18n/useFormatter';
+
+interface AttendanceFormatter {
+  /** `Fri, Jan 15, 06:00–14:00` */
+  formatShift(shift: Pick<Shift, 'date' | 'start' | 'end'>): string;
+  /** `Fri, Jan 15, 06:05`, in `timeZone`. */
+  formatInstant(instant: string, timeZone: string): string;
+  /** `500 m` or `1.25 km` */
+  formatDistance(distanceM: number): string;
+}
+
+export function useAttendanceFormatter(): AttendanceFormatter {
+  const { formatNumber, formatTime, formatWeekdayDate } = useFormatter();
+  return {
+    formatShift: ({ date, start, end }) => `${formatWeekdayDate(date)}, ${start}–${end}`,
+    formatInstant(instant, timeZone) {
+      const date = getLocalDate(new Date(instant), timeZone);
+      return `${formatWeekdayDate(date)}, ${formatTime(instant, timeZone)}`;
+    },
+    formatDistance: (distanceM) =>
+      distanceM < 1000 ? `${Math.ceil(distanceM)} m` : `${formatNumber(distanceM / 1000)} km`,
+  };
+}
