@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
 import { getBody } from '../client';
 import { createTestCompany } from './companies';
 import { createLinkedEmployee } from './employees';
@@ -15,6 +16,16 @@ export function createShift(company, { employee, plant, ...fields }) {
       ...fields,
     }),
   );
+}
+
+/** The `date`, `start` and `end` of an eight-hour shift, for tests that run on the real clock. */
+export function getRelativeShiftTimes(plant, startOffset) {
+  const start = DateTime.now().setZone(plant.timeZone).plus(startOffset);
+  return {
+    date: start.toISODate(),
+    start: start.toFormat('HH:mm'),
+    end: start.plus({ hours: 8 }).toFormat('HH:mm'),
+  };
 }
 
 export function adjustShift(company, shift, fields) {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { assertScheduleSize, hasFinishedShift } from './schedule';
+import { assertScheduleSize, getDefaultSchedulePattern, hasFinishedShift } from './schedule';
 
 it('limits a schedule to one week of 10,000 employees', () => {
   expect(() => assertScheduleSize(7 * 10_000)).not.toThrow();
@@ -14,4 +14,16 @@ it.each([
   const schedule = { ...dates, start: '22:00', end: '05:00' };
 
   expect(hasFinishedShift(schedule, 'America/Monterrey', new Date(now))).toBe(expected);
+});
+
+it('defaults on a Saturday at 15:00 to afternoon shifts that include Saturday', () => {
+  const now = new Date('2027-01-16T15:00:00-06:00');
+
+  expect(getDefaultSchedulePattern('2027-01-16', 'America/Monterrey', now)).toEqual({
+    startDate: '2027-01-16',
+    endDate: '2027-01-22',
+    weekdays: [1, 2, 3, 4, 5, 6],
+    start: '14:00',
+    end: '22:00',
+  });
 });

@@ -5,24 +5,44 @@ import type { Schedule } from './shiftSchemas';
 
 export const MAX_SCHEDULE_SHIFT_COUNT = 70_000;
 
-export function listScheduleDates({
-  startDate,
-  endDate,
-  weekdays,
-}: Pick<Schedule, 'startDate' | 'endDate' | 'weekdays'>): LocalDate[] {
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+const MORNING_HOURS = { start: '06:00', end: '14:00' };
+const COMMON_SHIFT_HOURS = [
+  MORNING_HOURS,
+  { start: '14:00', end: '22:00' },
+  { start: '22:00', end: '06:00' },
+];
+
+type SchedulePattern = Omit<Schedule, 'plantId' | 'employeeIds'>;
+
+export function listScheduleDates({ startDate, endDate, weekdays }: SchedulePattern): LocalDate[] {
   return listDates(startDate, endDate).filter((date) =>
     weekdays.includes(parseLocalDate(date).weekday),
   );
 }
 
 /** Whether saving `schedule` would create a shift that has ended, and so can be an absence. */
-export function hasFinishedShift(schedule: Schedule, timeZone: string, now: Date): boolean {
+export function hasFinishedShift(schedule: SchedulePattern, timeZone: string, now: Date): boolean {
   const [firstDate] = listScheduleDates(schedule);
   if (!firstDate) return false;
 
   const { start, end } = schedule;
   const endDate = addDays(firstDate, end < start ? 1 : 0);
   return DateTime.fromISO(`${endDate}T${end}`, { zone: timeZone }).toJSDate() <= now;
+}
+
+/** One week from `startDate`, at the first common hours that have not ended on that date. */
+export function getDefaultSchedulePattern(
+  startDate: LocalDate,
+  timeZone: string,
+  now: Date,
+): SchedulePattern {
+  const weekdays = [...new Set([...MONDAY_TO_FRIDAY, parseLocalDate(startDate).weekday])];
+  const days = { startDate, endDate: addDays(startDate, 6), weekdays };
+  const unfinishedHours = COMMON_SHIFT_HOURS.find(
+    (hours) => !hasFinishedShift({ ...days, ...hours }, timeZone, now),
+  );
+  return { ...days, ...(unfinishedHours ?? MORNING_HOURS) };
 }
 
 export function assertScheduleSize(shiftCount: number): void {

@@ -20,6 +20,8 @@ export function useAttendanceFormatter(): AttendanceFormatter {
       return `${formatWeekdayDate(date)}, ${formatTime(instant, timeZone)}`;
     },
     formatDistance: (distanceM) =>
-      distanceM < 1000 ? `${Math.ceil(distanceM)} m` : `${formatNumber(distanceM / 1000)} km`,
+      distanceM < 1000
+        ? `${Math.ceil(distanceM)}\u00a0m`
+        : `${formatNumber(distanceM / 1000)}\u00a0km`,
   };
 }

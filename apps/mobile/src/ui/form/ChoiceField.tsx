@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { useAppTheme } from '../theme';
 import type { FieldProps } from './field';
 import { FieldMessage } from './FieldMessage';
 
@@ -14,6 +16,7 @@ interface ChoiceFieldProps<Input extends FieldValues, Output> extends FieldProps
 export function ChoiceField<Input extends FieldValues, Output>(
   props: ChoiceFieldProps<Input, Output>,
 ): ReactNode {
+  const { colors } = useAppTheme();
   const { field, fieldState } = useController({ control: props.form.control, name: props.name });
   return (
     <View role="radiogroup">
@@ -23,6 +26,11 @@ export function ChoiceField<Input extends FieldValues, Output>(
             key={label}
             title={label}
             subtitle={description}
+            trailing={
+              value !== field.value && (
+                <Icon source="radiobox-blank" size={24} color={colors.outline} />
+              )
+            }
             selection={{ role: 'radio', isSelected: value === field.value }}
             onPress={() => field.onChange(value)}
           />

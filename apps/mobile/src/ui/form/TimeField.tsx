@@ -16,12 +16,12 @@ export function TimeField<Input extends FieldValues, Output>(
   const language = useLanguage();
   const isCovered = useIsCovered();
   const { field, fieldState } = useController({ control: form.control, name });
-  const value: string | undefined = field.value || undefined;
+  const value = field.value ? String(field.value) : undefined;
   const [hours, minutes = 0] = value?.split(':').map(Number) ?? [];
 
   function renderPicker(closePicker: () => void): ReactNode {
     function selectTime(time: { hours: number; minutes: number }): void {
-      // The picker reports midnight as hour 24.
+      // The picker's keyboard mode accepts hour 24.
       const parts = [time.hours % 24, time.minutes];
       field.onChange(parts.map((part) => String(part).padStart(2, '0')).join(':'));
       closePicker();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { PagedList } from '../../../ui/query/PagedList';
+import { ChipLine } from '../ChipLine';
 import { useAttendanceFormatter } from '../useAttendanceFormatter';
 import { AlertChip } from './AlertChip';
 import { useAlerts } from './queries';
@@ -34,10 +35,10 @@ export function OpenAlertList({ plantId, header }: OpenAlertListProps): ReactNod
       renderRow={(alert) => (
         <Row
           title={alert.employeeName}
-          subtitle={`${formatShift(alert)} · ${alert.plantName}`}
+          subtitle={formatShift(alert)}
           onPress={() => navigation.navigate('ResolveAlert', { alert })}
         >
-          <AlertChip alert={alert} />
+          <ChipLine chip={<AlertChip alert={alert} />} text={alert.plantName} />
         </Row>
       )}
     />

@@ -8,7 +8,9 @@ import { TextField } from '../../../ui/form/TextField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
+import { Notice } from '../../../ui/Notice';
 import { useHasAccess } from '../../companies/companyContext';
+import { useShiftRecords } from '../adjustments/queries';
 import { ShiftHeaderRow } from '../shifts/ShiftHeaderRow';
 import { AlertChip } from './AlertChip';
 import { useResolveAlert } from './queries';
@@ -22,6 +24,9 @@ export function ResolveAlertScreen({ route, navigation }: ScreenProps<'ResolveAl
   const canWrite = useHasAccess({ attendance: 'write' });
   const resolveAlert = useResolveAlert(alert.id);
   const isAbsence = alert.type === 'absent';
+  const hasUncountedCheckIn = useShiftRecords(alert.shiftId).data?.checkIns.some(
+    ({ isCounted }) => !isCounted,
+  );
   const form = useZodForm(isAbsence ? absenceResolutionSchema : alertResolutionSchema, {
     note: '',
   });
@@ -44,6 +49,9 @@ export function ResolveAlertScreen({ route, navigation }: ScreenProps<'ResolveAl
           onPress={() => navigation.popTo('Shift', { shiftId: alert.shiftId })}
         />
       </Section>
+      {hasUncountedCheckIn && (
+        <Notice tone="warning" message={t('attendance.alerts.uncountedCheckIn')} />
+      )}
       {isAbsence && (
         <ChoiceField
           form={form}

@@ -59,5 +59,10 @@ export function CheckInFooter({ location, ...target }: CheckInFooterProps): Reac
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

@@ -45,5 +45,5 @@ export function PlantCard({ plant, shift, nextShift, position }: PlantCardProps)
 const styles = StyleSheet.create({
   card: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
   fill: { flexGrow: 1 },
-  map: { minHeight: 140 },
+  map: { minHeight: 120 },
 });

@@ -1,6 +1,9 @@
-import { hasFinishedShift, listScheduleDates } from '@workforce/domain/attendance/schedule';
+import {
+  getDefaultSchedulePattern,
+  hasFinishedShift,
+  listScheduleDates,
+} from '@workforce/domain/attendance/schedule';
 import { scheduleSchema, type Schedule } from '@workforce/domain/attendance/shiftSchemas';
-import { addDays, parseLocalDate } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +23,6 @@ import { useScheduleShifts } from './queries';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { WeekdaysField } from './WeekdaysField';
 
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
-
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): ReactNode {
   const { date, plant } = route.params;
   const { t } = useTranslation();
@@ -32,11 +33,7 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): Reac
   const form = useZodForm(scheduleSchema, {
     plantId: plant?.id,
     employeeIds: [],
-    startDate: date,
-    endDate: addDays(date, 6),
-    weekdays: [...new Set([...MONDAY_TO_FRIDAY, parseLocalDate(date).weekday])],
-    start: '06:00',
-    end: '14:00',
+    ...getDefaultSchedulePattern(date, timeZone, now),
   });
   const validSchedule = scheduleSchema.safeParse(useWatch({ control: form.control })).data;
   const shiftCount =

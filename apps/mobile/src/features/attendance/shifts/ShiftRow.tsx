@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
-import { spacing } from '../../../ui/theme';
+import { ChipLine } from '../ChipLine';
 import { ShiftStatusChip } from './ShiftStatusChip';
 
 /** A shift's result, which opens the shift. */
@@ -22,14 +20,10 @@ export function ShiftRow({ shift, title }: { shift: Shift; title: string }): Rea
 
   return (
     <Row title={title} onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
-      <View style={styles.result}>
-        <ShiftStatusChip status={shift.status} />
-        <AppText variant="secondary">{times.filter(Boolean).join(' · ')}</AppText>
-      </View>
+      <ChipLine
+        chip={<ShiftStatusChip status={shift.status} />}
+        text={times.filter(Boolean).join(' · ')}
+      />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-});

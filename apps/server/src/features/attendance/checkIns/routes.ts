@@ -22,7 +22,7 @@ export function registerCheckInRoutes(api: Api): void {
   });
 
   api.post('/companies/:companyId/check-ins', {
-    config: { access: 'employee' },
+    config: { access: 'employee', reusesPlans: true },
     schema: {
       params: companyParamsSchema,
       body: newCheckInSchema,

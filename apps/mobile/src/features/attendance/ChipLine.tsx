@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { spacing } from '../../ui/theme';
+
+/** A status chip with secondary text beside it, for the last line of a row. */
+export function ChipLine({ chip, text }: { chip: ReactNode; text: string }): ReactNode {
+  return (
+    <View style={styles.line}>
+      {chip}
+      <AppText variant="secondary">{text}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});

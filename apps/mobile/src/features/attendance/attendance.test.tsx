@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createAttendanceFixture,
+  getRelativeShiftTimes,
+} from '@workforce/server/test/factories/attendance';
+import { createMember } from '@workforce/server/test/factories/companies';
+import { createEmployee } from '@workforce/server/test/factories/employees';
+import { createPlant } from '@workforce/server/test/factories/plants';
+import {
+  fillField,
+  openSection,
+  pressButton,
+  pressDialogButton,
+  pressOption,
+  pressText,
+} from '../../../test/interactions';
+import { renderSignedInApp } from '../../../test/renderApp';
+
+async function openAttendance(company, level = 'write') {
+  const supervisor = await createMember(
+    company,
+    { attendance: level },
+    { displayName: 'Raúl Garza' },
+  );
+  await renderSignedInApp(supervisor, company);
+  await openSection('Attendance');
+}
+
+/** Opens the alert of a shift that has no check-in. */
+async function openAlert(startOffset, level?) {
+  const fixture = await createAttendanceFixture();
+  const shift = await fixture.addShift(getRelativeShiftTimes(fixture.plant, startOffset));
+  await openAttendance(fixture.company, level);
+  await pressText(fixture.employee.name);
+  return { ...fixture, shift };
+}
+
+it('schedules several employees for a week from the empty day', async () => {
+  const { company, plant, listItems } = await createAttendanceFixture();
+  await createEmployee(company, { name: 'Abel Ríos Luna' });
+  await openAttendance(company);
+
+  await pressButton('Schedule shifts');
+  await pressButton('Plant');
+  await pressText(plant.name);
+  await pressButton('Employees');
+  await pressButton('Select all');
+  await screen.findByText('2 selected');
+  await pressButton('Done');
+  for (const checkbox of screen.getAllByRole('checkbox', { checked: false })) {
+    await pressText(checkbox.props.accessibilityLabel.slice(0, 3));
+  }
+  await pressButton('Schedule 14 shifts');
+
+  expect(await screen.findByText('0 of 2 present')).toBeVisible();
+  expect(await listItems('/shifts')).toHaveLength(2 * 7);
+});
+
+it('counts a check-in and drops its late alert without a refresh', async () => {
+  const { company, plant, addShift, addCheckIn } = await createAttendanceFixture();
+  const shift = await addShift(getRelativeShiftTimes(plant, { hours: -1 }));
+  await openAttendance(company);
+  await screen.findByText('1 missing');
+
+  await addCheckIn({ at: shift.startsAt });
+
+  expect(await screen.findByText('1 of 1 present')).toBeVisible();
+  expect(await screen.findByText('No open alerts')).toBeVisible();
+});
+
+it("lists only a plant's shifts after a tap on that plant", async () => {
+  const { company, plant, employee, addShift } = await createAttendanceFixture();
+  const times = getRelativeShiftTimes(plant, { minutes: -1 });
+  await addShift(times);
+  await addShift({
+    ...times,
+    plant: await createPlant(company, { name: 'Planta Sur' }),
+    employee: await createEmployee(company, { name: 'Abel Ríos Luna' }),
+  });
+  await openAttendance(company);
+
+  await pressText('Planta Sur');
+
+  expect(await screen.findByRole('button', { name: 'Abel Ríos Luna' })).toHaveTextContent(
+    /Not arrived/,
+  );
+  expect(screen.queryByText(employee.name)).toBeNull();
+});
+
+it('resolves a late alert with a note', async () => {
+  const { listItems } = await openAlert({ hours: -1 });
+
+  await fillField('Note', 'Se retrasó el transporte');
+  await pressButton('Resolve');
+
+  expect(await screen.findByText('No open alerts')).toBeVisible();
+  expect(await listItems('/alerts')).toMatchObject([{ note: 'Se retrasó el transporte' }]);
+});
+
+it('resolves an absence only after the choice whether it is excused', async () => {
+  const { shift, getShift } = await openAlert({ days: -1 });
+  await fillField('Note', 'Cita en el IMSS');
+  await pressButton('Resolve');
+  await screen.findByText('Required');
+
+  await pressOption('Excused absence');
+  await pressButton('Resolve');
+
+  await screen.findByText('No open alerts');
+  expect(await getShift(shift)).toMatchObject({ status: 'excused' });
+});
+
+it('shows a manual adjustment with its author and reason', async () => {
+  const { shift } = await openAlert({ days: -1 });
+  await pressText('View or adjust the shift');
+
+  await pressButton('Manual adjustment');
+  await fillField('Reason', 'Olvidó su teléfono');
+  await pressButton('Save');
+
+  expect(await screen.findByText(`Worked ${shift.start}–${shift.end}`)).toBeVisible();
+  expect(screen.getByText('Olvidó su teléfono')).toBeVisible();
+  expect(screen.getByText(/^Raúl Garza ·/)).toBeVisible();
+  expect(await screen.findByText('Resolved automatically')).toBeVisible();
+});
+
+it("accepts a mock-location check-in from the shift's screen", async () => {
+  const { shift, addCheckIn } = await openAlert({ hours: -1 });
+  await addCheckIn({ at: shift.startsAt, isMocked: true });
+  await pressText('View or adjust the shift');
+
+  await pressText('Simulated location: not counted');
+  await fillField('Reason', 'La vi en la línea 2');
+  await pressButton('Accept');
+
+  expect(await screen.findByText('On time')).toBeVisible();
+});
+
+it('moves a shift to another plant', async () => {
+  const { company, shift, getShift } = await openAlert({ hours: -1 });
+  const plant = await createPlant(company, { name: 'Planta Sur' });
+  await pressText('View or adjust the shift');
+
+  await pressButton('Edit shift');
+  await pressButton('Plant');
+  await pressText('Planta Sur');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Manual adjustment' });
+  expect(await getShift(shift)).toMatchObject({ plantId: plant.id, start: shift.start });
+});
+
+it('deletes a shift after a confirmation', async () => {
+  const { listItems } = await openAlert({ days: -1 });
+  await pressText('View or adjust the shift');
+
+  await pressButton('Delete shift');
+  await pressDialogButton('Delete shift');
+
+  expect(await screen.findByText('No open alerts')).toBeVisible();
+  expect(await listItems('/shifts')).toEqual([]);
+});
+
+it('disables every action with attendance: read', async () => {
+  await openAlert({ hours: -1 }, 'read');
+  expect(await screen.findByRole('button', { name: 'Resolve' })).toBeDisabled();
+
+  await pressText('View or adjust the shift');
+
+  for (const name of ['Manual adjustment', 'Edit shift', 'Delete shift']) {
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  }
+});
