@@ -1,0 +1,69 @@
+import { addDays, type LocalDate } from '@workforce/domain/calendar';
+import { sql } from 'kysely';
+import type { CompanyContext } from '../../../../database/context';
+import { isInScope, type InputScope } from './scope';
+
+/** By employee id, from the first day of the month. A date counts if all its shifts were missed. */
+export async function findAbsenceDates(
+  { db, companyId }: CompanyContext,
+  scope: InputScope,
+): Promise<Map<string, LocalDate[]>> {
+  const { start, end } = scope.period;
+  const monthStart = `${start.slice(0, 'YYYY-MM'.length)}-01`;
+  // `shift_attendance` decides what an absence is, at the cost of two lookups for each shift. It is
+  // asked only about shifts that lack an undisputed check-in, which are few.
+  const { rows } = await sql<{ employeeId: string; dates: LocalDate[] }>`
+    with candidates as (
+      select company_id, id
+      from shifts
+      where company_id = ${companyId} and ${isInScope(scope)} and date between ${monthStart} and ${end}
+      except
+      select company_id, shift_id
+      from check_ins
+      where company_id = ${companyId} and ${isInScope(scope)} and kind = 'in' and not is_mocked
+        and at between ${monthStart} and ${addDays(end, 2)}
+        and shift_id not in (
+          select shift_id from attendance_adjustments
+          where company_id = ${companyId} and type = 'absent' and created_at >= ${addDays(monthStart, -1)}
+        )
+    ), absences as (
+      select company_id, employee_id, date, count(*) as shift_count
+      from candidates, lateral (
+        select employee_id, date
+        from shift_attendance
+        where company_id = candidates.company_id and id = candidates.id and is_absent
+        limit 1
+      ) as absent_shift
+      group by company_id, employee_id, date
+    )
+    select employee_id, json_agg(date order by date) as dates
+    from absences
+    where shift_count = (
+      select count(*)
+      from shifts
+      where company_id = absences.company_id and employee_id = absences.employee_id
+        and date = absences.date
+        -- Implied by the date, and needed to bound the index scan.
+        and starts_at between (absences.date - 1)::timestamptz and (absences.date + 2)::timestamptz
+    )
+    group by employee_id
+  `.execute(db);
+  return new Map(rows.map(({ employeeId, dates }) => [employeeId, dates]));
+}
+
+/** The employees with a shift of the period at a plant in the northern border zone. */
+export async function findBorderEmployeeIds(
+  { db, companyId }: CompanyContext,
+  scope: InputScope,
+): Promise<Set<string>> {
+  const { rows } = await sql<{ employeeId: string }>`
+    select distinct employee_id
+    from shifts
+    where company_id = ${companyId} and ${isInScope(scope)}
+      and date between ${scope.period.start} and ${scope.period.end}
+      and plant_id = any (array(
+        select id from plants where company_id = ${companyId} and wage_zone = 'northernBorder'
+      ))
+  `.execute(db);
+  return new Set(rows.map(({ employeeId }) => employeeId));
+}

@@ -1,0 +1,42 @@
+import type { LocalDate } from '@workforce/domain/calendar';
+import { sql } from 'kysely';
+import type { CompanyContext } from '../../../../database/context';
+import { isInScope, type InputScope } from './scope';
+
+interface PrecedingAmounts {
+  employeeId: string;
+  earlierSubsidy: string | null;
+  insuredBimesters: LocalDate[][] | null;
+}
+
+/**
+ * By employee id, the month's subsidy and the bimester's insurance that other lines have taken:
+ * those of earlier periods, and those of later periods that can no longer change.
+ */
+export async function findPrecedingAmounts(
+  { db, companyId }: CompanyContext,
+  scope: InputScope,
+): Promise<Map<string, PrecedingAmounts>> {
+  const { start, end, paymentDate } = scope.period;
+  const { rows } = await sql<PrecedingAmounts>`
+    with periods as (
+      select
+        id,
+        date_trunc('month', payment_date) = date_trunc('month', ${paymentDate}::date) as shares_month,
+        end_date >= date_trunc('month', ${start}::date) - interval '1 month'
+          and start_date < ${end}::date + interval '2 months' as may_share_bimester
+      from payroll_periods
+      where company_id = ${companyId}
+        and ((payment_date, start_date) < (${paymentDate}, ${start}) or status in ('approved', 'closed'))
+    )
+    select
+      employee_id,
+      sum(subsidy) filter (where period_id in (select id from periods where shares_month)) as earlier_subsidy,
+      json_agg(insured_bimesters) filter (where insured_bimesters <> '{}') as insured_bimesters
+    from payroll_lines
+    where company_id = ${companyId} and ${isInScope(scope)}
+      and period_id = any (array(select id from periods where shares_month or may_share_bimester))
+    group by employee_id
+  `.execute(db);
+  return new Map(rows.map((row) => [row.employeeId, row]));
+}
