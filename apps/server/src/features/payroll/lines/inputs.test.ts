@@ -1,9 +1,12 @@
 import { addDays, listDates } from '@workforce/domain/calendar';
 import { describe, expect, it } from 'vitest';
+import { getBody } from '../../../../test/client';
 import {
+  adjustShift,
   createShift,
   markShiftExcused,
   markShiftWorked,
+  sendCheckIn,
 } from '../../../../test/factories/attendance';
 import { createMember } from '../../../../test/factories/companies';
 import { setWage } from '../../../../test/factories/employees';
@@ -59,6 +62,32 @@ describe('attendance', () => {
     await payroll.company.owner.patch('/payroll-settings', { deductsRestDayShare: false });
 
     expect((await calculateOnlyLine(payroll)).daysWorked).toBe('14');
+  });
+
+  async function createCheckedInShift(checkInFields = {}) {
+    const payroll = await createPayroll();
+    const { company, employee } = payroll;
+    const plant = await createPlant(company);
+    const shift = await createShift(company, { employee, plant, date: '2027-01-11' });
+    const client = await createMember(company, {}, { employeeId: employee.id });
+    await getBody(sendCheckIn(client, plant, { at: '2027-01-11T12:00:00Z', ...checkInFields }));
+    return { ...payroll, shift };
+  }
+
+  it.each([
+    [false, []],
+    [true, ['2027-01-11']],
+  ])('has for a check-in with isMocked %s the absences %j', async (isMocked, expected) => {
+    const payroll = await createCheckedInShift({ isMocked });
+
+    expect((await calculateOnlyLine(payroll)).breakdown.absenceDates).toEqual(expected);
+  });
+
+  it('deducts a checked-in shift that a supervisor marked absent', async () => {
+    const payroll = await createCheckedInShift();
+    await adjustShift(payroll.company, payroll.shift, { type: 'absent' });
+
+    expect((await calculateOnlyLine(payroll)).breakdown.absenceDates).toEqual(['2027-01-11']);
   });
 
   it('pays shifts that have not finished', async () => {

@@ -9,6 +9,7 @@ import {
   sendLineChanges,
   sendPeriodAction,
 } from '../../../../test/factories/payroll';
+import { importRoster } from '../../../../test/factories/roster';
 import { queryAsSystem } from '../../../../test/sql';
 
 it("stores each line under its draft's id, with the specification's fields", async () => {
@@ -48,6 +49,16 @@ it('removes the line of an employee whose hireDate moves past the period', async
   const response = await sendPeriodAction(company.owner, period, 'calculate');
 
   expect(response.body).toMatchObject({ lineCount: 0, netTotal: '0.00' });
+});
+
+it('calculates a roster that takes several batches', async () => {
+  const { company, period } = await createPayroll();
+  const rows = Array.from({ length: 449 }, (_, index) => `N${index},Ana Luna,400,2026-06-01`);
+  await importRoster(company, ['employeeNumber,name,dailyWage,hireDate', ...rows]);
+
+  const response = await sendPeriodAction(company.owner, period, 'calculate');
+
+  expect(response.body).toMatchObject({ lineCount: 450, netTotal: '2557917.00' }); // × 5684.26
 });
 
 describe.each(['draft', 'calculated'])('the lines of a %s period', (status) => {
