@@ -9,7 +9,7 @@ import {
   sendLineChanges,
   sendPeriodAction,
 } from '../../../../test/factories/payroll';
-import { importRoster } from '../../../../test/factories/roster';
+import { importRoster } from '../../../../test/factories/rosters';
 import { queryAsSystem } from '../../../../test/sql';
 
 it("stores each line under its draft's id, with the specification's fields", async () => {
