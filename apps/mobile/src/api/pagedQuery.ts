@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@workforce/domain/pagination';
+import { useIsConnected } from '../device/hooks';
 
 /** `data` is the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -23,16 +24,27 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
+function serializeWithoutSearch(queryKey: QueryKey | undefined): string {
+  return JSON.stringify(queryKey, (name, value) => (name === 'search' ? undefined : value));
+}
+
 export function usePagedQuery<Item>({
   fetchPage,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const isConnected = useIsConnected();
   return useInfiniteQuery({
     ...options,
     initialPageParam: '',
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
+    // While the user types a search, the previous rows stay until the new ones arrive.
+    placeholderData: (previousData, previousQuery) =>
+      isConnected &&
+      serializeWithoutSearch(previousQuery?.queryKey) === serializeWithoutSearch(options.queryKey)
+        ? previousData
+        : undefined,
   });
 }
 
