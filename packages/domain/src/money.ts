@@ -8,6 +8,8 @@ export type Decimal = DecimalBase;
 export type DecimalValue = DecimalBase.Value;
 
 export function roundHalfUp(value: Decimal, decimalCount: number): Decimal {
+  // decimal.js copies and rounds even when nothing changes, which shows in a large payroll.
+  if (value.decimalPlaces() <= decimalCount) return value;
   return value.toDecimalPlaces(decimalCount, Decimal.ROUND_HALF_UP);
 }
 
