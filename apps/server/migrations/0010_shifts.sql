@@ -1,8 +1,17 @@
 -- Shifts: entered as a local date and times, stored with their instants.
 
+-- A version 7 UUID, which starts with the time. The shifts of one day are saved together, so their
+-- entries in every index on a shift's id share a few pages, however long the history is.
+create function generate_ordered_uuid() returns uuid
+language sql volatile
+return (
+  lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0')
+    || '7' || substr(gen_random_uuid()::text, 16)
+)::uuid;
+
 create table shifts (
   company_id uuid not null,
-  id uuid not null default gen_random_uuid(),
+  id uuid not null default generate_ordered_uuid(),
   plant_id uuid not null,
   employee_id uuid not null,
   -- The work date: the plant's local date at the start.
