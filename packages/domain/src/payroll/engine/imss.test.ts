@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { calculateTestLine } from '../../../test/payroll';
 import { listDates } from '../../calendar';
+import { legalEntries } from '../parameters/legalEntries';
 
 function calculateBranches(fields) {
   const { imssBranches } = calculateTestLine(fields).breakdown;
@@ -68,6 +69,12 @@ describe('IMSS', () => {
 
     // (419.72 − 3 × 113.14) × 4 × 0.40% = 1.28, and (419.72 − 3 × 117.31) × 3 × 0.40% = 0.81
     expect(calculateBranches(week).excessOver3Uma).toBe('2.09');
+  });
+
+  it.each(listDates('2027-01-02', '2027-01-08'))('is not split by a UMI of %s', (validFrom) => {
+    const umi = { id: 'own', name: 'umi', validFrom, validTo: null, value: '105.00' };
+
+    expect(calculateBranches({ entries: [...legalEntries, umi] })).toEqual(calculateBranches({}));
   });
 
   it('charges only the days after a raise from the minimum wage', () => {

@@ -7,9 +7,25 @@ import { splitIntoSegments, type Segment } from './segments';
 /** LSS art. 106-II. */
 const EXCESS_THRESHOLD_IN_UMA = 3;
 
+/** The minimum wage changes on 1 January, and the UMA on 1 February. */
+const YEARLY_SPLIT_PATTERN = /-0[12]-01$/;
+
+const parameterNames = [
+  'uma',
+  ...imssBranches.map((branch) => `${branch}Percent` as const),
+] as const;
+
 export interface ImssContribution {
   branches: { branch: ImssBranch; amount: Decimal }[];
   total: Decimal;
+}
+
+/** Each segment is rounded on its own, so a parameter that IMSS does not use must not split one. */
+function isSameSegment(first: EmployedDay, { date, parameters, terms }: EmployedDay): boolean {
+  const hasSameParameters =
+    parameters === first.parameters ||
+    parameterNames.every((name) => parameters.values[name].equals(first.parameters.values[name]));
+  return hasSameParameters && terms.sbc.equals(first.terms.sbc) && !YEARLY_SPLIT_PATTERN.test(date);
 }
 
 /** LSS art. 31: sick leave suspends every branch, and an absence all but illness and maternity. */
@@ -36,7 +52,7 @@ function calculateBranchAmount(branch: ImssBranch, days: Segment<EmployedDay>): 
 export function calculateImss(days: EmployedDay[]): ImssContribution {
   const segments = splitIntoSegments(
     days.filter((day) => !day.terms.isMinimumWage),
-    (first, day) => first.parameters === day.parameters && first.terms.sbc.equals(day.terms.sbc),
+    isSameSegment,
   );
   const branches = imssBranches.map((branch) => ({
     branch,

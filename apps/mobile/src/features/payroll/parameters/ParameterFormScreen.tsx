@@ -29,7 +29,8 @@ export function ParameterFormScreen({ route }: ScreenProps<'PayrollParameterForm
   const form = useZodForm(newScalarEntrySchema, entry);
   const [value, validFrom] = useWatch({ control: form.control, name: ['value', 'validFrom'] });
   const validTo = calculateValidTo(entry.name, validFrom);
-  const isNewValue = value !== entry.value;
+  const hasExpiredValue = entry.value !== '';
+  const isNewValue = !hasExpiredValue || value !== entry.value;
 
   async function handleSubmit(newEntry: NewScalarEntry): Promise<void> {
     await saveEntry.mutateAsync(newEntry);

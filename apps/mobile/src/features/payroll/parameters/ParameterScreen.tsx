@@ -32,7 +32,8 @@ export function ParameterScreen({ route, navigation }: ScreenProps<'PayrollParam
       isDisabled={!canApprove}
       onPress={() => {
         const validFrom = current.validTo ? addDays(current.validTo, 1) : date;
-        navigation.navigate('PayrollParameterForm', { entry: { ...current, validFrom } });
+        const value = isExpired(current, date) ? current.value : '';
+        navigation.navigate('PayrollParameterForm', { entry: { ...current, validFrom, value } });
       }}
     />
   );

@@ -12,6 +12,7 @@ declare module '../../../navigation/screenParams' {
   interface ScreenParams {
     PayrollParameter: { name: ParameterName };
     PayrollParameterForm: {
+      /** Its `value` is the expired one, which can be confirmed, or else empty. */
       entry: Pick<ScalarEntry, 'name' | 'validFrom' | 'value'>;
       /** The period that needs the entry. A new value recalculates it. */
       periodId?: string;
