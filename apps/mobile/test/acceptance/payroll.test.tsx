@@ -163,6 +163,19 @@ describe('parameters', () => {
     await waitFor(() => expect(screen.getAllByText('$154.52')).toHaveLength(2));
   });
 
+  it("lists a company's own value in the parameter's history", async () => {
+    await openPayroll(await createTestCompany());
+
+    await pressButton('Payroll parameters');
+    await pressText('General minimum wage');
+    await pressButton('Enter a new value');
+    await fillField('Value', '385.5');
+    await pressButton('Save');
+
+    expect(await screen.findByText('$385.50')).toBeVisible();
+    expect(screen.getByText('Entered by your company')).toBeVisible();
+  });
+
   it('shows an ISR table with its source', async () => {
     await openPayroll(await createTestCompany());
 

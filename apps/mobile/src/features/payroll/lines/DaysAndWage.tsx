@@ -5,11 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 
-/** The two factors of the gross: `15 days × $400.00`. */
+/** `15 days × $400.00`. An average of several wages is left out: rounded, it misses the gross. */
 export function DaysAndWage({ line }: { line: PayrollLine }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const count = roundHalfUp(new Decimal(line.daysWorked), 4).toNumber();
-  const factors = { count, wage: formatMoney(line.dailyWage) };
-  return <AppText variant="secondary">{t('payroll.lines.daysAndWage', factors)}</AppText>;
+  const days = t('payroll.lines.days', { count });
+  const hasOneWage = line.breakdown.wages.length === 1;
+  return (
+    <AppText variant="secondary">
+      {hasOneWage ? `${days} × ${formatMoney(line.dailyWage)}` : days}
+    </AppText>
+  );
 }

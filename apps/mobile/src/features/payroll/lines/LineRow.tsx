@@ -23,7 +23,7 @@ export function LineRow({ line, status }: { line: PayrollLine; status: PeriodSta
     <TouchableRipple role="button" onPress={() => navigation.navigate('PayrollLine', { line })}>
       <AmountGroup>
         <View style={styles.row}>
-          <AppText style={styles.leadingCell}>{line.employeeName}</AppText>
+          <AppText style={styles.name}>{line.employeeName}</AppText>
           {!isDraft && <MoneyText variant="strong" amount={line.net} />}
         </View>
         {isDraft ? (
@@ -52,6 +52,7 @@ export function LineRow({ line, status }: { line: PayrollLine; status: PeriodSta
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
+  name: { flex: 1, marginRight: spacing.sm },
   leadingCell: { flex: 1 },
   trailingCell: { flex: 1, alignItems: 'flex-end' },
 });

@@ -46,10 +46,12 @@ export function ParameterFormScreen({ route }: ScreenProps<'PayrollParameterForm
       }
       onSubmit={handleSubmit}
     >
-      <Notice
-        tone="info"
-        message={t('payrollParameters.formHint', { value: formatValue(entry) })}
-      />
+      {hasExpiredValue && (
+        <Notice
+          tone="info"
+          message={t('payrollParameters.formHint', { value: formatValue(entry) })}
+        />
+      )}
       <Section
         footnote={
           validTo
