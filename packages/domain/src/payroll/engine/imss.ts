@@ -8,9 +8,8 @@ import { splitIntoSegments, type Segment } from './segments';
 const EXCESS_THRESHOLD_IN_UMA = 3;
 
 /** The minimum wage changes on 1 January, and the UMA on 1 February. */
-const YEARLY_SPLIT_PATTERN = /-0[12]-01$/;
-
 const parameterNames = [
+  'minimumWageGeneral',
   'uma',
   ...imssBranches.map((branch) => `${branch}Percent` as const),
 ] as const;
@@ -21,11 +20,11 @@ export interface ImssContribution {
 }
 
 /** Each segment is rounded on its own, so a parameter that IMSS does not use must not split one. */
-function isSameSegment(first: EmployedDay, { date, parameters, terms }: EmployedDay): boolean {
+function isSameSegment(first: EmployedDay, { parameters, terms }: EmployedDay): boolean {
   const hasSameParameters =
     parameters === first.parameters ||
     parameterNames.every((name) => parameters.values[name].equals(first.parameters.values[name]));
-  return hasSameParameters && terms.sbc.equals(first.terms.sbc) && !YEARLY_SPLIT_PATTERN.test(date);
+  return hasSameParameters && terms.sbc.equals(first.terms.sbc);
 }
 
 /** LSS art. 31: sick leave suspends every branch, and an absence all but illness and maternity. */

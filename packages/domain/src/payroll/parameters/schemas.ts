@@ -26,7 +26,7 @@ export const scalarParameterNames = [...amountParameterNames, ...percentParamete
 export type ScalarParameterName = (typeof scalarParameterNames)[number];
 
 const tableParameterNames = ['isrTableDaily', 'isrTableMonthly'] as const;
-export type TableParameterName = (typeof tableParameterNames)[number];
+type TableParameterName = (typeof tableParameterNames)[number];
 
 export type ParameterName = ScalarParameterName | TableParameterName;
 

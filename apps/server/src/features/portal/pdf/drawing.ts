@@ -16,7 +16,7 @@ const textStyles = {
   body: { font: 'Helvetica', size: 10, color: colors.text },
   caption: { font: 'Helvetica', size: 8.5, color: colors.secondaryText },
 };
-export type TextStyle = keyof typeof textStyles;
+type TextStyle = keyof typeof textStyles;
 
 /** A horizontal extent in points. Each function draws at `document.y`, and advances it. */
 export interface Column {
