@@ -52,7 +52,8 @@ language sql immutable
 return interval '8 hours';
 
 -- An `in` belongs to the unfinished shift with the nearest start. An `out` belongs to the shift of
--- the `in` just before it, or else to the started shift with the nearest end.
+-- the `in` just before it, or else to the started shift with the nearest end. The conditions on `ends_at`
+-- are subtractions, which keeps the planner off that column's index across companies.
 create function find_check_in_shift_id(
   target_company_id uuid, target_employee_id uuid, target_kind text, target_at timestamptz
 ) returns uuid

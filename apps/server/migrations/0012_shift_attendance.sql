@@ -46,8 +46,9 @@ create trigger reject_change before update or delete or truncate on attendance_a
 create view reviewed_check_ins with (security_invoker) as
 select
   *,
-  not is_mocked or (company_id, id) in (
-    select company_id, check_in_id from attendance_adjustments where check_in_id is not null
+  not is_mocked or exists (
+    select from attendance_adjustments
+    where company_id = check_ins.company_id and check_in_id = check_ins.id
   ) as is_counted
 from check_ins;
 grant select on reviewed_check_ins to workforce_app;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createAttendanceFixture,
   getRelativeShiftTimes,
@@ -127,6 +127,7 @@ it('shows a manual adjustment with its author and reason', async () => {
 it("accepts a mock-location check-in from the shift's screen", async () => {
   const { shift, addCheckIn } = await openAlert({ hours: -1 });
   await addCheckIn({ at: shift.startsAt, isMocked: true });
+  await screen.findByText(/has a record with a simulated location/);
   await pressText('View or adjust the shift');
 
   await pressText('Simulated location: not counted');
@@ -148,6 +149,24 @@ it('moves a shift to another plant', async () => {
 
   await screen.findByRole('button', { name: 'Manual adjustment' });
   expect(await getShift(shift)).toMatchObject({ plantId: plant.id, start: shift.start });
+});
+
+it("changes the end of tomorrow's shift to the next morning", async () => {
+  const { company, plant, employee, addShift } = await createAttendanceFixture();
+  await addShift({ ...getRelativeShiftTimes(plant, { days: 1 }), start: '18:00', end: '23:00' });
+  await openAttendance(company);
+  await pressButton('Next day');
+  await pressOption('Shifts');
+  await pressText(employee.name);
+
+  await pressButton('Edit shift');
+  await pressButton('End');
+  fireEvent.changeText(await screen.findByDisplayValue('23'), '2');
+  await pressButton('Done');
+  await screen.findByText('Ends on the next day.');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/18:00–02:00/)).toBeVisible();
 });
 
 it('deletes a shift after a confirmation', async () => {

@@ -7,11 +7,10 @@ import { Section } from '../../../ui/layout/Section';
 import { QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { CheckInRow } from '../CheckInRow';
-import { DeleteShiftButton } from '../shifts/DeleteShiftButton';
 import { AdjustmentRow } from './AdjustmentRow';
 import { useShiftRecords } from './queries';
 
-/** The shift's original check-ins and its adjustments. A shift with neither can be deleted. */
+/** The shift's original check-ins and its adjustments. */
 export function ShiftRecords({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,9 +45,6 @@ export function ShiftRecords({ shift }: { shift: Shift }): ReactNode {
                 />
               ))}
             </Section>
-          )}
-          {canRead && checkIns.length + adjustments.length === 0 && (
-            <DeleteShiftButton shift={shift} />
           )}
         </>
       )}

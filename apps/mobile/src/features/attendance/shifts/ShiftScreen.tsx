@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { Button } from '../../../ui/Button';
-import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
@@ -10,6 +9,7 @@ import { useHasAccess } from '../../companies/companyContext';
 import { ShiftRecords } from '../adjustments/ShiftRecords';
 import { ShiftAlerts } from '../alerts/ShiftAlerts';
 import { useShift } from './queries';
+import { ShiftActions } from './ShiftActions';
 import { ShiftSummary } from './ShiftSummary';
 
 /** An employee who opens their own shift sees its records, and no alerts or actions. */
@@ -23,16 +23,7 @@ export function ShiftScreen({ route, navigation }: ScreenProps<'Shift'>): ReactN
   return (
     <Screen
       title={t('attendance.shifts.shift')}
-      actions={
-        managedShift && (
-          <IconButton
-            icon="pencil-outline"
-            label={t('attendance.shifts.edit')}
-            isDisabled={!canWrite}
-            onPress={() => navigation.navigate('ShiftForm', { shift: managedShift })}
-          />
-        )
-      }
+      actions={managedShift && <ShiftActions shift={managedShift} />}
       footer={
         managedShift && (
           <Button

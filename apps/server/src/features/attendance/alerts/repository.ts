@@ -5,6 +5,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { CompanyContext, SystemContext } from '../../../database/context';
 import { fetchPage } from '../../../database/pagination';
 import type { DB } from '../../../database/schema.generated';
+import { matchCompany } from '../matchCompany';
 
 type AlertSelection = SelectQueryBuilder<
   DB,
@@ -12,19 +13,24 @@ type AlertSelection = SelectQueryBuilder<
   Alert & { severityRank: number }
 >;
 
-function selectAlerts({ db, companyId }: CompanyContext): AlertSelection {
-  return db
+function selectAlerts(context: CompanyContext): AlertSelection {
+  return context.db
     .selectFrom('alerts')
-    .innerJoin('shifts', 'shifts.id', 'alerts.shiftId')
-    .innerJoin('employees', 'employees.id', 'alerts.employeeId')
-    .innerJoin('plants', 'plants.id', 'shifts.plantId')
+    .innerJoin('shifts', (join) =>
+      join.onRef('shifts.companyId', '=', 'alerts.companyId').onRef('shifts.id', '=', 'shiftId'),
+    )
+    .innerJoin('employees', (join) =>
+      join
+        .onRef('employees.companyId', '=', 'alerts.companyId')
+        .onRef('employees.id', '=', 'alerts.employeeId'),
+    )
+    .innerJoin('plants', (join) =>
+      join.onRef('plants.companyId', '=', 'alerts.companyId').onRef('plants.id', '=', 'plantId'),
+    )
     .selectAll('alerts')
     .select(['employees.name as employeeName', 'plants.name as plantName'])
     .select(['date', 'startTime as start', 'endTime as end'])
-    .where('alerts.companyId', '=', companyId)
-    .where('shifts.companyId', '=', companyId)
-    .where('employees.companyId', '=', companyId)
-    .where('plants.companyId', '=', companyId);
+    .where(matchCompany(context, 'alerts.companyId'));
 }
 
 /** Most severe first, then newest first. */

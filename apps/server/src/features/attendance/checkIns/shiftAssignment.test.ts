@@ -1,3 +1,4 @@
+import { findArrivalShift } from '@workforce/domain/attendance/nextCheckIn';
 import { describe, expect, it } from 'vitest';
 import { createAttendanceFixture } from '../../../../test/factories/attendance';
 import { testServer } from '../../../../test/testServer';
@@ -46,6 +47,22 @@ describe("a check-in's shift", () => {
     const checkOut = await addCheckIn({ kind: 'out', at: '2027-01-11T15:00:00-06:00' });
 
     expect([checkIn.shiftId, checkOut.shiftId]).toEqual([secondShift.id, secondShift.id]);
+  });
+
+  it('is the one that the phone expects offline, at every hour of a day with three shifts', async () => {
+    const { addShift, addCheckIn } = await createAttendanceFixture();
+    const shifts = [
+      await addShift({ date: '2027-01-10', start: '06:00', end: '12:00' }),
+      await addShift({ date: '2027-01-10', start: '12:00', end: '15:00' }),
+      await addShift({ date: '2027-01-10', start: '22:00', end: '05:00' }),
+    ];
+
+    for (let hour = 6; hour < 6 + 24; hour++) {
+      const timeMs = Date.UTC(2027, 0, 10, hour);
+      const { shiftId } = await addCheckIn({ at: new Date(timeMs).toISOString() });
+
+      expect(shiftId).toBe(findArrivalShift(shifts, timeMs)?.id ?? null);
+    }
   });
 
   it('can be one that is saved later, which then raises no alert', async () => {

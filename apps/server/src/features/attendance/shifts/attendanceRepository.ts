@@ -13,6 +13,7 @@ import { fetchPage } from '../../../database/pagination';
 import type { DB } from '../../../database/schema.generated';
 import { matchSearchWords } from '../../../database/search';
 import { matchVisibleEmployees } from '../access';
+import { matchCompany } from '../matchCompany';
 
 type ShiftFilter = Omit<ShiftQuery, 'limit' | 'cursor'>;
 type ShiftSelection<Row> = SelectQueryBuilder<
@@ -28,7 +29,7 @@ function filterShifts(context: CompanyContext, filter: ShiftFilter): ShiftSelect
     .innerJoin('plants', (join) =>
       join.onRef('plants.companyId', '=', 'shift.companyId').onRef('plants.id', '=', 'plantId'),
     )
-    .where('shift.companyId', '=', context.companyId)
+    .where(matchCompany(context, 'shift.companyId'))
     .where(matchVisibleEmployees(context, 'shift.employeeId'));
 
   if (date && includeInProgress) {
