@@ -1,6 +1,8 @@
+import type { Language } from '../../language';
 import type { Choice } from '../../spreadsheets/choiceCells';
 import type { EmployeeStatus } from '../directorySchemas';
 import type { InfonavitCreditType } from '../infonavitCredit';
+import type { RosterField } from './columns';
 
 /** The digits are the codes of INFONAVIT's withholding notice and of SUA. */
 export const creditTypeChoices: Choice<InfonavitCreditType>[] = [
@@ -39,3 +41,18 @@ export const booleanChoices: Choice<boolean>[] = [
   { value: true, es: 'Sí', en: 'Yes', aliases: ['Verdadero', '1'] },
   { value: false, es: 'No', en: 'No', aliases: ['Falso', '0'] },
 ];
+
+const choicesByField: Partial<Record<RosterField, Choice<unknown>[]>> = {
+  infonavitCreditType: creditTypeChoices,
+  status: statusChoices,
+  appliesSubsidy: booleanChoices,
+};
+
+/** Undefined for a field that has no fixed choices. */
+export function getChoiceLabel(
+  field: RosterField,
+  value: unknown,
+  language: Language,
+): string | undefined {
+  return choicesByField[field]?.find((choice) => choice.value === value)?.[language];
+}

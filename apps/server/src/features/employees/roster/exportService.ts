@@ -1,13 +1,8 @@
-import {
-  booleanChoices,
-  creditTypeChoices,
-  statusChoices,
-} from '@workforce/domain/employees/roster/choices';
+import { getChoiceLabel } from '@workforce/domain/employees/roster/choices';
 import { rosterColumns, type RosterField } from '@workforce/domain/employees/roster/columns';
 import type { RosterExportQuery } from '@workforce/domain/employees/roster/schemas';
 import type { RosterEmployee } from '@workforce/domain/employees/roster/types';
 import type { Language } from '@workforce/domain/language';
-import type { Choice } from '@workforce/domain/spreadsheets/choiceCells';
 import type { CompanyContext } from '../../../database/context';
 import { mapInBatches } from '../../../spreadsheets/batches';
 import { writeSpreadsheet, type OutputColumn } from '../../../spreadsheets/writeSpreadsheet';
@@ -15,7 +10,6 @@ import { getToday, listRosterEmployees } from './repository';
 
 interface ExportColumn extends Omit<OutputColumn, 'label'> {
   field: RosterField & keyof RosterEmployee;
-  choices?: Choice<unknown>[];
 }
 
 const sheetNames: Record<Language, string> = { es: 'Personal', en: 'Employees' };
@@ -34,19 +28,19 @@ const exportColumns: ExportColumn[] = [
   { field: 'projectName', type: 'text', width: 24 },
   { field: 'plantName', type: 'text', width: 20 },
   { field: 'infonavitCredit', type: 'identifier', width: 19 },
-  { field: 'infonavitCreditType', type: 'text', width: 29, choices: creditTypeChoices },
+  { field: 'infonavitCreditType', type: 'text', width: 29 },
   { field: 'infonavitCreditValue', type: 'number', width: 29 },
   { field: 'infonavitStartDate', type: 'date', width: 29 },
   { field: 'workDaysPerWeek', type: 'number', width: 19 },
-  { field: 'appliesSubsidy', type: 'text', width: 16, choices: booleanChoices },
-  { field: 'status', type: 'text', width: 12, choices: statusChoices },
+  { field: 'appliesSubsidy', type: 'text', width: 16 },
+  { field: 'status', type: 'text', width: 12 },
 ];
 
 function formatRow(employee: RosterEmployee, language: Language): (string | null)[] {
-  return exportColumns.map(({ field, choices }) => {
+  return exportColumns.map(({ field }) => {
     const value = employee[field];
     if (value === null) return null;
-    return choices?.find((choice) => choice.value === value)?.[language] ?? String(value);
+    return getChoiceLabel(field, value, language) ?? String(value);
   });
 }
 
