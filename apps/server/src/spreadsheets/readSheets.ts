@@ -3,11 +3,12 @@ import { normalizeCellText, type Cell } from '@workforce/domain/spreadsheets/cel
 import type { ParseError } from 'papaparse';
 import type { CellValue, Sheet as RawSheet } from 'read-excel-file/universal';
 import { mapInBatches } from './batches';
-import { runTask, SpreadsheetSizeError, TaskError } from './subprocess/runTask';
+import { runTask, TaskError } from './subprocess/runTask';
 
 /** Of one sheet, without its empty rows. */
 const MAX_ROW_COUNT = 25_000;
-const MAX_COLUMN_COUNT = 250;
+/** Longer than any field accepts. Unicode normalization of unbounded text can take quadratic time. */
+const MAX_CELL_LENGTH = 1000;
 
 const ZIP_SIGNATURE = '504b0304';
 /** The container of an `.xls` file, and of a workbook with a password. */
@@ -60,14 +61,12 @@ async function parseFile(bytes: Buffer): Promise<RawSheet[]> {
 function mapValueToCell(value: CellValue | null): Cell {
   if (value === null || value === '') return '';
   if (typeof value === 'number') return value;
+  // `toJSON` returns null for a date that is out of range.
   if (value instanceof Date) return (value.toJSON() ?? '#NUM!').slice(0, 'YYYY-MM-DD'.length);
-  return normalizeCellText(String(value));
+  return normalizeCellText(String(value).slice(0, MAX_CELL_LENGTH));
 }
 
 async function mapRawSheet({ sheet: name, data }: RawSheet): Promise<Sheet> {
-  if (data.some((values) => values.length > MAX_COLUMN_COUNT)) {
-    throw new SpreadsheetSizeError(`column count exceeds ${MAX_COLUMN_COUNT}`);
-  }
   const allRows = await mapInBatches(data, (values, index) => ({
     rowNumber: index + 1,
     cells: values.map(mapValueToCell),

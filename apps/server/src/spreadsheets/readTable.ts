@@ -1,13 +1,13 @@
 import { ValidationError, type ErrorParameters } from '@workforce/domain/errors';
-import { getComparisonKey } from '@workforce/domain/spreadsheets/cells';
+import type { Cell } from '@workforce/domain/spreadsheets/cells';
 import type { ColumnNames, Table, TableRow } from '@workforce/domain/spreadsheets/table';
 import { mapInBatches } from './batches';
 import { findHeader, type Header } from './header';
 import { readSheets, type Sheet, type SheetRow } from './readSheets';
 
-/** Matches a comparison key. It is strict, because a project can be named "Total Play". */
+/** It is strict, because a project can be named "Total Play". */
 const TOTALS_LABEL_PATTERN =
-  /^(grand?|sub|suma)?(totales|totals?|sumas?)(general|(de)?(empleados|trabajadores|personal|registros|nomina)|employees)?\d*$/;
+  /^(grand? |sub-?|suma )?(total(e?s)?|sumas?)( general| employees|( de)? (empleados|trabajadores|personal|registros|n[oó]mina))?[\d :.,()]*$/i;
 
 function createFileError(code: string, detail: string, parameters?: ErrorParameters): Error {
   return new ValidationError({ file: { code, detail, parameters } });
@@ -58,15 +58,20 @@ function getColumnNames<Field extends string>(header: Header<Field>): Table<Fiel
   return columnNames;
 }
 
-function isTotalsRow({ cells }: SheetRow): boolean {
-  const labels = cells.map(String).filter((text) => /[a-z]/i.test(text));
-  return labels.length === 1 && TOTALS_LABEL_PATTERN.test(getComparisonKey(labels.join()));
+function isLabel(cell: Cell): boolean {
+  return /[a-z]/i.test(String(cell));
 }
 
-/** A printed report repeats its header on each page. */
-function isDataRow(row: SheetRow, headerRow: SheetRow): boolean {
-  const repeatsHeader = headerRow.cells.every((cell, index) => cell === row.cells[index]);
-  return row.rowNumber > headerRow.rowNumber && !repeatsHeader && !isTotalsRow(row);
+function isTotalsRow({ cells }: SheetRow): boolean {
+  const firstLabel = String(cells.find(isLabel) ?? '');
+  return TOTALS_LABEL_PATTERN.test(firstLabel) && cells.filter(isLabel).length === 1;
+}
+
+function isDataRow(row: SheetRow, headerRow: SheetRow, knownIndexes: number[]): boolean {
+  const hasValue = knownIndexes.some((index) => (row.cells[index] ?? '') !== '');
+  // A printed report repeats its header on each page.
+  const repeatsHeader = knownIndexes.every((index) => row.cells[index] === headerRow.cells[index]);
+  return row.rowNumber > headerRow.rowNumber && hasValue && !repeatsHeader && !isTotalsRow(row);
 }
 
 function mapRow<Field extends string>(row: SheetRow, header: Header<Field>): TableRow<Field> {
@@ -87,7 +92,7 @@ export async function readTable<Field extends string>(
   const sheets = await readSheets(bytes);
   const { sheet, header } = selectSheet(sheets, columns);
   const knownIndexes = [...header.indexesByField.values()].flat();
-  const dataRows = sheet.rows.filter((row) => isDataRow(row, header.row));
+  const dataRows = sheet.rows.filter((row) => isDataRow(row, header.row, knownIndexes));
   return {
     headerRowNumber: header.row.rowNumber,
     columnNames: getColumnNames(header),

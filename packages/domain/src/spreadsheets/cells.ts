@@ -16,7 +16,7 @@ const PLACEHOLDER_PATTERN = /^([-–—]+|n\/[ad]|s\/n|no aplica)$/i;
 export function normalizeCellText(text: string): string {
   const visibleText = text
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
     .replace(/^[ '‘’]+| $/g, '')
     .replace(/^="(\d+)"$/, '$1');

@@ -2,7 +2,8 @@ import { isLikelyTypo, normalizeIdentifier } from '../identifiers';
 import type { Cell, CellResult } from './cells';
 
 const NSS_LENGTH = 11;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+e\+?|e\+)\d+$/i;
+/** The capture groups are the decimals and the exponent. */
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,](\d+)e\+?|e\+)(\d+)$/i;
 /** A spreadsheet keeps only the first 15 digits of a number. */
 const MAX_EXACT_NUMBER = 1e15;
 
@@ -17,8 +18,15 @@ const DIGITS_LOST_RESULT: CellResult = {
 /** Reads an identifier that a spreadsheet may have formatted as a number: `1,001` or `1001.0`. */
 export function parseIdentifierCell(cell: Cell): CellResult {
   const text = String(cell);
-  const isTruncated = typeof cell === 'number' && cell >= MAX_EXACT_NUMBER;
-  if (isTruncated || SCIENTIFIC_NOTATION_PATTERN.test(text)) return DIGITS_LOST_RESULT;
+  if (typeof cell === 'number' && cell >= MAX_EXACT_NUMBER) return DIGITS_LOST_RESULT;
+
+  const [, decimals = '', exponent] = SCIENTIFIC_NOTATION_PATTERN.exec(text) ?? [];
+  if (exponent !== undefined) {
+    const showsEveryDigit = decimals.length >= Number(exponent);
+    return showsEveryDigit
+      ? parseIdentifierCell(Number(text.replace(',', '.')))
+      : DIGITS_LOST_RESULT;
+  }
 
   const integerPart = /^(\d+|[1-9]\d{0,2}(?:[,. ]\d{3}){1,5})(?:[.,]00?)?$/.exec(text)?.[1];
   return { value: integerPart?.replace(/\D/g, '') ?? text };

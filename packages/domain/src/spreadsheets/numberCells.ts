@@ -1,7 +1,7 @@
 import { Decimal, serializeMoney } from '../money';
 import type { Cell, CellResult } from './cells';
 
-const UNIT_PATTERN = /mx\$|\$|mxn|m\.? ?n\.?|pesos|%/gi;
+const CURRENCY_PATTERN = /^(mx\$|\$|mxn)|(\$|mxn|m\.? ?n\.?|pesos)$/gi;
 const MAX_NUMBER_LENGTH = 40;
 /** The precision of a spreadsheet. Further digits are binary floating-point noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -11,18 +11,18 @@ const DECIMAL_COMMA_PATTERN = /^-?(\d+|[1-9]\d{0,2}([. ]\d{3})+)(,\d+)?(e[+-]?\d
 /** Both of the above match it, with different values. The capture group is its separator. */
 const AMBIGUOUS_PATTERN = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
 
-function removeUnit(cell: Cell): string {
-  return String(cell).replace(UNIT_PATTERN, '').trim();
+function removeCurrency(cell: Cell): string {
+  return String(cell).replace(CURRENCY_PATTERN, '').trim();
 }
 
 /** Whether a cell such as `380,50` shows that its file writes decimals after a comma. */
 export function hasDecimalComma(cell: Cell): boolean {
-  return /\d,\d\d?$/.test(removeUnit(cell));
+  return /\d,\d\d?$/.test(removeCurrency(cell));
 }
 
 /** Reads `1,250.5`, `1.250,5` or `1 250.5` as a decimal string. The comma of `1,250` groups thousands. */
 export function parseNumberCell(cell: Cell): CellResult {
-  const text = removeUnit(cell);
+  const text = removeCurrency(cell);
   const usesPoint = DECIMAL_POINT_PATTERN.test(text);
   if (text.length > MAX_NUMBER_LENGTH || !(usesPoint || DECIMAL_COMMA_PATTERN.test(text))) {
     return { error: { code: 'INVALID_AMOUNT', detail: 'must be a number such as 450.50' } };
@@ -41,7 +41,7 @@ export function parseAmountCell(cell: Cell, columnHasDecimalComma: boolean): Cel
   // A formula such as a percentage raise has more decimals than the workbook shows.
   if (typeof cell === 'number') return { value: serializeMoney(cell) };
 
-  const separator = AMBIGUOUS_PATTERN.exec(removeUnit(cell))?.[1];
+  const separator = AMBIGUOUS_PATTERN.exec(removeCurrency(cell))?.[1];
   if (separator === '.' || (separator === ',' && columnHasDecimalComma)) {
     const detail = `is ambiguous: "${separator}" may separate thousands or decimals`;
     return { error: { code: 'AMBIGUOUS_AMOUNT', detail } };

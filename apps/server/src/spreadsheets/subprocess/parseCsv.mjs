@@ -1,7 +1,8 @@
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { assertCellCount, LimitError, serveTask } from './serveTask.mjs';
+import { assertLimit, assertSheetLimits } from './limits.mjs';
+import { serveTask } from './serveTask.mjs';
 
 const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 /** Empty lines too. */
@@ -16,12 +17,12 @@ function parseCsv(bytes) {
   );
 
   // A file edited on two systems mixes line ends. Excel does not count a `sep=;` line as a row.
-  const { data, errors, meta } = Papa.parse(text.replace(/\r\n?/g, '\n').trimEnd(), {
+  const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n').trimEnd(), {
     comments: 'sep=',
-    preview: MAX_LINE_COUNT,
+    preview: MAX_LINE_COUNT + 1,
   });
-  if (meta.truncated) throw new LimitError(`line count exceeds ${MAX_LINE_COUNT}`);
-  assertCellCount([{ data }]);
+  assertLimit('line count', data.length, MAX_LINE_COUNT);
+  assertSheetLimits([{ data }]);
   return { data, quoteError: errors.find((error) => error.type === 'Quotes') };
 }
 

@@ -1,7 +1,8 @@
 // Unlike `/node`, this entry point never unpacks more bytes than the archive's directory declares.
 import readXlsxFile from 'read-excel-file/universal';
 import yauzl from 'yauzl';
-import { assertCellCount, LimitError, serveTask } from './serveTask.mjs';
+import { assertLimit, assertSheetLimits } from './limits.mjs';
+import { serveTask } from './serveTask.mjs';
 
 const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
 
@@ -10,12 +11,10 @@ async function parseXlsx(bytes) {
   const archive = await yauzl.fromBufferPromise(bytes);
   let unpackedBytes = 0;
   for await (const entry of archive.eachEntry()) unpackedBytes += entry.uncompressedSize;
-  if (unpackedBytes > MAX_UNPACKED_BYTES) {
-    throw new LimitError(`unpacked size ${unpackedBytes} exceeds ${MAX_UNPACKED_BYTES} bytes`);
-  }
+  assertLimit('unpacked size in bytes', unpackedBytes, MAX_UNPACKED_BYTES);
 
   const sheets = await readXlsxFile(bytes);
-  assertCellCount(sheets);
+  assertSheetLimits(sheets);
   return sheets;
 }
 

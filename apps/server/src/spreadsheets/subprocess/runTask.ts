@@ -15,7 +15,7 @@ interface TaskResponse<Result> {
 /** The task's library rejected the input. */
 export class TaskError extends Error {}
 
-export class SpreadsheetSizeError extends SizeLimitError {
+class SpreadsheetSizeError extends SizeLimitError {
   constructor(detail: string) {
     super('SPREADSHEET_TOO_LARGE', detail);
   }

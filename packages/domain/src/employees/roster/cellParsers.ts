@@ -1,4 +1,4 @@
-import type { Cell, CellResult } from '../../spreadsheets/cells';
+import { normalizeCellText, type Cell, type CellResult } from '../../spreadsheets/cells';
 import { createChoiceParser } from '../../spreadsheets/choiceCells';
 import { parseDateCell } from '../../spreadsheets/dateCells';
 import {
@@ -42,17 +42,24 @@ function parseCreditValueCell(
   const creditType = parseCreditTypeCell(creditTypeCell).value;
   // A percentage or a factor never has thousands, so `18.254` and `18,254` are not ambiguous.
   return creditType === 'percentage' || creditType === 'umiFactor'
-    ? parseNumberCell(cell.replace(',', '.'))
+    ? parseNumberCell(cell.replace(',', '.').replace(/%$/, ''))
     : parseAmountCell(cell, usesDecimalComma);
 }
 
 /** Each parser turns a cell into the input of its field's schema. */
-export function createCellParsers({ rows }: Table<RosterField>): Record<RosterField, CellParser> {
+export function createCellParsers(
+  { rows }: Table<RosterField>,
+  savedNumbers: string[],
+): Record<RosterField, CellParser> {
   const usesDecimalComma = rows.some(({ cells }) =>
     [cells.dailyWage ?? '', cells.infonavitCreditValue ?? ''].some(hasDecimalComma),
   );
+  const savedNumbersByText = new Map(
+    savedNumbers.map((value) => [normalizeCellText(value), { value }]),
+  );
   return {
-    employeeNumber: parseIdentifierCell,
+    // A saved number such as `10.001` only looks like a formatted 10001.
+    employeeNumber: (cell) => savedNumbersByText.get(String(cell)) ?? parseIdentifierCell(cell),
     name: parseNameCell,
     givenNames: parseNameCell,
     paternalSurname: parseNameCell,

@@ -1,6 +1,5 @@
 import { normalizeCellText } from '../../spreadsheets/cells';
 import { employeeFieldsSchema, type EmployeeChanges } from '../schemas';
-import { readBackIdentifier } from './employeeIndex';
 import { isSavedName } from './rowNames';
 import type { RosterEmployee, RosterRow } from './types';
 
@@ -13,20 +12,17 @@ function isUnchanged(
   employee: RosterEmployee,
 ): boolean {
   const value = values[field];
-  if (value === employee[field]) return true;
+  const savedValue = employee[field];
+  if (value === savedValue || value === normalizeCellText(String(savedValue ?? ''))) return true;
 
   switch (field) {
     case 'givenNames':
     case 'paternalSurname':
     case 'maternalSurname':
       // An inferred split must not undo one that was corrected in the form.
-      if (isNameSplit && isSavedName(values, employee)) return true;
-      return value === normalizeCellText(employee[field] ?? '');
-    case 'employeeNumber':
-    case 'infonavitCredit':
-      return value === readBackIdentifier(employee[field] ?? '');
+      return isNameSplit && isSavedName(values, employee);
     case 'dailyWage':
-      // Today's wage is an export's untouched row, and this one is a repeated import.
+      // A repeated import with a future wageValidFrom differs from today's wage only.
       return value === employee.replacedDailyWage;
     default:
       return false;

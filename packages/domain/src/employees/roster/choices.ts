@@ -15,8 +15,8 @@ export const creditTypeChoices: Choice<InfonavitCreditType>[] = [
   },
   {
     value: 'umiFactor',
-    es: 'Factor UMI',
-    en: 'UMI factor',
+    es: 'Factor de descuento (VSM)',
+    en: 'Discount factor (VSM)',
     aliases: ['3', 'VSM', 'UMI', 'Factor', 'Factor de descuento'],
   },
 ];

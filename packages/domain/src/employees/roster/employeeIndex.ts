@@ -1,17 +1,10 @@
 import type { LocalDate } from '../../calendar';
-import { normalizeCellText } from '../../spreadsheets/cells';
-import { parseIdentifierCell } from '../../spreadsheets/identifierCells';
 import { getNameKeys } from './rowNames';
 import type { RosterEmployee, RosterValues } from './types';
 
 /** The fields that are unique within a company. */
 export const keyFields = ['employeeNumber', 'curp', 'nss'] as const;
 export type KeyField = (typeof keyFields)[number];
-
-/** A saved identifier as the import reads it from an export. */
-export function readBackIdentifier(savedValue: string): string {
-  return parseIdentifierCell(normalizeCellText(savedValue)).value ?? savedValue;
-}
 
 /** Maps each key to the items that have it. */
 export function createIndex<Item>(

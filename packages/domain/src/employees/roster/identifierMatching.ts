@@ -1,4 +1,4 @@
-import { createIndex, keyFields, readBackIdentifier } from './employeeIndex';
+import { createIndex, keyFields } from './employeeIndex';
 import { getNameKeys } from './rowNames';
 import type { RosterEmployee, RosterRow, RosterValues, RowMatch } from './types';
 
@@ -22,16 +22,10 @@ function isSamePerson(values: RosterValues, employee: RosterEmployee): boolean {
   if (values.givenNames ?? values.paternalSurname)
     agreements.set('name', hasSameName(values, employee));
   for (const field of identifierFields) {
-    const savedValue = employee[field];
-    if (values[field] && savedValue) {
-      agreements.set(
-        field,
-        values[field] === savedValue || values[field] === readBackIdentifier(savedValue),
-      );
-    }
+    if (values[field] && employee[field]) agreements.set(field, values[field] === employee[field]);
   }
 
-  // This is what a copy of a colleague's row looks like.
+  // A row copied for a new hire has another name and number, and the colleague's identifiers.
   if (agreements.get('name') === false && agreements.get('employeeNumber') === false) return false;
   return [...agreements.values()].filter(Boolean).length > agreements.size / 2;
 }
@@ -39,7 +33,7 @@ function isSamePerson(values: RosterValues, employee: RosterEmployee): boolean {
 /** The matcher finds a row's employee by number, CURP or NSS, or else by RFC. */
 export function createIdentifierMatcher(employees: RosterEmployee[]): (row: RosterRow) => RowMatch {
   const findHolders = createIndex(employees, ({ employeeNumber, curp, nss, rfc }) => [
-    `employeeNumber:${readBackIdentifier(employeeNumber)}`,
+    `employeeNumber:${employeeNumber}`,
     `curp:${curp}`,
     `nss:${nss}`,
     `rfc:${rfc}`,

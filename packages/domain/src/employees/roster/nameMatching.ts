@@ -18,12 +18,20 @@ function rejectNamesake(row: RosterRow, { name, employeeNumber }: RosterEmployee
   return { row, error: { ...error, rowNumber: row.rowNumber } };
 }
 
+/** With a hire date or an invalid cell, the row is a new employee and gets the errors of one. */
+function rejectNamelessRow(row: RosterRow): RowMatch {
+  if (row.values.hireDate || row.errors.length > 0) return { row };
+  const detail = 'matches no employee, and has no name and hireDate to create one';
+  return { row, error: { code: 'UNKNOWN_EMPLOYEE', detail, rowNumber: row.rowNumber } };
+}
+
 /** The step matches each remaining row to the only remaining employee with its name and hire date. */
 export function createNameMatcher(matches: RowMatch[], employees: RosterEmployee[]): MatchStep {
   const findNamesakes = createNamesakeFinder(listUnmatchedEmployees(matches, employees));
   return (match) => {
     if (match.employee ?? match.error) return match;
     const { row } = match;
+    if (!row.values.givenNames) return rejectNamelessRow(row);
     const [namesake, secondNamesake] = findNamesakes(row.values, row.values.hireDate);
     if (!namesake) return match;
 

@@ -7,7 +7,7 @@ import { employeeChangesSchema } from '../schemas';
 import { createCellParsers } from './cellParsers';
 import type { RosterField } from './columns';
 import { nameFields, resolveRowName } from './rowNames';
-import type { RosterIssue, RosterRow, RosterValues } from './types';
+import type { RosterEmployee, RosterIssue, RosterRow, RosterValues } from './types';
 
 const fieldSchemas: Partial<Record<RosterField, z.ZodType>> = employeeChangesSchema.shape;
 
@@ -27,8 +27,12 @@ function validateField(field: RosterField, input: unknown): CellResult<unknown> 
 /** The parser checks each cell on its own, with the schema that the employee form uses. */
 export function createRowParser(
   table: Table<RosterField>,
+  employees: RosterEmployee[],
 ): (row: TableRow<RosterField>) => RosterRow {
-  const cellParsers = createCellParsers(table);
+  const cellParsers = createCellParsers(
+    table,
+    employees.map((employee) => employee.employeeNumber),
+  );
   const hasSurnameColumn = {
     paternal: 'paternalSurname' in table.columnNames,
     maternal: 'maternalSurname' in table.columnNames,

@@ -8,7 +8,14 @@ import { getChanges } from './changes';
 import type { RosterField } from './columns';
 import { createProjectResolver } from './projects';
 import { checkCreditPercentage, checkStatus, checkTypos, checkWageDate } from './rowChecks';
-import type { RosterEmployee, RosterIssue, RosterProject, RosterValues, RowMatch } from './types';
+import type {
+  RosterEmployee,
+  RosterIssue,
+  RosterProject,
+  RosterRow,
+  RosterValues,
+  RowMatch,
+} from './types';
 
 export interface EmployeeUpdate extends EmployeeChanges {
   id: string;
@@ -34,9 +41,9 @@ export interface ImportDates {
 
 type PlannedWrite = Pick<RowPlan, 'newEmployee' | 'update'> & { errors?: FieldErrors };
 
-function planCreation(changes: EmployeeChanges): PlannedWrite {
+function planCreation(values: RosterValues): PlannedWrite {
   // The empty name reports a missing one together with the other required fields.
-  const { value, errors } = validateInput(newEmployeeSchema, { givenNames: '', ...changes });
+  const { value, errors } = validateInput(newEmployeeSchema, { givenNames: '', ...values });
   return { newEmployee: value, errors };
 }
 
@@ -65,6 +72,11 @@ function listIssues(rowNumber: number, fieldErrors: FieldErrors): RosterIssue[] 
   }));
 }
 
+/** An invalid cell has no value, so the rules would also report it as missing. */
+function hasCellError({ errors }: RosterRow, field: RosterField | undefined): boolean {
+  return errors.some((error) => (error.field === 'name' ? 'givenNames' : error.field) === field);
+}
+
 export function createRowPlanner(
   activeProjects: RosterProject[],
   dates: ImportDates,
@@ -82,7 +94,7 @@ export function createRowPlanner(
     const changes = { ...getChanges(row, employee), ...project };
     const { errors: writeErrors, ...write } = employee
       ? planUpdate(changes, employee, dates)
-      : planCreation(changes);
+      : planCreation({ ...changes, status: row.values.status });
     const ruleErrors = listIssues(rowNumber, {
       ...writeErrors,
       ...projectErrors,
@@ -90,11 +102,7 @@ export function createRowPlanner(
       ...checkCreditPercentage(changes, employee),
     });
 
-    // An invalid cell has no value, so the rules would also report it as missing.
-    const errors = [
-      ...row.errors,
-      ...ruleErrors.filter(({ field }) => !row.errors.some((error) => error.field === field)),
-    ];
+    const errors = [...row.errors, ...ruleErrors.filter(({ field }) => !hasCellError(row, field))];
     const warnings = listIssues(rowNumber, { ...checkTypos(changes), ...projectWarnings });
     return { rowNumber, employee, changes, ...(errors.length === 0 && write), errors, warnings };
   };

@@ -31,6 +31,8 @@ export function isSavedName(parts: Partial<NameParts>, savedParts: NameParts): b
 function removeSurnames(fullName: string, surnames: string): string {
   const words = fullName.split(/,? /);
   const wordCount = surnames.split(' ').length;
+  if (words.length <= wordCount) return fullName;
+
   const surnameKey = getComparisonKey(surnames);
   if (getComparisonKey(words.slice(-wordCount).join()) === surnameKey) {
     return words.slice(0, -wordCount).join(' ');
@@ -50,7 +52,10 @@ export function resolveRowName(
     return fullName ? splitFullName(fullName, curp) : { givenNames };
   }
 
-  const resolvedGivenNames = givenNames ?? (name && removeSurnames(name, surnames));
+  // With one surname, `Juan Martín` may be the given names of a Mr. Martín.
+  const mayIncludeSurnames = givenNames === undefined || surnames.includes(' ');
+  const nameText = givenNames ?? name ?? '';
+  const resolvedGivenNames = mayIncludeSurnames ? removeSurnames(nameText, surnames) : nameText;
   if (resolvedGivenNames && !hasSurnameColumn.maternal) {
     return splitFullName(`${surnames}, ${resolvedGivenNames}`, curp);
   }

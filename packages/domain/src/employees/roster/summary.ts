@@ -47,21 +47,22 @@ export function listPlanErrors(
   { columnNames, headerRowNumber }: Table<RosterField>,
 ): RosterIssue[] {
   const rowErrors: RosterIssue[] = [];
-  const missingFields = new Set<RosterField>();
+  const firstRowsByMissingField = new Map<RosterField, number>();
   for (const error of plans.flatMap((plan) => plan.errors)) {
-    const isFullName = error.field === 'givenNames' && !columnNames.givenNames;
+    const isFullName = error.field === 'givenNames' && !columnNames.givenNames && columnNames.name;
     const field = isFullName ? 'name' : error.field;
-    if (field && error.code === 'REQUIRED' && !columnNames[field]) missingFields.add(field);
-    else rowErrors.push({ ...error, field });
+    if (!field || columnNames[field] || error.code !== 'REQUIRED')
+      rowErrors.push({ ...error, field });
+    else if (!firstRowsByMissingField.has(field))
+      firstRowsByMissingField.set(field, error.rowNumber);
   }
 
-  const columnErrors = [...missingFields].map((field) => {
+  const columnErrors = [...firstRowsByMissingField].map(([field, firstRow]) => {
     const { es, en } = rosterColumns[field];
-    const detail = `is missing: no column is named "${es}" or "${en}"`;
     return {
       code: 'MISSING_COLUMN',
-      detail,
-      parameters: { es, en },
+      detail: `is missing: row ${firstRow} requires a column named "${es}" or "${en}"`,
+      parameters: { es, en, firstRow },
       rowNumber: headerRowNumber,
       field,
     };

@@ -11,7 +11,8 @@ export const en = {
     'The column names were not found. Put them in one row above the data, as in the template.',
   MULTIPLE_SHEETS: 'Several sheets have a list: {{names}}. Save each one as its own file.',
   DUPLICATE_COLUMN: 'These columns mean the same: {{names}}. Keep only one.',
-  MISSING_COLUMN: 'The column “{{en}}” is missing. Add it, or give that name to the right column.',
+  MISSING_COLUMN:
+    'The column “{{en}}” is missing, and row {{firstRow}} needs it. Add it, or give that name to the right column.',
   EXTRA_CELLS: 'It has more cells than there are columns. Look for a comma inside a value.',
   FORMULA_ERROR: 'The formula in this cell has an error.',
   UNREADABLE_DATE: 'Enter a date such as 31/01/2024.',
@@ -34,6 +35,8 @@ export const en = {
     'An import does not add former employees or change a status. Remove this row from the file.',
   LATER_WAGE_CHANGE:
     'This employee has a wage change on {{date}}. Choose that date or a later one.',
+  UNKNOWN_EMPLOYEE:
+    'No employee matches this row. Check the number, add a name and hire date, or remove the row.',
   LIKELY_TYPO: 'This looks like a typo. It is imported as it is.',
   PLANT_WITHOUT_PROJECT: 'The plant is saved only with a project. You can assign one later.',
 };
@@ -52,7 +55,8 @@ export const es: typeof en = {
   MULTIPLE_SHEETS:
     'Varias hojas tienen una lista: {{names}}. Guarda cada una en su propio archivo.',
   DUPLICATE_COLUMN: 'Estas columnas significan lo mismo: {{names}}. Deja solo una.',
-  MISSING_COLUMN: 'Falta la columna “{{es}}”. Agrégala o ponle ese nombre a la que corresponda.',
+  MISSING_COLUMN:
+    'Falta la columna “{{es}}” y la fila {{firstRow}} la necesita. Agrégala o ponle ese nombre a la que corresponda.',
   EXTRA_CELLS: 'Tiene más celdas que columnas. Busca una coma dentro de algún dato.',
   FORMULA_ERROR: 'La fórmula de esta celda tiene un error.',
   UNREADABLE_DATE: 'Escribe una fecha como 31/01/2024.',
@@ -75,6 +79,8 @@ export const es: typeof en = {
   STATUS_NOT_IMPORTED:
     'Al importar no se agregan bajas ni se cambia el estatus. Quita esta fila del archivo.',
   LATER_WAGE_CHANGE: 'Tiene un cambio de salario el {{date}}. Elige esa fecha o una posterior.',
+  UNKNOWN_EMPLOYEE:
+    'Ningún empleado coincide con esta fila. Revisa el número, agrega nombre y fecha de ingreso o quita la fila.',
   LIKELY_TYPO: 'Parece un error de captura. Se importa tal como está.',
   PLANT_WITHOUT_PROJECT: 'La planta solo se guarda con un proyecto. Puedes asignarlo después.',
 };

@@ -34,8 +34,6 @@ export async function importRoster(
   { dryRun, wageValidFrom }: RosterImportQuery,
 ): Promise<RosterImport> {
   const table = await readTable(file, rosterColumns);
-  const rows = await mapInBatches(table.rows, createRowParser(table));
-
   if (!dryRun) {
     // A concurrent import of the same file waits, and then finds its rows saved.
     await lockEmployeeCreation(context);
@@ -43,11 +41,12 @@ export async function importRoster(
   }
   const today = await getToday(context);
   const dates = { today, wageValidFrom: wageValidFrom ?? today };
-  const matches = await matchRows(rows, await listRosterEmployees(context, dates));
-  const plans = await mapInBatches(
-    matches,
-    createRowPlanner(await listActiveProjects(context), dates),
-  );
+  const employees = await listRosterEmployees(context, dates);
+  const projects = await listActiveProjects(context);
+
+  const rows = await mapInBatches(table.rows, createRowParser(table, employees));
+  const matches = await matchRows(rows, employees);
+  const plans = await mapInBatches(matches, createRowPlanner(projects, dates));
   const warnings = plans.flatMap((plan) => plan.warnings);
   const report = createImportReport(table, listPlanErrors(plans, table), warnings);
 
