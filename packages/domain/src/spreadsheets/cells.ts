@@ -31,6 +31,12 @@ export function getComparisonKey(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+/** An empty cell agrees with any saved text, because it changes nothing. */
+export function agreesWithSavedText(cellText?: string | null, savedText?: string | null): boolean {
+  if (!cellText || cellText === savedText) return true;
+  return getComparisonKey(cellText) === getComparisonKey(savedText ?? '');
+}
+
 /** What a CSV file has where a formula failed, such as `#N/A` or `#¡VALOR!`. */
 export function findFormulaError(cell: Cell): CellResult | undefined {
   if (!/^#(N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/.test(String(cell))) return undefined;

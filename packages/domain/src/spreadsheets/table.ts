@@ -1,4 +1,4 @@
-import type { ErrorDescription } from '../errors';
+import type { ErrorDescription, FieldErrors } from '../errors';
 import type { Language } from '../language';
 import type { Cell } from './cells';
 
@@ -34,4 +34,15 @@ export interface Table<Field extends string> {
 export interface FieldIssue<Field extends string> extends ErrorDescription {
   rowNumber: number;
   field?: Field;
+}
+
+export function listFieldIssues<Field extends string>(
+  rowNumber: number,
+  fieldErrors: FieldErrors,
+): FieldIssue<Field>[] {
+  return Object.entries(fieldErrors).map(([field, error]) => ({
+    ...error,
+    rowNumber,
+    field: field as Field,
+  }));
 }

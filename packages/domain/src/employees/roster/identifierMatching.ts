@@ -1,5 +1,6 @@
+import { agreesWithSavedText } from '../../spreadsheets/cells';
 import { createIndex, keyFields } from './employeeIndex';
-import { getNameKeys } from './rowNames';
+import { getNameKeys, nameFields } from './rowNames';
 import type { RosterEmployee, RosterRow, RosterValues, RowMatch } from './types';
 
 const identifierFields = [...keyFields, 'rfc'] as const;
@@ -9,11 +10,10 @@ type IdentifierField = (typeof identifierFields)[number];
 const GENERIC_RFC_PATTERN = /^X[AE]XX010101000$/;
 
 function hasSameName(values: RosterValues, employee: RosterEmployee): boolean {
-  const savedKeys = getNameKeys(employee);
-  // An empty cell keeps the saved part.
-  return [values, { ...employee, ...values }].some((parts) =>
-    savedKeys.includes(getNameKeys(parts)[0]),
+  const hasSameParts = nameFields.every((field) =>
+    agreesWithSavedText(values[field], employee[field]),
   );
+  return hasSameParts || getNameKeys(employee).includes(getNameKeys(values)[0]);
 }
 
 /** Most of the name and identifiers that both have must agree, and the name or number among them. */

@@ -1,27 +1,27 @@
-import type { z } from 'zod';
-import type { ErrorDescription } from '../../errors';
-import { findFormulaError, type Cell, type CellResult } from '../../spreadsheets/cells';
-import type { Table, TableRow } from '../../spreadsheets/table';
+import type { FieldErrors } from '../../errors';
+import { findFormulaError, type Cell } from '../../spreadsheets/cells';
+import { listFieldIssues, type Table, type TableRow } from '../../spreadsheets/table';
 import { validateInput } from '../../validation';
 import { employeeChangesSchema } from '../schemas';
 import { createCellParsers } from './cellParsers';
 import type { RosterField } from './columns';
 import { nameFields, resolveRowName } from './rowNames';
-import type { RosterEmployee, RosterIssue, RosterRow, RosterValues } from './types';
+import type { RosterEmployee, RosterRow, RosterValues } from './types';
 
-const fieldSchemas: Partial<Record<RosterField, z.ZodType>> = employeeChangesSchema.shape;
+/** Loose, because a roster has columns that are not fields of an employee. */
+const rowSchema = employeeChangesSchema.loose();
 
-const EXTRA_CELLS_ERROR: ErrorDescription = {
+const EXTRA_CELLS_ERROR = {
   code: 'EXTRA_CELLS',
   detail: 'has more cells than the header; quote the value that contains the separator',
 };
 
-function validateField(field: RosterField, input: unknown): CellResult<unknown> {
-  const schema = fieldSchemas[field];
-  if (!schema) return { value: input };
-  const { value, errors = {} } = validateInput(schema, input);
-  const [error] = Object.values(errors);
-  return error ? { error } : { value };
+/** Also returns the valid fields of an invalid row, so that one preview finds all of its errors. */
+function validateFields(input: object): { values: RosterValues; errors?: FieldErrors } {
+  const { value, errors } = validateInput(rowSchema, input);
+  if (!errors) return { values: value };
+  const validEntries = Object.entries(input).filter(([field]) => !(field in errors));
+  return { values: rowSchema.parse(Object.fromEntries(validEntries)), errors };
 }
 
 /** The parser checks each cell on its own, with the schema that the employee form uses. */
@@ -29,39 +29,31 @@ export function createRowParser(
   table: Table<RosterField>,
   employees: RosterEmployee[],
 ): (row: TableRow<RosterField>) => RosterRow {
-  const cellParsers = createCellParsers(
-    table,
-    employees.map((employee) => employee.employeeNumber),
-  );
+  const savedNumbers = employees.map((employee) => employee.employeeNumber);
+  const cellParsers = createCellParsers(table, savedNumbers);
   const hasSurnameColumn = {
     paternal: 'paternalSurname' in table.columnNames,
     maternal: 'maternalSurname' in table.columnNames,
   };
 
-  function parseCell(
-    field: RosterField,
-    cell: Cell,
-    row: TableRow<RosterField>,
-  ): CellResult<unknown> {
-    const result = findFormulaError(cell) ?? cellParsers[field](cell, row);
-    return result.error ? result : validateField(field, result.value);
-  }
-
   return (row) => {
-    const { rowNumber } = row;
-    const cellValues: Record<string, unknown> = {};
-    const errors: RosterIssue[] = row.hasExtraCells ? [{ ...EXTRA_CELLS_ERROR, rowNumber }] : [];
+    const input: Record<string, unknown> = {};
+    const cellErrors: FieldErrors = {};
     for (const [field, cell] of Object.entries(row.cells) as [RosterField, Cell][]) {
-      const { value, error } = parseCell(field, cell, row);
-      if (error) errors.push({ ...error, rowNumber, field });
-      else cellValues[field] = value;
+      const { value, error } = findFormulaError(cell) ?? cellParsers[field](cell, row);
+      if (error) cellErrors[field] = error;
+      else input[field] = value;
     }
 
-    const nameParts = resolveRowName(cellValues, hasSurnameColumn);
-    const { name, ...values }: RosterValues = cellValues;
+    const { values, errors: schemaErrors } = validateFields(input);
+    const nameParts = resolveRowName(values, hasSurnameColumn);
     for (const field of nameFields) {
       if (nameParts[field]) values[field] = nameParts[field];
     }
+
+    const { rowNumber } = row;
+    const errors = listFieldIssues<RosterField>(rowNumber, { ...cellErrors, ...schemaErrors });
+    if (row.hasExtraCells) errors.unshift({ ...EXTRA_CELLS_ERROR, rowNumber });
     return { rowNumber, values, isNameSplit: !hasSurnameColumn.maternal, errors };
   };
 }

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../../calendar';
 import type { FieldErrors } from '../../errors';
+import { listFieldIssues } from '../../spreadsheets/table';
 import { validateInput } from '../../validation';
 import { infonavitCreditSchema } from '../infonavitCredit';
 import { newEmployeeSchema, type EmployeeChanges, type NewEmployee } from '../schemas';
@@ -64,14 +65,6 @@ function planUpdate(
   };
 }
 
-function listIssues(rowNumber: number, fieldErrors: FieldErrors): RosterIssue[] {
-  return Object.entries(fieldErrors).map(([field, error]) => ({
-    ...error,
-    rowNumber,
-    field: field as RosterField,
-  }));
-}
-
 /** An invalid cell has no value, so the rules would also report it as missing. */
 function hasCellError({ errors }: RosterRow, field: RosterField | undefined): boolean {
   return errors.some((error) => (error.field === 'name' ? 'givenNames' : error.field) === field);
@@ -95,7 +88,7 @@ export function createRowPlanner(
     const { errors: writeErrors, ...write } = employee
       ? planUpdate(changes, employee, dates)
       : planCreation({ ...changes, status: row.values.status });
-    const ruleErrors = listIssues(rowNumber, {
+    const ruleErrors = listFieldIssues<RosterField>(rowNumber, {
       ...writeErrors,
       ...projectErrors,
       ...checkStatus(match, dates.today),
@@ -103,7 +96,10 @@ export function createRowPlanner(
     });
 
     const errors = [...row.errors, ...ruleErrors.filter(({ field }) => !hasCellError(row, field))];
-    const warnings = listIssues(rowNumber, { ...checkTypos(changes), ...projectWarnings });
+    const warnings = listFieldIssues<RosterField>(rowNumber, {
+      ...checkTypos(changes),
+      ...projectWarnings,
+    });
     return { rowNumber, employee, changes, ...(errors.length === 0 && write), errors, warnings };
   };
 }

@@ -1,5 +1,5 @@
 import type { FieldErrors } from '../../errors';
-import { getComparisonKey } from '../../spreadsheets/cells';
+import { agreesWithSavedText, getComparisonKey } from '../../spreadsheets/cells';
 import { createIndex } from './employeeIndex';
 import type { RosterProject, RowMatch } from './types';
 
@@ -8,10 +8,6 @@ interface ProjectResolution {
   project?: RosterProject;
   errors?: FieldErrors;
   warnings?: FieldErrors;
-}
-
-function matchesName(cellText: string | undefined, savedName: string | null | undefined): boolean {
-  return cellText === undefined || getComparisonKey(cellText) === getComparisonKey(savedName ?? '');
 }
 
 /** The resolver finds a row's project by name. The plant only tells equal project names apart. */
@@ -25,8 +21,8 @@ export function createProjectResolver(
   return ({ row, employee }) => {
     const { projectName, plantName } = row.values;
     if (
-      matchesName(projectName, employee?.projectName) &&
-      matchesName(plantName, employee?.plantName)
+      agreesWithSavedText(projectName, employee?.projectName) &&
+      agreesWithSavedText(plantName, employee?.plantName)
     ) {
       return {};
     }
@@ -36,7 +32,7 @@ export function createProjectResolver(
     }
 
     const projects = findProjects(getComparisonKey(projectName)).filter((project) =>
-      matchesName(plantName, project.plantName),
+      agreesWithSavedText(plantName, project.plantName),
     );
     if (projects.length === 1) return { project: projects[0] };
     const error =

@@ -5,7 +5,7 @@ import type { RosterValues } from './types';
 export const nameFields = ['givenNames', 'paternalSurname', 'maternalSurname'] as const;
 
 export function joinName(parts: Partial<NameParts>): string {
-  return nameFields.flatMap((field) => parts[field] ?? []).join(' ');
+  return [parts.givenNames, parts.paternalSurname, parts.maternalSurname].filter(Boolean).join(' ');
 }
 
 /** The comparison keys of a name with its given names first, and with its surnames first. */

@@ -36,12 +36,13 @@ export function FilePreview({ upload, preview }: FilePreviewProps): ReactNode {
   const { data: result, error } = preview;
   const retryAction = { label: t('common.retry'), onPress: () => preview.mutate(upload) };
 
-  const wageDateSection = result && dependsOnWageDate(result) && (
-    <WageDateSection
-      wageValidFrom={result.wageValidFrom}
-      onChange={(wageValidFrom) => preview.mutate({ ...upload, wageValidFrom })}
-    />
-  );
+  const wageDateSection = result &&
+    (upload.wageValidFrom !== undefined || dependsOnWageDate(result)) && (
+      <WageDateSection
+        wageValidFrom={result.wageValidFrom}
+        onChange={(wageValidFrom) => preview.mutate({ ...upload, wageValidFrom })}
+      />
+    );
 
   return (
     <ScrollContent>

@@ -27,6 +27,7 @@ export function ImportPlan({ result, wageDateSection }: ImportPlanProps): ReactN
       {result.newCount + result.changedCount === 0 && (
         <Notice tone="success" message={t('roster.upToDate')} />
       )}
+      {wageDateSection}
       <IgnoredContentNotice report={result} />
       <IssueSection
         title={t('roster.warningsTitle')}
@@ -45,7 +46,6 @@ export function ImportPlan({ result, wageDateSection }: ImportPlanProps): ReactN
           ))}
         </Section>
       )}
-      {wageDateSection}
       <ExpandableSection title={t('roster.changedTitle')} totalCount={result.changedCount}>
         {result.changedRows.map((row) => (
           <ChangedEmployeeRow key={row.row} previewRow={row} />

@@ -1,5 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { DEFAULT_TIME_ZONE, getLocalDate } from '@workforce/domain/calendar';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMember, createTestCompany } from '@workforce/server/test/factories/companies';
 import { createEmployee } from '@workforce/server/test/factories/employees';
 import { importRoster, listEmployeeRecords } from '@workforce/server/test/factories/rosters';
@@ -77,14 +76,17 @@ it('records a changed wage from the chosen date', async () => {
 
   await pickFile(device, ['No. de empleado,Salario diario', '7,450']);
   await screen.findByText('Daily wage: $400.00 → $450.00');
-  const month = getLocalDate(new Date(), DEFAULT_TIME_ZONE).slice(0, 'YYYY-MM'.length);
   await pressButton('Changed wages apply from');
-  await pressButton('15');
+  // The calendar draws no days without a layout.
+  fireEvent(screen.UNSAFE_getByProps({ mode: 'single' }), 'change', {
+    date: new Date(2021, 0, 15),
+  });
+  await screen.findByLabelText('Loading');
   await pressButton('Import 1 employee');
 
   await screen.findByText('1 employee was updated.');
   expect((await company.owner.get(`/employees/${employee.id}/wages`)).body.items).toMatchObject([
-    { validFrom: `${month}-15`, dailyWage: '450.00' },
+    { validFrom: '2021-01-15', dailyWage: '450.00' },
     { validFrom: '2020-01-01', dailyWage: '400.00' },
   ]);
 });
@@ -96,7 +98,7 @@ it('says that a repeated file is already saved', async () => {
 
   await pickFile(device, TWO_EMPLOYEES);
 
-  expect(await screen.findByText('Everything in this file is already saved.')).toBeVisible();
+  expect(await screen.findByText('These employees are already saved.')).toBeVisible();
 });
 
 it.each([

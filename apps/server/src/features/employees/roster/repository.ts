@@ -39,7 +39,13 @@ export async function listRosterEmployees(
           and valid_from > hire_date
       ) as last_wage_change_date
     from employees
-    join employee_identities as identities using (company_id, id)
+    -- The limit forces one index lookup for each employee. Until the next ANALYZE, the planner
+    -- expects one row in a new company, and runs a plain join in quadratic time.
+    cross join lateral (
+      select * from employee_identities
+      where (company_id, id) = (employees.company_id, employees.id)
+      limit 1
+    ) as identities
     left join projects on (projects.company_id, projects.id) = (employees.company_id, project_id)
     left join plants on (plants.company_id, plants.id) = (projects.company_id, plant_id)
     where employees.company_id = ${companyId}
