@@ -13,6 +13,7 @@ export interface Header<Field> {
   row: SheetRow;
   /** A field has several indexes if the header names it more than once. */
   indexesByField: Map<Field, number[]>;
+  knownIndexes: number[];
 }
 
 /** Equal for `Núm. de empleado` and `NO_EMPLEADO`, and for `dailyWage` and `Daily wage (MXN)`. */
@@ -50,7 +51,7 @@ export function findHeader<Field extends string>(
         .find((groupIndexes) => groupIndexes.length > 0);
       if (indexes) indexesByField.set(field, indexes);
     }
-    return { row, indexesByField };
+    return { row, indexesByField, knownIndexes: [...indexesByField.values()].flat() };
   });
 
   return candidates

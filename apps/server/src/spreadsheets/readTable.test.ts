@@ -50,6 +50,14 @@ describe('CSV', () => {
     expect(rows.at(-1).cells.surname).toBe('Muñoz');
   });
 
+  it('splits at semicolons under a title, although every row has commas', async () => {
+    const text = `Personal\n\n${HEADER.join(';')}\n${'1;Ruiz, Ana;400,50\n'.repeat(10)}`;
+
+    const { rows } = await readContent(text);
+
+    expect(rows[0].cells).toEqual({ code: '1', surname: 'Ruiz, Ana', amount: '400,50' });
+  });
+
   it('numbers rows as a spreadsheet shows them', async () => {
     const table = await readContent(
       `sep=,\nTítulo\n\n${HEADER}\n1,"de la\nCruz",400\n\n2,Peña,500`,
@@ -106,7 +114,7 @@ describe('XLSX', () => {
 
 it.each([
   ['an empty file', '', 'EMPTY_SPREADSHEET'],
-  ['a header without rows', `${HEADER}\n,,`, 'EMPTY_SPREADSHEET'],
+  ['a header without data rows', `${HEADER}\n,,\nTotal,,0`, 'EMPTY_SPREADSHEET'],
   ['rows without a header', '1,Muñoz,400', 'HEADER_NOT_FOUND'],
   ['two columns for one field', `${HEADER},Amount\n1,Muñoz,400,500`, 'DUPLICATE_COLUMN'],
   ['an unclosed quotation mark', CSV.replace('Muñoz', '"Muñoz'), 'UNBALANCED_QUOTE'],

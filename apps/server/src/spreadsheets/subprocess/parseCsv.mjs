@@ -16,8 +16,11 @@ function parseCsv(bytes) {
     chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length }).encoding,
   );
 
-  // A file edited on two systems mixes line ends. Excel does not count a `sep=;` line as a row.
+  // A file edited on two systems mixes line ends.
   const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n').trimEnd(), {
+    // The comma is the default. As a candidate, decimal commas would outscore the real separator.
+    delimitersToGuess: [';', '\t'],
+    // Excel does not count a `sep=;` line as a row.
     comments: 'sep=',
     preview: MAX_LINE_COUNT + 1,
   });
