@@ -3,7 +3,7 @@ import type { ColumnNames, Table } from '@workforce/domain/spreadsheets/table';
 import { mapInBatches } from './batches';
 import { isDataRow, mapDataRow } from './dataRows';
 import { findHeader, type Header } from './header';
-import { readSheets, type Sheet, type SheetRow } from './readSheets';
+import { readSheets, type Sheet } from './readSheets';
 
 function createFileError(code: string, detail: string, parameters?: ErrorParameters): Error {
   return new ValidationError({ file: { code, detail, parameters } });
