@@ -4,11 +4,11 @@ import { idSchema } from '../text';
 import type { Transitions } from '../transitions';
 import { reasonSchema } from './adjustmentSchemas';
 
-export const alertSeverities = ['critical', 'warning', 'info'] as const;
+const alertSeverities = ['critical', 'warning', 'info'] as const;
 export type AlertSeverity = (typeof alertSeverities)[number];
 
 const alertStatusSchema = z.enum(['open', 'resolved']);
-export type AlertStatus = z.infer<typeof alertStatusSchema>;
+type AlertStatus = z.infer<typeof alertStatusSchema>;
 
 export const alertTransitions: Transitions<AlertStatus> = { open: ['resolved'], resolved: [] };
 

@@ -3,7 +3,7 @@ import { addDays, listDates, parseLocalDate, type LocalDate } from '../calendar'
 import { SizeLimitError, ValidationError } from '../errors';
 import type { Schedule } from './shiftSchemas';
 
-export const MAX_SCHEDULE_SHIFT_COUNT = 70_000;
+const MAX_SCHEDULE_SHIFT_COUNT = 70_000;
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const MORNING_HOURS = { start: '06:00', end: '14:00' };

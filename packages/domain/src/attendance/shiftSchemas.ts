@@ -5,8 +5,8 @@ import { plantSchema } from '../projects/plantSchemas';
 import { idSchema } from '../text';
 import { describeIssue } from '../validation';
 
-export const MAX_SCHEDULE_DAY_COUNT = 92;
-export const MAX_SCHEDULE_EMPLOYEE_COUNT = 10_000;
+const MAX_SCHEDULE_DAY_COUNT = 92;
+const MAX_SCHEDULE_EMPLOYEE_COUNT = 10_000;
 
 /** `missing`: in progress with no check-in. `late`: checked in over 15 minutes after the start. */
 export const shiftStatuses = [
