@@ -5,6 +5,8 @@ import { createSmtpMailer } from '../src/adapters/mailer';
 import { closeOnSignals, runEntryPoint } from '../src/process';
 import { createServer } from '../src/server';
 import { createMigratedDatabase, getDevDatabaseUrl } from './databases';
+import { DEMO_PASSWORD, demoEmails } from './demo/demoGroup';
+import { seedDemoData } from './demo/seedDemoData';
 import { consoleMailer } from './fakeMailer';
 import { createDevServerOptions } from './serverOptions';
 
@@ -18,6 +20,7 @@ runEntryPoint(async () => {
   const databaseUrl = getDevDatabaseUrl();
 
   await createMigratedDatabase(databaseUrl);
+  await seedDemoData(databaseUrl);
 
   const { api } = await createServer({
     ...createDevServerOptions(databaseUrl),
@@ -35,5 +38,7 @@ runEntryPoint(async () => {
 
   closeOnSignals(api);
   const serverUrl = await api.listen({ host: HOST, port: Number(PORT) });
-  console.log(`\nServer: ${serverUrl}`);
+  console.log(`\nServer:  ${serverUrl}\nPreview: ${previewUrl}`);
+  console.log(`\nDemo accounts, all with the password ${DEMO_PASSWORD}:`);
+  for (const email of Object.values(demoEmails)) console.log(`  ${email}`);
 });

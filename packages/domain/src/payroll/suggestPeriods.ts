@@ -8,7 +8,7 @@ export interface PeriodSuggestion extends DateRange {
 const BASE_DAYS_PER_MONTH = 30;
 
 /** The third, half or whole of a month that contains `date`, for `baseDays` of 10, 15 or 30. */
-function getMonthPart(date: LocalDate, baseDays: number): DateRange {
+export function getMonthPart(date: LocalDate, baseDays: number): DateRange {
   const dateTime = parseLocalDate(date);
   const endDay = Math.min(Math.ceil(dateTime.day / baseDays) * baseDays, BASE_DAYS_PER_MONTH);
   const end =

@@ -1,0 +1,56 @@
+import { addDuration } from '@workforce/domain/calendar';
+import { generateAlertsJob } from '../../src/features/attendance/alerts/jobs';
+import { insertCompany } from '../../src/features/companies/repository';
+import { createServices, type Services } from '../../src/services';
+import { createFakeClock, type FakeClock } from '../fakeClock';
+import { createDevServerOptions } from '../serverOptions';
+import { createDemoAccount, seedStaff } from './demoAccounts';
+import { demoCompanies, demoEmails } from './demoGroup';
+import { seedCheckIns } from './seedCheckIns';
+import { seedPayroll } from './seedPayroll';
+import { seedShifts } from './seedShifts';
+import { seedWorkforce } from './seedWorkforce';
+
+const HISTORY_DAY_COUNT = 4;
+
+async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
+  const { runAsUser, runAsMember } = services.transactions;
+  const owner = await createDemoAccount(services, demoEmails.owner, 'Gabriela Elizondo Ruiz');
+  const companyIds: string[] = [];
+
+  for (const [index, company] of demoCompanies.entries()) {
+    clock.setTime(addDuration(new Date(), { days: -HISTORY_DAY_COUNT }));
+    // The alert job covers the time since its last run.
+    await generateAlertsJob.run(services, undefined);
+
+    const { id: companyId } = await runAsUser(owner, (context) => insertCompany(context, company));
+    const scope = { ...owner, companyId };
+    const plants = await runAsMember(scope, (context) => seedWorkforce(context, company));
+    const shifts = await runAsMember(scope, (context) => seedShifts(context, plants));
+    const demoEmployeeShift =
+      index === 0 ? shifts.find(({ endsAt }) => new Date(endsAt) > new Date()) : undefined;
+    await seedCheckIns(services, clock, { companyId, shifts, demoEmployeeShift });
+
+    clock.setTime(undefined);
+    await generateAlertsJob.run(services, undefined);
+    await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
+    companyIds.push(companyId);
+  }
+  await seedStaff(services, companyIds);
+}
+
+/** Writes the demo group, dated relative to today, unless the database has an account. */
+export async function seedDemoData(databaseUrl: string): Promise<void> {
+  const clock = createFakeClock();
+  const services = await createServices({ ...createDevServerOptions(databaseUrl), clock });
+  try {
+    const existingUser = await services.db
+      .selectFrom('users')
+      .select('id')
+      .limit(1)
+      .executeTakeFirst();
+    if (!existingUser) await seedGroup(services, clock);
+  } finally {
+    await services.close();
+  }
+}
