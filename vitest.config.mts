@@ -27,6 +27,15 @@ export default defineConfig({
           include: ['apps/server/test/conformance/*.test.ts'],
         },
       },
+      {
+        test: {
+          name: 'browser',
+          include: ['apps/mobile/test/browser/*.test.ts'],
+          testTimeout: 240_000,
+          hookTimeout: 30_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
       { test: { name: 'bundles', include: ['apps/mobile/test/bundles/*.test.ts'] } },
     ],
   },

@@ -3,7 +3,8 @@ import { App } from '../src/App';
 import { createBrowserDevice } from './browserDevice';
 import { DevPanel } from './DevPanel';
 
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:3000';
+const serverPort = process.env.EXPO_PUBLIC_SERVER_PORT || '3000';
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? `http://127.0.0.1:${serverPort}`;
 const device = createBrowserDevice();
 
 registerRootComponent(() => (
