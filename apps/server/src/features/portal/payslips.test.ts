@@ -115,9 +115,9 @@ describe('the PDF', () => {
     expect(totalPages).toBe(1);
   });
 
-  it('prints a letter that the font lacks without its accents', async () => {
+  it('prints a name with letters that Spanish does not have', async () => {
     const { client, line } = await createPayslip({ employeeFields: { name: 'José Nguyễn' } });
 
-    expect((await readPdf(client, line)).text).toContain('José Nguyen');
+    expect((await readPdf(client, line)).text).toContain('José Nguyễn');
   });
 });

@@ -1,4 +1,9 @@
-import iconv from 'iconv-lite';
+import { createRequire } from 'node:module';
+
+// PDF's built-in fonts have only Western European letters, and a name must print as it is spelled.
+const { resolve: resolveModule } = createRequire(import.meta.url);
+const REGULAR_FONT = resolveModule('@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf');
+const BOLD_FONT = resolveModule('@expo-google-fonts/arimo/700Bold/Arimo_700Bold.ttf');
 
 export const colors = {
   text: '#16191D',
@@ -9,12 +14,12 @@ export const colors = {
 };
 
 const textStyles = {
-  title: { font: 'Helvetica-Bold', size: 18, color: colors.accent },
-  name: { font: 'Helvetica-Bold', size: 12, color: colors.text },
-  heading: { font: 'Helvetica-Bold', size: 9, color: colors.accent },
-  strong: { font: 'Helvetica-Bold', size: 10, color: colors.text },
-  body: { font: 'Helvetica', size: 10, color: colors.text },
-  caption: { font: 'Helvetica', size: 8.5, color: colors.secondaryText },
+  title: { font: BOLD_FONT, size: 18, color: colors.accent },
+  name: { font: BOLD_FONT, size: 12, color: colors.text },
+  heading: { font: BOLD_FONT, size: 9, color: colors.accent },
+  strong: { font: BOLD_FONT, size: 10, color: colors.text },
+  body: { font: REGULAR_FONT, size: 10, color: colors.text },
+  caption: { font: REGULAR_FONT, size: 8.5, color: colors.secondaryText },
 };
 type TextStyle = keyof typeof textStyles;
 
@@ -28,18 +33,6 @@ const COLUMN_GAP = 24;
 const LINE_GAP = 3;
 const AMOUNT_WIDTH = 90;
 
-function isWinAnsi(text: string): boolean {
-  return iconv.decode(iconv.encode(text, 'windows-1252'), 'windows-1252') === text;
-}
-
-/** The standard fonts cover Spanish. Another letter loses its accents, or else becomes `?`. */
-function replaceMissingGlyphs(text: string): string {
-  return text.replace(/\s+/g, ' ').replace(/\P{ASCII}/gu, (character) => {
-    const baseLetter = character.normalize('NFD').replace(/\p{Mark}/gu, '');
-    return [character, baseLetter].find(isWinAnsi) ?? '?';
-  });
-}
-
 export function drawText(
   document: PDFKit.PDFDocument,
   { x, width }: Column,
@@ -49,7 +42,7 @@ export function drawText(
 ): void {
   const { font, size, color } = textStyles[style];
   document.font(font).fontSize(size).fillColor(color);
-  document.text(replaceMissingGlyphs(text), x, document.y, { width, align, lineGap: LINE_GAP });
+  document.text(text.replace(/\s+/g, ' '), x, document.y, { width, align, lineGap: LINE_GAP });
 }
 
 export function drawSeparator(
