@@ -20,7 +20,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
   const insets = useSafeAreaInsets();
   const company = useCompany();
   const { tabSections } = useSections();
@@ -41,7 +41,7 @@ export function Tabs(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [fonts.labelMedium, styles.label],
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
       // A section's filters belong to one company. Home spans all of them.
@@ -66,4 +66,4 @@ export function Tabs(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ label: { fontSize: 11, lineHeight: 14, fontWeight: '500' } });
+const styles = StyleSheet.create({ label: { fontSize: 11, lineHeight: 14 } });

@@ -1,8 +1,8 @@
 import { SizeLimitError, ValidationError } from '@workforce/domain/errors';
 import { normalizeCellText, type Cell } from '@workforce/domain/spreadsheets/cells';
-import type { ParseError } from 'papaparse';
 import type { CellValue, Sheet as RawSheet } from 'read-excel-file/universal';
 import { mapInBatches } from './batches';
+import type { ParsedCsv } from './subprocess/parseCsv';
 import { runTask, TaskError } from './subprocess/runTask';
 
 /** Of one sheet, without its empty rows. */
@@ -28,10 +28,7 @@ export interface Sheet {
 }
 
 async function parseCsv(bytes: Buffer): Promise<RawSheet[]> {
-  const { data, quoteError } = await runTask<{ data: string[][]; quoteError?: ParseError }>(
-    'parseCsv',
-    bytes,
-  );
+  const { data, quoteError } = await runTask<ParsedCsv>('parseCsv', bytes);
   if (!quoteError) return [{ sheet: '', data }];
 
   // An unbalanced quote joins the following rows into one cell.

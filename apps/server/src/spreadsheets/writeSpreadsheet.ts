@@ -1,6 +1,7 @@
 import type { SpreadsheetFormat } from '@workforce/domain/spreadsheets/schemas';
 import Papa from 'papaparse';
 import { mapInBatches } from './batches';
+import type { OutputColumn, OutputSheet } from './outputSheet';
 import { runTask } from './subprocess/runTask';
 
 /** Without it, Excel reads a CSV file as Windows-1252. */
@@ -9,20 +10,6 @@ const BYTE_ORDER_MARK = '\ufeff';
 const TEMPLATE_ROW_COUNT = 1000;
 /** A formula, or digits that Excel would convert. A short integer survives the conversion. */
 const CONVERTIBLE_TEXT_PATTERN = /^(?![1-9]\d{0,10}$)[=+\-@\t\r\d]/;
-
-export interface OutputColumn {
-  label: string;
-  type: 'text' | 'identifier' | 'number' | 'amount' | 'date';
-  /** In characters. */
-  width: number;
-}
-
-export interface OutputSheet {
-  name: string;
-  columns: OutputColumn[];
-  /** Numbers are decimal strings, and dates are `YYYY-MM-DD`. */
-  rows: (string | null)[][];
-}
 
 /** CSV has no cell types. A leading apostrophe keeps text as text, and the reader removes it. */
 function escapeCsvValue(value: string, { type }: OutputColumn): string {

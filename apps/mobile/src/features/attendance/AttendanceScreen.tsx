@@ -19,7 +19,7 @@ import { DayShiftList } from './day/DayShiftList';
 import { PlantAttendanceSection } from './day/PlantAttendanceSection';
 import type { DayFilter } from './day/queries';
 import { StatusFilter } from './day/StatusFilter';
-import { useToday } from './useCurrentTime';
+import { useToday } from '../companies/useToday';
 
 const views = ['overview', 'shifts'] as const;
 

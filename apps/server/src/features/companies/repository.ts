@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getLocalDate, type LocalDate } from '@workforce/domain/calendar';
 import type { Company, CompanyChanges, NewCompany } from '@workforce/domain/companies/schemas';
 import { DuplicateError, NotFoundError } from '@workforce/domain/errors';
 import { mapPage, type Page, type PageQuery } from '@workforce/domain/pagination';
@@ -74,4 +75,9 @@ export async function updateCompany(
       .execute();
   }
   return getCompany(context, context.companyId);
+}
+
+/** In the company's time zone. */
+export async function getToday(context: CompanyContext): Promise<LocalDate> {
+  return getLocalDate(context.now, (await getCompany(context, context.companyId)).timeZone);
 }

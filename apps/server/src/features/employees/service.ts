@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getLocalDate, type LocalDate } from '@workforce/domain/calendar';
+import type { LocalDate } from '@workforce/domain/calendar';
 import { createEmployeeNumberSequence } from '@workforce/domain/employees/employeeNumbers';
 import { infonavitCreditSchema } from '@workforce/domain/employees/infonavitCredit';
 import { splitFullName } from '@workforce/domain/employees/names';
@@ -14,7 +14,7 @@ import {
 import { getCurrentWageDate } from '@workforce/domain/employees/wages';
 import { parseInput } from '@workforce/domain/validation';
 import type { CompanyContext } from '../../database/context';
-import { getCompany } from '../companies/repository';
+import { getToday } from '../companies/repository';
 import { assertProjectIsActive } from '../projects/service';
 import {
   findHighestEmployeeNumber,
@@ -36,8 +36,7 @@ const profileChangesSchema = profileFieldsSchema.partial();
 const identityChangesSchema = identityFieldsSchema.partial();
 
 async function getWageDate(context: CompanyContext, hireDate: LocalDate): Promise<LocalDate> {
-  const { timeZone } = await getCompany(context, context.companyId);
-  return getCurrentWageDate(hireDate, getLocalDate(context.now, timeZone));
+  return getCurrentWageDate(hireDate, await getToday(context));
 }
 
 /** Only the profile, for a user who may not read this employee's identifiers and wage. */

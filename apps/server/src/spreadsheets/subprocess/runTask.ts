@@ -1,10 +1,13 @@
 import { fork } from 'node:child_process';
-import { SizeLimitError } from '@workforce/domain/errors';
+import { RateLimitError, SizeLimitError } from '@workforce/domain/errors';
 
 const MAX_HEAP_MB = 256;
 const TIMEOUT_MS = 20_000;
+/** A waiting task's request holds a database connection, and other requests need the rest. */
+const MAX_PENDING_TASK_COUNT = 8;
+const RETRY_AFTER_SECONDS = 5;
 
-/** The modules beside this one. They are JavaScript, so that they start without a compiler. */
+/** The modules beside this one. */
 type TaskName = 'parseCsv' | 'parseXlsx' | 'writeXlsx';
 
 interface TaskResponse<Result> {
@@ -22,11 +25,12 @@ class SpreadsheetSizeError extends SizeLimitError {
 }
 
 let previousTask = Promise.resolve();
+let pendingTaskCount = 0;
 
 function startTask<Result>(name: TaskName, input: object): Promise<Result> {
-  const child = fork(new URL(`${name}.mjs`, import.meta.url), {
+  const child = fork(new URL(`${name}.ts`, import.meta.url), {
     env: { TZ: 'UTC' },
-    execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+    execArgv: ['--import', 'tsx', `--max-old-space-size=${MAX_HEAP_MB}`],
     serialization: 'advanced',
     stdio: 'ignore',
     timeout: TIMEOUT_MS,
@@ -53,8 +57,15 @@ function startTask<Result>(name: TaskName, input: object): Promise<Result> {
  * distant cell in a small workbook makes them allocate gigabytes, which aborts the whole process
  * even from a worker thread. Tasks run one at a time, so `MAX_HEAP_MB` bounds their total.
  */
-export function runTask<Result>(name: TaskName, input: object): Promise<Result> {
-  const task = previousTask.then(() => startTask<Result>(name, input));
+export async function runTask<Result>(name: TaskName, input: object): Promise<Result> {
+  if (pendingTaskCount >= MAX_PENDING_TASK_COUNT) {
+    throw new RateLimitError('concurrentSpreadsheets', RETRY_AFTER_SECONDS);
+  }
+
+  pendingTaskCount++;
+  const task = previousTask
+    .then(() => startTask<Result>(name, input))
+    .finally(() => pendingTaskCount--);
   previousTask = Promise.allSettled([task]).then(() => undefined);
   return task;
 }

@@ -16,7 +16,7 @@ import { TimeField } from '../../../ui/form/TimeField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
 import { ShiftHeaderRow } from '../shifts/ShiftHeaderRow';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../device/useCurrentTime';
 import { useAdjustShift } from './queries';
 
 export function AdjustmentFormScreen({ route }: ScreenProps<'AdjustmentForm'>): ReactNode {

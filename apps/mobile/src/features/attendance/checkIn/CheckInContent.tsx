@@ -6,7 +6,7 @@ import {
 import type { ReactNode } from 'react';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { useCompany } from '../../companies/companyContext';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../device/useCurrentTime';
 import { CheckInFooter } from './CheckInFooter';
 import { CheckInReceipt } from './CheckInReceipt';
 import { PlantCard } from './PlantCard';

@@ -7,7 +7,7 @@ import { CheckInRow } from '../CheckInRow';
 import { useShifts } from '../shifts/queries';
 import { ShiftRow } from '../shifts/ShiftRow';
 import { useAttendanceFormatter } from '../useAttendanceFormatter';
-import { useToday } from '../useCurrentTime';
+import { useToday } from '../../companies/useToday';
 import { useUnscheduledCheckIns } from './queries';
 
 const views = ['shifts', 'unscheduled'] as const;

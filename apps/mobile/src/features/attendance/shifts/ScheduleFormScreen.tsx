@@ -18,7 +18,7 @@ import { Notice } from '../../../ui/Notice';
 import { useCompany } from '../../companies/companyContext';
 import { EmployeesField } from '../../employees/EmployeesField';
 import { PlantSheet } from '../../projects/plants/PlantSheet';
-import { useCurrentTime } from '../useCurrentTime';
+import { useCurrentTime } from '../../../device/useCurrentTime';
 import { useScheduleShifts } from './queries';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { WeekdaysField } from './WeekdaysField';

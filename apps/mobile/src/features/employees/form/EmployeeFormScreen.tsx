@@ -1,4 +1,3 @@
-import { getLocalDate } from '@workforce/domain/calendar';
 import {
   employeeFormSchema,
   employeeIdentifierKinds,
@@ -14,7 +13,8 @@ import { IdentifierField } from '../../../ui/form/IdentifierField';
 import { TextField } from '../../../ui/form/TextField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
-import { useCompany, useHasAccess } from '../../companies/companyContext';
+import { useHasAccess } from '../../companies/companyContext';
+import { useToday } from '../../companies/useToday';
 import { useCreateEmployee, useUpdateEmployee } from '../queries';
 import { EmploymentFields } from './EmploymentFields';
 import { createEmptyValues, mapEmployeeToValues } from './formValues';
@@ -25,16 +25,14 @@ const nameFields = ['givenNames', 'paternalSurname', 'maternalSurname'] as const
 export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeForm'>): ReactNode {
   const { employee } = route.params;
   const { t } = useTranslation();
-  const { timeZone } = useCompany();
+  const today = useToday();
   const canWrite = useHasAccess({ employees: 'write' });
   const newEmployeeId = useNewRecordId();
   const createEmployee = useCreateEmployee();
   const updateEmployee = useUpdateEmployee();
   const form = useZodForm(
     employeeFormSchema,
-    employee
-      ? mapEmployeeToValues(employee)
-      : createEmptyValues(getLocalDate(new Date(), timeZone)),
+    employee ? mapEmployeeToValues(employee) : createEmptyValues(today),
   );
 
   async function saveEmployee(values: EmployeeFormValues): Promise<void> {

@@ -1,4 +1,3 @@
-import { getLocalDate } from '@workforce/domain/calendar';
 import { infonavitCreditTypes } from '@workforce/domain/employees/infonavitCredit';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,12 +8,12 @@ import { SwitchRow } from '../../../ui/form/SwitchField';
 import { TextField } from '../../../ui/form/TextField';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
-import { useCompany } from '../../companies/companyContext';
+import { useToday } from '../../companies/useToday';
 import type { EmployeeForm } from './formValues';
 
 export function InfonavitCreditFields({ form }: { form: EmployeeForm }): ReactNode {
   const { t } = useTranslation();
-  const { timeZone } = useCompany();
+  const today = useToday();
   const [creditNumber, creditType] = useWatch({
     control: form.control,
     name: ['infonavitCredit', 'infonavitCreditType'],
@@ -24,11 +23,7 @@ export function InfonavitCreditFields({ form }: { form: EmployeeForm }): ReactNo
     const options = { shouldDirty: true };
     form.setValue('infonavitCreditType', isWithheld ? 'fixedFee' : null, options);
     form.setValue('infonavitCreditValue', null, options);
-    form.setValue(
-      'infonavitStartDate',
-      isWithheld ? getLocalDate(new Date(), timeZone) : null,
-      options,
-    );
+    form.setValue('infonavitStartDate', isWithheld ? today : null, options);
     form.clearErrors(['infonavitCredit', 'infonavitCreditValue']);
   }
 

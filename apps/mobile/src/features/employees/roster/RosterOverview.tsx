@@ -1,4 +1,3 @@
-import { getLocalDate } from '@workforce/domain/calendar';
 import {
   spreadsheetFormats,
   spreadsheetMimeTypes,
@@ -16,21 +15,21 @@ import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
 import { spacing } from '../../../ui/theme';
-import { useCompany } from '../../companies/companyContext';
+import { useToday } from '../../companies/useToday';
 import { useExportRoster } from './queries';
 
 /** The screen before a file is picked: what an import needs, and the export. */
 export function RosterOverview({ canImport }: { canImport: boolean }): ReactNode {
   const { t } = useTranslation();
   const { files } = useDevice();
-  const { timeZone } = useCompany();
+  const today = useToday();
   const language = useLanguage();
   const exportRoster = useExportRoster();
 
   async function shareRoster(format: SpreadsheetFormat): Promise<void> {
     const content = await exportRoster.mutateAsync({ format, language });
     await files.shareFile({
-      name: `${t('roster.export.fileName')}-${getLocalDate(new Date(), timeZone)}.${format}`,
+      name: `${t('roster.export.fileName')}-${today}.${format}`,
       mimeType: spreadsheetMimeTypes[format],
       bytes: new Uint8Array(content),
     });

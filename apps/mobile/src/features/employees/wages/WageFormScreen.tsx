@@ -1,4 +1,3 @@
-import { getLocalDate } from '@workforce/domain/calendar';
 import { wageFieldsSchema } from '@workforce/domain/employees/wages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,8 @@ import { TextField } from '../../../ui/form/TextField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
-import { useCompany, useHasAccess } from '../../companies/companyContext';
+import { useHasAccess } from '../../companies/companyContext';
+import { useToday } from '../../companies/useToday';
 import { EmployeeRow } from '../EmployeeRow';
 import { useEmployee } from '../queries';
 import { useSetWage } from './queries';
@@ -21,14 +21,11 @@ export function WageFormScreen({ route, navigation }: ScreenProps<'WageForm'>): 
   const { employeeId, wage } = route.params;
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { timeZone } = useCompany();
+  const today = useToday();
   const canWrite = useHasAccess({ employees: 'write' });
   const employee = useEmployee(employeeId).data;
   const setWage = useSetWage(employeeId);
-  const form = useZodForm(
-    wageFieldsSchema,
-    wage ?? { dailyWage: '', validFrom: getLocalDate(new Date(), timeZone) },
-  );
+  const form = useZodForm(wageFieldsSchema, wage ?? { dailyWage: '', validFrom: today });
 
   return (
     <FormScreen

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@workforce/domain/calendar';
 import { FIRST_SUPPORTED_DATE } from '@workforce/domain/payroll/parameters/legalEntries';
-import { useToday } from '../../attendance/useCurrentTime';
+import { useToday } from '../../companies/useToday';
 
 /** Today, unless the phone's clock is set to a date before the first parameters. */
 export function useReferenceDate(): LocalDate {

@@ -12,7 +12,7 @@ import { FormScreen } from '../../../ui/form/FormScreen';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
-import { useToday } from '../../attendance/useCurrentTime';
+import { useToday } from '../../companies/useToday';
 import { useCreatePeriod, usePeriods } from './queries';
 
 export function PeriodFormScreen({ navigation }: ScreenProps<'PayrollPeriodForm'>): ReactNode {

@@ -5,8 +5,10 @@ import type { RosterEmployee } from '@workforce/domain/employees/roster/types';
 import type { Language } from '@workforce/domain/language';
 import type { CompanyContext } from '../../../database/context';
 import { mapInBatches } from '../../../spreadsheets/batches';
-import { writeSpreadsheet, type OutputColumn } from '../../../spreadsheets/writeSpreadsheet';
-import { getToday, listRosterEmployees } from './repository';
+import type { OutputColumn } from '../../../spreadsheets/outputSheet';
+import { writeSpreadsheet } from '../../../spreadsheets/writeSpreadsheet';
+import { getToday } from '../../companies/repository';
+import { listRosterEmployees } from './repository';
 
 interface ExportColumn extends Omit<OutputColumn, 'label'> {
   field: RosterField & keyof RosterEmployee;

@@ -16,7 +16,8 @@ import { assertNoImportErrors, createImportReport } from '../../../spreadsheets/
 import { readTable } from '../../../spreadsheets/readTable';
 import { lockEmployeeCreation } from '../creationRepository';
 import { createEmployees } from '../service';
-import { getToday, listActiveProjects, listRosterEmployees, lockEmployees } from './repository';
+import { getToday } from '../../companies/repository';
+import { listActiveProjects, listRosterEmployees, lockEmployees } from './repository';
 import { updateEmployees } from './updateRepository';
 
 /** Each step needs the whole result of the one before it. */

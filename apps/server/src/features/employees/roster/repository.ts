@@ -1,13 +1,7 @@
-import { getLocalDate, type LocalDate } from '@workforce/domain/calendar';
 import type { ImportDates } from '@workforce/domain/employees/roster/planRow';
 import type { RosterEmployee, RosterProject } from '@workforce/domain/employees/roster/types';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
-import { getCompany } from '../../companies/repository';
-
-export async function getToday(context: CompanyContext): Promise<LocalDate> {
-  return getLocalDate(context.now, (await getCompany(context, context.companyId)).timeZone);
-}
 
 /** The row locks keep every record and wage history as the import has compared them. */
 export async function lockEmployees({ db, companyId }: CompanyContext): Promise<void> {

@@ -1,7 +1,5 @@
-import { getLocalDate, type LocalDate } from '@workforce/domain/calendar';
 import { useEffect, useState } from 'react';
-import { useDevice } from '../../device/device';
-import { useCompany } from '../companies/companyContext';
+import { useDevice } from './device';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
@@ -21,9 +19,4 @@ export function useCurrentTime(): Date {
   }, [appStatus]);
 
   return now;
-}
-
-/** In the company's time zone. */
-export function useToday(): LocalDate {
-  return getLocalDate(useCurrentTime(), useCompany().timeZone);
 }

@@ -1,7 +1,8 @@
-import writeXlsxFile from 'write-excel-file/node';
-import { serveTask } from './serveTask.mjs';
+import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import type { OutputColumn, OutputSheet } from '../outputSheet';
+import { serveTask } from './serveTask';
 
-const cellFactories = {
+const cellFactories: Record<OutputColumn['type'], (value: string | undefined) => Cell> = {
   text: (value) => value,
   // An empty cell has the text format too, so that Excel keeps every digit typed into it.
   identifier: (value) => ({ type: String, value, format: '@' }),
@@ -10,10 +11,11 @@ const cellFactories = {
   date: (value) => value && { value: new Date(value), format: 'dd/mm/yyyy' },
 };
 
-/** @param {import('../writeSpreadsheet').OutputSheet} sheet */
-function writeXlsx({ name, columns, rows }) {
-  const header = columns.map(({ label }) => ({ value: label, fontWeight: 'bold' }));
-  const body = rows.map((row) => columns.map(({ type }, index) => cellFactories[type](row[index])));
+function writeXlsx({ name, columns, rows }: OutputSheet): Promise<Buffer> {
+  const header: Cell[] = columns.map(({ label }) => ({ value: label, fontWeight: 'bold' }));
+  const body = rows.map((row) =>
+    columns.map(({ type }, index) => cellFactories[type](row[index] ?? undefined)),
+  );
   return writeXlsxFile([header, ...body], {
     sheet: name,
     columns: columns.map(({ width }) => ({ width })),

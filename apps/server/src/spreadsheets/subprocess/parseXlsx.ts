@@ -1,13 +1,12 @@
 // Unlike `/node`, this entry point never unpacks more bytes than the archive's directory declares.
-import readXlsxFile from 'read-excel-file/universal';
+import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 import yauzl from 'yauzl';
-import { assertLimit, assertSheetLimits } from './limits.mjs';
-import { serveTask } from './serveTask.mjs';
+import { assertLimit, assertSheetLimits } from './limits';
+import { serveTask } from './serveTask';
 
 const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
 
-/** @param {Buffer} bytes */
-async function parseXlsx(bytes) {
+async function parseXlsx(bytes: Buffer): Promise<Sheet[]> {
   const archive = await yauzl.fromBufferPromise(bytes);
   let unpackedBytes = 0;
   for await (const entry of archive.eachEntry()) unpackedBytes += entry.uncompressedSize;

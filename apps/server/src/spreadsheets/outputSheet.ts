@@ -1,0 +1,13 @@
+export interface OutputColumn {
+  label: string;
+  type: 'text' | 'identifier' | 'number' | 'amount' | 'date';
+  /** In characters. */
+  width: number;
+}
+
+export interface OutputSheet {
+  name: string;
+  columns: OutputColumn[];
+  /** Numbers are decimal strings, and dates are `YYYY-MM-DD`. */
+  rows: (string | null)[][];
+}
