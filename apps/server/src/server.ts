@@ -3,18 +3,16 @@ import type { ServerOptions as TlsOptions } from 'node:https';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import { ValidationError } from '@workforce/domain/errors';
 import { MAX_FILE_BYTES } from '@workforce/domain/files/schemas';
-import { validateInput } from '@workforce/domain/validation';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerEventRoutes } from './events/routes';
 import type { Api } from './http/api';
 import { openApiOptions } from './http/openApi';
 import { handleError, handleUnknownRoute } from './http/problems';
 import { enforceRouteAccess } from './http/routeAccess';
 import { registerRoutes } from './http/routes';
+import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import { applyDeclaredStatus } from './http/successStatus';
 import { startJobRunner } from './jobs/jobRunner';
 import { jobs } from './jobs/jobs';
@@ -36,7 +34,7 @@ export interface Server {
 }
 
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const services = await createServices(options);
+  const services = createServices(options);
   const jobRunner = await startJobRunner(services, jobs);
 
   const api: Api = Fastify({
@@ -55,11 +53,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(handleUnknownRoute);
-  api.setSerializerCompiler(serializerCompiler);
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { value, errors } = validateInput(schema, input);
-    return errors ? { error: new ValidationError(errors) } : { value };
-  });
+  api.setValidatorCompiler(compileValidator);
+  api.setSerializerCompiler(compileSerializer);
 
   await api.register(swagger, openApiOptions);
   await api.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });

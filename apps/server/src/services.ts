@@ -49,7 +49,7 @@ export interface Services extends Pick<
   close(): Promise<void>;
 }
 
-export async function createServices(options: ServiceOptions): Promise<Services> {
+export function createServices(options: ServiceOptions): Services {
   const { databaseUrl, publicUrl, appUrl, clock, mailer, logger } = options;
   const requestPool = createPool(databaseUrl, REQUEST_CONNECTION_COUNT, logger);
   const auxiliaryPool = createPool(databaseUrl, AUXILIARY_CONNECTION_COUNT, logger);
@@ -67,7 +67,7 @@ export async function createServices(options: ServiceOptions): Promise<Services>
     transactions: createTransactions(requestPool, clock, publishChanges),
     fileStore: createEncryptedFileStore(options.fileStore, options.fileEncryptionKey),
     rateLimiter: createRateLimiter(auxiliaryPool),
-    tokenSigner: await createTokenSigner(options.tokenSecret, clock),
+    tokenSigner: createTokenSigner(options.tokenSecret, clock),
     async close() {
       await requestPool.end();
       await flushChanges();

@@ -11,7 +11,7 @@ export async function queryAsSystem(statement: string, parameters: unknown[] = [
 /** Runs SQL as the unprivileged role with the user of `client`, bypassing every route's check. */
 export async function queryAsUser(client, statement: string, parameters: unknown[] = []) {
   const { services } = testServer;
-  const caller = await verifyAccessToken(services, client.account.accessToken);
+  const caller = verifyAccessToken(services, client.account.accessToken);
   const { rows } = await services.transactions.runAsUser(caller, ({ db }) =>
     db.executeQuery(CompiledQuery.raw(statement, parameters)),
   );

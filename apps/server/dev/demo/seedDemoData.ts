@@ -42,7 +42,7 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
 /** Writes the demo group, dated relative to today, unless the database has an account. */
 export async function seedDemoData(databaseUrl: string): Promise<void> {
   const clock = createFakeClock();
-  const services = await createServices({ ...createDevServerOptions(databaseUrl), clock });
+  const services = createServices({ ...createDevServerOptions(databaseUrl), clock });
   try {
     const existingUser = await services.db
       .selectFrom('users')

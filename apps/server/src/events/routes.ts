@@ -24,7 +24,7 @@ function acceptSocket(socket: WebSocket, subscribers: Subscribers, services: Ser
   socket.once('message', async (message) => {
     clearTimeout(authenticationTimer);
     try {
-      const caller = await verifyAccessToken(services, JSON.parse(String(message)).accessToken);
+      const caller = verifyAccessToken(services, JSON.parse(String(message)).accessToken);
       const subscriber = await loadSubscriber(services.db, caller);
       if (socket.readyState !== socket.OPEN) return;
       subscribers.set(socket, subscriber);

@@ -28,7 +28,7 @@ async function authenticateRequest(services: Services, request: FastifyRequest):
   if (!accessToken) {
     throw new UnauthorizedError('NOT_SIGNED_IN', 'the Authorization header has no bearer token');
   }
-  request.caller = await verifyAccessToken(services, accessToken);
+  request.caller = verifyAccessToken(services, accessToken);
 }
 
 function protectRoute(api: Api, services: Services, route: RouteOptions): void {

@@ -1,39 +1,46 @@
 import { UnauthorizedError } from '@workforce/domain/errors';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { Clock } from '../adapters/clock';
 
 /** A token signed for one audience is rejected for another. */
 type Audience = 'api' | 'download';
 
 export interface TokenSigner {
-  signToken(audience: Audience, claims: Record<string, string>, expiresAt: Date): Promise<string>;
-  verifyToken<Claims>(audience: Audience, token: string): Promise<Claims>;
+  signToken(audience: Audience, claims: Record<string, string>, expiresAt: Date): string;
+  verifyToken<Claims>(audience: Audience, token: string): Claims;
 }
 
-export async function createTokenSigner(secret: string, clock: Clock): Promise<TokenSigner> {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key = await crypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, [
-    'sign',
-    'verify',
-  ]);
+export function createTokenSigner(secret: string, clock: Clock): TokenSigner {
+  const signPayload = createSigner({ key: secret, algorithm: 'HS256', noTimestamp: true });
+  // The library would compare `exp` with the system time, and not with Clock.
+  const verifySignature = createVerifier({
+    key: secret,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+  });
+
+  function readPayload(token: string): { aud: Audience; exp: number } | undefined {
+    try {
+      return verifySignature(token);
+    } catch (error) {
+      if (error instanceof TokenError) return undefined;
+      throw error;
+    }
+  }
 
   return {
     signToken: (audience, claims, expiresAt) =>
-      new SignJWT(claims)
-        .setProtectedHeader({ alg: 'HS256' })
-        .setAudience(audience)
-        .setExpirationTime(expiresAt)
-        .sign(key),
+      signPayload({ ...claims, aud: audience, exp: Math.floor(expiresAt.getTime() / 1000) }),
 
-    async verifyToken<Claims>(audience: Audience, token: string) {
-      try {
-        const options = { audience, algorithms: ['HS256'], currentDate: clock.getCurrentTime() };
-        return (await jwtVerify<Claims>(token, key, options)).payload;
-      } catch (error) {
-        if (!(error instanceof errors.JOSEError)) throw error;
-        const code = error instanceof errors.JWTExpired ? 'TOKEN_EXPIRED' : 'INVALID_TOKEN';
-        throw new UnauthorizedError(code, `${audience} token rejected: ${error.message}`);
+    verifyToken<Claims>(audience: Audience, token: string) {
+      const payload = readPayload(token);
+      if (payload?.aud !== audience) {
+        throw new UnauthorizedError('INVALID_TOKEN', `token is not a valid ${audience} token`);
       }
+      if (payload.exp * 1000 <= clock.getCurrentTime().getTime()) {
+        throw new UnauthorizedError('TOKEN_EXPIRED', `${audience} token has expired`);
+      }
+      return payload as Claims;
     },
   };
 }

@@ -10,7 +10,7 @@ const { services, fileStore } = testServer;
 async function createFile(content = Buffer.from('%PDF confidential')) {
   const file = { companyId: randomUUID(), entity: 'payslips', id: randomUUID(), extension: 'pdf' };
   await saveFile(services, file, content);
-  const { url } = await createDownloadUrl(services, file);
+  const { url } = createDownloadUrl(services, file);
   return { url, key: `${file.companyId}/payslips/${file.id}.pdf` };
 }
 

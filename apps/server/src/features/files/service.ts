@@ -36,13 +36,10 @@ export async function saveFile(
 }
 
 /** The caller must first have read the file's record under the user's policies. */
-export async function createDownloadUrl(
-  services: Services,
-  file: FileReference,
-): Promise<SignedUrl> {
+export function createDownloadUrl(services: Services, file: FileReference): SignedUrl {
   const key = getFileKey(file);
   const expiresAt = addDuration(services.clock.getCurrentTime(), SIGNED_URL_LIFETIME);
-  const signature = await services.tokenSigner.signToken('download', { key }, expiresAt);
+  const signature = services.tokenSigner.signToken('download', { key }, expiresAt);
   return { url: `/files/${key}?signature=${signature}`, expiresAt: expiresAt.toISOString() };
 }
 
@@ -51,7 +48,7 @@ export async function readSignedFile(
   file: FileReference,
   signature: string,
 ): Promise<Buffer> {
-  const { key } = await services.tokenSigner.verifyToken<{ key: string }>('download', signature);
+  const { key } = services.tokenSigner.verifyToken<{ key: string }>('download', signature);
   if (key !== getFileKey(file)) {
     throw new UnauthorizedError('INVALID_TOKEN', 'signature belongs to another file');
   }

@@ -41,7 +41,7 @@ describe('a timely check-in that is concurrent with the alert job', () => {
 
   it('leaves no open alert if the job commits last', async () => {
     const { company, client, plant, shift, listItems } = await createLateShift();
-    const caller = await verifyAccessToken(testServer.services, client.account.accessToken);
+    const caller = verifyAccessToken(testServer.services, client.account.accessToken);
     const { id: plantId, lat, lng } = plant;
     const checkIn = { plantId, lat, lng, accuracyM: 10, kind: 'in', at: shift.startsAt };
 

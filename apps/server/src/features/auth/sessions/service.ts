@@ -54,7 +54,7 @@ async function issueTokens(
     parentTokenHash,
     expiresAt: addDuration(context.now, REFRESH_TOKEN_LIFETIME),
   });
-  return { accessToken: await signAccessToken(services, caller), refreshToken };
+  return { accessToken: signAccessToken(services, caller), refreshToken };
 }
 
 export async function startSession(
