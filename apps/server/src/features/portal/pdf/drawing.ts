@@ -1,9 +1,4 @@
-import { createRequire } from 'node:module';
-
-// PDF's built-in fonts have only Western European letters, and a name must print as it is spelled.
-const { resolve: resolveModule } = createRequire(import.meta.url);
-const REGULAR_FONT = resolveModule('@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf');
-const BOLD_FONT = resolveModule('@expo-google-fonts/arimo/700Bold/Arimo_700Bold.ttf');
+import { BOLD_FONT, REGULAR_FONT } from './fonts';
 
 export const colors = {
   text: '#16191D',

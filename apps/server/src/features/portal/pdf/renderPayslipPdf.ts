@@ -9,6 +9,7 @@ import {
   drawText,
   type Column,
 } from './drawing';
+import { registerFonts } from './fonts';
 import { formatMoney } from './formatting';
 import {
   getDeductionsTable,
@@ -76,6 +77,7 @@ export function renderPayslipPdf(payslip: Payslip): Promise<Buffer> {
   const title = 'Recibo de nómina';
   const info = { Title: `${title}: ${payslip.employeeName}`, Author: payslip.employerName };
   const document = new PDFDocument({ size: 'LETTER', margins, lang: 'es-MX', info });
+  registerFonts(document);
 
   drawText(document, body, 'title', title);
   for (const group of listFieldGroups(payslip)) drawFieldGroup(document, group);
