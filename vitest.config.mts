@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const serverOptions = {
@@ -9,6 +10,8 @@ const serverOptions = {
 
 export default defineConfig({
   test: {
+    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {
