@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 import type { Database } from '../src/database/database';
@@ -39,18 +39,21 @@ async function getCheckedColumnTypes(db: Database): Promise<Record<string, strin
   );
 }
 
-async function writeRowTypes(db: Database): Promise<void> {
+async function writeRowTypes(db: Database, connectionString: string): Promise<void> {
+  const dialect = new PostgresDialect({ dateParser: 'string' });
+  // The generator's own queries expect snake_case rows.
+  const catalog = new Kysely({ dialect: await dialect.createKyselyDialect({ connectionString }) });
   await generate({
-    db: db.withoutPlugins(),
-    dialect: new PostgresDialect({ dateParser: 'string' }),
+    db: catalog,
+    dialect,
     outFile: fileURLToPath(ROW_TYPES_URL),
     includePattern: 'public.*',
     excludePattern: 'migrations',
     camelCase: true,
-    // The same mapping as the type parsers in src/database/database.ts.
+    // The same mapping as the type parsers in src/database/pool.ts.
     typeMapping: { timestamptz: 'string', numeric: 'string', int8: 'number' },
     overrides: { columns: await getCheckedColumnTypes(db) },
-  });
+  }).finally(() => catalog.destroy());
 }
 
 async function writeApiTypes(api: Api): Promise<void> {
@@ -69,7 +72,7 @@ runEntryPoint(() =>
   withTemporaryDatabase('generate', async (databaseUrl) => {
     const { api, services } = await createServer(createDevServerOptions(databaseUrl));
     try {
-      await writeRowTypes(services.db);
+      await writeRowTypes(services.db, databaseUrl);
       await writeApiTypes(api);
     } finally {
       await api.close();

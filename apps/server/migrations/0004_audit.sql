@@ -7,7 +7,8 @@ create table audit_log (
   user_id uuid default get_current_user_id(),
   entity text not null,
   entity_ids uuid[] not null,
-  action text not null check (action in ('insert', 'update', 'delete')),
+  -- insert, update or delete.
+  action text not null,
   old_values jsonb,
   new_values jsonb,
   at timestamptz not null default get_current_time(),
@@ -29,38 +30,28 @@ end $$;
 create trigger reject_change before update or delete or truncate on audit_log
   for each statement execute function reject_change();
 
--- Adds to the list of changes that the server reads at commit and publishes as events.
-create function track_changes(entity text, company_ids uuid[]) returns void
-language plpgsql as $$
-declare
-  changes jsonb := coalesce(nullif(current_setting('app.changes', true), ''), '[]');
-  change jsonb;
-  company_id uuid;
-begin
-  foreach company_id in array coalesce(company_ids, '{}') loop
-    change := jsonb_build_array(jsonb_build_object('companyId', company_id, 'entity', entity));
-    if not changes @> change then
-      changes := set_config('app.changes', (changes || change)::text, true);
-    end if;
-  end loop;
-end $$;
+-- Adds a line to the setting that the server reads at commit and publishes as events.
+create function track_change(company_id uuid, entity text) returns text
+language sql
+return set_config(
+  'app.changes', concat(current_setting('app.changes', true), company_id, ' ', entity, e'\n'), true
+);
 
 -- One log row for each statement and company, with the ids of the affected rows.
 create function audit_row_ids() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  company_ids uuid[];
+  changed_company_id uuid;
 begin
-  with logged as (
+  for changed_company_id in
     insert into audit_log (company_id, entity, entity_ids, action)
     select company_id, tg_table_name, array_agg(id), lower(tg_op)
     from affected_rows
     group by company_id
     returning company_id
-  )
-  select array_agg(company_id) into company_ids from logged;
-
-  perform track_changes(tg_table_name, company_ids);
+  loop
+    perform track_change(changed_company_id, tg_table_name);
+  end loop;
   return null;
 end $$;
 
@@ -68,31 +59,33 @@ end $$;
 create function audit_updated_values() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  company_ids uuid[];
+  changed_company_id uuid;
 begin
   -- Grouping pairs the rows. A join would keep the nested loop planned for a one-row update.
-  with row_versions as (
-    select company_id, id, jsonb_object_agg(version, row_values) as versions
-    from (
-      select company_id, id, 'old' as version, to_jsonb(old_rows) as row_values from old_rows
-      union all
-      select company_id, id, 'new', to_jsonb(new_rows) from new_rows
-    ) as all_rows
-    group by company_id, id
-  ), logged as (
-    insert into audit_log (company_id, entity, entity_ids, action, old_values, new_values)
-    select company_id, tg_table_name, array[id], 'update', changed.old_values, changed.new_values
-    from row_versions, lateral (
-      select jsonb_object_agg(key, versions -> 'old' -> key), jsonb_object_agg(key, value)
-      from jsonb_each((versions -> 'new') - 'search_text')
-      where value is distinct from versions -> 'old' -> key
-    ) as changed (old_values, new_values)
-    where changed.new_values is not null
-    returning company_id
-  )
-  select array_agg(distinct company_id) into company_ids from logged;
-
-  perform track_changes(tg_table_name, company_ids);
+  for changed_company_id in
+    with row_versions as (
+      select company_id, id, jsonb_object_agg(version, row_values) as versions
+      from (
+        select company_id, id, 'old' as version, to_jsonb(old_rows) as row_values from old_rows
+        union all
+        select company_id, id, 'new', to_jsonb(new_rows) from new_rows
+      ) as all_rows
+      group by company_id, id
+    ), logged as (
+      insert into audit_log (company_id, entity, entity_ids, action, old_values, new_values)
+      select company_id, tg_table_name, array[id], 'update', changed.old_values, changed.new_values
+      from row_versions, lateral (
+        select jsonb_object_agg(key, versions -> 'old' -> key), jsonb_object_agg(key, value)
+        from jsonb_each((versions -> 'new') - 'search_text')
+        where value is distinct from versions -> 'old' -> key
+      ) as changed (old_values, new_values)
+      where changed.new_values is not null
+      returning company_id
+    )
+    select distinct company_id from logged
+  loop
+    perform track_change(changed_company_id, tg_table_name);
+  end loop;
   return null;
 end $$;
 
@@ -100,17 +93,19 @@ end $$;
 create function audit_deleted_values() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  company_ids uuid[];
+  changed_company_id uuid;
 begin
-  with logged as (
-    insert into audit_log (company_id, entity, entity_ids, action, old_values)
-    select company_id, tg_table_name, array[id], 'delete', to_jsonb(affected_rows) - 'search_text'
-    from affected_rows
-    returning company_id
-  )
-  select array_agg(distinct company_id) into company_ids from logged;
-
-  perform track_changes(tg_table_name, company_ids);
+  for changed_company_id in
+    with logged as (
+      insert into audit_log (company_id, entity, entity_ids, action, old_values)
+      select company_id, tg_table_name, array[id], 'delete', to_jsonb(affected_rows) - 'search_text'
+      from affected_rows
+      returning company_id
+    )
+    select distinct company_id from logged
+  loop
+    perform track_change(changed_company_id, tg_table_name);
+  end loop;
   return null;
 end $$;
 

@@ -50,7 +50,7 @@ declare
   setting text;
 begin
   setting := set_config('app.now', clock_time, true);
-  setting := set_config('app.changes', '[]', true);
+  setting := set_config('app.changes', '', true);
   -- Policies inflate cost estimates, and compiling then takes longer than the query.
   setting := set_config('jit', 'off', true);
   if caller_user_id is null then

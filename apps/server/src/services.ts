@@ -3,7 +3,8 @@ import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock';
 import type { FileStore } from './adapters/fileStore';
 import type { Mailer } from './adapters/mailer';
-import { createDatabase, createPool, type Database } from './database/database';
+import { createDatabase, type Database } from './database/database';
+import { createPool } from './database/pool';
 import { createTransactions, type Transactions } from './database/transactions';
 import { createChangePublisher } from './events/changePublisher';
 import { createEncryptedFileStore } from './features/files/encryptedFileStore';
@@ -53,7 +54,7 @@ export function createServices(options: ServiceOptions): Services {
   const { databaseUrl, publicUrl, appUrl, clock, mailer, logger } = options;
   const requestPool = createPool(databaseUrl, REQUEST_CONNECTION_COUNT, logger);
   const auxiliaryPool = createPool(databaseUrl, AUXILIARY_CONNECTION_COUNT, logger);
-  const db = createDatabase(requestPool);
+  const db = createDatabase((query) => requestPool.query(query));
   const { publishChanges, flushChanges } = createChangePublisher(auxiliaryPool, logger);
 
   return {

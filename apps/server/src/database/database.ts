@@ -1,47 +1,53 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
-import pg from 'pg';
-import type { Logger } from 'pino';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPoolClient,
+  type UnknownRow,
+} from 'kysely';
+import type pg from 'pg';
 import type { DB } from './schema.generated';
 
-export type Database = Kysely<DB>;
+/** Transactions begin in `Transactions`, never through the query builder. */
+export type Database = Omit<Kysely<DB>, 'transaction' | 'startTransaction' | 'connection'>;
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+type SendQuery = (query: pg.QueryArrayConfig) => Promise<pg.QueryArrayResult>;
 
-// Shared, because it memoizes the names that it converts.
-const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
-
-/** Rows hold dates, times and instants in the API's own formats. `numeric` is already a string. */
-function createTypeParsers(): pg.CustomTypesConfig {
-  const { builtins } = pg.types;
-  const parseInstant: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
-  const parsers = new pg.TypeOverrides();
-  parsers.setTypeParser(builtins.DATE, (text) => text);
-  parsers.setTypeParser(builtins.TIME, (text) => text.slice(0, 'HH:mm'.length));
-  parsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
-  parsers.setTypeParser(builtins.INT8, Number);
-  return parsers;
-}
-
-export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: maxConnections,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    types: createTypeParsers(),
-  });
-
-  // Without both listeners, a lost connection is an uncaught exception.
-  function logConnectionError(error: Error): void {
-    logger.warn(`database connection lost: ${error.message}`);
+/** Code writes camelCase and the schema has snake_case. JSON values keep their own keys. */
+class NamingPlugin extends CamelCasePlugin {
+  /** Converts each column's name once. `mapRow` would do it for every row, after pg has built it. */
+  createRows({ fields, rows }: pg.QueryArrayResult): UnknownRow[] {
+    const names = fields.map((field) => this.camelCase(field.name));
+    return rows.map((values) => {
+      const row: UnknownRow = {};
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    });
   }
-  pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-  return pool;
+
+  protected override mapRow(row: UnknownRow): UnknownRow {
+    return row;
+  }
 }
 
-export function createDatabase(pool: PostgresPool): Database {
+const namingPlugin = new NamingPlugin();
+
+/** A query builder that sends each statement through `sendQuery`. */
+export function createDatabase(sendQuery: SendQuery): Database {
+  async function runQuery(text: string, values: unknown[]): Promise<object> {
+    const result = await sendQuery({ text, values, rowMode: 'array' });
+    return {
+      command: result.command,
+      rowCount: result.rowCount,
+      rows: namingPlugin.createRows(result),
+    };
+  }
+
+  const connection = { query: runQuery, release: () => undefined } as unknown as PostgresPoolClient;
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [camelCasePlugin],
+    dialect: new PostgresDialect({
+      pool: { connect: async () => connection, end: async () => undefined },
+    }),
+    plugins: [namingPlugin],
   });
 }

@@ -1,8 +1,9 @@
 import { ValidationError } from '@workforce/domain/errors';
 import type { Page, PageQuery } from '@workforce/domain/pagination';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import pg from 'pg';
 import { z } from 'zod';
+import type { Database } from './database';
 
 /** A selected column, optionally qualified by its table. */
 type SortColumn<Row> = (keyof Row & string) | `${string}.${keyof Row & string}`;
@@ -29,30 +30,29 @@ function decodeCursor(cursor: string, valueCount: number): string[] {
   }
 }
 
-/**
- * Keyset pagination, so that every page costs the same. `sortColumns` must be selected under their
- * own names, not null, and unique together: end with the id.
- */
-export async function fetchPage<Schema, Table extends keyof Schema, Row>(
-  query: SelectQueryBuilder<Schema, Table, Row>,
+/** Runs a query with `condition` added to its WHERE clause, and `ordering` after that. */
+type ExecutePage<Row> = (
+  condition: Expression<boolean>,
+  ordering: Expression<unknown>,
+) => Promise<Row[]>;
+
+async function readPage<Row>(
+  executePage: ExecutePage<Row>,
   { limit, cursor }: PageQuery,
   sortColumns: SortColumn<Row>[],
-  direction: 'asc' | 'desc' = 'asc',
+  direction: 'asc' | 'desc',
 ): Promise<Page<Row>> {
   const columns = sortColumns.map((column) => sql.ref(column));
-  // The extra row tells whether another page follows. With a parameter here, a prepared
+  const operator = sql.raw(direction === 'asc' ? '>' : '<');
+  const condition = cursor
+    ? sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(decodeCursor(cursor, columns.length))})`
+    : sql<boolean>`true`;
+  const sortKeys = direction === 'asc' ? columns : columns.map((column) => sql`${column} desc`);
+  // The extra row tells whether another page follows. With a parameter for the limit, a prepared
   // statement would be planned anew each time.
-  let pageQuery = query.limit(sql.lit(limit + 1));
-  for (const column of columns) pageQuery = pageQuery.orderBy(column, direction);
-  if (cursor) {
-    const values = decodeCursor(cursor, columns.length);
-    const operator = direction === 'asc' ? sql`>` : sql`<`;
-    pageQuery = pageQuery.where(
-      sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(values)})`,
-    );
-  }
+  const ordering = sql`order by ${sql.join(sortKeys)} limit ${sql.lit(limit + 1)}`;
 
-  const rows: Row[] = await pageQuery.execute().catch((error: unknown) => {
+  const rows = await executePage(condition, ordering).catch((error: unknown) => {
     const isDataException =
       error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS);
     throw cursor && isDataException ? new InvalidCursorError() : error;
@@ -63,4 +63,35 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
     items,
     nextCursor: lastItem && rows.length > limit ? encodeCursor(lastItem, sortColumns) : null,
   };
+}
+
+/**
+ * Keyset pagination, so that every page costs the same. `sortColumns` must be selected under their
+ * own names, not null, and unique together: end with the id.
+ */
+export function fetchPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  pageQuery: PageQuery,
+  sortColumns: SortColumn<Row>[],
+  direction: 'asc' | 'desc' = 'asc',
+): Promise<Page<Row>> {
+  return readPage<Row>(
+    (condition, ordering) => query.where(condition).modifyEnd(ordering).execute(),
+    pageQuery,
+    sortColumns,
+    direction,
+  );
+}
+
+/** Like `fetchPage`, for a frequent list in plain SQL, which costs less to build. */
+export function fetchSqlPage<Row>(
+  db: Database,
+  query: RawBuilder<Row>,
+  pageQuery: PageQuery,
+  sortColumns: (keyof Row & string)[],
+): Promise<Page<Row>> {
+  const executePage: ExecutePage<Row> = async (condition, ordering) =>
+    (await sql<Row>`select * from (${query}) as items where ${condition} ${ordering}`.execute(db))
+      .rows;
+  return readPage(executePage, pageQuery, sortColumns, 'asc');
 }

@@ -1,4 +1,3 @@
-import type { PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import { createDatabase, type Database } from './database';
 
@@ -22,17 +21,14 @@ export async function withTransactionDatabase<Result>(
 ): Promise<Result> {
   let isOpen = true;
 
-  async function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+  const db = createDatabase(async (query) => {
     // A late query would run outside the transaction, with the owner's privileges.
     if (!isOpen) throw new Error('a query was sent after its transaction ended');
-    return client.query({ text, values, name: reusesPlans ? getStatementName(text) : undefined });
-  }
+    return client.query(reusesPlans ? { ...query, name: getStatementName(query.text) } : query);
+  });
 
-  const connection = { query: runQuery, release: () => undefined } as unknown as PostgresPoolClient;
   try {
-    return await work(
-      createDatabase({ connect: async () => connection, end: async () => undefined }),
-    );
+    return await work(db);
   } finally {
     isOpen = false;
   }

@@ -69,7 +69,8 @@ async function beginTransaction(
 /** Reading the changes also fails an aborted transaction, which COMMIT alone rolls back silently. */
 async function commitTransaction(client: pg.PoolClient): Promise<ChangeEvent[]> {
   const [{ rows }] = await runStatementPair(client, 'show app.changes', 'commit');
-  return JSON.parse(rows[0]['app.changes']);
+  const lines = String(rows[0]['app.changes']).matchAll(/(\S+) (\S+)/g);
+  return [...lines].map(([, companyId, entity]) => ({ companyId, entity }) as ChangeEvent);
 }
 
 export function createTransactions(

@@ -8,7 +8,6 @@ export type EmployeeStatus = (typeof employeeStatuses)[number];
 /** What every module that lists employees may read. */
 export const directoryEntrySchema = z.object({
   id: z.string(),
-  companyId: z.string(),
   employeeNumber: z.string(),
   name: z.string(),
   status: z.enum(employeeStatuses),

@@ -100,6 +100,7 @@ export type NewEmployeeInput = z.input<typeof newEmployeeSchema>;
 
 /** One employee, for a member who may not read identifiers and wages. */
 export const employeeProfileSchema = directoryEntrySchema.extend({
+  companyId: z.string(),
   givenNames: z.string(),
   paternalSurname: z.string().nullable(),
   maternalSurname: z.string().nullable(),

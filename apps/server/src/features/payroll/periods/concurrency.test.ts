@@ -25,7 +25,7 @@ function waitForBlockedRequests(requestCount) {
 
 /** Starts both requests while the period is locked, so that they overlap and then run in order. */
 async function sendOverlappingRequests(period, sendFirst, sendSecond) {
-  const pendingResponses = await testServer.db.transaction().execute(async (db) => {
+  const pendingResponses = await testServer.services.transactions.runAsSystem(async ({ db }) => {
     await sql`select from payroll_periods where id = ${period.id} for no key update`.execute(db);
     const firstResponse = sendFirst();
     await waitForBlockedRequests(1);
@@ -89,7 +89,7 @@ it('keeps the earlier lines and status when the connection dies during Calculate
   await setWage(company, employee, { validFrom: '2027-01-01', dailyWage: '500.00' });
 
   // This lock stops Calculate after it has written the lines, at the update of the totals.
-  const response = await testServer.db.transaction().execute(async (db) => {
+  const response = await testServer.services.transactions.runAsSystem(async ({ db }) => {
     await sql`lock table payroll_periods in share mode`.execute(db);
     const pendingResponse = sendPeriodAction(company.owner, period, 'calculate');
     await waitForBlockedRequests(1);
