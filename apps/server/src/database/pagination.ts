@@ -83,15 +83,17 @@ export function fetchPage<Schema, Table extends keyof Schema, Row>(
   );
 }
 
-/** Like `fetchPage`, for a frequent list in plain SQL, which costs less to build. */
+/**
+ * Like `fetchPage`, for a frequent list in plain SQL, which costs less to build. `query` must end
+ * with its WHERE clause.
+ */
 export function fetchSqlPage<Row>(
   db: Database,
   query: RawBuilder<Row>,
   pageQuery: PageQuery,
-  sortColumns: (keyof Row & string)[],
+  sortColumns: SortColumn<Row>[],
 ): Promise<Page<Row>> {
   const executePage: ExecutePage<Row> = async (condition, ordering) =>
-    (await sql<Row>`select * from (${query}) as items where ${condition} ${ordering}`.execute(db))
-      .rows;
+    (await sql<Row>`${query} and ${condition} ${ordering}`.execute(db)).rows;
   return readPage(executePage, pageQuery, sortColumns, 'asc');
 }

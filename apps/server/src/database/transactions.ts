@@ -20,6 +20,7 @@ export interface TransactionOptions {
 
 interface CompanyScope extends Caller, TransactionOptions {
   companyId: string;
+  isReadOnly?: boolean;
 }
 
 /** Each method runs `work` in one transaction, and publishes its changes after the commit. */
@@ -57,7 +58,7 @@ async function beginTransaction(
   );
   const [, { rows }] = await runStatementPair(
     client,
-    `begin isolation level ${isolationLevel}`,
+    `begin isolation level ${isolationLevel} ${scope.isReadOnly ? 'read only' : 'read write'}`,
     `select prepare_transaction(${literals.join(', ')}) as access`,
   );
   if (userId && !rows[0].access) {
@@ -90,7 +91,8 @@ export function createTransactions(
       const result = await withTransactionDatabase(client, scope.reusesPlans ?? false, (db) =>
         work({ db, now }, access),
       );
-      publishChanges(await commitTransaction(client));
+      if (scope.isReadOnly) await client.query('commit');
+      else publishChanges(await commitTransaction(client));
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (isConnectionBroken = true));

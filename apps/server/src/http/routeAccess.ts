@@ -56,7 +56,8 @@ function protectRoute(api: Api, services: Services, route: RouteOptions): void {
     }
 
     const { companyId } = parseInput(companyParamsSchema, request.params);
-    const scope = { ...request.caller, companyId, isolationLevel, reusesPlans };
+    const isReadOnly = request.method === 'GET';
+    const scope = { ...request.caller, companyId, isolationLevel, reusesPlans, isReadOnly };
     return services.transactions.runAsMember(scope, (context) => {
       assertAccessRule(context.member, access);
       request.context = context;

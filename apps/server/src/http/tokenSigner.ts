@@ -17,6 +17,7 @@ export function createTokenSigner(secret: string, clock: Clock): TokenSigner {
     key: secret,
     algorithms: ['HS256'],
     ignoreExpiration: true,
+    cache: true,
   });
 
   function readPayload(token: string): { aud: Audience; exp: number } | undefined {

@@ -45,7 +45,7 @@ export function listEmployees(
     left join projects on (projects.company_id, projects.id) = (employees.company_id, project_id)
     where ${matchEmployees(companyId, query)}
   `;
-  return fetchSqlPage(db, entries, query, ['searchText', 'id']);
+  return fetchSqlPage(db, entries, query, ['employees.searchText', 'employees.id']);
 }
 
 /** Every match and not one page, for "Select all". */
