@@ -9,6 +9,7 @@ import { Row } from '../ui/layout/Row';
 import { Screen } from '../ui/layout/Screen';
 import { ScrollContent } from '../ui/layout/ScrollContent';
 import { Section } from '../ui/layout/Section';
+import { Notice } from '../ui/Notice';
 import { useOpenSection, useSections } from './sections';
 
 /** The sections that did not fit in the tab bar, and the settings. */
@@ -17,12 +18,13 @@ export function MoreScreen(): ReactNode {
   const navigation = useNavigation();
   const { user } = useSession();
   const company = useCompany();
-  const { overflowSections } = useSections();
+  const { tabSections, overflowSections } = useSections();
   const openSection = useOpenSection();
 
   return (
     <Screen title={t('common.sections.More')}>
       <ScrollContent>
+        {tabSections.length === 0 && <Notice tone="info" message={t('common.noSections')} />}
         <Section>
           <Row
             leading={<Avatar name={user.displayName} size={48} />}

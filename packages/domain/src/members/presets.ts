@@ -34,7 +34,7 @@ const levelsByPreset: Record<PresetName, Partial<AccessLevels>> = {
     projects: 'write',
   },
   supervisor: { dashboard: 'read', attendance: 'approve', projects: 'read' },
-  accountant: { invoices: 'write', treasury: 'write' },
+  accountant: { dashboard: 'read', invoices: 'write', treasury: 'write' },
   employee: {},
 };
 

@@ -44,7 +44,7 @@ export function MemberAccessScreen({ navigation, route }: ScreenProps<'MemberAcc
   }
 
   return (
-    <FormScreen title={member.displayName} form={form} onSubmit={saveGrant}>
+    <FormScreen title={member.displayName} subtitle={company.name} form={form} onSubmit={saveGrant}>
       <GrantField
         form={form}
         name="grant"

@@ -12,6 +12,7 @@ import { useSubmit } from './useSubmit';
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
+  subtitle?: string;
   form: UseFormReturn<Input, unknown, Output>;
   /** "Save" by default. */
   submitLabel?: string;
@@ -25,6 +26,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
 /** A screen with one form. It shows a failed save, and asks before discarding typed values. */
 export function FormScreen<Input extends FieldValues, Output>({
   title,
+  subtitle,
   form,
   submitLabel,
   isReadOnly = false,
@@ -57,6 +59,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       footer={
         <>
           <FormError form={form} />

@@ -17,11 +17,13 @@ export const CompanySwitcherContext = createContext<CompanySwitcher | undefined>
 
 export interface HeaderProps {
   title: string;
+  /** Replaces the selected company, on a screen that may be about another one. */
+  subtitle?: string;
   /** At most two `IconButton`s. */
   actions?: ReactNode;
 }
 
-export function Header({ title, actions }: HeaderProps): ReactNode {
+export function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -46,7 +48,12 @@ export function Header({ title, actions }: HeaderProps): ReactNode {
         >
           {title}
         </AppText>
-        {switcher && (
+        {subtitle && (
+          <AppText variant="label" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+        {switcher && !subtitle && (
           <Pressable
             role="button"
             aria-label={t('companies.change', { name: switcher.companyName })}

@@ -42,6 +42,7 @@ export function InvitationFormScreen({ route }: ScreenProps<'InvitationForm'>): 
   return (
     <FormScreen
       title={t('members.invitations.new')}
+      subtitle={company.name}
       form={form}
       submitLabel={t('members.invitations.send')}
       onSubmit={sendInvitation}
