@@ -79,6 +79,8 @@ begin
     case when not is_due then get_current_time() end
   from alert_conditions
   where company_id = target_company_id and shift_id = any (shift_ids) and is_outdated
+  -- The sort ends the reading of `alerts` before the table grows under a plan made for a small one.
+  order by due_at
   on conflict (company_id, shift_id, type) do update
     set status = excluded.status, due_at = excluded.due_at, resolved_at = excluded.resolved_at
     where alerts.resolved_by is null;

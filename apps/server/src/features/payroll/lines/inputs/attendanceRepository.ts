@@ -11,12 +11,15 @@ export async function findAbsenceDates(
   const { start, end } = scope.period;
   const monthStart = `${start.slice(0, 'YYYY-MM'.length)}-01`;
   // `shift_attendance` decides what an absence is, at the cost of two lookups for each shift. It is
-  // asked only about shifts that lack an undisputed check-in, which are few.
+  // asked only about shifts that lack an undisputed check-in, which are few. Set operations stay
+  // linear when the planner's statistics are stale, and joins do not.
   const { rows } = await sql<{ employeeId: string; dates: LocalDate[] }>`
-    with candidates as (
-      select company_id, id
+    with month_shifts as (
+      select company_id, id, employee_id, date
       from shifts
       where company_id = ${companyId} and ${isInScope(scope)} and date between ${monthStart} and ${end}
+    ), candidates as (
+      select company_id, id from month_shifts
       except
       select company_id, shift_id
       from check_ins
@@ -27,26 +30,20 @@ export async function findAbsenceDates(
           where company_id = ${companyId} and type = 'absent' and created_at >= ${addDays(monthStart, -1)}
         )
     ), absences as (
-      select company_id, employee_id, date, count(*) as shift_count
+      select employee_id, date, count(*)
       from candidates, lateral (
         select employee_id, date
         from shift_attendance
         where company_id = candidates.company_id and id = candidates.id and is_absent
         limit 1
       ) as absent_shift
-      group by company_id, employee_id, date
+      group by employee_id, date
+    ), absent_dates as (
+      select * from absences
+      intersect
+      select employee_id, date, count(*) from month_shifts group by employee_id, date
     )
-    select employee_id, json_agg(date order by date) as dates
-    from absences
-    where shift_count = (
-      select count(*)
-      from shifts
-      where company_id = absences.company_id and employee_id = absences.employee_id
-        and date = absences.date
-        -- Implied by the date, and needed to bound the index scan.
-        and starts_at between (absences.date - 1)::timestamptz and (absences.date + 2)::timestamptz
-    )
-    group by employee_id
+    select employee_id, json_agg(date order by date) as dates from absent_dates group by employee_id
   `.execute(db);
   return new Map(rows.map(({ employeeId, dates }) => [employeeId, dates]));
 }
