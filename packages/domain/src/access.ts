@@ -16,7 +16,6 @@ export type Module = (typeof modules)[number];
 
 /** In ascending order: each level includes the ones before it. */
 export const levels = ['none', 'read', 'write', 'approve'] as const;
-export type Level = (typeof levels)[number];
 
 const levelSchema = z.enum(levels);
 

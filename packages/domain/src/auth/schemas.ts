@@ -36,7 +36,6 @@ export const codeRequestSchema = z.object({ email: emailSchema, language: langua
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const codeInputSchema = z.object({ code: codeSchema });
-export type CodeInput = z.infer<typeof codeInputSchema>;
 
 export const codeDetailsSchema = z.object({
   purpose: z.enum(['signUp', 'invitation', 'passwordReset']),
