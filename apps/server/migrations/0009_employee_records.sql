@@ -16,6 +16,8 @@ create table employee_identities (
   infonavit_credit_value numeric(12, 4) check (infonavit_credit_value > 0),
   -- The first day of withholding. Null means from the hire date.
   infonavit_start_date date,
+  -- The `{ type, value, startDate }` that apply before that date, latest first.
+  earlier_infonavit_notices jsonb not null default '[]',
   work_days_per_week integer not null default 6 check (work_days_per_week between 1 and 6),
   applies_subsidy boolean not null default true,
   primary key (company_id, id),
@@ -39,6 +41,34 @@ grant select, insert, update (
   infonavit_start_date, work_days_per_week, applies_subsidy
 ) on employee_identities to workforce_app;
 call enable_audit('employee_identities');
+
+-- Other terms with a later start date are a new notice, and the old ones still apply before it. Any
+-- other change corrects the current notice.
+create function keep_earlier_infonavit_notices() returns trigger
+language plpgsql as $$
+declare
+  notices jsonb := old.earlier_infonavit_notices;
+begin
+  if (old.infonavit_credit_type, old.infonavit_credit_value)
+    <> (new.infonavit_credit_type, new.infonavit_credit_value)
+  then
+    notices := jsonb_build_object(
+      'type', old.infonavit_credit_type,
+      'value', old.infonavit_credit_value::text,
+      'startDate', old.infonavit_start_date
+    ) || notices;
+  end if;
+
+  select coalesce(jsonb_agg(notice order by position), '[]') into new.earlier_infonavit_notices
+  from jsonb_array_elements(notices) with ordinality as elements (notice, position)
+  where new.infonavit_credit_type is not null
+    and coalesce((notice ->> 'startDate')::date, '-infinity') < new.infonavit_start_date;
+  return new;
+end $$;
+
+create trigger keep_earlier_infonavit_notices before update on employee_identities
+  for each row when (old.infonavit_credit_type is not null)
+  execute function keep_earlier_infonavit_notices();
 
 -- At least one row for every employee.
 create table employee_wages (

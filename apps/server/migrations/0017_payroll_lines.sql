@@ -30,8 +30,10 @@ create table payroll_lines (
   net numeric(18, 2) not null check (net >= 0),
   shortfall numeric not null,
   unmet_minimum_wage numeric(14, 2),
-  -- The employee's other lines of the month and bimester depend on these two.
+  -- The employee's other lines of the month and bimester depend on these four.
+  tax_days numeric not null,
   subsidy numeric(18, 2) not null,
+  net_subsidy_applied numeric(18, 2) not null,
   insured_bimesters date[] not null,
   entered jsonb not null,
   breakdown jsonb not null,
@@ -51,8 +53,8 @@ create policy manage_by_level on payroll_lines
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
 grant select, insert, delete, update (
   employee_name, employee_number, search_text, curp, rfc, nss, hire_date, days_worked, daily_wage,
-  gross, imss, isr, infonavit, net, shortfall, unmet_minimum_wage, subsidy, insured_bimesters,
-  entered, breakdown
+  gross, imss, isr, infonavit, net, shortfall, unmet_minimum_wage, tax_days, subsidy,
+  net_subsidy_applied, insured_bimesters, entered, breakdown
 ) on payroll_lines to workforce_app;
 call enable_audit('payroll_lines', is_calculated => true);
 call protect_final_periods('payroll_lines');

@@ -1,4 +1,5 @@
 import { calculateLine } from '../src/payroll/engine/calculateLine';
+import { EMPTY_MONTH } from '../src/payroll/engine/lineInput';
 import { derivePeriodRules } from '../src/payroll/engine/periodRules';
 import { legalEntries } from '../src/payroll/parameters/legalEntries';
 import { defaultPayrollSettings } from '../src/payroll/parameters/schemas';
@@ -9,6 +10,9 @@ export function createLineInput({
   dailyWage = '400.00',
   raise = undefined,
   credit = undefined,
+  earlierNotices = [],
+  insuredBimesters = [],
+  monthToDate = {},
   entered = {},
   ...fields
 } = {}) {
@@ -18,9 +22,11 @@ export function createLineInput({
     wageZone: 'general',
     workDaysPerWeek: 6,
     appliesSubsidy: true,
-    credit: credit ? { startDate: null, insuredBimesters: [], ...credit } : null,
+    credit: credit
+      ? { notices: [{ startDate: null, ...credit }, ...earlierNotices], insuredBimesters }
+      : null,
     absenceDates: [],
-    earlierSubsidy: '0',
+    monthToDate: { ...EMPTY_MONTH, ...monthToDate },
     entered: { daysWorked: null, isr: null, imss: null, infonavit: null, ...entered },
     ...fields,
   };

@@ -1,5 +1,5 @@
 import { addDays, getLocalDate } from '@workforce/domain/calendar';
-import { getMonthPart } from '@workforce/domain/payroll/suggestPeriods';
+import { getMonthPart } from '@workforce/domain/payroll/payCalendar';
 import type { CompanyContext } from '../../src/database/context';
 import { upsertParameterEntry } from '../../src/features/payroll/parameters/repository';
 import { insertPeriod } from '../../src/features/payroll/periods/repository';

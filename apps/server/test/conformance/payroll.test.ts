@@ -53,7 +53,11 @@ function listCaseEntries({ uma, umi, minimumWage } = {}) {
 function calculateWithholding(input) {
   const { taxTable, subsidyRule } = derivePaymentRules(input);
   const income = new Decimal(input.taxableIncome);
-  const subsidy = calculateSubsidy(subsidyRule, income, new Decimal(0));
+  const subsidy = calculateSubsidy(
+    subsidyRule,
+    createLineInput({ hireDate: '2020-01-01' }),
+    income,
+  );
   return applySubsidy(calculateTax(taxTable, income), subsidy);
 }
 

@@ -8,6 +8,14 @@ import { describeIssue } from '../validation';
 export const infonavitCreditTypes = ['percentage', 'fixedFee', 'umiFactor'] as const;
 export type InfonavitCreditType = (typeof infonavitCreditTypes)[number];
 
+/** The terms of one withholding notice. A null `startDate` means from the hire date. */
+export const withholdingNoticeSchema = z.object({
+  type: z.enum(infonavitCreditTypes),
+  value: z.string(),
+  startDate: z.string().nullable(),
+});
+export type WithholdingNotice = z.infer<typeof withholdingNoticeSchema>;
+
 const MAX_PERCENTAGE = 100;
 
 /** Pesos and centavos, as typed or as normalized to four decimals. */

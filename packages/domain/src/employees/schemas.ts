@@ -9,6 +9,7 @@ import {
   creditValueSchema,
   infonavitCreditChecks,
   infonavitCreditTypes,
+  withholdingNoticeSchema,
   infonavitFieldsSchema,
 } from './infonavitCredit';
 import { splitFullName, type NameParts } from './names';
@@ -120,6 +121,8 @@ export const employeeSchema = employeeProfileSchema.extend({
   infonavitCreditType: z.enum(infonavitCreditTypes).nullable(),
   infonavitCreditValue: z.string().nullable(),
   infonavitStartDate: z.string().nullable(),
+  /** The terms that apply before `infonavitStartDate`, latest first. */
+  earlierInfonavitNotices: z.array(withholdingNoticeSchema),
   workDaysPerWeek: z.number(),
   appliesSubsidy: z.boolean(),
   /** The wage today or, before `hireDate`, on that date. */

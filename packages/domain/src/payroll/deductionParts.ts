@@ -2,7 +2,7 @@ import { Decimal, serializeMoney } from '../money';
 import type { DeductionName, ImssBranch, LineAmounts } from './lineSchemas';
 
 export type DeductionPartName =
-  'tax' | 'subsidyApplied' | 'creditPayment' | 'damageInsurance' | ImssBranch;
+  'tax' | 'subsidyApplied' | 'subsidyReversed' | 'creditPayment' | 'damageInsurance' | ImssBranch;
 
 export interface DeductionPart {
   name: DeductionPartName;
@@ -21,6 +21,7 @@ export function listDeductionParts(line: LineAmounts, deduction: DeductionName):
     isr: [
       { name: 'tax', amount: breakdown.tax },
       { name: 'subsidyApplied', amount: `-${breakdown.subsidyApplied}` },
+      { name: 'subsidyReversed', amount: breakdown.subsidyReversed },
     ],
     imss: breakdown.imssBranches.map(({ branch, amount }) => ({ name: branch, amount })),
     infonavit: [

@@ -57,6 +57,7 @@ const breakdownSchema = z.object({
   isMinimumWage: z.boolean(),
   tax: z.string(),
   subsidyApplied: z.string(),
+  subsidyReversed: z.string(),
   /** On the period's last day. */
   sbc: z.string(),
   imssBranches: z.array(z.object({ branch: z.enum(imssBranches), amount: z.string() })),

@@ -6,26 +6,24 @@ import { ZERO } from './arithmetic';
 import { withholdDeductions } from './deductions';
 import { calculateEarnings } from './earnings';
 import { listEmployedDays } from './employedDays';
+import { applyEnteredDays } from './enteredDays';
 import { listExpiredParameters } from './expiredParameters';
 import { calculateImss } from './imss';
-import { calculateInfonavit, capCreditPayment } from './infonavit';
+import { calculateInfonavit } from './infonavit';
 import { applySubsidy, calculateTax, type Withholding } from './isr';
-import type { LineInput } from './lineInput';
+import type { LineInput, MonthToDate } from './lineInput';
 import type { PeriodRules } from './periodRules';
-import { calculateSubsidy } from './subsidy';
+import { calculateSubsidy, NO_SUBSIDY } from './subsidy';
 
-export interface LineResult extends LineAmounts {
-  /** Counts towards `earlierSubsidy` on the month's other lines. */
-  subsidy: string;
+/** Also has this line's share of the `monthToDate` of the month's other lines. */
+export interface LineResult extends LineAmounts, MonthToDate {
   /** The first days of the bimesters whose damage insurance is on this line. */
   insuredBimesters: LocalDate[];
   expiredParameters: ExpiredParameter[];
 }
 
 function calculateWithholding(rules: PeriodRules, input: LineInput, gross: Decimal): Withholding {
-  const subsidy = input.appliesSubsidy
-    ? calculateSubsidy(rules.subsidyRule, gross, new Decimal(input.earlierSubsidy))
-    : ZERO;
+  const subsidy = calculateSubsidy(rules.subsidyRule, input, gross);
   return applySubsidy(calculateTax(rules.taxTable, gross), subsidy);
 }
 
@@ -42,13 +40,13 @@ export function calculateLine(rules: PeriodRules, input: LineInput): LineResult 
   const earnings = calculateEarnings(rules, input, days);
   const { gross, dailyWage } = earnings;
   // LISR art. 96: nothing is withheld from an employee who earns only the minimum wage.
-  const isr = isMinimumWage ? applySubsidy(ZERO, ZERO) : calculateWithholding(rules, input, gross);
-  const imss = calculateImss(days);
-  const infonavit = calculateInfonavit(input.credit, days);
-  const creditPayment = isMinimumWage
-    ? capCreditPayment(infonavit.creditPayment, gross)
-    : infonavit.creditPayment;
-  const infonavitTotal = creditPayment.plus(infonavit.damageInsurance);
+  const isr = isMinimumWage
+    ? applySubsidy(ZERO, NO_SUBSIDY)
+    : calculateWithholding(rules, input, gross);
+  const contributionDays = applyEnteredDays(days, input, earnings);
+  const imss = calculateImss(contributionDays);
+  const infonavit = calculateInfonavit(input.credit, contributionDays, gross);
+  const infonavitTotal = infonavit.creditPayment.plus(infonavit.damageInsurance);
   const netPay = withholdDeductions(gross, {
     isr: new Decimal(entered.isr ?? isr.withheld),
     imss: new Decimal(entered.imss ?? imss.total),
@@ -78,15 +76,18 @@ export function calculateLine(rules: PeriodRules, input: LineInput): LineResult 
       isMinimumWage,
       tax: serializeMoney(isr.tax),
       subsidyApplied: serializeMoney(isr.subsidyApplied),
+      subsidyReversed: serializeMoney(isr.subsidyReversed),
       sbc: serializeMoney(lastDay.terms.sbc),
       imssBranches: imss.branches.map(({ branch, amount }) => ({
         branch,
         amount: serializeMoney(amount),
       })),
-      creditPayment: serializeMoney(creditPayment),
+      creditPayment: serializeMoney(infonavit.creditPayment),
       damageInsurance: serializeMoney(infonavit.damageInsurance),
     },
+    taxDays: rules.subsidyRule.taxDays.toFixed(),
     subsidy: serializeMoney(isr.subsidy),
+    netSubsidyApplied: serializeMoney(isr.subsidyApplied.minus(isr.subsidyReversed)),
     insuredBimesters: infonavit.insuredBimesters,
     expiredParameters: listExpiredParameters(rules, input, days),
   };

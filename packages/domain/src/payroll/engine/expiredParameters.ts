@@ -1,7 +1,7 @@
 import type { ExpiredParameter, ScalarParameterName } from '../parameters/schemas';
 import { mergeExpiredParameters } from '../parameters/validity';
 import { minimumWageNames, type EmployedDay } from './employedDays';
-import { isCreditDay } from './infonavit';
+import { findNotice } from './infonavit';
 import type { LineInput } from './lineInput';
 import type { PeriodRules } from './periodRules';
 
@@ -10,7 +10,7 @@ const subsidyNames: ScalarParameterName[] = ['uma', 'subsidyUmaPercent', 'subsid
 // The IMSS rates and the damage insurance are not listed, because they never expire.
 function isNeededOnDay(name: ScalarParameterName, input: LineInput, day: EmployedDay): boolean {
   const { credit, wageZone } = input;
-  if (name === 'umi') return credit?.type === 'umiFactor' && isCreditDay(credit, day.date);
+  if (name === 'umi') return findNotice(credit, day.date)?.type === 'umiFactor';
   return name === 'uma' || name === minimumWageNames[wageZone];
 }
 

@@ -38,9 +38,11 @@ it('withholds neither credit nor insurance before startDate', () => {
 });
 
 it('calculates each bimester by its own length, and insures only the new one', () => {
-  const credit = { ...fixedFee, insuredBimesters: ['2026-11-01'] };
+  const week = { start: '2026-12-28', end: '2027-01-03' };
 
-  expect(calculateTestLine({ credit, start: '2026-12-28', end: '2027-01-03' })).toMatchObject({
+  const line = calculateTestLine({ ...week, credit: fixedFee, insuredBimesters: ['2026-11-01'] });
+
+  expect(line).toMatchObject({
     // 3540 × 4/61 = 232.13, and 3540 × 3/59 = 180.00
     breakdown: { creditPayment: '412.13', damageInsurance: '15.00' },
     insuredBimesters: ['2027-01-01'],
@@ -52,4 +54,23 @@ it("caps a minimum-wage employee's credit, but not the insurance, at 20% of the 
   const line = calculateTestLine({ dailyWage: '348.12', credit: { ...fixedFee, value: '5000' } });
 
   expect(line.infonavit).toBe('1059.36'); // 5221.80 × 20% + 15.00
+});
+
+it('caps the days at the minimum wage before a raise', () => {
+  const fields = {
+    dailyWage: '348.12',
+    raise: { validFrom: '2027-01-15', dailyWage: '350.00' },
+    credit: { ...fixedFee, value: '6000' },
+  };
+
+  // 14 × 348.12 × 20% = 974.74, and 12000 × 15/59 − 12000 × 14/59 = 3050.85 − 2847.46
+  expect(calculateCreditPayment(fields)).toBe('1178.13');
+});
+
+it('applies the earlier notice until the new one starts', () => {
+  const credit = { ...percentage, startDate: '2027-01-11' };
+  const earlierNotices = [{ ...fixedFee, startDate: null }];
+
+  // 3540 × 10/59 + 419.72 × 20% × 5
+  expect(calculateCreditPayment({ credit, earlierNotices })).toBe('1019.72');
 });

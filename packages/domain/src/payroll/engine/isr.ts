@@ -4,13 +4,13 @@ import type { PeriodLength } from '../frequency';
 import type { ParameterEntry, TaxBracket } from '../parameters/schemas';
 import { getLatestEntry } from '../parameters/validity';
 import { applyPercent, calculateExcess, ZERO } from './arithmetic';
+import type { Subsidy } from './subsidy';
 
 /** The highest bracket comes first. */
 export type TaxTable = Record<keyof TaxBracket, Decimal>[];
 
-export interface Withholding {
+export interface Withholding extends Subsidy {
   tax: Decimal;
-  subsidy: Decimal;
   /** The part of `subsidy` that reduced the tax. The rest is neither paid nor carried forward. */
   subsidyApplied: Decimal;
   withheld: Decimal;
@@ -49,7 +49,8 @@ export function calculateTax(taxTable: TaxTable, taxableIncome: Decimal): Decima
 }
 
 /** Decree of DOF 2024-05-01: the subsidy reduces the tax, at most to zero. */
-export function applySubsidy(tax: Decimal, subsidy: Decimal): Withholding {
-  const withheld = calculateExcess(tax, subsidy);
-  return { tax, subsidy, subsidyApplied: tax.minus(withheld), withheld };
+export function applySubsidy(tax: Decimal, { subsidy, subsidyReversed }: Subsidy): Withholding {
+  const remainingTax = calculateExcess(tax, subsidy);
+  const withheld = remainingTax.plus(subsidyReversed);
+  return { tax, subsidy, subsidyReversed, subsidyApplied: tax.minus(remainingTax), withheld };
 }

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../calendar';
-import type { InfonavitCreditType } from '../../employees/infonavitCredit';
+import type { WithholdingNotice } from '../../employees/infonavitCredit';
 import type { WageZone } from '../../projects/plantSchemas';
 import type { EnteredValues } from '../lineSchemas';
 
@@ -9,14 +9,27 @@ export interface DatedWage {
 }
 
 export interface InfonavitCredit {
-  type: InfonavitCreditType;
-  /** A percentage of the SBC, pesos a month, or daily UMIs a month. */
-  value: string;
-  /** The first day that is discounted. Null: from the hire date. */
-  startDate: LocalDate | null;
+  /** Latest first. */
+  notices: WithholdingNotice[];
   /** The first days of the bimesters whose damage insurance is on another line. */
   insuredBimesters: LocalDate[];
 }
+
+/** The sums of the employee's other lines that are paid in the same month. */
+export interface MonthToDate {
+  gross: string;
+  taxDays: string;
+  subsidy: string;
+  /** The subsidy that reduced a tax, less what has been reversed. */
+  netSubsidyApplied: string;
+}
+
+export const EMPTY_MONTH: MonthToDate = {
+  gross: '0',
+  taxDays: '0',
+  subsidy: '0',
+  netSubsidyApplied: '0',
+};
 
 /** What the engine needs to know about one employee, who is hired by the period's last day. */
 export interface LineInput {
@@ -31,7 +44,6 @@ export interface LineInput {
   absenceDates: LocalDate[];
   /** Calendar days on an IMSS certificate. None of them is in `absenceDates`. */
   sickDates?: LocalDate[];
-  /** The subsidy on the employee's other lines that are paid in the same month. */
-  earlierSubsidy: string;
+  monthToDate: MonthToDate;
   entered: EnteredValues;
 }

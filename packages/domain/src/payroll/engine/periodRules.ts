@@ -70,6 +70,6 @@ export function derivePeriodRules(
     days: listPeriodDays(period, entries),
     paymentParameters,
     taxTable: getTaxTable(entries, period.paymentDate, periodLength),
-    subsidyRule: getSubsidyRule(paymentParameters, periodLength),
+    subsidyRule: getSubsidyRule(paymentParameters, period),
   };
 }

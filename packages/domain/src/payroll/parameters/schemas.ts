@@ -120,6 +120,8 @@ export const expiredParameterSchema = z.object({
   name: z.enum(scalarParameterNames),
   date: z.string(),
   value: z.string(),
+  /** The `validFrom` of the missing entry. */
+  renewalDate: z.string(),
 });
 export type ExpiredParameter = z.infer<typeof expiredParameterSchema>;
 

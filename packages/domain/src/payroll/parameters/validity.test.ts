@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { legalEntries } from './legalEntries';
-import { calculateValidTo, getLatestEntry } from './validity';
+import { calculateValidTo, getLatestEntry, resolveParameters } from './validity';
 
 it.each([
   ['uma', '2027-02-01', '2028-01-31'],
@@ -20,4 +20,13 @@ it.each([
   const companyEntry = { id: 'own', name: 'uma', validFrom: '2025-02-01', value: '115.00' };
 
   expect(getLatestEntry([...legalEntries, companyEntry], 'uma', date).value).toBe(value);
+});
+
+it('dates the missing entry of an expired parameter at its legal renewal', () => {
+  expect(resolveParameters(legalEntries, '2027-02-05').expired).toContainEqual({
+    name: 'uma',
+    date: '2027-02-05',
+    value: '117.31',
+    renewalDate: '2027-02-01',
+  });
 });

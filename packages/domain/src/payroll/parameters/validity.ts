@@ -28,12 +28,22 @@ const renewalDays: Partial<Record<ParameterName, string[]>> = {
   subsidyIncomeCap: ['01-01'],
 };
 
+/** Ascending, from the year before `date` to the year after it. */
+function listRenewalDates(name: ParameterName, date: LocalDate): LocalDate[] {
+  const year = Number(date.slice(0, 4));
+  return [year - 1, year, year + 1].flatMap((renewalYear) =>
+    (renewalDays[name] ?? []).map((day) => `${renewalYear}-${day}`),
+  );
+}
+
+function getLatestRenewalDate(name: ParameterName, date: LocalDate): LocalDate {
+  const pastDates = listRenewalDates(name, date).filter((renewalDate) => renewalDate <= date);
+  return pastDates.at(-1) ?? date;
+}
+
 /** A company's entry expires at the next renewal, so that it is never carried over unnoticed. */
 export function calculateValidTo(name: ParameterName, validFrom: LocalDate): LocalDate | null {
-  const firstYear = Number(validFrom.slice(0, 4));
-  const nextRenewalDate = [firstYear, firstYear + 1]
-    .flatMap((year) => (renewalDays[name] ?? []).map((day) => `${year}-${day}`))
-    .find((date) => date > validFrom);
+  const nextRenewalDate = listRenewalDates(name, validFrom).find((date) => date > validFrom);
   return nextRenewalDate ? addDays(nextRenewalDate, -1) : null;
 }
 
@@ -69,7 +79,12 @@ export function resolveParameters(entries: ParameterEntry[], date: LocalDate): R
   ) as ResolvedParameters['values'];
   const expired = latestEntries
     .filter((entry) => isExpired(entry, date))
-    .map(({ name, value }) => ({ name, date, value }));
+    .map(({ name, value }) => ({
+      name,
+      date,
+      value,
+      renewalDate: getLatestRenewalDate(name, date),
+    }));
   return { values, expired };
 }
 

@@ -1,7 +1,5 @@
-import type {
-  InfonavitCreditType,
-  InfonavitFields,
-} from '@workforce/domain/employees/infonavitCredit';
+import type { InfonavitCreditType } from '@workforce/domain/employees/infonavitCredit';
+import type { Employee } from '@workforce/domain/employees/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -9,7 +7,7 @@ import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
 
-export function InfonavitSection({ credit }: { credit: InfonavitFields }): ReactNode {
+export function InfonavitSection({ credit }: { credit: Employee }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
   const {
@@ -17,6 +15,7 @@ export function InfonavitSection({ credit }: { credit: InfonavitFields }): React
     infonavitCreditType: creditType,
     infonavitCreditValue: creditValue,
     infonavitStartDate: startDate,
+    earlierInfonavitNotices: [previousNotice],
   } = credit;
 
   function formatCreditValue(type: InfonavitCreditType, value: string): string {
@@ -39,6 +38,12 @@ export function InfonavitSection({ credit }: { credit: InfonavitFields }): React
         )}
         {startDate && (
           <Row title={t('employees.infonavit.startDate')} value={formatDate(startDate)} />
+        )}
+        {previousNotice && (
+          <Row
+            title={t('employees.infonavit.previousNotice')}
+            value={formatCreditValue(previousNotice.type, previousNotice.value)}
+          />
         )}
       </Section>
       {creditNumber && !creditType && (

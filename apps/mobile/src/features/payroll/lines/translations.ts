@@ -25,6 +25,7 @@ export const en = {
   parts: {
     tax: 'Tax by the table',
     subsidyApplied: 'Employment subsidy',
+    subsidyReversed: 'Month-end subsidy adjustment',
     excessOver3Uma: 'Excess over 3 UMA',
     cashBenefits: 'Cash benefits',
     pensionersMedical: "Pensioners' medical care",
@@ -54,8 +55,7 @@ export const en = {
   enterValues: 'Enter values',
   daysWorked: 'Paid days',
   calculated: 'Calculated: {{value}}',
-  daysHint:
-    'Include rest days. They set the wages and ISR; IMSS and INFONAVIT follow the recorded attendance.',
+  daysHint: 'Include rest days. For IMSS and INFONAVIT, each day less counts as an absence.',
   emptyFieldHint:
     'Leave a field empty to use the calculated value. What you enter stays when the period is calculated again.',
 };
@@ -87,6 +87,7 @@ export const es: typeof en = {
   parts: {
     tax: 'Impuesto según tarifa',
     subsidyApplied: 'Subsidio para el empleo',
+    subsidyReversed: 'Ajuste mensual del subsidio',
     excessOver3Uma: 'Excedente de 3 UMA',
     cashBenefits: 'Prestaciones en dinero',
     pensionersMedical: 'Gastos médicos de pensionados',
@@ -117,7 +118,7 @@ export const es: typeof en = {
   daysWorked: 'Días pagados',
   calculated: 'Calculado: {{value}}',
   daysHint:
-    'Incluye los días de descanso. Definen el sueldo y el ISR; IMSS e INFONAVIT siguen la asistencia registrada.',
+    'Incluye los días de descanso. Para IMSS e INFONAVIT, cada día menos cuenta como una falta.',
   emptyFieldHint:
     'Deja un campo vacío para usar el valor calculado. Lo capturado se conserva al volver a calcular.',
 };

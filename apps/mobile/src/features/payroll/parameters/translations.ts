@@ -7,8 +7,8 @@ export const en = {
     imss: "IMSS, employee's share",
   },
   names: {
-    uma: 'UMA',
-    umi: 'UMI',
+    uma: 'Daily UMA',
+    umi: 'Daily UMI',
     minimumWageGeneral: 'General minimum wage',
     minimumWageNorthernBorder: 'Border minimum wage',
     damageInsurance: 'Insurance per bimester',
@@ -59,8 +59,8 @@ export const es: typeof en = {
     imss: 'IMSS, cuota obrera',
   },
   names: {
-    uma: 'UMA',
-    umi: 'UMI',
+    uma: 'UMA diaria',
+    umi: 'UMI diaria',
     minimumWageGeneral: 'Mínimo general',
     minimumWageNorthernBorder: 'Mínimo de la frontera',
     damageInsurance: 'Seguro por bimestre',

@@ -14,7 +14,7 @@ interface ExpiredParameterNoticeProps {
 
 export function ExpiredParameterNotice({
   periodId,
-  parameter: { name, date, value },
+  parameter: { name, date, value, renewalDate },
 }: ExpiredParameterNoticeProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function ExpiredParameterNotice({
     );
   }
 
-  const entry = { name, validFrom: date, value };
+  const entry = { name, validFrom: renewalDate, value };
   return (
     <Notice
       tone="critical"

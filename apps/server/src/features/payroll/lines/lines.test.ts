@@ -108,7 +108,7 @@ describe.each(['draft', 'calculated'])('the lines of a %s period', (status) => {
     expect(await fetchLines(company, period, { filter: 'entered' })).toMatchObject([
       {
         entered: { daysWorked: '12.5', isr: '100.00', imss: null, infonavit: '300.00' },
-        net: '4446.40', // 12.5 × 400 − 100 − 153.60 − 300
+        net: '4461.10', // IMSS is 153.60 − 2 × 419.72 × 1.75% // 12.5 × 400 − 100 − 153.60 − 300
       },
     ]);
   });

@@ -14,9 +14,9 @@ import {
   deleteParameterEntry,
   getPayrollSettings,
   listParameterEntries,
-  upsertParameterEntry,
   upsertPayrollSettings,
 } from './repository';
+import { saveParameterEntry } from './service';
 
 export function registerParameterRoutes(api: Api): void {
   // Always one page: which entry applies on a date depends on all the others.
@@ -39,7 +39,7 @@ export function registerParameterRoutes(api: Api): void {
       body: newParameterEntrySchema,
       response: { 201: parameterEntrySchema },
     },
-    handler: ({ context, body }) => upsertParameterEntry(context, body),
+    handler: ({ context, body }) => saveParameterEntry(context, body),
   });
 
   api.delete('/companies/:companyId/payroll-parameters/:id', {

@@ -35,6 +35,7 @@ const deductionLabels: Record<DeductionName | DeductionPartName, string> = {
   isr: 'ISR',
   tax: 'Impuesto según tarifa',
   subsidyApplied: 'Subsidio para el empleo',
+  subsidyReversed: 'Ajuste mensual del subsidio',
   imss: 'IMSS',
   excessOver3Uma: 'Excedente de 3 UMA',
   cashBenefits: 'Prestaciones en dinero',

@@ -47,20 +47,3 @@ export async function findAbsenceDates(
   `.execute(db);
   return new Map(rows.map(({ employeeId, dates }) => [employeeId, dates]));
 }
-
-/** The employees with a shift of the period at a plant in the northern border zone. */
-export async function findBorderEmployeeIds(
-  { db, companyId }: CompanyContext,
-  scope: InputScope,
-): Promise<Set<string>> {
-  const { rows } = await sql<{ employeeId: string }>`
-    select distinct employee_id
-    from shifts
-    where company_id = ${companyId} and ${isInScope(scope)}
-      and date between ${scope.period.start} and ${scope.period.end}
-      and plant_id = any (array(
-        select id from plants where company_id = ${companyId} and wage_zone = 'northernBorder'
-      ))
-  `.execute(db);
-  return new Set(rows.map(({ employeeId }) => employeeId));
-}

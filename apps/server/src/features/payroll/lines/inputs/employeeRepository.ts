@@ -1,6 +1,7 @@
+import type { WithholdingNotice } from '@workforce/domain/employees/infonavitCredit';
 import { NotFoundError } from '@workforce/domain/errors';
 import { mapPage, type Page, type SearchQuery } from '@workforce/domain/pagination';
-import type { InfonavitCredit, LineInput } from '@workforce/domain/payroll/engine/lineInput';
+import type { LineInput } from '@workforce/domain/payroll/engine/lineInput';
 import type { LineAmounts, PayrollLine } from '@workforce/domain/payroll/lineSchemas';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import type { WageZone } from '@workforce/domain/projects/plantSchemas';
@@ -22,7 +23,7 @@ export interface EmployeeRow extends Pick<
 > {
   header: LineHeader;
   projectWageZone: WageZone | null;
-  credit: Omit<InfonavitCredit, 'insuredBimesters'> | null;
+  notices: WithholdingNotice[] | null;
 }
 
 // Correlated subqueries, because a join is planned as quadratic until a new roster is analyzed.
@@ -37,11 +38,11 @@ function selectEmployeeRows(scope: InputScope): RawBuilder<EmployeeRow> {
       ) as header,
       work_days_per_week,
       applies_subsidy,
-      case when infonavit_credit_type is not null then json_build_object(
+      case when infonavit_credit_type is not null then jsonb_build_object(
         'type', infonavit_credit_type,
         'value', infonavit_credit_value::text,
         'startDate', infonavit_start_date
-      ) end as credit,
+      ) || earlier_infonavit_notices end as notices,
       (
         select json_agg(
           json_build_object('validFrom', valid_from, 'dailyWage', daily_wage::text)

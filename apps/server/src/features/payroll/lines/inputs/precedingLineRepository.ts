@@ -1,16 +1,21 @@
 import type { LocalDate } from '@workforce/domain/calendar';
-import { sql } from 'kysely';
+import type { MonthToDate } from '@workforce/domain/payroll/engine/lineInput';
+import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { isInScope, type InputScope } from './scope';
 
 interface PrecedingAmounts {
   employeeId: string;
-  earlierSubsidy: string | null;
+  monthToDate: MonthToDate;
   insuredBimesters: LocalDate[][] | null;
 }
 
+function sumOverMonth(column: keyof MonthToDate): Expression<string> {
+  return sql`coalesce(sum(${sql.ref(column)}) filter (where shares_month), 0)::text`;
+}
+
 /**
- * By employee id, the month's subsidy and the bimester's insurance that other lines have taken:
+ * By employee id, the month's sums and the bimester's insurance on other lines:
  * those of earlier periods, and those of later periods that can no longer change.
  */
 export async function findPrecedingAmounts(
@@ -28,14 +33,22 @@ export async function findPrecedingAmounts(
       from payroll_periods
       where company_id = ${companyId}
         and ((payment_date, start_date) < (${paymentDate}, ${start}) or status in ('approved', 'closed'))
+    ), lines as (
+      select *, period_id in (select id from periods where shares_month) as shares_month
+      from payroll_lines
+      where company_id = ${companyId} and ${isInScope(scope)}
+        and period_id = any (array(select id from periods where shares_month or may_share_bimester))
     )
     select
       employee_id,
-      sum(subsidy) filter (where period_id in (select id from periods where shares_month)) as earlier_subsidy,
+      json_build_object(
+        'gross', ${sumOverMonth('gross')},
+        'taxDays', ${sumOverMonth('taxDays')},
+        'subsidy', ${sumOverMonth('subsidy')},
+        'netSubsidyApplied', ${sumOverMonth('netSubsidyApplied')}
+      ) as month_to_date,
       json_agg(insured_bimesters) filter (where insured_bimesters <> '{}') as insured_bimesters
-    from payroll_lines
-    where company_id = ${companyId} and ${isInScope(scope)}
-      and period_id = any (array(select id from periods where shares_month or may_share_bimester))
+    from lines
     group by employee_id
   `.execute(db);
   return new Map(rows.map((row) => [row.employeeId, row]));

@@ -1,10 +1,11 @@
-import type { LineInput } from '@workforce/domain/payroll/engine/lineInput';
+import { EMPTY_MONTH, type LineInput } from '@workforce/domain/payroll/engine/lineInput';
 import type { CompanyContext } from '../../../../database/context';
-import { findAbsenceDates, findBorderEmployeeIds } from './attendanceRepository';
+import { findAbsenceDates } from './attendanceRepository';
 import { readEmployeeBatches, type EmployeeRow, type LineHeader } from './employeeRepository';
 import { findEnteredValues } from './enteredValueRepository';
 import { findPrecedingAmounts } from './precedingLineRepository';
 import type { InputScope } from './scope';
+import { findWageZones } from './wageZoneRepository';
 
 const NO_ENTERED_VALUES = { daysWorked: null, isr: null, imss: null, infonavit: null };
 
@@ -19,23 +20,22 @@ export async function* readInputBatches(
   scope: InputScope,
 ): AsyncGenerator<InputRow[]> {
   const absenceDates = await findAbsenceDates(context, scope);
-  const borderEmployeeIds = await findBorderEmployeeIds(context, scope);
+  const { shiftZones, defaultZone } = await findWageZones(context, scope);
   const precedingAmounts = await findPrecedingAmounts(context, scope);
   const enteredValues = await findEnteredValues(context, scope);
 
-  function createInputRow({ header, credit, ...employee }: EmployeeRow): InputRow {
+  function createInputRow({ header, notices, ...employee }: EmployeeRow): InputRow {
     const { employeeId, hireDate } = header;
     const preceding = precedingAmounts.get(employeeId);
-    const shiftWageZone = borderEmployeeIds.has(employeeId) ? 'northernBorder' : 'general';
     const input: LineInput = {
       hireDate,
       wages: employee.wages,
-      wageZone: employee.projectWageZone ?? shiftWageZone,
+      wageZone: shiftZones.get(employeeId) ?? employee.projectWageZone ?? defaultZone,
       workDaysPerWeek: employee.workDaysPerWeek,
       appliesSubsidy: employee.appliesSubsidy,
-      credit: credit && { ...credit, insuredBimesters: preceding?.insuredBimesters?.flat() ?? [] },
+      credit: notices && { notices, insuredBimesters: preceding?.insuredBimesters?.flat() ?? [] },
       absenceDates: absenceDates.get(employeeId)?.filter((date) => date >= hireDate) ?? [],
-      earlierSubsidy: preceding?.earlierSubsidy ?? '0',
+      monthToDate: preceding?.monthToDate ?? EMPTY_MONTH,
       entered: enteredValues.get(employeeId) ?? NO_ENTERED_VALUES,
     };
     return { header, input };

@@ -1,0 +1,62 @@
+import {
+  addDays,
+  countDays,
+  parseLocalDate,
+  serializeLocalDate,
+  type LocalDate,
+} from '../calendar';
+import { getPeriodLength, type DateRange } from './frequency';
+import type { PeriodDates } from './periodSchemas';
+
+const BASE_DAYS_PER_MONTH = 30;
+
+/** The third, half or whole of a month that contains `date`, for `baseDays` of 10, 15 or 30. */
+export function getMonthPart(date: LocalDate, baseDays: number): DateRange {
+  const dateTime = parseLocalDate(date);
+  const endDay = Math.min(Math.ceil(dateTime.day / baseDays) * baseDays, BASE_DAYS_PER_MONTH);
+  const end =
+    endDay === BASE_DAYS_PER_MONTH ? dateTime.endOf('month') : dateTime.set({ day: endDay });
+  return {
+    start: serializeLocalDate(dateTime.set({ day: endDay - baseDays + 1 })),
+    end: serializeLocalDate(end),
+  };
+}
+
+function findMonthPart(date: LocalDate, baseDays: number): DateRange | undefined {
+  return [10, 15, 30].includes(baseDays) ? getMonthPart(date, baseDays) : undefined;
+}
+
+export function getNextPeriod(period: DateRange): DateRange {
+  const { baseDays } = getPeriodLength(period);
+  const start = addDays(period.end, 1);
+  const monthPart = findMonthPart(start, baseDays);
+  return monthPart?.start === start ? monthPart : { start, end: addDays(period.end, baseDays) };
+}
+
+function getPreviousPeriod(period: DateRange): DateRange {
+  const { baseDays } = getPeriodLength(period);
+  const end = addDays(period.start, -1);
+  const monthPart = findMonthPart(end, baseDays);
+  return monthPart?.end === end ? monthPart : { start: addDays(period.start, -baseDays), end };
+}
+
+/** Assumes that `other` is paid as many days after its end as `period` is. */
+function isPaidInSameMonth(period: PeriodDates, other: DateRange): boolean {
+  const paymentDate = addDays(period.paymentDate, countDays(period.end, other.end) - 1);
+  return parseLocalDate(paymentDate).hasSame(parseLocalDate(period.paymentDate), 'month');
+}
+
+export function isLastPaymentOfMonth(period: PeriodDates): boolean {
+  return !isPaidInSameMonth(period, getNextPeriod(period));
+}
+
+/** The periods of the same frequency that are paid earlier in the month that `period` is paid in. */
+export function listEarlierPeriodsOfMonth(period: PeriodDates): DateRange[] {
+  const earlierPeriods: DateRange[] = [];
+  let earlierPeriod = getPreviousPeriod(period);
+  while (isPaidInSameMonth(period, earlierPeriod)) {
+    earlierPeriods.push(earlierPeriod);
+    earlierPeriod = getPreviousPeriod(earlierPeriod);
+  }
+  return earlierPeriods;
+}
