@@ -1,8 +1,12 @@
-import { resolveAccessLevels } from '@workforce/domain/access';
+import { resolveAccessLevels, satisfiesAccessRule } from '@workforce/domain/access';
 import { BusinessRuleError, ForbiddenError } from '@workforce/domain/errors';
-import type { Member, MemberChanges } from '@workforce/domain/members/schemas';
+import {
+  employeeInvitationRule,
+  type Member,
+  type MemberChanges,
+} from '@workforce/domain/members/schemas';
 import type { CompanyContext } from '../../database/context';
-import { deleteInvitationsSentBy } from './invitations/repository';
+import { deleteInvitationsSentBy, deleteInvitationsSentTo } from './invitations/repository';
 import { deleteMember, getMember, lockOwners, updateOwnership, upsertLevels } from './repository';
 
 async function assertAnotherOwnerRemains(context: CompanyContext, userId: string): Promise<void> {
@@ -23,22 +27,30 @@ export async function updateMember(
   const member = await getMember(context, userId);
   const memberKey = { companyId: context.companyId, userId };
   const isOwner = changes.isOwner ?? member.isOwner;
+  // A former owner has only the levels that this request grants.
+  const grantedLevels = { ...(member.isOwner ? {} : member.accessLevels), ...changes.accessLevels };
+  const updatedMember = {
+    ...member,
+    isOwner,
+    accessLevels: resolveAccessLevels(grantedLevels, isOwner),
+  };
 
-  if (member.isOwner && !isOwner) {
-    await assertAnotherOwnerRemains(context, userId);
+  const losesOwnership = member.isOwner && !isOwner;
+  if (losesOwnership) await assertAnotherOwnerRemains(context, userId);
+  // A pending invitation must not outlive the access that sending it needed.
+  if (losesOwnership || !satisfiesAccessRule(updatedMember, employeeInvitationRule)) {
     await deleteInvitationsSentBy(context, userId);
   }
 
-  // A former owner has only the levels that this request grants.
-  const grantedLevels = { ...(member.isOwner ? {} : member.accessLevels), ...changes.accessLevels };
   await upsertLevels(context, memberKey, resolveAccessLevels(grantedLevels, false));
   // Last, because owners who demote themselves can write nothing afterwards.
   await updateOwnership(context, memberKey, isOwner);
-  return { ...member, isOwner, accessLevels: resolveAccessLevels(grantedLevels, isOwner) };
+  return updatedMember;
 }
 
 export async function removeMember(context: CompanyContext, userId: string): Promise<void> {
   const member = await getMember(context, userId);
   if (member.isOwner) await assertAnotherOwnerRemains(context, userId);
+  await deleteInvitationsSentTo(context, member.email);
   await deleteMember(context, { companyId: context.companyId, userId });
 }

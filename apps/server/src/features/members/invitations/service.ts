@@ -87,6 +87,8 @@ export async function applyInvitation(
 ): Promise<void> {
   const invitation = await deleteInvitation(context, invitationKey);
   const member = { companyId: invitation.companyId, userId };
+  // Policies hide an owner's invitation from a clerk, whose own then did not replace it.
+  await deleteReplacedInvitations(context, invitation);
 
   await insertMember(context, member);
   await upsertLevels(context, member, invitation.accessLevels);
