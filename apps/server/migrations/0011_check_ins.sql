@@ -51,9 +51,10 @@ create function get_late_check_out_limit() returns interval
 language sql immutable
 return interval '8 hours';
 
--- An `in` belongs to the unfinished shift with the nearest start. An `out` belongs to the shift of
--- the `in` just before it, or else to the started shift with the nearest end. The conditions on `ends_at`
--- are subtractions, which keeps the planner off that column's index across companies.
+-- An `in` belongs to the unfinished shift with the nearest start, but to one in progress rather than
+-- one that is over an hour away. An `out` belongs to the shift of the `in` just before it, or else to
+-- the started shift with the nearest end. The conditions on `ends_at` are subtractions, which keeps
+-- the planner off that column's index across companies.
 create function find_check_in_shift_id(
   target_company_id uuid, target_employee_id uuid, target_kind text, target_at timestamptz
 ) returns uuid
@@ -62,6 +63,7 @@ declare
   -- Bounds the index scans: a shift lasts under 25 hours, also when the clocks go back.
   earliest_start constant timestamptz := target_at - get_late_check_out_limit() - interval '25 hours';
   latest_start constant timestamptz := target_at + get_early_check_in_limit();
+  open_check_in_at timestamptz;
   open_shift_id uuid;
 begin
   if target_kind = 'in' then
@@ -69,17 +71,18 @@ begin
       select id from shifts
       where company_id = target_company_id and employee_id = target_employee_id
         and starts_at between earliest_start and latest_start and ends_at - target_at > '0'
-      order by greatest(starts_at - target_at, target_at - starts_at), starts_at
+      order by
+        starts_at - target_at > '1 hour', greatest(starts_at - target_at, target_at - starts_at), starts_at
       limit 1
     );
   end if;
 
-  select case when kind = 'in' then find_check_in_shift_id(company_id, employee_id, kind, at) end
-  into open_shift_id
+  select case when kind = 'in' then at end into open_check_in_at
   from check_ins
   where company_id = target_company_id and employee_id = target_employee_id and at < target_at
   order by at desc
   limit 1;
+  open_shift_id := find_check_in_shift_id(target_company_id, target_employee_id, 'in', open_check_in_at);
 
   return (
     select id from shifts
@@ -87,6 +90,7 @@ begin
       and starts_at between earliest_start and latest_start
       and target_at - ends_at <= get_late_check_out_limit()
       and (id = open_shift_id or starts_at <= target_at)
+      and (open_check_in_at is null or ends_at - open_check_in_at > '0')
     order by id is distinct from open_shift_id, greatest(ends_at - target_at, target_at - ends_at)
     limit 1
   );

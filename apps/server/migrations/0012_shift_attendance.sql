@@ -58,7 +58,7 @@ language sql immutable
 return interval '15 minutes';
 
 -- Each shift with its result. The latest adjustment overrides the check-ins. An `absent` one voids
--- only those received before it, which are the ones that its author could see.
+-- those dated before it, also one that is uploaded later.
 create view shift_attendance with (security_invoker) as
 select
   *,
@@ -72,7 +72,7 @@ from (
       select case when kind = 'out' then at end
       from reviewed_check_ins
       where company_id = shifts.company_id and shift_id = shifts.id and is_counted
-        and (received_at <= adjustment.voids_until) is not true
+        and (at <= adjustment.voids_until) is not true
       order by at desc, kind desc
       limit 1
     )) as check_out_at,
@@ -97,7 +97,7 @@ from (
     select at
     from reviewed_check_ins
     where company_id = shifts.company_id and shift_id = shifts.id and is_counted and kind = 'in'
-      and (received_at <= adjustment.voids_until) is not true
+      and (at <= adjustment.voids_until) is not true
     order by at
     limit 1
   ) as first_check_in on true

@@ -29,7 +29,9 @@ export function findArrivalShift<Item extends ShiftInstants>(
     ({ startsAt, endsAt }) =>
       Date.parse(startsAt) - timeMs <= EARLY_CHECK_IN_LIMIT_MS && timeMs < Date.parse(endsAt),
   );
-  return findMinimum(candidates, ({ startsAt }) => getGapMs(startsAt, timeMs));
+  const dueShifts = candidates.filter(({ startsAt }) => Date.parse(startsAt) - timeMs <= HOUR_MS);
+  const getStartGapMs = ({ startsAt }: Item): number => getGapMs(startsAt, timeMs);
+  return findMinimum(dueShifts, getStartGapMs) ?? findMinimum(candidates, getStartGapMs);
 }
 
 /** The latest of the employee's own last check-in and the times that a supervisor entered. */

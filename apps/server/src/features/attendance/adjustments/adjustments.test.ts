@@ -66,6 +66,17 @@ describe('POST /shifts/{id}/adjustments', () => {
     expect(await getShift(shift)).toMatchObject({ status: 'late', checkInAt: laterCheckIn.at });
   });
 
+  it('with type absent is not undone by a backdated upload', async () => {
+    const { company, addShift, addCheckIn, getShift } = await createAttendanceFixture();
+    const shift = await addShift({ date: '2027-01-11' });
+    await adjustShift(company, shift, { type: 'absent' });
+
+    testServer.clock.setTime('2027-01-12T12:05:00-06:00');
+    await addCheckIn({ at: shift.startsAt });
+
+    expect(await getShift(shift)).toMatchObject({ status: 'absent' });
+  });
+
   it('returns the first result when the id repeats', async () => {
     const { company, addShift } = await createAttendanceFixture();
     const shift = await addShift({ date: '2027-01-11' });

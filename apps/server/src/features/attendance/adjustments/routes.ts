@@ -6,6 +6,7 @@ import {
 import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
 import { recordParamsSchema, type Api } from '../../../http/api';
 import { attendanceReadRule } from '../access';
+import { getShift } from '../shifts/attendanceRepository';
 import { listAdjustments } from './repository';
 import { acceptCheckIn, adjustShift } from './service';
 
@@ -17,7 +18,10 @@ export function registerAdjustmentRoutes(api: Api): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(adjustmentSchema) },
     },
-    handler: ({ context, params, query }) => listAdjustments(context, params.id, query),
+    async handler({ context, params, query }) {
+      const shift = await getShift(context, params.id);
+      return listAdjustments(context, shift.id, query);
+    },
   });
 
   api.post('/companies/:companyId/shifts/:id/adjustments', {

@@ -49,6 +49,26 @@ describe("a check-in's shift", () => {
     expect([checkIn.shiftId, checkOut.shiftId]).toEqual([secondShift.id, secondShift.id]);
   });
 
+  it('is the one in progress for a late arrival, although the next start is nearer', async () => {
+    const { addShift, addCheckIn } = await createAttendanceFixture();
+    const firstShift = await addShift({ date: '2027-01-11' });
+    await addShift({ date: '2027-01-11', start: '14:00', end: '22:00' });
+
+    const checkIn = await addCheckIn({ at: '2027-01-11T10:30:00-06:00' });
+
+    expect(checkIn.shiftId).toBe(firstShift.id);
+  });
+
+  it('is null for the check-out of an unscheduled visit after a shift', async () => {
+    const { addShift, addCheckIn } = await createAttendanceFixture();
+    await addShift({ date: '2027-01-11' });
+    await addCheckIn({ at: '2027-01-11T19:00:00-06:00' });
+
+    const checkOut = await addCheckIn({ kind: 'out', at: '2027-01-11T21:00:00-06:00' });
+
+    expect(checkOut.shiftId).toBeNull();
+  });
+
   it('is the one that the phone expects offline, at every hour of a day with three shifts', async () => {
     const { addShift, addCheckIn } = await createAttendanceFixture();
     const shifts = [
