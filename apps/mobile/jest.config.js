@@ -4,7 +4,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 module.exports = {
   testTimeout: 90_000,
   // The default leaves one of two cores idle.
-  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
+  maxWorkers: '100%',
   globalSetup: './test/startServer.js',
   globalTeardown: './test/stopServer.js',
   projects: ['ios', 'android'].map((platform) => ({

@@ -9,7 +9,7 @@ const tabStore: KeyValueStore = {
   removeItem: async (key) => sessionStorage.removeItem(key),
 };
 
-const files: FileExchange = {
+const browserFiles: Pick<FileExchange, 'pickFile' | 'shareFile'> = {
   async pickFile(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
     const file = assets?.[0]?.file;
@@ -35,6 +35,6 @@ export function createBrowserDevice(): FakeDevice {
     languageCode: navigator.language.slice(0, 2),
     secureStore: tabStore,
     encryptedStore: tabStore,
-    files,
+    files: { ...device.files, ...browserFiles },
   };
 }

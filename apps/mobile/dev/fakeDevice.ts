@@ -99,6 +99,7 @@ export function createFakeDevice(): FakeDevice {
     files: {
       pickFile: async () => pickedFile.getValue(),
       shareFile: async (file) => void sharedFiles.push(file),
+      clearTemporaryFiles: () => void sharedFiles.splice(0),
     },
     authenticateUser: async () => authenticationResult.getValue(),
     subscribeToLinks(listener) {

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { DeviceContext, type Device } from './device/device';
 import { CodeLinkProvider } from './features/auth/CodeLinkProvider';
@@ -6,6 +7,7 @@ import { SessionProvider } from './features/auth/session/SessionProvider';
 import { createI18n } from './i18n/createI18n';
 import { SignedInApp } from './navigation/SignedInApp';
 import { SignedOutApp } from './navigation/SignedOutApp';
+import { CrashScreen } from './ui/CrashScreen';
 import { UiProvider } from './ui/UiProvider';
 
 interface AppProps {
@@ -20,9 +22,11 @@ export function App({ device, serverUrl }: AppProps): ReactNode {
       <I18nextProvider i18n={i18n}>
         <UiProvider>
           <CodeLinkProvider>
-            <SessionProvider serverUrl={serverUrl} signedOutContent={<SignedOutApp />}>
-              <SignedInApp />
-            </SessionProvider>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <SessionProvider serverUrl={serverUrl} signedOutContent={<SignedOutApp />}>
+                <SignedInApp />
+              </SessionProvider>
+            </ErrorBoundary>
           </CodeLinkProvider>
         </UiProvider>
       </I18nextProvider>

@@ -10,6 +10,7 @@ import { registerEventRoutes } from './events/routes';
 import type { Api } from './http/api';
 import { openApiOptions } from './http/openApi';
 import { handleError, handleUnknownRoute } from './http/problems';
+import { registerJsonParser } from './http/requestBodies';
 import { enforceRouteAccess } from './http/routeAccess';
 import { registerRoutes } from './http/routes';
 import { compileSerializer, compileValidator } from './http/schemaCompilers';
@@ -51,15 +52,20 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     await jobRunner.stop();
     await services.close();
   });
+  // A phone's HTTP cache is not encrypted, and outlives a sign-out.
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(handleUnknownRoute);
   api.setValidatorCompiler(compileValidator);
   api.setSerializerCompiler(compileSerializer);
+  registerJsonParser(api);
 
   await api.register(swagger, openApiOptions);
   await api.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await api.register(multipart, {
-    attachFieldsToBody: 'keyValues',
     limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 },
   });
   await api.register(async (routeScope) => {

@@ -1,5 +1,6 @@
 import { DateTime, IANAZone, type DurationLikeObject } from 'luxon';
 import { z } from 'zod';
+import { resolveTimeZone } from './timeZones';
 import { describeIssue } from './validation';
 
 /** A calendar date as `YYYY-MM-DD`. Two of them compare correctly as strings. */
@@ -36,11 +37,14 @@ export const instantSchema = z.iso
   .datetime({ offset: true })
   .transform((instant) => new Date(instant).toISOString());
 
-// The slash excludes abbreviations and offsets, which PostgreSQL and Intl interpret differently.
+// Excludes abbreviations, offsets and legacy names, on which PostgreSQL and Intl differ.
+const ZONE_AREA_PATTERN = /^(Africa|America|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific)\//;
+
 export const timeZoneSchema = z
   .string()
   .refine(
-    (timeZone) => timeZone.includes('/') && IANAZone.isValidZone(timeZone),
+    (timeZone) =>
+      ZONE_AREA_PATTERN.test(timeZone) && IANAZone.isValidZone(resolveTimeZone(timeZone)),
     describeIssue('INVALID_TIME_ZONE', 'must be an IANA time zone such as America/Mexico_City'),
   );
 
@@ -56,7 +60,13 @@ export function serializeLocalDate(dateTime: DateTime): LocalDate {
 
 /** The date that a wall clock in `timeZone` shows at `instant`. */
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
-  return serializeLocalDate(DateTime.fromJSDate(instant, { zone: timeZone }));
+  return serializeLocalDate(DateTime.fromJSDate(instant, { zone: resolveTimeZone(timeZone) }));
+}
+
+/** The `HH:mm` that a wall clock in `timeZone` shows at `instant`. */
+export function getLocalTime(instant: Date, timeZone: string): string {
+  const zone = resolveTimeZone(timeZone);
+  return DateTime.fromJSDate(instant, { zone }).toFormat('HH:mm', { locale: 'en-US' });
 }
 
 export function addDuration(instant: Date, duration: DurationLikeObject): Date {

@@ -18,6 +18,30 @@ export function isTransientError(error: unknown): boolean {
   return error.problem.status >= 500 || error.problem.status === 429;
 }
 
+/** Resolves after the last byte. `fetch` resolves at the headers, and a body can then stall. */
+async function fetchWholeResponse(request: Request, signal: AbortSignal): Promise<Response> {
+  const response = await fetch(request, { signal });
+  const { status, headers } = response;
+  if (status === 204) return response;
+  // React Native's Response does not decode bytes as UTF-8.
+  if (headers.get('content-type')?.includes('json')) {
+    return new Response(await response.text(), { status, headers });
+  }
+
+  // On Android, a broken connection ends the body without an error.
+  const bytes = await response.arrayBuffer();
+  if (bytes.byteLength < Number(headers.get('content-length'))) {
+    throw new Error(`the body ended after ${bytes.byteLength} bytes`);
+  }
+  return new Response(bytes, { status, headers });
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('the request timed out')));
+  });
+}
+
 export function createRequestSender(isConnected: Observable<boolean>): SendRequest {
   return async (request) => {
     if (!isConnected.getValue()) throw new NetworkError('the device is offline');
@@ -26,7 +50,8 @@ export function createRequestSender(isConnected: Observable<boolean>): SendReque
     const timeoutMs = request.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      return await fetch(request, { signal: controller.signal });
+      const { signal } = controller;
+      return await Promise.race([fetchWholeResponse(request, signal), rejectOnAbort(signal)]);
     } catch (cause) {
       throw new NetworkError(`${request.method} request failed or timed out`, { cause });
     } finally {

@@ -21,7 +21,7 @@ export type AppStatus = 'active' | 'inactive' | 'background';
 /** `unavailable`: the device has neither biometrics nor a passcode. */
 export type AuthenticationResult = 'success' | 'failure' | 'cancelled' | 'unavailable';
 
-/** `approximate`: granted, but never accurate enough for a geofence. */
+/** `approximate`: never accurate enough for a geofence. `undetermined`: the user can be asked. */
 export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'undetermined';
 
 export interface Position extends Coordinates {
@@ -55,6 +55,8 @@ export interface FileExchange {
     mimeType: string;
     bytes: Uint8Array<ArrayBuffer>;
   }): Promise<void>;
+  /** Deletes the unencrypted copies of picked, viewed and shared files. */
+  clearTemporaryFiles(): void;
 }
 
 export interface GeofenceMapProps {

@@ -20,3 +20,18 @@ export function createObservable<Value>(initialValue: Value): WritableObservable
     },
   };
 }
+
+export async function waitForValue<Value>(
+  observable: Observable<Value>,
+  isExpected: (value: Value) => boolean,
+): Promise<void> {
+  if (isExpected(observable.getValue())) return;
+
+  await new Promise<void>((resolve) => {
+    const unsubscribe = observable.subscribe((value) => {
+      if (!isExpected(value)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@workforce/domain/calendar';
+import { getLocalTime, type LocalDate } from '@workforce/domain/calendar';
 import { localesByLanguage, type Language } from '@workforce/domain/language';
 import { useTranslation } from 'react-i18next';
 
@@ -33,12 +33,7 @@ function createFormatter(locale: string): Formatter {
     formatWeekdayDate: (date) => weekdayFormat.format(new Date(date)),
     formatDateRange: (start, end) =>
       `${dayFormat.format(new Date(start))} – ${dateFormat.format(new Date(end))}`,
-    formatTime: (instant, timeZone) =>
-      new Date(instant).toLocaleTimeString('en-GB', {
-        hour: '2-digit',
-        minute: '2-digit',
-        timeZone,
-      }),
+    formatTime: (instant, timeZone) => getLocalTime(new Date(instant), timeZone),
   };
 }
 

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { addDays, listDates, parseLocalDate, type LocalDate } from '../calendar';
 import { SizeLimitError, ValidationError } from '../errors';
+import { resolveTimeZone } from '../timeZones';
 import type { Schedule } from './shiftSchemas';
 
 const MAX_SCHEDULE_SHIFT_COUNT = 70_000;
@@ -28,7 +29,9 @@ export function hasFinishedShift(schedule: SchedulePattern, timeZone: string, no
 
   const { start, end } = schedule;
   const endDate = addDays(firstDate, end < start ? 1 : 0);
-  return DateTime.fromISO(`${endDate}T${end}`, { zone: timeZone }).toJSDate() <= now;
+  return (
+    DateTime.fromISO(`${endDate}T${end}`, { zone: resolveTimeZone(timeZone) }).toJSDate() <= now
+  );
 }
 
 /** One week from `startDate`, at the first common hours that have not ended on that date. */

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { ValidationError } from '../errors';
+import { resolveTimeZone } from '../timeZones';
 import type { Adjustment, NewAdjustment } from './adjustmentSchemas';
 import type { Shift } from './shiftSchemas';
 
@@ -31,7 +32,7 @@ export function resolveWorkedTimes(
 ): Pick<Adjustment, 'checkInAt' | 'checkOutAt'> {
   if (type !== 'worked' || !checkInTime) return { checkInAt: null, checkOutAt: null };
 
-  const start = DateTime.fromISO(shift.startsAt, { zone: shift.timeZone });
+  const start = DateTime.fromISO(shift.startsAt, { zone: resolveTimeZone(shift.timeZone) });
   const checkIn = findNextOccurrence(start.minus({ hours: 12 }), checkInTime);
   if (checkIn >= DateTime.fromISO(shift.endsAt)) {
     throw new ValidationError({

@@ -4,7 +4,7 @@ import { clabeSchema, curpSchema, nssSchema, rfcSchema } from '../identifiers';
 import { positiveMoneySchema } from '../money';
 import { createTextSchema, idSchema } from '../text';
 import { describeIssue } from '../validation';
-import { directoryEntrySchema } from './directorySchemas';
+import { directoryEntrySchema, employeeStatuses } from './directorySchemas';
 import {
   creditValueSchema,
   infonavitCreditChecks,
@@ -62,8 +62,10 @@ export const employeeFormSchema = employeeFieldsSchema
   .check(...infonavitCreditChecks);
 export type EmployeeFormValues = z.infer<typeof employeeFormSchema>;
 
-/** `name` is split into its parts. It is ignored when `givenNames` is present. */
-export const employeeChangesSchema = employeeFieldsSchema.extend({ name: nameSchema }).partial();
+/** `name` is split into its parts. It is ignored when `givenNames` is present. `status` cannot change. */
+export const employeeChangesSchema = employeeFieldsSchema
+  .extend({ name: nameSchema, status: z.enum(employeeStatuses) })
+  .partial();
 export type EmployeeChanges = z.infer<typeof employeeChangesSchema>;
 
 function resolveNameParts(

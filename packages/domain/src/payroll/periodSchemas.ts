@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countDays, dateSchema } from '../calendar';
+import { moneySchema } from '../money';
 import { idSchema } from '../text';
 import { canTransition, type Transitions } from '../transitions';
 import { describeIssue } from '../validation';
@@ -52,7 +53,7 @@ export const newPeriodSchema = z
 export type NewPeriod = z.infer<typeof newPeriodSchema>;
 
 /** `netTotal` is the total that the approver saw. Someone may have recalculated it since. */
-export const approvalQuerySchema = z.object({ netTotal: z.string().max(30).optional() });
+export const approvalQuerySchema = z.object({ netTotal: moneySchema.optional() });
 export type ApprovalQuery = z.infer<typeof approvalQuerySchema>;
 
 export const periodDatesSchema = z.object({

@@ -13,8 +13,8 @@ export function getTemporaryFile(name: string): File {
   return new File(directory, name);
 }
 
-/** Runs at launch: the app that receives a shared file may read it after the share sheet closes. */
-export function clearTemporaryFiles(): void {
+/** Not after each share: the app that receives a file may read it after the share sheet closes. */
+function clearTemporaryFiles(): void {
   for (const name of [TEMPORARY_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
@@ -22,6 +22,8 @@ export function clearTemporaryFiles(): void {
 }
 
 export const files: FileExchange = {
+  clearTemporaryFiles,
+
   async pickFile(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: mimeTypes });
     const asset = assets?.[0];

@@ -1,8 +1,8 @@
 import { isCachedPosition, mapPermission, mapPosition } from './location';
 
 it.each([
-  [{ granted: false, status: 'undetermined' }, 'undetermined'],
-  [{ granted: false, status: 'denied' }, 'denied'],
+  [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
+  [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
   [{ granted: true, ios: { accuracy: 'reduced' } }, 'approximate'],
   [{ granted: true, android: { accuracy: 'coarse' } }, 'approximate'],
   [{ granted: true, android: { accuracy: 'fine' } }, 'granted'],

@@ -16,7 +16,7 @@ const UNKNOWN_ACCURACY_M = 9999;
 
 const MAX_POSITION_AGE_MS = 10_000;
 
-const watchOptions: LocationOptions = {
+const locationOptions: LocationOptions = {
   accuracy: Accuracy.Highest,
   timeInterval: 2000,
   distanceInterval: 0,
@@ -25,7 +25,8 @@ const watchOptions: LocationOptions = {
 };
 
 export function mapPermission(response: LocationPermissionResponse): LocationPermission {
-  if (!response.granted) return response.status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android reports an expired "Only this time" as denied, but asks again.
+  if (!response.granted) return response.canAskAgain ? 'undetermined' : 'denied';
   const isApproximate =
     response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'granted';
@@ -59,17 +60,26 @@ function watchPosition(onPosition: (position: Position) => void, onError: () => 
     if (!isCachedPosition(update, Platform.OS, Date.now())) onPosition(mapPosition(update));
   }
 
-  const pendingSubscription = watchPositionAsync(watchOptions, handleUpdate, onError).catch(
+  const pendingSubscription = watchPositionAsync(locationOptions, handleUpdate, onError).catch(
     onError,
   );
   return () => void pendingSubscription.then((subscription) => subscription?.remove());
 }
 
+async function getPermission(): Promise<LocationPermission> {
+  return mapPermission(await getForegroundPermissionsAsync());
+}
+
+// On Android a request backgrounds and locks the app, also when the permission is granted.
+async function requestPermission(): Promise<LocationPermission> {
+  if ((await getPermission()) === 'granted') return 'granted';
+  return mapPermission(await requestForegroundPermissionsAsync());
+}
+
 export const location: LocationSource = {
-  getPermission: async () => mapPermission(await getForegroundPermissionsAsync()),
-  requestPermission: async () => mapPermission(await requestForegroundPermissionsAsync()),
-  getCurrentPosition: async () =>
-    mapPosition(await getCurrentPositionAsync({ accuracy: Accuracy.High })),
+  getPermission,
+  requestPermission,
+  getCurrentPosition: async () => mapPosition(await getCurrentPositionAsync(locationOptions)),
   watchPosition,
   openSettings: () => Linking.openSettings(),
 };

@@ -7,7 +7,7 @@ import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 import type { AppStatus, Device, Unsubscribe } from '../device';
 import { createObservable } from '../observable';
 import { authenticateUser } from './authentication';
-import { clearTemporaryFiles, files } from './files';
+import { files } from './files';
 import { GeofenceMap } from './GeofenceMap';
 import { location } from './location';
 import { PdfViewer } from './PdfViewer';
@@ -25,15 +25,26 @@ function subscribeToLinks(listener: (url: string) => void): Unsubscribe {
 
 /** The system takes its snapshot before JavaScript can draw the lock screen. */
 function hideAppSwitcherSnapshot(): Promise<void> {
-  return Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync();
+  // The library ignores a key that it has seen.
+  return Platform.OS === 'ios'
+    ? enableAppSwitcherProtectionAsync(1)
+    : preventScreenCaptureAsync(randomUUID());
+}
+
+function handleActivation(): void {
+  // Android's protection belongs to a window, which a change of font size replaces.
+  if (Platform.OS === 'android') hideAppSwitcherSnapshot().catch(console.error);
+  // iOS reports no network change to an app in the background.
+  NetInfo.refresh().catch(console.error);
 }
 
 export function createPhoneDevice(): Device {
   hideAppSwitcherSnapshot().catch(console.error);
-  clearTemporaryFiles();
+  files.clearTemporaryFiles();
 
   const appStatus = createObservable(mapAppState(AppState.currentState));
   AppState.addEventListener('change', (state) => appStatus.setValue(mapAppState(state)));
+  appStatus.subscribe((status) => status === 'active' && handleActivation());
 
   // `isConnected` is null while unknown.
   const isConnected = createObservable(true);

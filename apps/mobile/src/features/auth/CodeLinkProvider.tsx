@@ -2,6 +2,9 @@ import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '../../device/device';
 import { useRequiredContext } from '../../useRequiredContext';
 
+/** Android reports the launch link again each time it restores the app from the recent apps. */
+export const REDEEMED_CODE_KEY = 'redeemedCode';
+
 interface CodeLink {
   /** The code of an e-mailed link that opened the app, until a navigator has shown it. */
   linkedCode: string | null;
@@ -14,10 +17,12 @@ const CodeLinkContext = createContext<CodeLink | undefined>(undefined);
 export function CodeLinkProvider({ children }: { children: ReactNode }): ReactNode {
   const device = useDevice();
   const [linkedCode, setLinkedCode] = useState<string | null>(null);
-  useEffect(
-    () => device.subscribeToLinks((url) => setLinkedCode(new URL(url).searchParams.get('code'))),
-    [device],
-  );
+  useEffect(() => {
+    return device.subscribeToLinks(async (url) => {
+      const code = new URL(url).searchParams.get('code');
+      if (code !== (await device.secureStore.getItem(REDEEMED_CODE_KEY))) setLinkedCode(code);
+    });
+  }, [device]);
 
   return (
     <CodeLinkContext value={{ linkedCode, clearLinkedCode: () => setLinkedCode(null) }}>

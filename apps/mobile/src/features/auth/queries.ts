@@ -5,7 +5,9 @@ import type {
   ResetPasswordInput,
 } from '@workforce/domain/auth/schemas';
 import { getData } from '../../api/client';
+import { useDevice } from '../../device/device';
 import { useLanguage } from '../../i18n/useFormatter';
+import { REDEEMED_CODE_KEY } from './CodeLinkProvider';
 import { useAuthenticator } from './session/sessionContext';
 
 interface AuthRequests {
@@ -20,6 +22,7 @@ interface AuthRequests {
 export function useAuthRequests(): AuthRequests {
   const { publicApi, startSession } = useAuthenticator();
   const language = useLanguage();
+  const { secureStore } = useDevice();
   return {
     signIn: async (body) =>
       startSession(await getData(publicApi.POST('/auth/login', { body })), body.password),
@@ -28,9 +31,15 @@ export function useAuthRequests(): AuthRequests {
       return getData(publicApi.POST(path, { body: { email, language } }));
     },
     inspectCode: (code) => getData(publicApi.POST('/auth/inspect-code', { body: { code } })),
-    acceptInvite: async (body) =>
-      startSession(await getData(publicApi.POST('/auth/accept-invite', { body })), body.password),
-    resetPassword: async (body) =>
-      startSession(await getData(publicApi.POST('/auth/reset-password', { body })), body.password),
+    async acceptInvite(body) {
+      const signInResult = await getData(publicApi.POST('/auth/accept-invite', { body }));
+      await secureStore.setItem(REDEEMED_CODE_KEY, body.code);
+      await startSession(signInResult, body.password);
+    },
+    async resetPassword(body) {
+      const signInResult = await getData(publicApi.POST('/auth/reset-password', { body }));
+      await secureStore.setItem(REDEEMED_CODE_KEY, body.code);
+      await startSession(signInResult, body.password);
+    },
   };
 }

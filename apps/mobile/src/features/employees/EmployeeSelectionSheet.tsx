@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, useNavigation } from '@react-navigation/native';
 import { isFilterEmpty, type EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import type { ButtonProps } from '../../ui/Button';
 import { Sheet } from '../../ui/layout/Sheet';
 import { EmptyState, NoResults } from '../../ui/query/EmptyState';
 import { PagedList } from '../../ui/query/PagedList';
+import { useHasAccess } from '../companies/companyContext';
 import { EmployeeFilterBar } from './EmployeeFilterBar';
 import { EmployeeRow } from './EmployeeRow';
 import { useEmployees, useFetchEmployeeIds } from './queries';
@@ -27,6 +28,8 @@ export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): Reac
   const { title, selectedIds, projectId, action, onChange, onClose } = props;
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
+  const { navigate } = useNavigation();
+  const canAddEmployees = useHasAccess({ employees: 'write' });
   const fetchEmployeeIds = useFetchEmployeeIds();
   const [userFilter, setUserFilter] = useState<EmployeeFilter>({});
   const filter: EmployeeFilter = { projectId, status: 'notTerminated', ...userFilter };
@@ -40,6 +43,11 @@ export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): Reac
         ? selectedIds.filter((id) => id !== employeeId)
         : [...selectedIds, employeeId],
     );
+  }
+
+  function openEmployeeForm(): void {
+    onClose();
+    navigate('EmployeeForm', {});
   }
 
   async function selectAllMatches(): Promise<void> {
@@ -60,6 +68,11 @@ export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): Reac
               icon="account-group-outline"
               title={t('employees.emptyTitle')}
               message={t('employees.selection.emptyMessage')}
+              action={{
+                label: t('employees.add'),
+                isDisabled: !canAddEmployees,
+                onPress: openEmployeeForm,
+              }}
             />
           ) : (
             <NoResults />

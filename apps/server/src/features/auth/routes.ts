@@ -40,7 +40,7 @@ export function registerAuthRoutes(api: Api, services: Services): void {
     schema: { querystring: codeInputSchema },
     async handler({ query, headers }, reply) {
       const language = headers['accept-language']?.startsWith('en') ? 'en' : 'es';
-      reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
+      reply.type('text/html; charset=utf-8');
       return renderLinkPage(services.appUrl, query.code, language);
     },
   });

@@ -17,7 +17,6 @@ export function registerFileRoutes(api: Api, services: Services): void {
         'content-type': mimeTypesByExtension[params.extension],
         // An XML file must not run scripts on this origin.
         'content-security-policy': "script-src 'none'",
-        'cache-control': 'no-store',
         'x-content-type-options': 'nosniff',
       });
       return content;

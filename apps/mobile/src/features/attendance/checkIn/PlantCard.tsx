@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
 import type { Plant } from '@workforce/domain/projects/plantSchemas';
 import type { ReactNode } from 'react';
@@ -22,6 +23,8 @@ export function PlantCard({ plant, shift, nextShift, position }: PlantCardProps)
   const { colors } = useAppTheme();
   const { formatShift } = useAttendanceFormatter();
   const { GeofenceMap } = useDevice();
+  // Android's map keeps a marker that is removed while its tab is hidden.
+  const isFocused = useIsFocused();
   const subtitleWithoutShift = nextShift
     ? t('checkIn.nextShift', { shift: formatShift(nextShift) })
     : t('checkIn.noShift');
@@ -35,7 +38,13 @@ export function PlantCard({ plant, shift, nextShift, position }: PlantCardProps)
       />
       {GeofenceMap && (
         <View style={[styles.fill, styles.map]}>
-          <GeofenceMap geofence={plant} position={position} accessibilityLabel={t('checkIn.map')} />
+          {isFocused && (
+            <GeofenceMap
+              geofence={plant}
+              position={position}
+              accessibilityLabel={t('checkIn.map')}
+            />
+          )}
         </View>
       )}
     </View>

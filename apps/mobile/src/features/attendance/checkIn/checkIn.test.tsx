@@ -33,6 +33,17 @@ describe('location', () => {
     expect(await screen.findByText(INSIDE_TEXT)).toBeVisible();
   });
 
+  it('has the settings link once the user declines the request', async () => {
+    const { device } = await openCheckIn(await createAttendanceFixture(), {
+      permission: 'undetermined',
+    });
+    device.location.requestPermission = async () => 'undetermined';
+
+    await pressButton('Use my location');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeEnabled();
+  });
+
   it.each([
     ['denied', /needs your location to confirm/],
     ['approximate', /Turn on precise location/],

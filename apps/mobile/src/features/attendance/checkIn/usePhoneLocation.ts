@@ -9,7 +9,7 @@ import { useIsCovered } from '../../../ui/coveredContext';
 interface LocationState {
   position?: Position;
   failure?: LocationFailure;
-  /** The user has not been asked yet. */
+  /** The user can be asked, and has not just declined. */
   needsPermission?: boolean;
 }
 
@@ -26,6 +26,7 @@ export function usePhoneLocation(): PhoneLocation {
   const isVisible = useAppStatus() !== 'background' && isFocused && !isCovered;
   const [state, setState] = useState<LocationState>({});
   const [attemptCount, setAttemptCount] = useState(0);
+  const [hasDeclined, setHasDeclined] = useState(false);
 
   useEffect(() => {
     if (!isVisible) return undefined;
@@ -35,23 +36,24 @@ export function usePhoneLocation(): PhoneLocation {
     void location.getPermission().then((permission) => {
       if (isCancelled) return;
       if (permission === 'granted') stopTracking = trackPhone(location, setState);
-      else if (permission === 'undetermined') setState({ needsPermission: true });
-      else setState({ failure: permission });
+      else if (permission !== 'undetermined') setState({ failure: permission });
+      else setState(hasDeclined ? { failure: 'denied' } : { needsPermission: true });
     });
     return () => {
       isCancelled = true;
       stopTracking?.();
       setState({});
     };
-  }, [location, isVisible, attemptCount]);
+  }, [location, isVisible, attemptCount, hasDeclined]);
 
   function restartTracking(): void {
     setAttemptCount((count) => count + 1);
   }
 
-  return {
-    ...state,
-    restartTracking,
-    requestPermission: () => location.requestPermission().then(restartTracking),
-  };
+  async function requestPermission(): Promise<void> {
+    setHasDeclined((await location.requestPermission()) === 'undetermined');
+    restartTracking();
+  }
+
+  return { ...state, restartTracking, requestPermission };
 }

@@ -69,7 +69,8 @@ it('counts failures from zero after a success', async () => {
   expect(await screen.findByText('Not recognized. You have 2 attempts left.')).toBeVisible();
 });
 
-it("prompts once when Android's passcode screen sends the app to the background", async () => {
+/** Passes the prompt while the app is in the background, and returns after `backgroundMs`. */
+async function authenticateInBackground(backgroundMs) {
   const { device } = await renderUnlockedApp();
   let finishPrompt;
   device.authenticateUser = jest.fn(() => new Promise((resolve) => (finishPrompt = resolve)));
@@ -77,10 +78,25 @@ it("prompts once when Android's passcode screen sends the app to the background"
 
   await setDeviceValue(device.appStatus, 'background');
   finishPrompt('success');
-  await screen.findAllByTestId('tab');
+  const returnTime = Date.now() + backgroundMs;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(returnTime);
   await setDeviceValue(device.appStatus, 'active');
+  clock.mockRestore();
+  return device;
+}
 
+it("prompts once when Android's passcode screen sends the app to the background", async () => {
+  const device = await authenticateInBackground(5000);
+
+  await screen.findAllByTestId('tab');
   expect(device.authenticateUser).toHaveBeenCalledTimes(1);
+});
+
+it('prompts again when the user left the app during the prompt', async () => {
+  const device = await authenticateInBackground(60_000);
+
+  expect(device.authenticateUser).toHaveBeenCalledTimes(2);
+  expect(screen.getByText('Locked')).toBeVisible();
 });
 
 it('unlocks offline with the account password when the device has no passcode', async () => {

@@ -1,8 +1,11 @@
-import type { Device, Observable, Unsubscribe } from '../../../device/device';
-import { createObservable } from '../../../device/observable';
+import type { AuthenticationResult, Device, Observable, Unsubscribe } from '../../../device/device';
+import { createObservable, waitForValue } from '../../../device/observable';
 import type { Session } from '../session/session';
 
 export const MAX_FAILURE_COUNT = 3;
+
+/** Android's passcode screen sends the app to the background, and so does a user who leaves. */
+const MAX_PASSCODE_SCREEN_MS = 30_000;
 
 export interface LockState {
   isLocked: boolean;
@@ -27,6 +30,7 @@ export function createLock(device: Device, session: Session, promptMessage: stri
   });
   let isPrompting = false;
   let shouldPromptWhenActive = session.isRestored;
+  let backgroundedDuringPromptAtMs: number | undefined;
 
   function updateState(changes: Partial<LockState>): void {
     state.setValue({ ...state.getValue(), ...changes });
@@ -42,11 +46,21 @@ export function createLock(device: Device, session: Session, promptMessage: stri
     updateState({ isLocked: !isSuccess || shouldPromptWhenActive, failureCount });
   }
 
+  /** Discards the result, and prompts again, if the user left the app during the prompt. */
+  async function promptUser(): Promise<AuthenticationResult> {
+    backgroundedDuringPromptAtMs = undefined;
+    const result = await device.authenticateUser(promptMessage).catch(() => 'unavailable' as const);
+    await waitForValue(device.appStatus, (appStatus) => appStatus !== 'background');
+
+    const backgroundMs = Date.now() - (backgroundedDuringPromptAtMs ?? Date.now());
+    return backgroundMs > MAX_PASSCODE_SCREEN_MS ? promptUser() : result;
+  }
+
   async function unlockWithDevice(): Promise<void> {
     if (isPrompting) return;
     isPrompting = true;
     shouldPromptWhenActive = false;
-    const result = await device.authenticateUser(promptMessage).catch(() => 'unavailable');
+    const result = await promptUser();
     isPrompting = false;
 
     updateState({ needsPassword: result === 'unavailable' });
@@ -55,7 +69,7 @@ export function createLock(device: Device, session: Session, promptMessage: stri
 
   function handleAppStatus(): void {
     const appStatus = device.appStatus.getValue();
-    // Android's passcode screen sends the app to the background. Reacting to it would prompt forever.
+    if (appStatus === 'background' && isPrompting) backgroundedDuringPromptAtMs ??= Date.now();
     if (appStatus === 'background' && !isPrompting) {
       shouldPromptWhenActive = true;
       updateState({ isLocked: true });

@@ -51,4 +51,5 @@ export async function eraseSession(device: Device, userId: string): Promise<void
   for (const name of sessionItemNames) {
     await device.encryptedStore.removeItem(getSessionItemKey(userId, name));
   }
+  device.files.clearTemporaryFiles();
 }

@@ -6,6 +6,7 @@ import {
 import { spreadsheetMimeTypes } from '@workforce/domain/spreadsheets/schemas';
 import { z } from 'zod';
 import { companyParamsSchema, type Api } from '../../../http/api';
+import { readUploadedFile } from '../../../http/requestBodies';
 import { exportRoster } from './exportService';
 import { importRoster } from './importService';
 
@@ -23,6 +24,7 @@ export function registerRosterRoutes(api: Api): void {
       body: uploadSchema,
       response: { 200: rosterImportSchema },
     },
+    preValidation: readUploadedFile,
     handler: ({ context, body, query }) => importRoster(context, body.file, query),
   });
 
@@ -34,7 +36,6 @@ export function registerRosterRoutes(api: Api): void {
       reply.headers({
         'content-type': spreadsheetMimeTypes[query.format],
         'content-disposition': `attachment; filename="employees.${query.format}"`,
-        'cache-control': 'no-store',
       });
       return content;
     },

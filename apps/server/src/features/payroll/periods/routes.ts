@@ -10,8 +10,14 @@ import {
   recordParamsSchema,
   type Api,
 } from '../../../http/api';
-import { deletePeriod, insertPeriod, listPeriods } from './repository';
-import { approvePeriod, calculatePeriod, closePeriod, getPeriodDetail } from './service';
+import { deletePeriod, insertPeriod } from './repository';
+import {
+  approvePeriod,
+  calculatePeriod,
+  closePeriod,
+  getPeriodDetail,
+  listPeriodDetails,
+} from './service';
 
 const periodRouteSchema = { params: recordParamsSchema, response: { 200: periodSchema } };
 
@@ -23,7 +29,7 @@ export function registerPeriodRoutes(api: Api): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(periodSchema) },
     },
-    handler: ({ context, query }) => listPeriods(context, query),
+    handler: ({ context, query }) => listPeriodDetails(context, query),
   });
 
   api.post('/companies/:companyId/payroll-periods', {
