@@ -2,6 +2,7 @@ import { assertAccessRule, type AccessRule } from '@workforce/domain/access';
 import { UnauthorizedError } from '@workforce/domain/errors';
 import { parseInput } from '@workforce/domain/validation';
 import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { z } from 'zod';
 import type { Caller, CompanyContext, UserContext } from '../database/context';
 import type { TransactionOptions } from '../database/transactions';
 import { verifyAccessToken } from '../features/auth/accessTokens';
@@ -22,6 +23,8 @@ declare module 'fastify' {
     context: CompanyContext;
   }
 }
+
+const compiledParamsSchema = z.compile(companyParamsSchema);
 
 async function authenticateRequest(services: Services, request: FastifyRequest): Promise<void> {
   const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -55,7 +58,7 @@ function protectRoute(api: Api, services: Services, route: RouteOptions): void {
       });
     }
 
-    const { companyId } = parseInput(companyParamsSchema, request.params);
+    const { companyId } = parseInput(compiledParamsSchema, request.params);
     const isReadOnly = request.method === 'GET';
     const scope = { ...request.caller, companyId, isolationLevel, reusesPlans, isReadOnly };
     return services.transactions.runAsMember(scope, (context) => {

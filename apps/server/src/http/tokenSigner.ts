@@ -2,6 +2,8 @@ import { UnauthorizedError } from '@workforce/domain/errors';
 import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { Clock } from '../adapters/clock';
 
+const CACHED_TOKEN_COUNT = 20_000;
+
 /** A token signed for one audience is rejected for another. */
 type Audience = 'api' | 'download';
 
@@ -17,7 +19,7 @@ export function createTokenSigner(secret: string, clock: Clock): TokenSigner {
     key: secret,
     algorithms: ['HS256'],
     ignoreExpiration: true,
-    cache: true,
+    cache: CACHED_TOKEN_COUNT,
   });
 
   function readPayload(token: string): { aud: Audience; exp: number } | undefined {
