@@ -13,7 +13,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 interface EventSocketOptions {
   createWebSocket(): WebSocket;
   getAccessToken(): string;
-  refreshTokens(): Promise<void>;
+  refreshTokens(rejectedAccessToken: string): Promise<void>;
   /** Called on each connection. Events sent while disconnected are never delivered. */
   onConnect(): void;
   onChange(event: ChangeEvent): void;
@@ -54,15 +54,17 @@ export function openEventSocket(options: EventSocketOptions): Unsubscribe {
   }
 
   function connectSocket(): void {
+    const accessToken = options.getAccessToken();
     socket = options.createWebSocket();
     restartSilenceTimer();
-    socket.onopen = () => socket.send(JSON.stringify({ accessToken: options.getAccessToken() }));
+    socket.onopen = () => socket.send(JSON.stringify({ accessToken }));
     socket.onmessage = ({ data }) => handleMessage(JSON.parse(data));
     // A close event follows every error.
     socket.onerror = () => undefined;
     socket.onclose = ({ code }) => {
       // If the refresh fails, the next connection is rejected too and tries it again.
-      if (code === UNAUTHORIZED_CLOSE_CODE) options.refreshTokens().catch(() => undefined);
+      if (code === UNAUTHORIZED_CLOSE_CODE)
+        options.refreshTokens(accessToken).catch(() => undefined);
       scheduleReconnect();
     };
   }

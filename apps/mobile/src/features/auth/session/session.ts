@@ -35,7 +35,8 @@ export interface Session {
   api: ApiClient;
   storage: SessionStorage;
   getAccessToken(): string;
-  refreshTokens(): Promise<void>;
+  /** Does nothing if `rejectedAccessToken` has already been replaced. */
+  refreshTokens(rejectedAccessToken: string): Promise<void>;
   verifyPassword(password: string): Promise<boolean>;
   signOut(): Promise<void>;
 }
@@ -86,11 +87,12 @@ export function createSession({
     }
   }
 
-  function refreshTokens(): Promise<void> {
+  async function refreshTokens(rejectedAccessToken: string): Promise<void> {
+    if (rejectedAccessToken !== tokens.accessToken) return;
     pendingRefresh ??= exchangeRefreshToken().finally(() => {
       pendingRefresh = undefined;
     });
-    return pendingRefresh;
+    await pendingRefresh;
   }
 
   async function sendWithAccessToken(request: Request): Promise<Response> {
@@ -100,11 +102,11 @@ export function createSession({
   }
 
   async function sendWithRefresh(request: Request): Promise<Response> {
-    const sentTokens = tokens;
+    const { accessToken } = tokens;
     const response = await sendWithAccessToken(request.clone());
     if (response.status !== 401) return response;
 
-    if (tokens === sentTokens) await refreshTokens();
+    await refreshTokens(accessToken);
     return sendWithAccessToken(request);
   }
 
