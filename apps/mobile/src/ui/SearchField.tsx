@@ -29,6 +29,7 @@ export function SearchField({ placeholder, onSearch }: SearchFieldProps): ReactN
       value={text}
       onChangeText={handleChangeText}
       placeholder={placeholder ?? t('common.search')}
+      aria-label={placeholder ?? t('common.search')}
       placeholderTextColor={colors.onSurfaceVariant}
       searchAccessibilityLabel={t('common.search')}
       clearAccessibilityLabel={t('common.clear')}
