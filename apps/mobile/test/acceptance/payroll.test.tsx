@@ -67,12 +67,19 @@ describe('a period', () => {
     expect(await screen.findByText('7 days × $400.00')).toBeVisible();
   });
 
-  it('is approved after a confirmation with its total, and then closed', async () => {
+  it('is approved after a confirmation with its total', async () => {
     await openOnlyPeriod(await createPayroll({ status: 'calculated' }));
 
     await pressButton('Approve');
     await screen.findByText(/The net total is \$5,684\.26/);
     await pressDialogButton('Approve');
+
+    expect(await screen.findByText('Approved')).toBeVisible();
+  });
+
+  it('is closed after a confirmation', async () => {
+    await openOnlyPeriod(await createPayroll({ status: 'approved' }));
+
     await pressButton('Close period');
     await pressDialogButton('Close period');
 

@@ -50,15 +50,22 @@ it('rejects the status approved with payroll: write', async () => {
   ).rejects.toThrow('row-level security');
 });
 
-it('shows an employee only their own line, only once approved, and no period', async () => {
+it('hides a calculated line from its employee', async () => {
+  const { company, employee } = await createPayroll({ status: 'calculated' });
+  const client = await createMember(company, {}, { employeeId: employee.id });
+
+  expect(await queryAsUser(company.owner, 'select id from payroll_lines')).toHaveLength(1);
+  expect(await queryAsUser(client, 'select id from payroll_lines')).toEqual([]);
+});
+
+it('shows an employee nothing of an approved period but their own line', async () => {
   const { company, employee, period, line } = await createPayroll();
   await createEmployee(company);
   const client = await createMember(company, {}, { employeeId: employee.id });
-
   await sendPeriodAction(company.owner, period, 'calculate');
-  expect(await queryAsUser(client, 'select id from payroll_lines')).toEqual([]);
 
   await sendPeriodAction(company.owner, period, 'approve');
+
   expect(await queryAsUser(client, 'select id from payroll_lines')).toEqual([{ id: line.id }]);
   expect(await queryAsUser(client, 'select id from payroll_periods')).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { calculateTestLine } from '../../../test/payroll';
 const percentage = { type: 'percentage', value: '20' };
 const fixedFee = { type: 'fixedFee', value: '1770' };
 const umiFactor = { type: 'umiFactor', value: '20' };
+const newYearWeek = { start: '2026-12-28', end: '2027-01-03' };
 
 function calculateCreditPayment(fields) {
   return calculateTestLine(fields).breakdown.creditPayment;
@@ -37,14 +38,20 @@ it('withholds neither credit nor insurance before startDate', () => {
   expect(calculateTestLine({ credit }).infonavit).toBe('0.00');
 });
 
-it('calculates each bimester by its own length, and insures only the new one', () => {
-  const week = { start: '2026-12-28', end: '2027-01-03' };
+it('calculates each bimester by its own length', () => {
+  // 3540 × 4/61 = 232.13, and 3540 × 3/59 = 180.00
+  expect(calculateCreditPayment({ ...newYearWeek, credit: fixedFee })).toBe('412.13');
+});
 
-  const line = calculateTestLine({ ...week, credit: fixedFee, insuredBimesters: ['2026-11-01'] });
+it('adds the insurance only of a bimester that is not yet insured', () => {
+  const line = calculateTestLine({
+    ...newYearWeek,
+    credit: fixedFee,
+    insuredBimesters: ['2026-11-01'],
+  });
 
   expect(line).toMatchObject({
-    // 3540 × 4/61 = 232.13, and 3540 × 3/59 = 180.00
-    breakdown: { creditPayment: '412.13', damageInsurance: '15.00' },
+    breakdown: { damageInsurance: '15.00' },
     insuredBimesters: ['2027-01-01'],
     infonavit: '427.13',
   });

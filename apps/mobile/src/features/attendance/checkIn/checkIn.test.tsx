@@ -143,13 +143,23 @@ describe('location', () => {
 });
 
 describe('the button', () => {
-  it('records one check-in for three fast taps, and then a check-out', async () => {
+  it('records one check-in for three fast taps', async () => {
     const fixture = await createAttendanceFixture();
     await openCheckIn(fixture);
     const button = await screen.findByRole('button', { name: 'Check in', disabled: false });
 
     await act(async () => [button, button, button].forEach((target) => fireEvent.press(target)));
+
     expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
+    await screen.findByText(RECEIVED_TEXT);
+    expect(await fixture.listItems('/check-ins')).toMatchObject([{ kind: 'in' }]);
+  });
+
+  it('records a check-out after a check-in', async () => {
+    const fixture = await createAttendanceFixture();
+    await openCheckIn(fixture);
+    await pressButton('Check in');
+
     await pressButton('Check out');
 
     await screen.findByText(/^Checked out/);

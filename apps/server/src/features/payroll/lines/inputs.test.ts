@@ -181,13 +181,19 @@ describe('the subsidy', () => {
     return lines;
   }
 
-  it("stops at the month's amount on a fifth weekly payment, and restarts next month", async () => {
+  it("stops at the month's amount on a fifth weekly payment", async () => {
     const lines = await calculateWeeklyLines('350.00');
 
-    // 635.50 × 7/30.4, then 635.50 − 4 × 146.33, then 3566.22 × 17.13% × 7/30.4
-    expect(lines.map((line) => line.breakdown.subsidyApplied).join()).toBe(
-      '146.33,146.33,146.33,146.33,50.18,140.67',
-    );
+    const subsidies = lines.slice(0, 5).map((line) => line.breakdown.subsidyApplied);
+
+    // 635.50 × 7/30.4, then 635.50 − 4 × 146.33
+    expect(subsidies).toEqual(['146.33', '146.33', '146.33', '146.33', '50.18']);
+  });
+
+  it("restarts with the next month's first payment", async () => {
+    const lines = await calculateWeeklyLines('350.00');
+
+    expect(lines[5].breakdown.subsidyApplied).toBe('140.67'); // 3566.22 × 17.13% × 7/30.4
   });
 
   it("is reversed when a fifth weekly payment takes the month's income past the cap", async () => {
