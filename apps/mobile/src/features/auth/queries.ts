@@ -3,6 +3,7 @@ import type {
   CodeDetails,
   Credentials,
   ResetPasswordInput,
+  SignInResult,
 } from '@workforce/domain/auth/schemas';
 import { getData } from '../../api/client';
 import { useDevice } from '../../device/device';
@@ -23,6 +24,15 @@ export function useAuthRequests(): AuthRequests {
   const { publicApi, startSession } = useAuthenticator();
   const language = useLanguage();
   const { secureStore } = useDevice();
+
+  async function finishRedemption(
+    signInResult: SignInResult,
+    { code, password }: ResetPasswordInput,
+  ): Promise<void> {
+    await secureStore.setItem(REDEEMED_CODE_KEY, code);
+    await startSession(signInResult, password);
+  }
+
   return {
     signIn: async (body) =>
       startSession(await getData(publicApi.POST('/auth/login', { body })), body.password),
@@ -31,15 +41,9 @@ export function useAuthRequests(): AuthRequests {
       return getData(publicApi.POST(path, { body: { email, language } }));
     },
     inspectCode: (code) => getData(publicApi.POST('/auth/inspect-code', { body: { code } })),
-    async acceptInvite(body) {
-      const signInResult = await getData(publicApi.POST('/auth/accept-invite', { body }));
-      await secureStore.setItem(REDEEMED_CODE_KEY, body.code);
-      await startSession(signInResult, body.password);
-    },
-    async resetPassword(body) {
-      const signInResult = await getData(publicApi.POST('/auth/reset-password', { body }));
-      await secureStore.setItem(REDEEMED_CODE_KEY, body.code);
-      await startSession(signInResult, body.password);
-    },
+    acceptInvite: async (body) =>
+      finishRedemption(await getData(publicApi.POST('/auth/accept-invite', { body })), body),
+    resetPassword: async (body) =>
+      finishRedemption(await getData(publicApi.POST('/auth/reset-password', { body })), body),
   };
 }

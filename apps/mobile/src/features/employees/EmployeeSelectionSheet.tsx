@@ -1,4 +1,4 @@
-import { NavigationContext, useNavigation } from '@react-navigation/native';
+import { NavigationContext } from '@react-navigation/native';
 import { isFilterEmpty, type EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,6 @@ export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): Reac
   const { title, selectedIds, projectId, action, onChange, onClose } = props;
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
-  const { navigate } = useNavigation();
   const canAddEmployees = useHasAccess({ employees: 'write' });
   const fetchEmployeeIds = useFetchEmployeeIds();
   const [userFilter, setUserFilter] = useState<EmployeeFilter>({});
@@ -47,7 +46,7 @@ export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): Reac
 
   function openEmployeeForm(): void {
     onClose();
-    navigate('EmployeeForm', {});
+    navigation?.navigate('EmployeeForm', {});
   }
 
   async function selectAllMatches(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../../calendar';
 import { Decimal } from '../../money';
+import { minimumWageNames } from '../parameters/schemas';
 import type { LineInput } from './lineInput';
 import type { PeriodDay } from './periodRules';
 import { calculateSbc, getServiceYear } from './sbc';
@@ -7,11 +8,6 @@ import { splitIntoSegments } from './segments';
 
 /** LSS art. 31-I. */
 const MAX_IMSS_ABSENCES_PER_MONTH = 7;
-
-export const minimumWageNames = {
-  general: 'minimumWageGeneral',
-  northernBorder: 'minimumWageNorthernBorder',
-} as const;
 
 interface WageTerms {
   dailyWage: Decimal;

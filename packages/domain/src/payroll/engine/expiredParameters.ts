@@ -1,6 +1,10 @@
-import type { ExpiredParameter, ScalarParameterName } from '../parameters/schemas';
+import {
+  minimumWageNames,
+  type ExpiredParameter,
+  type ScalarParameterName,
+} from '../parameters/schemas';
 import { mergeExpiredParameters } from '../parameters/validity';
-import { minimumWageNames, type EmployedDay } from './employedDays';
+import type { EmployedDay } from './employedDays';
 import { findNotice } from './infonavit';
 import type { LineInput } from './lineInput';
 import type { PeriodRules } from './periodRules';

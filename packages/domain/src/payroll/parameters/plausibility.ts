@@ -1,13 +1,18 @@
 import { ValidationError } from '../../errors';
 import { Decimal, serializeMoney } from '../../money';
 import { FIRST_SUPPORTED_DATE, legalEntries } from './legalEntries';
-import type { NewParameterEntry, ParameterEntry, ScalarParameterName } from './schemas';
+import {
+  minimumWageNames,
+  type NewParameterEntry,
+  type ParameterEntry,
+  type ScalarParameterName,
+} from './schemas';
 import { getLatestEntry } from './validity';
 
 const MAX_CHANGE_FACTOR = 2;
 
-const minimumWageNames = ['minimumWageGeneral', 'minimumWageNorthernBorder'] as const;
-const checkedNames: ScalarParameterName[] = ['uma', 'umi', 'subsidyIncomeCap', ...minimumWageNames];
+const wageNames: ScalarParameterName[] = Object.values(minimumWageNames);
+const checkedNames: ScalarParameterName[] = ['uma', 'umi', 'subsidyIncomeCap', ...wageNames];
 
 /** Rejects a minimum wage below the legal one, a monthly figure for a daily one, and a lost digit. */
 export function assertPlausibleEntry(entry: NewParameterEntry, entries: ParameterEntry[]): void {
@@ -16,7 +21,7 @@ export function assertPlausibleEntry(entry: NewParameterEntry, entries: Paramete
 
   const date = entry.validFrom < FIRST_SUPPORTED_DATE ? FIRST_SUPPORTED_DATE : entry.validFrom;
   const currentValue = new Decimal(getLatestEntry(entries, name, date).value);
-  const minimum = minimumWageNames.some((wageName) => wageName === name)
+  const minimum = wageNames.includes(name)
     ? getLatestEntry(legalEntries, name, date).value
     : serializeMoney(currentValue.dividedBy(MAX_CHANGE_FACTOR));
   const maximum = serializeMoney(currentValue.times(MAX_CHANGE_FACTOR));

@@ -13,6 +13,12 @@ const amountParameterNames = [
   'damageInsurance',
 ] as const;
 
+/** By wage zone. */
+export const minimumWageNames = {
+  general: 'minimumWageGeneral',
+  northernBorder: 'minimumWageNorthernBorder',
+} as const;
+
 const percentParameterNames = [
   'subsidyUmaPercent',
   'excessOver3UmaPercent',
