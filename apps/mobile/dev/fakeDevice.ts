@@ -34,6 +34,9 @@ export interface FakeDevice extends Device {
   /** What the file picker returns. */
   pickedFile: WritableObservable<PickedFile | undefined>;
   sharedFiles: Parameters<FileExchange['shareFile']>[0][];
+  sharedTexts: string[];
+  /** The URLs that the app handed to the system. */
+  openedUrls: string[];
 }
 
 export function createMemoryStore(): KeyValueStore & { items: Map<string, string> } {
@@ -55,6 +58,8 @@ export function createFakeDevice(): FakeDevice {
   const openedLink = createObservable<string | undefined>(undefined);
   const pickedFile = createObservable<PickedFile | undefined>(undefined);
   const sharedFiles: FakeDevice['sharedFiles'] = [];
+  const sharedTexts: string[] = [];
+  const openedUrls: string[] = [];
 
   return {
     authenticationResult,
@@ -65,6 +70,8 @@ export function createFakeDevice(): FakeDevice {
     openedLink,
     pickedFile,
     sharedFiles,
+    sharedTexts,
+    openedUrls,
     languageCode: 'en',
     appStatus: createObservable<AppStatus>('active'),
     isConnected: createObservable(true),
@@ -107,6 +114,8 @@ export function createFakeDevice(): FakeDevice {
       if (launchLink) listener(launchLink);
       return openedLink.subscribe((url) => url && listener(url));
     },
+    openUrl: async (url) => void openedUrls.push(url),
+    shareText: async (text) => void sharedTexts.push(text),
     generateUuid: () => crypto.randomUUID(),
     createWebSocket: (url) => new WebSocket(url),
     GeofenceMap: createFakeMap(displayedGeofence.setValue),

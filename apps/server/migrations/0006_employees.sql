@@ -14,7 +14,12 @@ create table employees (
     given_names || coalesce(' ' || paternal_surname, '') || coalesce(' ' || maternal_surname, '')
       || ' ' || employee_number
   )) stored,
+  -- E.164.
+  phone text,
+  position text,
+  -- The first and last day of the latest employment. Earlier ones are in `past_employments`.
   hire_date date not null,
+  termination_date date check (termination_date >= hire_date),
   status text not null default 'active' check (status in ('onboarding', 'active', 'terminated')),
   project_id uuid,
   -- The linked account. Only accepting an invitation sets it.
@@ -26,6 +31,7 @@ create table employees (
     on delete set null (user_id)
 );
 create unique index on employees (user_id, company_id) where user_id is not null;
+create index on employees (company_id, phone) where phone is not null;
 create index on employees (company_id, search_text, id);
 create index on employees (company_id, project_id, search_text, id);
 
@@ -43,8 +49,10 @@ create policy insert_by_level on employees for insert with check (
 create policy update_by_level on employees for update
   using (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
 grant select, insert,
-  update (employee_number, given_names, paternal_surname, maternal_surname, hire_date, project_id)
-  on employees to workforce_app;
+  update (
+    employee_number, given_names, paternal_surname, maternal_surname, phone, position, hire_date,
+    termination_date, status, project_id
+  ) on employees to workforce_app;
 call enable_audit('employees');
 
 -- Lets `projects: write` change `project_id`, and no other column. Unassigning affects only the

@@ -87,6 +87,10 @@ export interface Device {
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
   /** Reports the link that launched the app, then each link opened while it runs. */
   subscribeToLinks(listener: (url: string) => void): Unsubscribe;
+  /** Hands a `tel:` or `https:` URL to the system. Rejects if no app can open it. */
+  openUrl(url: string): Promise<void>;
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
   /** From a cryptographically secure generator. */
   generateUuid(): string;
   createWebSocket(url: string): WebSocket;

@@ -1,5 +1,6 @@
 import * as checkIn from '../features/attendance/checkIn/translations';
 import * as attendance from '../features/attendance/translations';
+import * as audit from '../features/audit/translations';
 import * as auth from '../features/auth/translations';
 import * as companies from '../features/companies/translations';
 import * as dashboard from '../features/dashboard/translations';
@@ -10,10 +11,12 @@ import * as payrollParameters from '../features/payroll/parameters/translations'
 import * as payroll from '../features/payroll/translations';
 import * as portal from '../features/portal/translations';
 import * as projects from '../features/projects/translations';
+import * as recruitment from '../features/recruitment/translations';
 import * as common from './translations';
 
 const translationFiles = {
   attendance,
+  audit,
   auth,
   checkIn,
   common,
@@ -25,6 +28,7 @@ const translationFiles = {
   payrollParameters,
   portal,
   projects,
+  recruitment,
   roster,
 };
 

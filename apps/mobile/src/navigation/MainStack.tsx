@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { attendanceScreens } from '../features/attendance/screens';
+import { auditScreens } from '../features/audit/screens';
 import { codeScreens } from '../features/auth/screens';
 import { useCompanySelection } from '../features/companies/companyContext';
 import { companyScreens } from '../features/companies/screens';
@@ -10,6 +11,7 @@ import { payrollParameterScreens } from '../features/payroll/parameters/screens'
 import { payrollScreens } from '../features/payroll/screens';
 import { portalScreens } from '../features/portal/screens';
 import { projectScreens } from '../features/projects/screens';
+import { recruitmentScreens } from '../features/recruitment/screens';
 import { CompanyScreenLayout } from './CompanyScreenLayout';
 import { SectionScreen } from './SectionScreen';
 import { renderScreens, Stack, stackScreenOptions } from './stack';
@@ -19,12 +21,14 @@ const selectedCompanyScreens = {
   Tabs,
   Section: SectionScreen,
   ...attendanceScreens,
+  ...auditScreens,
   ...employeeScreens,
   ...memberScreens,
   ...payrollParameterScreens,
   ...payrollScreens,
   ...portalScreens,
   ...projectScreens,
+  ...recruitmentScreens,
   ...rosterScreens,
 };
 

@@ -59,6 +59,13 @@ export function MoreScreen(): ReactNode {
               onPress={() => navigation.navigate('CompanyForm', { company })}
             />
           )}
+          {company.isOwner && (
+            <Row
+              icon="clipboard-text-clock-outline"
+              title={t('audit.title')}
+              onPress={() => navigation.navigate('AuditLog')}
+            />
+          )}
           <SignOutRow />
         </Section>
       </ScrollContent>

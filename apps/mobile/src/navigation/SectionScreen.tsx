@@ -7,6 +7,7 @@ import { PayrollScreen } from '../features/payroll/PayrollScreen';
 import { OwnAttendanceScreen } from '../features/portal/OwnAttendanceScreen';
 import { PayslipsScreen } from '../features/portal/PayslipsScreen';
 import { ProjectsScreen } from '../features/projects/ProjectsScreen';
+import { RecruitmentScreen } from '../features/recruitment/RecruitmentScreen';
 import type { ScreenProps, SectionName } from './screenParams';
 
 export const sectionComponents: Record<SectionName, ComponentType> = {
@@ -15,6 +16,7 @@ export const sectionComponents: Record<SectionName, ComponentType> = {
   Attendance: AttendanceScreen,
   Employees: EmployeesScreen,
   Payroll: PayrollScreen,
+  Recruitment: RecruitmentScreen,
   Projects: ProjectsScreen,
   Payslips: PayslipsScreen,
   OwnAttendance: OwnAttendanceScreen,

@@ -7,6 +7,7 @@ export type SectionName =
   | 'Attendance'
   | 'Employees'
   | 'Payroll'
+  | 'Recruitment'
   | 'Projects'
   | 'Payslips'
   | 'OwnAttendance';

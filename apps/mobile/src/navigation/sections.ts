@@ -20,6 +20,7 @@ const sections: AppSection[] = [
   { name: 'Attendance', icon: 'clock-check-outline', access: { attendance: 'read' } },
   { name: 'Employees', icon: 'account-group-outline', access: { employees: 'read' } },
   { name: 'Payroll', icon: 'cash-multiple', access: { payroll: 'read' } },
+  { name: 'Recruitment', icon: 'account-search-outline', access: { recruit: 'read' } },
   { name: 'Projects', icon: 'factory', access: { projects: 'read' } },
   { name: 'Payslips', icon: 'receipt-text-outline', access: 'employee' },
   { name: 'OwnAttendance', icon: 'history', access: 'employee' },

@@ -6,6 +6,7 @@ import { createFakeClock, type FakeClock } from '../fakeClock';
 import { createDevServerOptions } from '../serverOptions';
 import { createDemoAccount, seedStaff } from './demoAccounts';
 import { demoCompanies, demoEmails } from './demoGroup';
+import { seedCandidates } from './seedCandidates';
 import { seedCheckIns } from './seedCheckIns';
 import { seedPayroll } from './seedPayroll';
 import { seedShifts } from './seedShifts';
@@ -34,6 +35,7 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
     clock.setTime(undefined);
     await generateAlertsJob.run(services, undefined);
     await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
+    await runAsMember(scope, (context) => seedCandidates(context, plants));
     companyIds.push(companyId);
   }
   await seedStaff(services, companyIds);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { registerAttendanceRoutes } from '../features/attendance/routes';
+import { registerAuditRoutes } from '../features/audit/routes';
 import { registerAuthRoutes } from '../features/auth/routes';
 import { registerCompanyRoutes } from '../features/companies/routes';
 import { registerDashboardRoutes } from '../features/dashboard/routes';
@@ -13,6 +14,7 @@ import { registerPayrollRoutes } from '../features/payroll/routes';
 import { registerPortalRoutes } from '../features/portal/routes';
 import { registerPlantRoutes } from '../features/projects/plants/routes';
 import { registerProjectRoutes } from '../features/projects/routes';
+import { registerRecruitmentRoutes } from '../features/recruitment/routes';
 import type { Services } from '../services';
 import type { Api } from './api';
 
@@ -29,6 +31,7 @@ export function registerRoutes(api: Api, services: Services): void {
   api.get('/openapi.json', { config: { access: 'public' }, handler: async () => api.swagger() });
 
   registerAttendanceRoutes(api);
+  registerAuditRoutes(api);
   registerAuthRoutes(api, services);
   registerCompanyRoutes(api);
   registerDashboardRoutes(api);
@@ -40,5 +43,6 @@ export function registerRoutes(api: Api, services: Services): void {
   registerPlantRoutes(api);
   registerPortalRoutes(api, services);
   registerProjectRoutes(api);
+  registerRecruitmentRoutes(api);
   registerRosterRoutes(api);
 }

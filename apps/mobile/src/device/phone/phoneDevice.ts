@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
+import { AppState, Linking, Platform, Share, type AppStateStatus } from 'react-native';
 import type { AppStatus, Device, Unsubscribe } from '../device';
 import { createObservable } from '../observable';
 import { authenticateUser } from './authentication';
@@ -64,6 +64,8 @@ export function createPhoneDevice(): Device {
     files,
     authenticateUser,
     subscribeToLinks,
+    openUrl: (url) => Linking.openURL(url),
+    shareText: async (message) => void (await Share.share({ message })),
     generateUuid: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
     GeofenceMap: canDrawMap ? GeofenceMap : undefined,

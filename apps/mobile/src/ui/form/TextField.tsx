@@ -15,6 +15,7 @@ const keyboardProps = {
   digits: { inputMode: 'numeric' },
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
+  phone: { inputMode: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
   password: { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'current-password' },
   newPassword: { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'new-password' },

@@ -1,0 +1,7 @@
+declare module '../../navigation/screenParams' {
+  interface ScreenParams {
+    AuditLog: undefined;
+  }
+}
+
+export const auditScreens = {};
