@@ -1,0 +1,26 @@
+import {
+  convertedEmployeeSchema,
+  phoneMatchesSchema,
+  phoneQuerySchema,
+} from '@workforce/domain/recruitment/schemas';
+import { companyParamsSchema, recordParamsSchema, type Api } from '../../../http/api';
+import { findPhoneMatches } from './repository';
+import { convertCandidate } from './service';
+
+export function registerConversionRoutes(api: Api): void {
+  api.get('/companies/:companyId/phone-matches', {
+    config: { access: { recruit: 'write' } },
+    schema: {
+      params: companyParamsSchema,
+      querystring: phoneQuerySchema,
+      response: { 200: phoneMatchesSchema },
+    },
+    handler: ({ context, query }) => findPhoneMatches(context, query.phone),
+  });
+
+  api.post('/companies/:companyId/candidates/:id/convert', {
+    config: { access: { recruit: 'write' } },
+    schema: { params: recordParamsSchema, response: { 201: convertedEmployeeSchema } },
+    handler: ({ context, params }) => convertCandidate(context, params.id),
+  });
+}
