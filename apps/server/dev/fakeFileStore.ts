@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import type { FileStore } from '../src/adapters/fileStore';
 
 export interface FakeFileStore extends FileStore {
@@ -8,9 +10,15 @@ export function createFakeFileStore(): FakeFileStore {
   const contentByKey = new Map<string, Buffer>();
   return {
     contentByKey,
-    readFile: async (key) => contentByKey.get(key),
     async writeFile(key, content) {
-      contentByKey.set(key, content);
+      contentByKey.set(key, await buffer(content));
+    },
+    async readFile(key) {
+      const content = contentByKey.get(key);
+      return content && { byteCount: content.length, content: Readable.from(content) };
+    },
+    async deleteFile(key) {
+      contentByKey.delete(key);
     },
   };
 }

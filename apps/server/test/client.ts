@@ -6,7 +6,7 @@ export async function sendRequest(
   body?: unknown,
   accessToken?: string,
 ) {
-  const isJson = body !== undefined && !(body instanceof FormData);
+  const isJson = body !== undefined && !(body instanceof FormData) && !Buffer.isBuffer(body);
   const response = await fetch(process.env.TEST_SERVER_URL + path, {
     method,
     body: isJson ? JSON.stringify(body) : body,

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -65,11 +67,38 @@ describe('disk file store', () => {
     const directory = await createTemporaryDirectory();
     const store = createDiskFileStore(directory);
 
-    await store.writeFile('company/a.pdf', Buffer.from('first'));
-    await store.writeFile('company/a.pdf', Buffer.from('second'));
+    await store.writeFile('company/a.pdf', Readable.from('first'));
+    await store.writeFile('company/a.pdf', Readable.from('second'));
 
-    expect(String(await store.readFile('company/a.pdf'))).toBe('second');
+    const file = await store.readFile('company/a.pdf');
+    expect([file.byteCount, await text(file.content)]).toEqual([6, 'second']);
     expect(await readdir(path.join(directory, 'company'))).toEqual(['a.pdf']);
+  });
+
+  it('is unchanged when the new content fails midway', async () => {
+    const directory = await createTemporaryDirectory();
+    const store = createDiskFileStore(directory);
+    await store.writeFile('a.pdf', Readable.from('first'));
+    async function* readFailingContent() {
+      yield Buffer.from('sec');
+      throw new Error('connection lost');
+    }
+
+    await expect(store.writeFile('a.pdf', readFailingContent())).rejects.toThrow('connection lost');
+
+    expect(await text((await store.readFile('a.pdf')).content)).toBe('first');
+    expect(await readdir(directory)).toEqual(['a.pdf']);
+  });
+
+  it('deletes a file, also when the call is repeated', async () => {
+    const directory = await createTemporaryDirectory();
+    const store = createDiskFileStore(directory);
+    await store.writeFile('a.pdf', Readable.from('first'));
+
+    await store.deleteFile('a.pdf');
+    await store.deleteFile('a.pdf');
+
+    expect(await readdir(directory)).toEqual([]);
   });
 
   it('returns undefined for a missing file', async () => {

@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
+
+export interface StoredFile {
+  byteCount: number;
+  /** The caller must read it to its end or destroy it. */
+  content: Readable;
+}
 
 export interface FileStore {
-  /** Replaces the file atomically: a reader sees the old content or the new, never a part. */
-  writeFile(key: string, content: Buffer): Promise<void>;
+  /** Replaces the file atomically. If `content` throws, the store is unchanged. */
+  writeFile(key: string, content: AsyncIterable<Buffer>): Promise<void>;
   /** Resolves to undefined if there is no such file. */
-  readFile(key: string): Promise<Buffer | undefined>;
+  readFile(key: string): Promise<StoredFile | undefined>;
+  /** Does nothing if there is no such file. */
+  deleteFile(key: string): Promise<void>;
 }
 
 export function createDiskFileStore(rootDirectory: string): FileStore {
@@ -25,11 +34,14 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
 
     async readFile(key) {
       try {
-        return await readFile(path.join(rootDirectory, key));
+        const file = await open(path.join(rootDirectory, key));
+        return { byteCount: (await file.stat()).size, content: file.createReadStream() };
       } catch (error) {
         if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
         throw error;
       }
     },
+
+    deleteFile: (key) => rm(path.join(rootDirectory, key), { force: true }),
   };
 }

@@ -5,7 +5,7 @@ import type { Clock } from '../adapters/clock';
 const CACHED_TOKEN_COUNT = 20_000;
 
 /** A token signed for one audience is rejected for another. */
-type Audience = 'api' | 'download';
+type Audience = 'api' | 'download' | 'upload';
 
 export interface TokenSigner {
   signToken(audience: Audience, claims: Record<string, string>, expiresAt: Date): string;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SizeLimitError } from '../errors';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
@@ -13,9 +14,39 @@ export const mimeTypesByExtension: Record<FileExtension, string> = {
   png: 'image/png',
 };
 
+/** The tables whose records hold an uploaded file. */
+export const uploadEntities = ['documents', 'contracts'] as const;
+export type UploadEntity = (typeof uploadEntities)[number];
+
+export const acceptedExtensionsByEntity: Record<UploadEntity, FileExtension[]> = {
+  documents: ['pdf', 'jpg', 'png'],
+  contracts: ['pdf', 'jpg', 'png'],
+};
+
+/** Identifies the record that a file belongs to. */
+export interface UploadTarget {
+  companyId: string;
+  entity: UploadEntity;
+  id: string;
+}
+
+/** All three are null while the record's file is missing. */
+export const fileFieldsSchema = z.object({
+  fileKey: z.string().nullable(),
+  mime: z.string().nullable(),
+  uploadedAt: z.string().nullable(),
+});
+export type FileFields = z.infer<typeof fileFieldsSchema>;
+
 export const signedUrlSchema = z.object({
   /** Relative to the server's address. It needs no access token. */
   url: z.string(),
   expiresAt: z.string(),
 });
 export type SignedUrl = z.infer<typeof signedUrlSchema>;
+
+export function assertFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTES) {
+    throw new SizeLimitError('TOO_LARGE', `file exceeds ${MAX_FILE_BYTES} bytes`);
+  }
+}

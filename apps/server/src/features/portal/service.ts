@@ -14,6 +14,6 @@ export async function createPayslipPdfUrl(
   const { companyId } = context;
   const payslip = await getPayslip(context, id);
   const file: FileReference = { companyId, entity: 'payslips', id, extension: 'pdf' };
-  await saveFile(services, file, await renderPayslipPdf(payslip));
-  return createDownloadUrl(services, file);
+  const key = await saveFile(services, file, await renderPayslipPdf(payslip));
+  return createDownloadUrl(services, key);
 }

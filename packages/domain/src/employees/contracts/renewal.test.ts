@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest';
+import { suggestRenewal } from './renewal';
+
+it.each([
+  ['one calendar month', '2027-01-01', '2027-01-31', '2027-02-01', '2027-02-28'],
+  ['three months', '2026-10-16', '2027-01-15', '2027-01-16', '2027-04-15'],
+  ['28 days', '2027-01-04', '2027-01-31', '2027-02-01', '2027-02-28'],
+  ['one day', '2027-01-04', '2027-01-04', '2027-01-05', '2027-01-05'],
+])('repeats a term of %s', (_, start, end, expectedStart, expectedEnd) => {
+  expect(suggestRenewal({ kind: 'fixed', start, end })).toEqual({
+    kind: 'fixed',
+    start: expectedStart,
+    end: expectedEnd,
+  });
+});
+
+it('follows an indefinite contract with one that has no end', () => {
+  expect(suggestRenewal({ kind: 'indefinite', start: '2020-03-02', end: '2027-01-31' })).toEqual({
+    kind: 'indefinite',
+    start: '2027-02-01',
+    end: null,
+  });
+});
