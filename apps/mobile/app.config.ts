@@ -20,12 +20,22 @@ const config: ExpoConfig = {
     allowBackup: false,
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: "The camera photographs the documents of an employee's record.",
+        // Never requested, but the App Store requires the text from an app that links the API.
+        photosPermission: "The photos that you choose are added to an employee's record.",
+        microphonePermission: false,
+      },
+    ],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks the app.' }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     [

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { FileExchange, KeyValueStore } from '../src/device/device';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { createFakeLocalFiles } from './fakeLocalFiles';
 
 /** `sessionStorage` survives a reload and belongs to one tab, so each tab is a separate phone. */
 const tabStore: KeyValueStore = {
@@ -30,11 +31,13 @@ export function createBrowserDevice(): FakeDevice {
   // Removes `?code=`, so that a reload does not open a used code again.
   history.replaceState(null, '', location.pathname);
 
+  const files = { ...device.files, ...browserFiles };
   return {
     ...device,
     languageCode: navigator.language.slice(0, 2),
     secureStore: tabStore,
     encryptedStore: tabStore,
-    files: { ...device.files, ...browserFiles },
+    files,
+    localFiles: createFakeLocalFiles(files),
   };
 }

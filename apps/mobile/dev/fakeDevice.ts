@@ -10,6 +10,7 @@ import type {
   Position,
 } from '../src/device/device';
 import { createObservable, type WritableObservable } from '../src/device/observable';
+import { createFakeLocalFiles, type FakeLocalFiles } from './fakeLocalFiles';
 import { createFakeMap } from './FakeMap';
 import { FakePdfViewer } from './FakePdfViewer';
 
@@ -31,7 +32,8 @@ export interface FakeDevice extends Device {
   /** The geofence that a map drew last. */
   displayedGeofence: WritableObservable<Geofence | undefined>;
   openedLink: WritableObservable<string | undefined>;
-  /** What the file picker returns. */
+  localFiles: FakeLocalFiles;
+  /** What the camera and the pickers return. */
   pickedFile: WritableObservable<PickedFile | undefined>;
   sharedFiles: Parameters<FileExchange['shareFile']>[0][];
   sharedTexts: string[];
@@ -60,6 +62,11 @@ export function createFakeDevice(): FakeDevice {
   const sharedFiles: FakeDevice['sharedFiles'] = [];
   const sharedTexts: string[] = [];
   const openedUrls: string[] = [];
+  const files: FileExchange = {
+    pickFile: async () => pickedFile.getValue(),
+    shareFile: async (file) => void sharedFiles.push(file),
+    clearTemporaryFiles: () => void sharedFiles.splice(0),
+  };
 
   return {
     authenticationResult,
@@ -103,11 +110,8 @@ export function createFakeDevice(): FakeDevice {
       },
       openSettings: async () => locationPermission.setValue('granted'),
     },
-    files: {
-      pickFile: async () => pickedFile.getValue(),
-      shareFile: async (file) => void sharedFiles.push(file),
-      clearTemporaryFiles: () => void sharedFiles.splice(0),
-    },
+    files,
+    localFiles: createFakeLocalFiles(files),
     authenticateUser: async () => authenticationResult.getValue(),
     subscribeToLinks(listener) {
       const launchLink = openedLink.getValue();

@@ -5,6 +5,7 @@ import type { paths } from './schema.generated';
 
 const READ_TIMEOUT_MS = 15_000;
 const WRITE_TIMEOUT_MS = 60_000;
+const MAX_RETRY_COUNT = 3;
 
 export type ApiClient = Client<paths>;
 export type SendRequest = (request: Request) => Promise<Response>;
@@ -16,6 +17,11 @@ export class NetworkError extends Error {}
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ProblemError)) return true;
   return error.problem.status >= 500 || error.problem.status === 429;
+}
+
+/** The `retry` option of a query, or of a mutation that is safe to repeat. */
+export function shouldRetryRequest(retryCount: number, error: Error): boolean {
+  return isTransientError(error) && retryCount < MAX_RETRY_COUNT;
 }
 
 /** Resolves after the last byte. `fetch` resolves at the headers, and a body can then stall. */
@@ -64,15 +70,18 @@ export function createApiClient(serverUrl: string, sendRequest: SendRequest): Ap
   return createClient<paths>({ baseUrl: serverUrl, fetch: sendRequest });
 }
 
+export function parseErrorResponse(status: number, body: unknown): ProblemError | NetworkError {
+  const problem = problemSchema.safeParse(body);
+  if (problem.success) return new ProblemError(problem.data);
+  // Any other body comes from a proxy or a captive portal, not from the API.
+  return new NetworkError(`status ${status} without a problem body`);
+}
+
 /** The body of a successful call. Throws a `ProblemError` or a `NetworkError` otherwise. */
 export async function getData<Data>(
   call: Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
   const { data, error, response } = await call;
   if (response.ok) return data as Data;
-
-  // Any other body comes from a proxy or a captive portal, not from the API.
-  const problem = problemSchema.safeParse(error);
-  if (!problem.success) throw new NetworkError(`status ${response.status} without a problem body`);
-  throw new ProblemError(problem.data);
+  throw parseErrorResponse(response.status, error);
 }

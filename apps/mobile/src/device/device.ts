@@ -1,6 +1,7 @@
 import type { Coordinates, Geofence } from '@workforce/domain/projects/geofence';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../useRequiredContext';
+import type { LocalFiles } from './localFiles';
 
 export type Unsubscribe = () => void;
 
@@ -83,6 +84,7 @@ export interface Device {
   encryptedStore: KeyValueStore;
   location: LocationSource;
   files: FileExchange;
+  localFiles: LocalFiles;
   /** Prompts for biometrics, with the device passcode as the fallback. */
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
   /** Reports the link that launched the app, then each link opened while it runs. */

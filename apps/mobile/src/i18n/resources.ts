@@ -4,8 +4,12 @@ import * as audit from '../features/audit/translations';
 import * as auth from '../features/auth/translations';
 import * as companies from '../features/companies/translations';
 import * as dashboard from '../features/dashboard/translations';
+import * as contracts from '../features/employees/contracts/translations';
+import * as documents from '../features/employees/documents/translations';
+import * as onboarding from '../features/employees/onboarding/translations';
 import * as roster from '../features/employees/roster/translations';
 import * as employees from '../features/employees/translations';
+import * as files from '../features/files/translations';
 import * as members from '../features/members/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
 import * as payroll from '../features/payroll/translations';
@@ -21,9 +25,13 @@ const translationFiles = {
   checkIn,
   common,
   companies,
+  contracts,
   dashboard,
+  documents,
   employees,
+  files,
   members,
+  onboarding,
   payroll,
   payrollParameters,
   portal,

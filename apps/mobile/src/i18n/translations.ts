@@ -36,6 +36,7 @@ export const en = {
     Projects: 'Projects',
     Payslips: 'Payslips',
     OwnAttendance: 'History',
+    OwnDocuments: 'Documents',
     More: 'More',
   },
   location: {
@@ -130,6 +131,7 @@ export const es: typeof en = {
     Projects: 'Proyectos',
     Payslips: 'Recibos',
     OwnAttendance: 'Historial',
+    OwnDocuments: 'Documentos',
     More: 'Más',
   },
   location: {

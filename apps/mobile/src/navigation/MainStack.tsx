@@ -4,6 +4,10 @@ import { auditScreens } from '../features/audit/screens';
 import { codeScreens } from '../features/auth/screens';
 import { useCompanySelection } from '../features/companies/companyContext';
 import { companyScreens } from '../features/companies/screens';
+import { contractScreens } from '../features/employees/contracts/screens';
+import { PhotoRecovery } from '../features/employees/documents/PhotoRecovery';
+import { documentScreens } from '../features/employees/documents/screens';
+import { onboardingScreens } from '../features/employees/onboarding/screens';
 import { rosterScreens } from '../features/employees/roster/screens';
 import { employeeScreens } from '../features/employees/screens';
 import { memberScreens } from '../features/members/screens';
@@ -22,8 +26,11 @@ const selectedCompanyScreens = {
   Section: SectionScreen,
   ...attendanceScreens,
   ...auditScreens,
+  ...contractScreens,
+  ...documentScreens,
   ...employeeScreens,
   ...memberScreens,
+  ...onboardingScreens,
   ...payrollParameterScreens,
   ...payrollScreens,
   ...portalScreens,
@@ -36,18 +43,21 @@ const selectedCompanyScreens = {
 export function MainStack(): ReactNode {
   const hasCompany = useCompanySelection().selectedCompany !== undefined;
   return (
-    <Stack.Navigator screenOptions={stackScreenOptions}>
-      {hasCompany && (
-        <Stack.Group
-          screenLayout={({ children }) => <CompanyScreenLayout>{children}</CompanyScreenLayout>}
-        >
-          {renderScreens(selectedCompanyScreens)}
+    <>
+      <Stack.Navigator screenOptions={stackScreenOptions}>
+        {hasCompany && (
+          <Stack.Group
+            screenLayout={({ children }) => <CompanyScreenLayout>{children}</CompanyScreenLayout>}
+          >
+            {renderScreens(selectedCompanyScreens)}
+          </Stack.Group>
+        )}
+        {/* A new key closes these screens, so that the stack starts again at its first. */}
+        <Stack.Group navigationKey={String(hasCompany)}>
+          {renderScreens({ ...companyScreens, ...codeScreens })}
         </Stack.Group>
-      )}
-      {/* A new key closes these screens, so that the stack starts again at its first. */}
-      <Stack.Group navigationKey={String(hasCompany)}>
-        {renderScreens({ ...companyScreens, ...codeScreens })}
-      </Stack.Group>
-    </Stack.Navigator>
+      </Stack.Navigator>
+      {hasCompany && <PhotoRecovery />}
+    </>
   );
 }

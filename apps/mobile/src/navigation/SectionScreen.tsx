@@ -5,6 +5,7 @@ import { HomeScreen } from '../features/dashboard/HomeScreen';
 import { EmployeesScreen } from '../features/employees/EmployeesScreen';
 import { PayrollScreen } from '../features/payroll/PayrollScreen';
 import { OwnAttendanceScreen } from '../features/portal/OwnAttendanceScreen';
+import { OwnDocumentsScreen } from '../features/portal/OwnDocumentsScreen';
 import { PayslipsScreen } from '../features/portal/PayslipsScreen';
 import { ProjectsScreen } from '../features/projects/ProjectsScreen';
 import { RecruitmentScreen } from '../features/recruitment/RecruitmentScreen';
@@ -20,6 +21,7 @@ export const sectionComponents: Record<SectionName, ComponentType> = {
   Projects: ProjectsScreen,
   Payslips: PayslipsScreen,
   OwnAttendance: OwnAttendanceScreen,
+  OwnDocuments: OwnDocumentsScreen,
 };
 
 export function SectionScreen({ route }: ScreenProps<'Section'>): ReactNode {

@@ -6,6 +6,7 @@ import { CheckInQueueProvider } from '../features/attendance/checkIn/queue/Check
 import { AppLock } from '../features/auth/lock/AppLock';
 import { useSession } from '../features/auth/session/sessionContext';
 import { CompanyProvider } from '../features/companies/CompanyProvider';
+import { UploadProvider } from '../features/files/UploadProvider';
 import { MainStack } from './MainStack';
 import { NavigationRoot } from './NavigationRoot';
 
@@ -18,9 +19,11 @@ export function SignedInApp(): ReactNode {
         <CheckInDataLoader />
         <CheckInQueueProvider>
           <CompanyProvider>
-            <NavigationRoot>
-              <MainStack />
-            </NavigationRoot>
+            <UploadProvider>
+              <NavigationRoot>
+                <MainStack />
+              </NavigationRoot>
+            </UploadProvider>
           </CompanyProvider>
         </CheckInQueueProvider>
       </PersistedQueryProvider>

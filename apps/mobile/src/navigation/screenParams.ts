@@ -10,7 +10,8 @@ export type SectionName =
   | 'Recruitment'
   | 'Projects'
   | 'Payslips'
-  | 'OwnAttendance';
+  | 'OwnAttendance'
+  | 'OwnDocuments';
 
 export type TabParamList = Record<SectionName | 'More', undefined>;
 

@@ -24,6 +24,7 @@ const sections: AppSection[] = [
   { name: 'Projects', icon: 'factory', access: { projects: 'read' } },
   { name: 'Payslips', icon: 'receipt-text-outline', access: 'employee' },
   { name: 'OwnAttendance', icon: 'history', access: 'employee' },
+  { name: 'OwnDocuments', icon: 'folder-account-outline', access: 'employee' },
 ];
 
 /** The sections that the user may open in the selected company. */

@@ -9,9 +9,11 @@ import { createObservable } from '../observable';
 import { authenticateUser } from './authentication';
 import { files } from './files';
 import { GeofenceMap } from './GeofenceMap';
+import { localFiles } from './localFiles';
 import { location } from './location';
 import { PdfViewer } from './PdfViewer';
 import { createEncryptedStore, secureStore } from './stores';
+import { deleteFilesOfPreviousLaunch } from './temporaryFiles';
 
 function mapAppState(state: AppStateStatus): AppStatus {
   return state === 'inactive' || state === 'background' ? state : 'active';
@@ -40,7 +42,7 @@ function handleActivation(): void {
 
 export function createPhoneDevice(): Device {
   hideAppSwitcherSnapshot().catch(console.error);
-  files.clearTemporaryFiles();
+  deleteFilesOfPreviousLaunch();
 
   const appStatus = createObservable(mapAppState(AppState.currentState));
   AppState.addEventListener('change', (state) => appStatus.setValue(mapAppState(state)));
@@ -62,6 +64,7 @@ export function createPhoneDevice(): Device {
     encryptedStore: createEncryptedStore(),
     location,
     files,
+    localFiles,
     authenticateUser,
     subscribeToLinks,
     openUrl: (url) => Linking.openURL(url),

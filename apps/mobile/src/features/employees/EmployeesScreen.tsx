@@ -7,6 +7,8 @@ import { Screen } from '../../ui/layout/Screen';
 import { EmptyState, NoResults } from '../../ui/query/EmptyState';
 import { PagedList } from '../../ui/query/PagedList';
 import { useHasAccess } from '../companies/companyContext';
+import { EndingContractsRow } from './contracts/EndingContractsRow';
+import { useEndingContractCounts } from './contracts/queries';
 import { EmployeeFilterBar } from './EmployeeFilterBar';
 import { EmployeeRow } from './EmployeeRow';
 import { useEmployees } from './queries';
@@ -16,6 +18,9 @@ export function EmployeesScreen(): ReactNode {
   const navigation = useNavigation();
   const canWrite = useHasAccess({ employees: 'write' });
   const [filter, setFilter] = useState<EmployeeFilter>({});
+  const contractCounts = useEndingContractCounts().data;
+  const hasEndingContracts =
+    contractCounts && contractCounts.endingCount + contractCounts.expiredCount > 0;
 
   function openForm(): void {
     navigation.navigate('EmployeeForm', {});
@@ -57,6 +62,10 @@ export function EmployeesScreen(): ReactNode {
       <EmployeeFilterBar onChange={setFilter} />
       <PagedList
         query={useEmployees(filter)}
+        header={
+          hasEndingContracts &&
+          isFilterEmpty(filter) && <EndingContractsRow counts={contractCounts} />
+        }
         emptyState={isFilterEmpty(filter) ? noEmployees : <NoResults />}
         renderRow={(employee) => (
           <EmployeeRow

@@ -14,13 +14,12 @@ export function PayslipPdfButton({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // An employee number is free text, and may contain a slash.
-  const fileName = `recibo-${line.employeeNumber.replace(/\W/g, '_')}-${period.end}.pdf`;
+  const fileTitle = `recibo-${line.employeeNumber}-${period.end}`;
   return (
     <Button
       label={t('portal.openPdf')}
       requiresConnection
-      onPress={() => navigation.navigate('PayslipPdf', { payslipId: line.id, fileName })}
+      onPress={() => navigation.navigate('PayslipPdf', { payslipId: line.id, fileTitle })}
     />
   );
 }

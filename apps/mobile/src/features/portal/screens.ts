@@ -6,7 +6,7 @@ declare module '../../navigation/screenParams' {
   interface ScreenParams {
     /** The whole payslip, which never changes, so that it opens offline too. */
     Payslip: { payslip: Payslip };
-    PayslipPdf: { payslipId: string; fileName: string };
+    PayslipPdf: { payslipId: string; fileTitle: string };
   }
 }
 

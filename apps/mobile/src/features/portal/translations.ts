@@ -4,8 +4,8 @@ export const en = {
   emptyTitle: 'No payslips yet',
   emptyMessage: 'Each one appears here when your employer approves the payroll.',
   openPdf: 'View PDF',
-  share: 'Share',
-  pdfFailed: 'The PDF could not be opened.',
+  ownDocuments: 'My documents',
+  noDocuments: 'They appear here when your employer adds them to your record.',
 };
 
 export const es: typeof en = {
@@ -14,6 +14,6 @@ export const es: typeof en = {
   emptyTitle: 'Aún no tienes recibos',
   emptyMessage: 'Cada recibo aparece aquí cuando tu empresa aprueba la nómina.',
   openPdf: 'Ver PDF',
-  share: 'Compartir',
-  pdfFailed: 'No se pudo abrir el PDF.',
+  ownDocuments: 'Mis documentos',
+  noDocuments: 'Aparecen aquí cuando tu empresa los agrega a tu expediente.',
 };

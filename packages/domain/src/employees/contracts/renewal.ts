@@ -1,3 +1,4 @@
+import type { DurationLikeObject } from 'luxon';
 import {
   addDays,
   countDays,
@@ -5,7 +6,12 @@ import {
   serializeLocalDate,
   type LocalDate,
 } from '../../calendar';
-import type { ContractTerms } from './schemas';
+import type { Contract, ContractTerms } from './schemas';
+
+/** The last day of a term that begins on `start`. */
+export function calculateTermEnd(start: LocalDate, length: DurationLikeObject): LocalDate {
+  return serializeLocalDate(parseLocalDate(start).plus(length).minus({ days: 1 }));
+}
 
 /** The same kind and length, from the day after `end`. Whole months stay whole months. */
 export function suggestRenewal({
@@ -17,7 +23,21 @@ export function suggestRenewal({
   if (kind === 'indefinite') return { kind, start: nextStart, end: null };
 
   const { months } = parseLocalDate(nextStart).diff(parseLocalDate(start), 'months');
-  const duration = Number.isInteger(months) ? { months } : { days: countDays(start, end) };
-  const nextEnd = parseLocalDate(nextStart).plus(duration).minus({ days: 1 });
-  return { kind, start: nextStart, end: serializeLocalDate(nextEnd) };
+  const length = Number.isInteger(months) ? { months } : { days: countDays(start, end) };
+  return { kind, start: nextStart, end: calculateTermEnd(nextStart, length) };
+}
+
+/** The first contract of an employment starts on `hireDate`. A later one renews `latestContract`. */
+export function suggestNextContract(
+  latestContract: Contract | undefined,
+  hireDate: LocalDate,
+  today: LocalDate,
+): ContractTerms {
+  if (!latestContract || latestContract.isFromPastEmployment) {
+    return { kind: 'indefinite', start: hireDate, end: null };
+  }
+  const { end } = latestContract;
+  return end
+    ? suggestRenewal({ ...latestContract, end })
+    : { kind: 'indefinite', start: today, end };
 }

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../../ui/feedback/feedbackContext';
+import { useFilePicker } from '../../files/picking/useFilePicker';
+import { useStartUpload } from '../../files/uploadContext';
+import { useAddDocument } from './useAddDocument';
+
+/** Android can end the app while the camera is open. At the next launch, this resumes that task. */
+export function PhotoRecovery(): null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showMessage } = useFeedback();
+  const { recoverPick } = useFilePicker();
+  const { addDocument } = useAddDocument();
+  const startUpload = useStartUpload();
+
+  const resumePick = useEffectEvent(async () => {
+    const pick = await recoverPick().catch(() => showMessage(t('files.photoFailed')));
+    if (!pick) return;
+
+    const { purpose, file } = pick;
+    showMessage(t('files.photoRecovered'));
+    if (purpose.kind === 'existingRecord') return startUpload(purpose.record, file);
+
+    const { employeeId } = purpose;
+    navigation.navigate('Employee', { employeeId });
+    if (purpose.kind === 'newDocument') await addDocument({ employeeId, type: purpose.type, file });
+    else navigation.navigate('NewContract', { employeeId, terms: purpose.terms, file });
+  });
+  useEffect(() => void resumePick(), []);
+
+  return null;
+}

@@ -1,0 +1,9 @@
+import { OnboardingScreen } from './OnboardingScreen';
+
+declare module '../../../navigation/screenParams' {
+  interface ScreenParams {
+    Onboarding: { employeeId: string };
+  }
+}
+
+export const onboardingScreens = { Onboarding: OnboardingScreen };

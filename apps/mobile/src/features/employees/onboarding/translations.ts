@@ -1,0 +1,43 @@
+export const en = {
+  title: 'Onboarding',
+  continue: 'Continue onboarding',
+  progress: '{{completeCount}} of {{totalCount}} documents',
+  ready: 'Ready to activate',
+  complete: 'On file',
+  pending: 'Pending',
+  fileCount: '{{count}} files',
+  enterContract: 'Enter the contract with its dates',
+  data: 'Required data',
+  completeData: 'Complete the data',
+  editData: 'Edit the data',
+  alreadyWorks:
+    'During onboarding, the employee is already scheduled, checks in and is paid from the hire date.',
+  missing: 'Missing: {{items}}',
+  missingDocuments: '{{count}} documents',
+  activate: 'Activate',
+  activated: '{{name}} is now active.',
+  terminated: 'This employment has ended.',
+  errors: { ONBOARDING_INCOMPLETE: 'A document or a required value is still missing.' },
+};
+
+export const es: typeof en = {
+  title: 'Ingreso',
+  continue: 'Continuar el ingreso',
+  progress: '{{completeCount}} de {{totalCount}} documentos',
+  ready: 'Listo para activar',
+  complete: 'Entregado',
+  pending: 'Pendiente',
+  fileCount: '{{count}} archivos',
+  enterContract: 'Capturar el contrato con su vigencia',
+  data: 'Datos obligatorios',
+  completeData: 'Completar datos',
+  editData: 'Editar datos',
+  alreadyWorks:
+    'Durante el ingreso ya se le programan turnos, checa y cobra desde su fecha de ingreso.',
+  missing: 'Falta: {{items}}',
+  missingDocuments: '{{count}} documentos',
+  activate: 'Activar',
+  activated: '{{name}} ya es personal activo.',
+  terminated: 'Esta persona está dada de baja.',
+  errors: { ONBOARDING_INCOMPLETE: 'Aún falta un documento o un dato obligatorio.' },
+};

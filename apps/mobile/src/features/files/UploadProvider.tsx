@@ -1,0 +1,49 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { isTransientError } from '../../api/client';
+import { invalidateQueries, isAffectedByChange } from '../../api/queryClient';
+import { useDevice } from '../../device/device';
+import type { LocalFile } from '../../device/localFiles';
+import type { FileRecord } from './fileRecord';
+import { useUploadFile } from './queries';
+import { UploadContext, type Upload, type Uploads } from './uploadContext';
+
+/** Runs uploads outside any screen, and keeps the file of a failed one for Retry. */
+export function UploadProvider({ children }: { children: ReactNode }): ReactNode {
+  const { localFiles } = useDevice();
+  const queryClient = useQueryClient();
+  const { mutateAsync: sendFile } = useUploadFile();
+  const [uploadsByRecordId, setUploadsByRecordId] = useState<Uploads['uploadsByRecordId']>({});
+
+  function setUpload(recordId: string, upload: Upload | undefined): void {
+    setUploadsByRecordId((uploads) => ({ ...uploads, [recordId]: upload }));
+  }
+
+  async function uploadFile(companyId: string, record: FileRecord, file: LocalFile): Promise<void> {
+    const target = { companyId, entity: record.entity, id: record.id };
+    const upload: Upload = { status: 'uploading', file, replacedKey: record.fileKey, progress: 0 };
+
+    function discardUpload(): void {
+      setUpload(record.id, undefined);
+      localFiles.deleteFile(file.uri);
+    }
+
+    setUpload(record.id, upload);
+    try {
+      await sendFile({
+        target,
+        file,
+        onProgress: (progress) => setUpload(record.id, { ...upload, progress }),
+      });
+    } catch (error) {
+      if (isTransientError(error)) setUpload(record.id, { ...upload, status: 'failed' });
+      else discardUpload();
+      throw error;
+    }
+    // Until the record is refetched, it would show its file as missing.
+    await invalidateQueries(queryClient, (query) => isAffectedByChange(query, target));
+    discardUpload();
+  }
+
+  return <UploadContext value={{ uploadsByRecordId, uploadFile }}>{children}</UploadContext>;
+}

@@ -1,0 +1,63 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { SignedUrl, UploadTarget } from '@workforce/domain/files/schemas';
+import { useState } from 'react';
+import { getData, parseErrorResponse, shouldRetryRequest } from '../../api/client';
+import { useDevice } from '../../device/device';
+import type { LocalFile } from '../../device/localFiles';
+import { useSession } from '../auth/session/sessionContext';
+import { useCompany, useCompanyApi } from '../companies/companyContext';
+import type { FileRecord } from './fileRecord';
+
+/** A signed URL expires within minutes, so each viewer and each download requests its own. */
+export type FetchDownloadUrl = () => Promise<SignedUrl>;
+
+export function useFetchDownloadUrl({ entity, id }: FileRecord): FetchDownloadUrl {
+  const { api, companyId } = useCompanyApi();
+  return () =>
+    getData(
+      api.GET(`/companies/{companyId}/${entity}/{id}/download-url`, {
+        params: { path: { companyId, id } },
+      }),
+    );
+}
+
+export function useViewerUrl(fetchDownloadUrl: FetchDownloadUrl): UseQueryResult<string> {
+  const { serverUrl } = useSession();
+  const [viewerId] = useState(useDevice().generateUuid);
+  return useQuery({
+    queryKey: [useCompany().id, 'viewerUrl', viewerId],
+    queryFn: async () => serverUrl + (await fetchDownloadUrl()).url,
+    // A background refetch would reload the open file.
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+interface UploadRequest {
+  target: UploadTarget;
+  file: LocalFile;
+  onProgress: (progress: number) => void;
+}
+
+/** Retries three times, each time with a new URL. */
+export function useUploadFile(): UseMutationResult<void, Error, UploadRequest> {
+  const { api, serverUrl } = useSession();
+  const { localFiles } = useDevice();
+  return useMutation({
+    retry: shouldRetryRequest,
+    async mutationFn({ target: { companyId, entity, id }, file, onProgress }) {
+      const { url } = await getData(
+        api.GET(`/companies/{companyId}/${entity}/{id}/upload-url`, {
+          params: { path: { companyId, id } },
+        }),
+      );
+      const { status, body } = await localFiles.uploadFile(file, serverUrl + url, onProgress);
+      if (status !== 200) throw parseErrorResponse(status, JSON.parse(body));
+    },
+  });
+}
