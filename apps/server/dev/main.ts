@@ -18,16 +18,17 @@ runEntryPoint(async () => {
     process.env;
   const previewUrl = `http://localhost:${RCT_METRO_PORT}/`;
   const databaseUrl = getDevDatabaseUrl();
+  const fileStore = createDiskFileStore(FILE_DIRECTORY);
 
   await createMigratedDatabase(databaseUrl);
-  await seedDemoData(databaseUrl);
+  await seedDemoData(databaseUrl, fileStore);
 
   const { api } = await createServer({
     ...createDevServerOptions(databaseUrl),
     publicUrl: PUBLIC_URL,
     appUrl: previewUrl,
     mailer: SMTP_URL ? createSmtpMailer(SMTP_URL, MAIL_FROM) : consoleMailer,
-    fileStore: createDiskFileStore(FILE_DIRECTORY),
+    fileStore,
   });
   // Only the browser preview needs CORS.
   await api.register(cors, {

@@ -11,7 +11,7 @@ async function listItems(email, path) {
   return (await getBody(createClient(account).get(path))).items;
 }
 
-beforeAll(() => seedDemoData(testServer.databaseUrl), 120_000);
+beforeAll(() => seedDemoData(testServer.databaseUrl, testServer.fileStore), 120_000);
 beforeEach(() => testServer.clock.setTime(undefined));
 
 it.each(Object.values(demoEmails))('gives %s a company', async (email) => {
@@ -32,8 +32,19 @@ it('gives the employee two payslips', async () => {
   expect(await listItems(demoEmails.employee, `/companies/${company.id}/payslips`)).toHaveLength(2);
 });
 
+it("writes the employee's contract to the given file store", async () => {
+  const [{ id, employeeId }] = await listItems(demoEmails.employee, '/companies');
+
+  const [contract] = await listItems(
+    demoEmails.employee,
+    `/companies/${id}/employees/${employeeId}/contracts`,
+  );
+
+  expect(testServer.fileStore.contentByKey.has(contract.fileKey)).toBe(true);
+});
+
 it('adds nothing when it runs again', async () => {
-  await seedDemoData(testServer.databaseUrl);
+  await seedDemoData(testServer.databaseUrl, testServer.fileStore);
 
   expect(await listItems(demoEmails.owner, '/companies')).toHaveLength(3);
 });

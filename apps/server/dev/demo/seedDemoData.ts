@@ -1,4 +1,5 @@
 import { addDuration } from '@workforce/domain/calendar';
+import type { FileStore } from '../../src/adapters/fileStore';
 import { generateAlertsJob } from '../../src/features/attendance/alerts/jobs';
 import { insertCompany } from '../../src/features/companies/repository';
 import { createServices, type Services } from '../../src/services';
@@ -8,6 +9,7 @@ import { createDemoAccount, seedStaff } from './demoAccounts';
 import { demoCompanies, demoEmails } from './demoGroup';
 import { seedCandidates } from './seedCandidates';
 import { seedCheckIns } from './seedCheckIns';
+import { seedDocuments } from './seedDocuments';
 import { seedPayroll } from './seedPayroll';
 import { seedShifts } from './seedShifts';
 import { seedWorkforce } from './seedWorkforce';
@@ -34,6 +36,10 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
 
     clock.setTime(undefined);
     await generateAlertsJob.run(services, undefined);
+    const employeeIds = plants.flatMap((plant) => plant.employeeIds);
+    await runAsMember(scope, (context) =>
+      seedDocuments({ ...context, services }, employeeIds, demoEmployeeShift?.employeeId),
+    );
     await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
     companyIds.push(companyId);
@@ -42,9 +48,9 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
 }
 
 /** Writes the demo group, dated relative to today, unless the database has an account. */
-export async function seedDemoData(databaseUrl: string): Promise<void> {
+export async function seedDemoData(databaseUrl: string, fileStore: FileStore): Promise<void> {
   const clock = createFakeClock();
-  const services = createServices({ ...createDevServerOptions(databaseUrl), clock });
+  const services = createServices({ ...createDevServerOptions(databaseUrl), clock, fileStore });
   try {
     const existingUser = await services.db
       .selectFrom('users')

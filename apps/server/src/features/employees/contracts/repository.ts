@@ -6,7 +6,7 @@ import type { CompanyContext } from '../../../database/context';
 import { fetchPage } from '../../../database/pagination';
 import type { DB } from '../../../database/schema.generated';
 
-export type ContractQuery = SelectQueryBuilder<DB & { contract: Contract }, 'contract', Contract>;
+type ContractQuery = SelectQueryBuilder<DB & { contract: Contract }, 'contract', Contract>;
 
 export function selectContracts(context: CompanyContext): ContractQuery {
   // The limit keeps the employee a lookup by key, whatever the planner's statistics.
