@@ -23,7 +23,7 @@ create table employee_identities (
   primary key (company_id, id),
   unique (company_id, curp),
   unique (company_id, nss),
-  foreign key (company_id, id) references employees,
+  foreign key (company_id, id) references employees on delete cascade,
   check ((infonavit_credit_type is null) = (infonavit_credit_value is null))
 );
 
@@ -70,7 +70,7 @@ create trigger keep_earlier_infonavit_notices before update on employee_identiti
   for each row when (old.infonavit_credit_type is not null)
   execute function keep_earlier_infonavit_notices();
 
--- At least one row for every employee.
+-- Only an employee who was converted from a candidate can be without a row.
 create table employee_wages (
   company_id uuid not null,
   id uuid not null default gen_random_uuid(),
@@ -79,7 +79,7 @@ create table employee_wages (
   daily_wage numeric(14, 2) not null check (daily_wage > 0),
   primary key (company_id, id),
   unique (company_id, employee_id, valid_from),
-  foreign key (company_id, employee_id) references employees
+  foreign key (company_id, employee_id) references employees on delete cascade
 );
 
 alter table employee_wages enable row level security;
@@ -107,19 +107,3 @@ language sql stable as $$
   order by valid_from > wage_date, abs(valid_from - wage_date)
   limit 1
 $$;
-
--- Moves the first wage back with the hire date. Left in place, it would override a later raise
--- dated between the new hire date and the old one.
-create function backdate_first_wage() returns trigger
-language plpgsql as $$
-begin
-  update employee_wages
-  set valid_from = new.hire_date
-  where company_id = new.company_id
-    and id = (select id from get_wage_on_date(new.company_id, new.id, new.hire_date))
-    and valid_from > new.hire_date;
-  return null;
-end $$;
-
-create trigger backdate_first_wage after update of hire_date on employees
-  for each row when (new.hire_date < old.hire_date) execute function backdate_first_wage();

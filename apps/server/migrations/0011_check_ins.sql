@@ -101,25 +101,30 @@ end $$;
 create function lock_check_in_target(
   target_company_id uuid, requested_plant_id uuid, target_kind text, target_at timestamptz
 ) returns table (
-  employee_id uuid, employee_status text, shift_id uuid, plant_id uuid,
+  employee_id uuid, is_terminated boolean, shift_id uuid, plant_id uuid,
   lat double precision, lng double precision, radius_m integer
 )
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  employee employees;
+  shift shifts;
 begin
-  select id, status into employee_id, employee_status
+  -- Waits for a termination too, so the lock precedes reading the employee.
+  perform pg_advisory_xact_lock_shared(get_schedule_lock_key(target_company_id));
+  select * into employee
   from employees where company_id = target_company_id and user_id = get_current_user_id();
   if not found then
     return;
   end if;
 
-  perform pg_advisory_xact_lock_shared(get_schedule_lock_key(target_company_id));
-  shift_id := find_check_in_shift_id(target_company_id, employee_id, target_kind, target_at);
+  shift_id := find_check_in_shift_id(target_company_id, employee.id, target_kind, target_at);
+  select * into shift from shifts where company_id = target_company_id and id = shift_id;
 
   return query
-  select employee_id, employee_status, shift_id, plants.id, plants.lat, plants.lng, plants.radius_m
+  select
+    employee.id,
+    is_terminated_on(employee, coalesce(shift.date, (target_at at time zone time_zone)::date)),
+    shift_id, plants.id, plants.lat, plants.lng, plants.radius_m
   from plants
-  where company_id = target_company_id and id = coalesce(
-    (select shifts.plant_id from shifts where company_id = target_company_id and id = shift_id),
-    requested_plant_id
-  );
+  where company_id = target_company_id and id = coalesce(shift.plant_id, requested_plant_id);
 end $$;

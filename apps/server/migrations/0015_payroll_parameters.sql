@@ -14,6 +14,11 @@ create table payroll_parameters (
 alter table payroll_parameters enable row level security;
 create policy select_by_level on payroll_parameters for select
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
+-- An employee's record shows the limits of their SBC.
+create policy select_sbc_limits on payroll_parameters for select using (
+  name in ('uma', 'minimumWageGeneral', 'minimumWageNorthernBorder')
+  and company_id = any ((select get_permitted_company_ids('{employees}', 'read'))::uuid[])
+);
 create policy manage_by_level on payroll_parameters
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'approve'))::uuid[]));
 grant select, insert, update (value), delete on payroll_parameters to workforce_app;

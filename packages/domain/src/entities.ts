@@ -23,6 +23,7 @@ export const entityEventRules = {
   employee_identities: requireReadInAny('employees', 'payroll'),
   employee_wages: requireReadInAny('employees', 'payroll'),
   past_employments: requireReadInAny('employees', 'payroll'),
+  project_assignments: directoryReadRule,
   documents: { employees: 'read' },
   contracts: { employees: 'read' },
   candidates: { recruit: 'read' },

@@ -58,8 +58,10 @@ export class BusinessRuleError extends ProblemError {
 }
 
 export class DuplicateError extends ProblemError {
-  constructor(field: string) {
-    const description = { code: 'DUPLICATE', detail: `another record has the same ${field}` };
+  /** `parameters` identifies the other record. */
+  constructor(field: string, parameters?: ErrorParameters) {
+    const detail = `another record has the same ${field}`;
+    const description = { code: 'DUPLICATE', detail, parameters };
     super({ status: 409, ...description, errors: { [field]: description } });
   }
 }

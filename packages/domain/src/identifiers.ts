@@ -50,6 +50,13 @@ export const clabeSchema = createIdentifierSchema(
   'must have 18 digits',
 );
 
+export const identifierSchemas = {
+  rfc: rfcSchema,
+  curp: curpSchema,
+  nss: nssSchema,
+  clabe: clabeSchema,
+};
+
 function sumCharacterTerms(
   text: string,
   getTerm: (value: number, index: number) => number,

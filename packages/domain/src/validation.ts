@@ -68,3 +68,7 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
   if (result.errors) throw new ValidationError(result.errors);
   return result.value;
 }
+
+export function assertNoFieldErrors(errors: FieldErrors): void {
+  if (Object.keys(errors).length > 0) throw new ValidationError(errors);
+}

@@ -7,6 +7,8 @@ import { defaultPayrollSettings } from '../src/payroll/parameters/schemas';
 /** An employee in their first year, at 400.00 a day. `raise` is a later `{ validFrom, dailyWage }`. */
 export function createLineInput({
   hireDate = '2026-06-01',
+  terminationDate = null,
+  pastEmployments = [],
   dailyWage = '400.00',
   raise = undefined,
   credit = undefined,
@@ -17,7 +19,7 @@ export function createLineInput({
   ...fields
 } = {}) {
   return {
-    hireDate,
+    employments: [{ hireDate, terminationDate }, ...pastEmployments],
     wages: [raise, { validFrom: hireDate, dailyWage }].filter(Boolean),
     wageZone: 'general',
     workDaysPerWeek: 6,

@@ -1,10 +1,12 @@
 import { generateAlertsJob } from '../features/attendance/alerts/jobs';
 import { deleteExpiredCredentialsJob, sendAccountCodeJob } from '../features/auth/jobs';
 import { deleteFileJob } from '../features/files/jobs';
+import { applyScheduledChangesJob } from '../features/employees/employment/jobs';
 import { sendInvitationJob } from '../features/members/invitations/jobs';
 import type { Job } from './job';
 
 export const jobs: Job[] = [
+  applyScheduledChangesJob,
   deleteExpiredCredentialsJob,
   deleteFileJob,
   generateAlertsJob,

@@ -34,3 +34,20 @@ export async function createLinkedEmployee(company, fields = {}) {
 export function setWage(company, employee, { validFrom, dailyWage }) {
   return getBody(company.owner.put(`/employees/${employee.id}/wages/${validFrom}`, { dailyWage }));
 }
+
+/** `date` is required. */
+export function sendTermination(client, employee, fields) {
+  return client.post(`/employees/${employee.id}/terminate`, { cause: 'resignation', ...fields });
+}
+
+export function terminateEmployee(company, employee, date) {
+  return getBody(sendTermination(company.owner, employee, { date }));
+}
+
+export function rehireEmployee(company, employee, fields) {
+  return getBody(company.owner.post(`/employees/${employee.id}/rehire`, fields));
+}
+
+export function fetchEmployee(company, employee) {
+  return getBody(company.owner.get(`/employees/${employee.id}`));
+}

@@ -32,5 +32,7 @@ export const companySchema = z.object({
   isOwner: z.boolean(),
   accessLevels: accessLevelsSchema,
   employeeId: z.string().nullable(),
+  /** The last day of that employee's employment. */
+  terminationDate: z.string().nullable(),
 });
 export type Company = z.infer<typeof companySchema>;

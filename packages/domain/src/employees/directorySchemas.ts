@@ -24,6 +24,8 @@ export const employeeFilterSchema = z.object({
   /** `none` matches the employees without a project. */
   projectId: z.union([idSchema, z.literal('none')]).optional(),
   status: z.enum([...employeeStatuses, 'notTerminated']).optional(),
+  /** Whether an account is linked to the employee. */
+  isLinked: z.enum(['true', 'false']).optional(),
 });
 export type EmployeeFilter = z.infer<typeof employeeFilterSchema>;
 

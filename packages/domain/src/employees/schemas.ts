@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { dateSchema } from '../calendar';
 import { clabeSchema, curpSchema, nssSchema, rfcSchema } from '../identifiers';
 import { positiveMoneySchema } from '../money';
+import { phoneSchema } from '../phones';
 import { createTextSchema, idSchema } from '../text';
 import { describeIssue } from '../validation';
 import { directoryEntrySchema, employeeStatuses } from './directorySchemas';
+import { pastEmploymentSchema, terminationCauses } from './employment';
 import {
   creditValueSchema,
   infonavitCreditChecks,
@@ -27,8 +29,9 @@ export const profileFieldsSchema = z.object({
   givenNames: nameSchema,
   paternalSurname: nameSchema.nullable(),
   maternalSurname: nameSchema.nullable(),
+  phone: phoneSchema.nullable(),
+  position: createTextSchema(120).nullable(),
   hireDate: dateSchema,
-  projectId: idSchema.nullable(),
 });
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 
@@ -50,12 +53,15 @@ export const employeeFieldsSchema = z.object({
   ...profileFieldsSchema.shape,
   ...identityFieldsSchema.shape,
   dailyWage: positiveMoneySchema,
+  projectId: idSchema.nullable(),
 });
 
 /** The app's form, which always has every field. */
 export const employeeFormSchema = employeeFieldsSchema
   .extend({
     employeeNumber: profileFieldsSchema.shape.employeeNumber.nullable(),
+    // Null only while an employee who was converted from a candidate has no wage.
+    dailyWage: positiveMoneySchema.nullable(),
     // Not normalized, so that a fee typed as 1.250 is rejected and not read as 1.25.
     infonavitCreditValue: creditValueSchema.nullable(),
   })
@@ -107,7 +113,11 @@ export const employeeProfileSchema = directoryEntrySchema.extend({
   givenNames: z.string(),
   paternalSurname: z.string().nullable(),
   maternalSurname: z.string().nullable(),
+  phone: z.string().nullable(),
+  position: z.string().nullable(),
   hireDate: z.string(),
+  /** The last day of the employment. It may be in the future. */
+  terminationDate: z.string().nullable(),
   plantName: z.string().nullable(),
   /** Whether an account is linked to the employee. */
   isLinked: z.boolean(),
@@ -127,12 +137,17 @@ export const employeeSchema = employeeProfileSchema.extend({
   earlierInfonavitNotices: z.array(withholdingNoticeSchema),
   workDaysPerWeek: z.number(),
   appliesSubsidy: z.boolean(),
-  /** The wage today or, before `hireDate`, on that date. */
-  dailyWage: z.string(),
+  terminationCause: z.enum(terminationCauses).nullable(),
+  /** Latest first. */
+  pastEmployments: z.array(pastEmploymentSchema),
+  /** The wage today or, before `hireDate`, on that date. Null until onboarding enters one. */
+  dailyWage: z.string().nullable(),
   /** The `validFrom` of the wage history's entry that holds `dailyWage`. */
-  wageValidFrom: z.string(),
+  wageValidFrom: z.string().nullable(),
 });
 export type Employee = z.infer<typeof employeeSchema>;
+
+export const employeeResponseSchema = employeeSchema.or(employeeProfileSchema);
 
 export function hasConfidentialFields(employee: Employee | EmployeeProfile): employee is Employee {
   return 'dailyWage' in employee;

@@ -2,9 +2,6 @@ import { z } from 'zod';
 import { searchQuerySchema } from '../pagination';
 import { createTextSchema, idSchema } from '../text';
 
-/** This many ids fit in the server's 1 MB limit for a JSON body. */
-const MAX_ASSIGNMENT_SIZE = 20_000;
-
 export const projectFieldsSchema = z.object({
   name: createTextSchema(120),
   plantId: idSchema,
@@ -27,10 +24,6 @@ export const projectQuerySchema = searchQuerySchema.extend({
   active: z.stringbool().optional(),
 });
 export type ProjectQuery = z.infer<typeof projectQuerySchema>;
-
-export const assignmentSchema = z.object({
-  employeeIds: z.array(idSchema).min(1).max(MAX_ASSIGNMENT_SIZE),
-});
 
 export const projectSchema = z.object({
   id: z.string(),

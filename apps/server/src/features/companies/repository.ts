@@ -17,6 +17,9 @@ const companyColumns = [
   'timeZone',
   'createdAt',
   ...memberAccessColumns,
+  sql<string | null>`(
+    select termination_date from employees where (company_id, id) = (companies.id, employee_id)
+  )`.as('terminationDate'),
 ] as const;
 
 export async function listCompanies(

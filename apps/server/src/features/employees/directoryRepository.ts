@@ -11,7 +11,7 @@ import { matchSearchWords } from '../../database/search';
 
 function matchEmployees(
   companyId: string,
-  { search, plantId, projectId, status }: EmployeeFilter,
+  { search, plantId, projectId, status, isLinked }: EmployeeFilter,
 ): Expression<boolean> {
   const conditions = [
     sql`employees.company_id = ${companyId}`,
@@ -29,6 +29,8 @@ function matchEmployees(
 
   if (status === 'notTerminated') conditions.push(sql`status <> 'terminated'`);
   else if (status) conditions.push(sql`status = ${status}`);
+
+  if (isLinked) conditions.push(sql`(user_id is not null) = ${isLinked}`);
 
   return sql<boolean>`${sql.join(conditions, sql` and `)}`;
 }

@@ -1,23 +1,24 @@
+import { requireReadInAny } from '@workforce/domain/access';
 import {
   directoryEntrySchema,
   employeeFilterSchema,
   employeeIdListSchema,
   employeeQuerySchema,
 } from '@workforce/domain/employees/directorySchemas';
+import { sbcResponseSchema } from '@workforce/domain/employees/sbcSchemas';
 import {
   employeeChangesSchema,
-  employeeProfileSchema,
-  employeeSchema,
+  employeeResponseSchema,
   newEmployeeSchema,
 } from '@workforce/domain/employees/schemas';
 import { directoryReadRule } from '@workforce/domain/entities';
 import { createPageSchema } from '@workforce/domain/pagination';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
 import { listEmployeeIds, listEmployees } from './directoryRepository';
+import { registerEmploymentRoutes } from './employment/routes';
+import { findSbcDerivation } from './sbc/service';
 import { createEmployee, getEmployee, updateEmployee } from './service';
 import { registerWageRoutes } from './wages/routes';
-
-const employeeResponseSchema = employeeSchema.or(employeeProfileSchema);
 
 export function registerEmployeeRoutes(api: Api): void {
   api.get('/companies/:companyId/employees', {
@@ -66,5 +67,14 @@ export function registerEmployeeRoutes(api: Api): void {
     handler: ({ context, params, body }) => updateEmployee(context, params.id, body),
   });
 
+  api.get('/companies/:companyId/employees/:id/sbc', {
+    config: { access: requireReadInAny('employees', 'payroll') },
+    schema: { params: recordParamsSchema, response: { 200: sbcResponseSchema } },
+    handler: async ({ context, params }) => ({
+      derivation: await findSbcDerivation(context, params.id),
+    }),
+  });
+
+  registerEmploymentRoutes(api);
   registerWageRoutes(api);
 }

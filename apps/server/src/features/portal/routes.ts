@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination'
 import { payslipSchema } from '@workforce/domain/portal/schemas';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
 import type { Services } from '../../services';
-import { getPayslip, listOwnPayslips } from './repository';
+import { getPayslip, listPayslips } from './repository';
 import { createPayslipPdfUrl } from './service';
 
 const payslipReadRule: AccessRule = { anyOf: ['employee', { payroll: 'read' }] };
@@ -17,7 +17,17 @@ export function registerPortalRoutes(api: Api, services: Services): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(payslipSchema) },
     },
-    handler: ({ context, query }) => listOwnPayslips(context, query),
+    handler: ({ context, query }) => listPayslips(context, context.member.employeeId, query),
+  });
+
+  api.get('/companies/:companyId/employees/:id/payslips', {
+    config: { access: { payroll: 'read' } },
+    schema: {
+      params: recordParamsSchema,
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(payslipSchema) },
+    },
+    handler: ({ context, params, query }) => listPayslips(context, params.id, query),
   });
 
   api.get('/companies/:companyId/payslips/:id', {

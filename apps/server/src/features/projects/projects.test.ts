@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createMember, createTestCompany } from '../../../test/factories/companies';
-import { createEmployee } from '../../../test/factories/employees';
+import { createEmployee, terminateEmployee } from '../../../test/factories/employees';
 import { createPlant } from '../../../test/factories/plants';
 import { createProject } from '../../../test/factories/projects';
-import { queryAsSystem } from '../../../test/sql';
 
 describe('POST /projects', () => {
   it('creates an active project without employees', async () => {
@@ -43,8 +42,7 @@ describe('GET /projects', () => {
     await createProject(company, { name: 'Pintura' });
     await createEmployee(company, { projectId, status: 'active' });
     await createEmployee(company, { projectId, status: 'onboarding' });
-    const { id } = await createEmployee(company, { projectId });
-    await queryAsSystem("update employees set status = 'terminated' where id = $1", [id]);
+    await terminateEmployee(company, await createEmployee(company, { projectId }), '2027-01-10');
 
     expect((await company.owner.get('/projects')).body.items).toMatchObject([
       { name: 'Empaque', headcount: 2 },

@@ -1,15 +1,14 @@
 import { plantReadRule } from '@workforce/domain/entities';
 import { createPageSchema } from '@workforce/domain/pagination';
 import {
-  assignmentSchema,
   newProjectSchema,
   projectChangesSchema,
   projectQuerySchema,
   projectSchema,
 } from '@workforce/domain/projects/schemas';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
+import { registerAssignmentRoutes } from './assignments/routes';
 import { getProject, insertProject, listProjects, updateProject } from './repository';
-import { assignEmployees, unassignEmployees } from './service';
 
 export function registerProjectRoutes(api: Api): void {
   api.get('/companies/:companyId/projects', {
@@ -48,23 +47,5 @@ export function registerProjectRoutes(api: Api): void {
     handler: ({ context, params, body }) => updateProject(context, params.id, body),
   });
 
-  api.post('/companies/:companyId/projects/:id/assign', {
-    config: { access: { projects: 'write' } },
-    schema: {
-      params: recordParamsSchema,
-      body: assignmentSchema,
-      response: { 200: projectSchema },
-    },
-    handler: ({ context, params, body }) => assignEmployees(context, params.id, body.employeeIds),
-  });
-
-  api.post('/companies/:companyId/projects/:id/unassign', {
-    config: { access: { projects: 'write' } },
-    schema: {
-      params: recordParamsSchema,
-      body: assignmentSchema,
-      response: { 200: projectSchema },
-    },
-    handler: ({ context, params, body }) => unassignEmployees(context, params.id, body.employeeIds),
-  });
+  registerAssignmentRoutes(api);
 }

@@ -70,6 +70,8 @@ export function createCellParsers(
     dailyWage: (cell) => parseAmountCell(cell, usesDecimalComma),
     hireDate: parseDateCell,
     clabe: parseClabeCell,
+    phone: parseIdentifierCell,
+    position: parseTextCell,
     projectName: parseTextCell,
     plantName: parseTextCell,
     infonavitCredit: parseIdentifierCell,

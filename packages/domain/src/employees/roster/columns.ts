@@ -72,6 +72,13 @@ export const rosterColumns = {
     en: 'CLABE',
     aliases: ['Cuenta CLABE', 'CLABE interbancaria', 'Clave interbancaria', 'Cuenta interbancaria'],
   },
+  phone: {
+    es: 'Celular',
+    en: 'Phone',
+    aliases: ['Teléfono celular', 'Tel. celular', 'No. de celular', 'Mobile', 'Cell phone'],
+    fallbacks: ['Teléfono', 'Tel.', 'No. de teléfono', 'WhatsApp', 'Phone number'],
+  },
+  position: { es: 'Puesto', en: 'Position', fallbacks: ['Job title'] },
   projectName: { es: 'Proyecto', en: 'Project' },
   plantName: { es: 'Planta', en: 'Plant' },
   infonavitCredit: {

@@ -16,6 +16,12 @@ const EXTRA_CELLS_ERROR = {
   detail: 'has more cells than the header; quote the value that contains the separator',
 };
 
+/** No pay depends on a phone, so a wrong one does not stop the file. */
+const PHONE_WARNING = {
+  code: 'PHONE_NOT_IMPORTED',
+  detail: 'is not a phone number, and is not imported',
+};
+
 /** Also returns the valid fields of an invalid row, so that one preview finds all of its errors. */
 function validateFields(input: object): { values: RosterValues; errors?: FieldErrors } {
   const { value, errors } = validateInput(rowSchema, input);
@@ -52,8 +58,10 @@ export function createRowParser(
     }
 
     const { rowNumber } = row;
-    const errors = listFieldIssues<RosterField>(rowNumber, { ...cellErrors, ...schemaErrors });
+    const { phone: phoneError, ...fieldErrors } = { ...cellErrors, ...schemaErrors };
+    const warnings: FieldErrors = phoneError ? { phone: PHONE_WARNING } : {};
+    const errors = listFieldIssues<RosterField>(rowNumber, fieldErrors);
     if (row.hasExtraCells) errors.unshift({ ...EXTRA_CELLS_ERROR, rowNumber });
-    return { rowNumber, values, isNameSplit: !hasSurnameColumn.maternal, errors };
+    return { rowNumber, values, isNameSplit: !hasSurnameColumn.maternal, errors, warnings };
   };
 }

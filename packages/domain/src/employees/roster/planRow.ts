@@ -2,6 +2,7 @@ import type { LocalDate } from '../../calendar';
 import type { FieldErrors } from '../../errors';
 import { listFieldIssues } from '../../spreadsheets/table';
 import { validateInput } from '../../validation';
+import { checkHireDate, clampToEmployment } from '../employment';
 import { infonavitCreditSchema } from '../infonavitCredit';
 import { newEmployeeSchema, type EmployeeChanges, type NewEmployee } from '../schemas';
 import { getCurrentWageDate } from '../wages';
@@ -22,6 +23,8 @@ export interface EmployeeUpdate extends EmployeeChanges {
   id: string;
   /** The first day of `dailyWage`. */
   wageValidFrom: LocalDate;
+  /** The first day in `projectId`. */
+  projectValidFrom: LocalDate;
 }
 
 /** What the import does with one row. With no errors, `newEmployee` or `update`, it is unchanged. */
@@ -55,10 +58,15 @@ function planUpdate(
 ): PlannedWrite {
   if (Object.keys(changes).length === 0) return {};
   const updatedEmployee = { ...employee, ...changes };
-  const wageValidFrom = getCurrentWageDate(updatedEmployee.hireDate, dates.wageValidFrom);
+  const { hireDate } = updatedEmployee;
+  const wageValidFrom = employee.dailyWage
+    ? getCurrentWageDate(hireDate, dates.wageValidFrom)
+    : hireDate;
+  const projectValidFrom = clampToEmployment(updatedEmployee, dates.today);
   return {
-    update: { ...changes, id: employee.id, wageValidFrom },
+    update: { ...changes, id: employee.id, wageValidFrom, projectValidFrom },
     errors: {
+      ...checkHireDate(updatedEmployee, employee.previousTerminationDate),
       ...validateInput(infonavitCreditSchema, updatedEmployee).errors,
       ...checkWageDate(changes, employee, wageValidFrom),
     },
@@ -97,6 +105,7 @@ export function createRowPlanner(
 
     const errors = [...row.errors, ...ruleErrors.filter(({ field }) => !hasCellError(row, field))];
     const warnings = listFieldIssues<RosterField>(rowNumber, {
+      ...row.warnings,
       ...checkTypos(changes),
       ...projectWarnings,
     });

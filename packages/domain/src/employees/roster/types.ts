@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../calendar';
+import type { FieldErrors } from '../../errors';
 import type { FieldIssue } from '../../spreadsheets/table';
 import type { EmployeeStatus } from '../directorySchemas';
 import type { EmployeeChanges, IdentityFields, ProfileFields } from '../schemas';
@@ -20,6 +21,7 @@ export interface RosterRow {
   /** The file has no column for some part of the name, so the parts are inferred. */
   isNameSplit: boolean;
   errors: RosterIssue[];
+  warnings: FieldErrors;
 }
 
 /** A saved employee. */
@@ -27,12 +29,16 @@ export interface RosterEmployee extends ProfileFields, IdentityFields {
   id: string;
   name: string;
   status: EmployeeStatus;
+  terminationDate: LocalDate | null;
+  /** The last day of the employment before the latest. */
+  previousTerminationDate: LocalDate | null;
+  projectId: string | null;
   projectName: string | null;
   plantName: string | null;
-  /** The wage today. */
-  dailyWage: string;
+  /** The wage today. Null until onboarding enters one. */
+  dailyWage: string | null;
   /** The wage on the date from which the import changes wages. */
-  replacedDailyWage: string;
+  replacedDailyWage: string | null;
   /** Null if the wage has not changed since the hire date. */
   lastWageChangeDate: LocalDate | null;
 }

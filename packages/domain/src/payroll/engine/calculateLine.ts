@@ -32,7 +32,7 @@ export function calculateLine(rules: PeriodRules, input: LineInput): LineResult 
   const { entered } = input;
   const days = listEmployedDays(rules.days, input);
   const lastDay = days.at(-1);
-  if (!lastDay) throw new RangeError(`hireDate ${input.hireDate} is after the period`);
+  if (!lastDay) throw new RangeError('employments has no day in the period');
   const minimumWageDays = days.filter(({ terms }) => terms.isMinimumWage);
   const isMinimumWage = minimumWageDays.length === days.length;
   const underpaidDay = minimumWageDays.find(({ terms }) => terms.dailyWage.lt(terms.minimumWage));

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../calendar';
+import { findEmployment } from '../../employees/employment';
 import { Decimal } from '../../money';
 import { minimumWageNames } from '../parameters/schemas';
 import type { LineInput } from './lineInput';
@@ -17,6 +18,11 @@ interface WageTerms {
   sbc: Decimal;
 }
 
+interface ServiceDay extends PeriodDay {
+  /** Starts again at 1 with each employment. */
+  serviceYear: number;
+}
+
 export interface EmployedDay extends PeriodDay {
   terms: WageTerms;
   isAbsent: boolean;
@@ -27,23 +33,22 @@ export interface EmployedDay extends PeriodDay {
 
 function getDailyWage({ wages }: LineInput, date: LocalDate): string {
   const wage = wages.find(({ validFrom }) => validFrom <= date) ?? wages.at(-1);
-  if (!wage) throw new RangeError('wages is empty');
-  return wage.dailyWage;
+  return wage?.dailyWage ?? '0';
 }
 
-function getWageTerms(input: LineInput, { date, parameters: { values } }: PeriodDay): WageTerms {
+function getWageTerms(input: LineInput, { date, serviceYear, parameters }: ServiceDay): WageTerms {
+  const { values } = parameters;
   const dailyWage = new Decimal(getDailyWage(input, date));
   const minimumWage = values[minimumWageNames[input.wageZone]];
-  const serviceYear = getServiceYear(input.hireDate, date);
   const sbc = calculateSbc(dailyWage, serviceYear, { minimumWage, uma: values.uma });
   return { dailyWage, minimumWage, isMinimumWage: dailyWage.lte(minimumWage), sbc };
 }
 
-function hasSameWageTerms(input: LineInput, first: PeriodDay, second: PeriodDay): boolean {
+function hasSameWageTerms(input: LineInput, first: ServiceDay, second: ServiceDay): boolean {
   return (
     first.parameters === second.parameters &&
     getDailyWage(input, first.date) === getDailyWage(input, second.date) &&
-    getServiceYear(input.hireDate, first.date) === getServiceYear(input.hireDate, second.date)
+    first.serviceYear === second.serviceYear
   );
 }
 
@@ -52,9 +57,17 @@ function countMonthToDateAbsences({ absenceDates }: LineInput, date: LocalDate):
   return absenceDates.filter((absence) => absence.startsWith(month) && absence <= date).length;
 }
 
-/** The days of the period from the hire date on, each with its wage, SBC and attendance. */
+function listServiceDays(periodDays: PeriodDay[], { employments }: LineInput): ServiceDay[] {
+  return periodDays.flatMap(({ date, bimester, parameters }) => {
+    const employment = findEmployment(employments, date);
+    if (!employment) return [];
+    return { date, bimester, parameters, serviceYear: getServiceYear(employment.hireDate, date) };
+  });
+}
+
+/** The days of the period that are in an employment, each with its wage, SBC and attendance. */
 export function listEmployedDays(periodDays: PeriodDay[], input: LineInput): EmployedDay[] {
-  const days = periodDays.filter(({ date }) => date >= input.hireDate);
+  const days = listServiceDays(periodDays, input);
   const segments = splitIntoSegments(days, (first, day) => hasSameWageTerms(input, first, day));
   return segments.flatMap((segment) => {
     const terms = getWageTerms(input, segment[0]);

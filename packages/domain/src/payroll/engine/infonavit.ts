@@ -71,7 +71,9 @@ function calculateExcessOverCap(
   const cappedDays = creditDays.filter(isMinimumWageDay);
   if (cappedDays.length === 0) return ZERO;
 
-  const pay = gross.times(sumWages(days.filter(isMinimumWageDay))).dividedBy(sumWages(days));
+  const pay = gross.isZero()
+    ? ZERO
+    : gross.times(sumWages(days.filter(isMinimumWageDay))).dividedBy(sumWages(days));
   const cap = roundMoney(applyPercent(pay, MINIMUM_WAGE_CAP_PERCENT));
   return calculateExcess(calculatePayment(cappedDays), cap);
 }

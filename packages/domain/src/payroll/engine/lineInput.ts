@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../calendar';
+import type { Employment } from '../../employees/employment';
 import type { WithholdingNotice } from '../../employees/infonavitCredit';
 import type { WageZone } from '../../projects/plantSchemas';
 import type { EnteredValues } from '../lineSchemas';
@@ -31,10 +32,10 @@ export const EMPTY_MONTH: MonthToDate = {
   netSubsidyApplied: '0',
 };
 
-/** What the engine needs to know about one employee, who is hired by the period's last day. */
+/** What the engine needs to know about one employee, who is employed on a day of the period. */
 export interface LineInput {
-  hireDate: LocalDate;
-  /** Latest first. The earliest also applies before its date. */
+  employments: Employment[];
+  /** Latest first. The earliest also applies before its date. Without any, the wage is zero. */
   wages: DatedWage[];
   wageZone: WageZone;
   workDaysPerWeek: number;

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../calendar';
+import { findEmployment } from '../../employees/employment';
 import { Decimal, roundMoney } from '../../money';
-import { getPeriodLength } from '../frequency';
+import { getPeriodLength, type DateRange } from '../frequency';
 import type { ResolvedParameters } from '../parameters/validity';
 import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth } from '../payCalendar';
 import type { PeriodDates } from '../periodSchemas';
@@ -16,7 +17,8 @@ export interface SubsidyRule {
   monthlyAmount: Decimal;
   periodAmount: Decimal;
   isLastPaymentOfMonth: boolean;
-  earlierPeriodEnds: LocalDate[];
+  periodEnd: LocalDate;
+  earlierPeriods: DateRange[];
 }
 
 export interface Subsidy {
@@ -44,7 +46,8 @@ export function getSubsidyRule({ values }: ResolvedParameters, period: PeriodDat
     monthlyAmount,
     periodAmount: prorateMonthlyAmount(monthlyAmount, taxDays),
     isLastPaymentOfMonth: isLastPaymentOfMonth(period),
-    earlierPeriodEnds: listEarlierPeriodsOfMonth(period).map(({ end }) => end),
+    periodEnd: period.end,
+    earlierPeriods: listEarlierPeriodsOfMonth(period),
   };
 }
 
@@ -80,10 +83,19 @@ function calculateMonthEndSubsidy(
   return { subsidy, subsidyReversed: ZERO };
 }
 
-/** False if an earlier payment has no line, as in the month in which a company starts here. */
-function isMonthIncomeKnown(rule: SubsidyRule, { hireDate, monthToDate }: LineInput): boolean {
-  if (!rule.isLastPaymentOfMonth) return false;
-  const earlierPaymentCount = rule.earlierPeriodEnds.filter((end) => end >= hireDate).length;
+/**
+ * True on the month's last payment and on an employee's final one, unless an earlier payment has no
+ * line, as in the month in which a company starts here.
+ */
+function isMonthIncomeKnown(rule: SubsidyRule, { employments, monthToDate }: LineInput): boolean {
+  const isFinalPayment = employments.every(
+    ({ terminationDate }) => terminationDate !== null && terminationDate <= rule.periodEnd,
+  );
+  if (!rule.isLastPaymentOfMonth && !isFinalPayment) return false;
+
+  const earlierPaymentCount = rule.earlierPeriods.filter(({ start, end }) =>
+    findEmployment(employments, start, end),
+  ).length;
   return rule.taxDays.times(earlierPaymentCount).lte(monthToDate.taxDays);
 }
 

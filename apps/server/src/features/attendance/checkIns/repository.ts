@@ -13,7 +13,8 @@ import { matchVisibleEmployees } from '../access';
 
 export interface CheckInTarget
   extends Geofence, Pick<CheckIn, 'employeeId' | 'shiftId' | 'plantId'> {
-  employeeStatus: string;
+  /** Whether the work date is after the employee's termination. */
+  isTerminated: boolean;
 }
 
 /** Undefined if the caller has no shift at `at`, and `plantId` is not a plant of the company. */

@@ -17,11 +17,11 @@ import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } fro
 
 function findRuleError(
   checkIn: CheckIn,
-  { employeeStatus, radiusM }: CheckInTarget,
+  { isTerminated, radiusM }: CheckInTarget,
   now: Date,
 ): ProblemError | undefined {
-  if (employeeStatus === 'terminated') {
-    const detail = `employee ${checkIn.employeeId} has status terminated`;
+  if (isTerminated) {
+    const detail = `employee ${checkIn.employeeId} was terminated before ${checkIn.at}`;
     return new BusinessRuleError('CHECK_IN_BY_TERMINATED', detail);
   }
   const timeError = findTimeError(checkIn.at, now);

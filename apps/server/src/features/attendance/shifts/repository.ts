@@ -5,7 +5,7 @@ import { hasChanges } from '../../../database/changes';
 import type { CompanyContext } from '../../../database/context';
 import type { Employees } from '../../../database/schema.generated';
 
-export type Employment = Pick<Selectable<Employees>, 'name' | 'status' | 'hireDate'>;
+export type Employment = Pick<Selectable<Employees>, 'name' | 'hireDate' | 'terminationDate'>;
 
 /** Serializes the company's writes to shifts and adjustments, and waits for check-ins in flight. */
 export async function lockSchedule({ db, companyId }: CompanyContext): Promise<void> {
@@ -27,7 +27,7 @@ export function listEmployments(
 ): Promise<Employment[]> {
   return context.db
     .selectFrom('employees')
-    .select(['name', 'status', 'hireDate'])
+    .select(['name', 'hireDate', 'terminationDate'])
     .where('companyId', '=', context.companyId)
     .where(sql<boolean>`id = any (${employeeIds})`)
     .execute();
@@ -43,7 +43,7 @@ export async function insertShift(
     .execute();
 }
 
-/** Skips days before `hireDate` and shifts that already exist. Returns the inserted row count. */
+/** Skips days outside the employment and shifts that already exist. Returns the inserted row count. */
 export async function insertScheduledShifts(
   { db, companyId }: CompanyContext,
   { plantId, employeeIds, start, end }: Schedule,
@@ -55,7 +55,8 @@ export async function insertScheduledShifts(
     from (
       select id as employee_id, date
       from employees, unnest(${dates}::date[]) as date
-      where company_id = ${companyId} and id = any (${employeeIds}) and date >= hire_date
+      where company_id = ${companyId} and id = any (${employeeIds})
+        and date between hire_date and coalesce(termination_date, 'infinity')
       except
       select employee_id, date
       from shifts

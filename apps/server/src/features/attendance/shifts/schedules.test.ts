@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAttendanceFixture } from '../../../../test/factories/attendance';
-import { createEmployee } from '../../../../test/factories/employees';
-import { queryAsSystem } from '../../../../test/sql';
+import { createEmployee, terminateEmployee } from '../../../../test/factories/employees';
 
 /** Monday January 18 to Sunday January 24. */
 function sendSchedule({ company, plant, employee }, fields = {}) {
@@ -80,10 +79,18 @@ describe('POST /shift-schedules', () => {
     expect(response.body.errors).toMatchObject({ employeeIds: { code: 'NOT_FOUND' } });
   });
 
+  it('skips the days after a scheduled termination', async () => {
+    const fixture = await createAttendanceFixture();
+    await terminateEmployee(fixture.company, fixture.employee, '2027-01-20');
+
+    const response = await sendSchedule(fixture);
+
+    expect(response.body).toEqual({ createdCount: 3, skippedCount: 4 });
+  });
+
   it('rejects a terminated employee by name', async () => {
     const fixture = await createAttendanceFixture();
-    const { id, name } = fixture.employee;
-    await queryAsSystem(`update employees set status = 'terminated' where id = $1`, [id]);
+    const { name } = await terminateEmployee(fixture.company, fixture.employee, '2027-01-12');
 
     const response = await sendSchedule(fixture);
 

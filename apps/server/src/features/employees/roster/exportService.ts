@@ -3,6 +3,7 @@ import { rosterColumns, type RosterField } from '@workforce/domain/employees/ros
 import type { RosterExportQuery } from '@workforce/domain/employees/roster/schemas';
 import type { RosterEmployee } from '@workforce/domain/employees/roster/types';
 import type { Language } from '@workforce/domain/language';
+import { formatPhone } from '@workforce/domain/phones';
 import type { CompanyContext } from '../../../database/context';
 import { mapInBatches } from '../../../spreadsheets/batches';
 import type { OutputColumn } from '../../../spreadsheets/outputSheet';
@@ -27,6 +28,8 @@ const exportColumns: ExportColumn[] = [
   { field: 'dailyWage', type: 'amount', width: 14 },
   { field: 'hireDate', type: 'date', width: 17 },
   { field: 'clabe', type: 'identifier', width: 22 },
+  { field: 'phone', type: 'text', width: 16 },
+  { field: 'position', type: 'text', width: 22 },
   { field: 'projectName', type: 'text', width: 24 },
   { field: 'plantName', type: 'text', width: 20 },
   { field: 'infonavitCredit', type: 'identifier', width: 19 },
@@ -36,12 +39,14 @@ const exportColumns: ExportColumn[] = [
   { field: 'workDaysPerWeek', type: 'number', width: 19 },
   { field: 'appliesSubsidy', type: 'text', width: 16 },
   { field: 'status', type: 'text', width: 12 },
+  { field: 'terminationDate', type: 'date', width: 17 },
 ];
 
 function formatRow(employee: RosterEmployee, language: Language): (string | null)[] {
   return exportColumns.map(({ field }) => {
     const value = employee[field];
     if (value === null) return null;
+    if (field === 'phone') return formatPhone(String(value));
     return getChoiceLabel(field, value, language) ?? String(value);
   });
 }

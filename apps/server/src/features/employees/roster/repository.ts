@@ -17,7 +17,7 @@ export async function listRosterEmployees(
 ): Promise<RosterEmployee[]> {
   const { rows } = await sql<RosterEmployee>`
     select identities.*, employee_number, employees.name, given_names, paternal_surname,
-      maternal_surname, hire_date, status, project_id,
+      maternal_surname, phone, position, hire_date, termination_date, status, project_id,
       projects.name as project_name, plants.name as plant_name,
       (
         select daily_wage
@@ -31,7 +31,11 @@ export async function listRosterEmployees(
         select max(valid_from) from employee_wages
         where (company_id, employee_id) = (employees.company_id, employees.id)
           and valid_from > hire_date
-      ) as last_wage_change_date
+      ) as last_wage_change_date,
+      (
+        select max(termination_date) from past_employments
+        where (company_id, employee_id) = (employees.company_id, employees.id)
+      ) as previous_termination_date
     from employees
     -- The limit forces one index lookup for each employee. Until the next ANALYZE, the planner
     -- expects one row in a new company, and runs a plain join in quadratic time.

@@ -1,9 +1,11 @@
 import type { LocalDate } from '@workforce/domain/calendar';
+import { hasConfidentialFields } from '@workforce/domain/employees/schemas';
 import type { Wage, WageFields } from '@workforce/domain/employees/wages';
 import { BusinessRuleError, NotFoundError, ValidationError } from '@workforce/domain/errors';
 import type { Page, PageQuery } from '@workforce/domain/pagination';
 import type { CompanyContext } from '../../../database/context';
 import { lockEmployee } from '../repository';
+import { getEmployee } from '../service';
 import { deleteWage, listWageDates, listWages, upsertWage } from './repository';
 
 export async function getWageHistory(
@@ -12,8 +14,10 @@ export async function getWageHistory(
   pageQuery: PageQuery,
 ): Promise<Page<Wage>> {
   const page = await listWages(context, employeeId, pageQuery);
-  // Every employee has a wage, so an empty history is one that the user may not read.
-  if (page.items.length === 0 && !pageQuery.cursor) throw new NotFoundError('employee', employeeId);
+  // Row-level security also empties a history that the user may not read.
+  if (page.items.length === 0 && !hasConfidentialFields(await getEmployee(context, employeeId))) {
+    throw new NotFoundError('employee', employeeId);
+  }
   return page;
 }
 

@@ -19,9 +19,9 @@ export type LineHeader = Omit<PayrollLine, keyof LineAmounts> & { searchText: st
 
 export interface EmployeeRow extends Pick<
   LineInput,
-  'wages' | 'workDaysPerWeek' | 'appliesSubsidy'
+  'employments' | 'wages' | 'workDaysPerWeek' | 'appliesSubsidy'
 > {
-  header: LineHeader;
+  header: Omit<LineHeader, 'hireDate'>;
   projectWageZone: WageZone | null;
   notices: WithholdingNotice[] | null;
 }
@@ -34,8 +34,21 @@ function selectEmployeeRows(scope: InputScope): RawBuilder<EmployeeRow> {
       json_build_object(
         'id', get_payroll_line_id(${period.id}, employees.id), 'periodId', ${period.id}::uuid,
         'employeeId', employees.id, 'employeeName', name, 'employeeNumber', employee_number,
-        'searchText', search_text, 'hireDate', hire_date, 'curp', curp, 'rfc', rfc, 'nss', nss
+        'searchText', search_text, 'curp', curp, 'rfc', rfc, 'nss', nss
       ) as header,
+      (
+        select json_agg(
+          json_build_object('hireDate', hire_date, 'terminationDate', termination_date)
+          order by hire_date desc
+        )
+        from (
+          select employees.hire_date, employees.termination_date
+          union all
+          select hire_date, termination_date
+          from past_employments
+          where company_id = employees.company_id and employee_id = employees.id
+        ) as employments
+      ) as employments,
       work_days_per_week,
       applies_subsidy,
       case when infonavit_credit_type is not null then jsonb_build_object(
@@ -44,10 +57,10 @@ function selectEmployeeRows(scope: InputScope): RawBuilder<EmployeeRow> {
         'startDate', infonavit_start_date
       ) || earlier_infonavit_notices end as notices,
       (
-        select json_agg(
+        select coalesce(json_agg(
           json_build_object('validFrom', valid_from, 'dailyWage', daily_wage::text)
           order by valid_from desc
-        )
+        ), '[]')
         from employee_wages
         where company_id = employees.company_id and employee_id = employees.id
       ) as wages,
@@ -55,7 +68,11 @@ function selectEmployeeRows(scope: InputScope): RawBuilder<EmployeeRow> {
         select wage_zone
         from projects
         join plants on plants.company_id = projects.company_id and plants.id = plant_id
-        where projects.company_id = employees.company_id and projects.id = employees.project_id
+        where projects.company_id = employees.company_id and projects.id = (
+          select project_id from get_assignment_on_date(
+            employees.company_id, employees.id, least(${period.end}, employees.termination_date)
+          )
+        )
       ) as project_wage_zone
     from employees, lateral (
       select * from employee_identities

@@ -1,3 +1,4 @@
+import { findEmployment } from '@workforce/domain/employees/employment';
 import { EMPTY_MONTH, type LineInput } from '@workforce/domain/payroll/engine/lineInput';
 import type { CompanyContext } from '../../../../database/context';
 import { findAbsenceDates } from './attendanceRepository';
@@ -24,21 +25,25 @@ export async function* readInputBatches(
   const precedingAmounts = await findPrecedingAmounts(context, scope);
   const enteredValues = await findEnteredValues(context, scope);
 
-  function createInputRow({ header, notices, ...employee }: EmployeeRow): InputRow {
-    const { employeeId, hireDate } = header;
+  function createInputRow({ header, employments, notices, ...employee }: EmployeeRow): InputRow {
+    const { employeeId } = header;
+    const employment = findEmployment(employments, scope.period.start, scope.period.end);
+    if (!employment) throw new RangeError(`employee ${employeeId} has no day in the period`);
+
     const preceding = precedingAmounts.get(employeeId);
     const input: LineInput = {
-      hireDate,
+      employments,
       wages: employee.wages,
       wageZone: shiftZones.get(employeeId) ?? employee.projectWageZone ?? defaultZone,
       workDaysPerWeek: employee.workDaysPerWeek,
       appliesSubsidy: employee.appliesSubsidy,
       credit: notices && { notices, insuredBimesters: preceding?.insuredBimesters?.flat() ?? [] },
-      absenceDates: absenceDates.get(employeeId)?.filter((date) => date >= hireDate) ?? [],
+      absenceDates:
+        absenceDates.get(employeeId)?.filter((date) => findEmployment(employments, date)) ?? [],
       monthToDate: preceding?.monthToDate ?? EMPTY_MONTH,
       entered: enteredValues.get(employeeId) ?? NO_ENTERED_VALUES,
     };
-    return { header, input };
+    return { header: { ...header, hireDate: employment.hireDate }, input };
   }
 
   for await (const rows of readEmployeeBatches(context, scope)) yield rows.map(createInputRow);

@@ -12,10 +12,15 @@ export function isInScope({ employeeIds }: InputScope, column = 'employeeId'): E
 }
 
 /** True for the rows of `employees` that get a line in `period`. */
-export function isEmployedInPeriod(period: PayrollPeriod): Expression<boolean> {
+export function isEmployedInPeriod({ companyId, start, end }: PayrollPeriod): Expression<boolean> {
   return sql`(
-    employees.company_id = ${period.companyId}
-    and employees.hire_date <= ${period.end}
-    and employees.status <> 'terminated'
+    employees.company_id = ${companyId}
+    and (
+      employees.hire_date <= ${end} and (employees.termination_date < ${start}) is not true
+      or employees.id in (
+        select employee_id from past_employments
+        where company_id = ${companyId} and hire_date <= ${end} and termination_date >= ${start}
+      )
+    )
   )`;
 }
