@@ -7,6 +7,7 @@ import * as dashboard from '../features/dashboard/translations';
 import * as contracts from '../features/employees/contracts/translations';
 import * as documents from '../features/employees/documents/translations';
 import * as onboarding from '../features/employees/onboarding/translations';
+import * as employment from '../features/employees/employment/translations';
 import * as roster from '../features/employees/roster/translations';
 import * as employees from '../features/employees/translations';
 import * as files from '../features/files/translations';
@@ -30,6 +31,7 @@ const translationFiles = {
   documents,
   employees,
   files,
+  employment,
   members,
   onboarding,
   payroll,

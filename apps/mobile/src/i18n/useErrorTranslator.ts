@@ -1,7 +1,9 @@
+import { dateSchema } from '@workforce/domain/calendar';
 import { ProblemError, type ErrorDescription } from '@workforce/domain/errors';
 import { useTranslation } from 'react-i18next';
 import { NetworkError } from '../api/client';
 import { translationFileNames } from './resources';
+import { useFormatter } from './useFormatter';
 
 interface ErrorTranslator {
   /** Finds `code` under `errors` in any translation file, and interpolates its parameters. */
@@ -11,13 +13,21 @@ interface ErrorTranslator {
 
 export function useErrorTranslator(): ErrorTranslator {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
 
   function translateCode({
     code,
     parameters,
   }: Pick<ErrorDescription, 'code' | 'parameters'>): string {
     const keys = translationFileNames.map((name) => `${name}.errors.${code}`);
-    return t(keys, { replace: parameters, defaultValue: t('common.errors.UNKNOWN') });
+    const values = Object.entries(parameters ?? {}).map(([name, value]) => {
+      const date = dateSchema.safeParse(value).data;
+      return [name, date ? formatDate(date) : value];
+    });
+    return t(keys, {
+      replace: Object.fromEntries(values),
+      defaultValue: t('common.errors.UNKNOWN'),
+    });
   }
 
   function translateError(error: unknown): string {

@@ -11,6 +11,8 @@ import type {
   EmployeeProfile,
   NewEmployeeInput,
 } from '@workforce/domain/employees/schemas';
+import type { SbcResponse } from '@workforce/domain/employees/sbcSchemas';
+import type { Payslip } from '@workforce/domain/portal/schemas';
 import { getData } from '../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../api/pagedQuery';
 import { useCompanyApi } from '../companies/companyContext';
@@ -50,6 +52,34 @@ export function useEmployee(id: string): UseQueryResult<Employee | EmployeeProfi
     queryFn: () =>
       getData(
         api.GET('/companies/{companyId}/employees/{id}', { params: { path: { companyId, id } } }),
+      ),
+  });
+}
+
+export function useSbc(id: string): UseQueryResult<SbcResponse> {
+  const { api, companyId } = useCompanyApi();
+  return useQuery({
+    queryKey: [companyId, 'employees', id, 'sbc'],
+    meta: { entities: ['employees', 'employee_wages', 'plants', 'payroll_parameters'] },
+    queryFn: () =>
+      getData(
+        api.GET('/companies/{companyId}/employees/{id}/sbc', {
+          params: { path: { companyId, id } },
+        }),
+      ),
+  });
+}
+
+export function useEmployeePayslips(id: string): PagedQuery<Payslip> {
+  const { api, companyId } = useCompanyApi();
+  return usePagedQuery({
+    queryKey: [companyId, 'employees', id, 'payslips'],
+    meta: { entities: ['payroll_periods'] },
+    fetchPage: (cursor) =>
+      getData(
+        api.GET('/companies/{companyId}/employees/{id}/payslips', {
+          params: { path: { companyId, id }, query: { cursor } },
+        }),
       ),
   });
 }

@@ -2,6 +2,8 @@ import type { Employee, EmployeeProfile } from '@workforce/domain/employees/sche
 import type { Wage } from '@workforce/domain/employees/wages';
 import { EmployeeScreen } from './detail/EmployeeScreen';
 import { EmployeeInvitationScreen } from './EmployeeInvitationScreen';
+import { RehireFormScreen } from './employment/RehireFormScreen';
+import { TerminationFormScreen } from './employment/TerminationFormScreen';
 import { EmployeeFormScreen } from './form/EmployeeFormScreen';
 import { WageFormScreen } from './wages/WageFormScreen';
 import { WageHistoryScreen } from './wages/WageHistoryScreen';
@@ -11,6 +13,8 @@ declare module '../../navigation/screenParams' {
     Employee: { employeeId: string };
     EmployeeForm: { employee?: Employee };
     EmployeeInvitation: { employee: EmployeeProfile };
+    RehireForm: { employee: Employee };
+    TerminationForm: { employee: Employee };
     WageForm: { employeeId: string; wage?: Wage };
     WageHistory: { employeeId: string };
   }
@@ -20,6 +24,8 @@ export const employeeScreens = {
   Employee: EmployeeScreen,
   EmployeeForm: EmployeeFormScreen,
   EmployeeInvitation: EmployeeInvitationScreen,
+  RehireForm: RehireFormScreen,
+  TerminationForm: TerminationFormScreen,
   WageForm: WageFormScreen,
   WageHistory: WageHistoryScreen,
 };

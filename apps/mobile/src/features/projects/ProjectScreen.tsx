@@ -6,9 +6,10 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/layout/Screen';
 import { getVisibleData, QueryView } from '../../ui/query/QueryView';
 import { useHasAccess } from '../companies/companyContext';
-import { AssignmentSheet } from './AssignmentSheet';
+import { AssignmentSheet } from './assignments/AssignmentSheet';
+import type { AssignmentAction } from './assignments/queries';
 import { ProjectEmployeeList } from './ProjectEmployeeList';
-import { useProject, type AssignmentAction } from './queries';
+import { useProject } from './queries';
 
 export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): ReactNode {
   const { t } = useTranslation();

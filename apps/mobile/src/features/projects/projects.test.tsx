@@ -7,7 +7,6 @@ import {
   fillField,
   openSection,
   pressButton,
-  pressDialogButton,
   pressOption,
   pressText,
 } from '../../../test/interactions';
@@ -54,8 +53,8 @@ it('assigns more employees than one page holds, with projects: write alone', asy
   await pressButton('Assign employees');
   await pressButton('Select all');
   await screen.findByText('51 selected');
+  await pressButton('Continue');
   await pressButton('Assign');
-  await pressDialogButton('Assign');
 
   expect(await screen.findByText('51')).toBeVisible();
 });
@@ -72,8 +71,8 @@ it('selects only the employees that match the filter', async () => {
   await pressButton('Project');
   await pressOption(/Pintura/);
   await pressButton('Select all');
+  await pressButton('Continue');
   await pressButton('Assign');
-  await pressDialogButton('Assign');
 
   await waitFor(async () =>
     expect(await listAssignedNames(company, project)).toEqual(['Ana Ruiz']),
@@ -90,8 +89,8 @@ it('removes the chosen employees from the project', async () => {
 
   await pressButton('Remove employees');
   fireEvent.press(await screen.findByRole('checkbox', { name: /Ana Ruiz/ }));
+  await pressButton('Continue');
   await pressButton('Remove from project');
-  await pressDialogButton('Remove from project');
 
   await waitFor(() => expect(screen.queryAllByText('Ana Ruiz')).toHaveLength(0));
   expect(await listAssignedNames(company, project)).toEqual(['Beto Luna']);

@@ -15,8 +15,6 @@ import { getData } from '../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../api/pagedQuery';
 import { useCompanyApi } from '../companies/companyContext';
 
-export type AssignmentAction = 'assign' | 'unassign';
-
 const entities: Entity[] = ['projects', 'plants', 'employees'];
 
 export function useProjects({
@@ -74,22 +72,6 @@ export function useUpdateProject(): UseMutationResult<
         api.PATCH('/companies/{companyId}/projects/{id}', {
           params: { path: { companyId, id } },
           body,
-        }),
-      ),
-  });
-}
-
-export function useChangeAssignments(
-  projectId: string,
-  action: AssignmentAction,
-): UseMutationResult<Project, Error, string[]> {
-  const { api, companyId } = useCompanyApi();
-  return useMutation({
-    mutationFn: (employeeIds) =>
-      getData(
-        api.POST(`/companies/{companyId}/projects/{id}/${action}`, {
-          params: { path: { companyId, id: projectId } },
-          body: { employeeIds },
         }),
       ),
   });

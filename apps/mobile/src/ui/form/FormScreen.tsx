@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { useFeedback } from '../feedback/feedbackContext';
+import { useFeedback, type Confirmation } from '../feedback/feedbackContext';
 import { Screen } from '../layout/Screen';
 import { Notice } from '../Notice';
 import { FormContent } from './FormContent';
@@ -18,6 +18,10 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   submitLabel?: string;
   /** Disables the submit button, for a user whose level is `read`. */
   isReadOnly?: boolean;
+  /** Shown above the submit button. */
+  footerNotice?: ReactNode;
+  /** For a write that cannot be undone. It is asked once the values are valid. */
+  getConfirmation?: (values: Output) => Confirmation;
   /** When it resolves, the screen closes, unless `onSubmit` has navigated elsewhere. */
   onSubmit: (values: Output) => Promise<unknown>;
   children: ReactNode;
@@ -30,6 +34,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   submitLabel,
   isReadOnly = false,
+  footerNotice,
+  getConfirmation,
   onSubmit,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
@@ -39,6 +45,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
 
   const submitForm = useSubmit(form, async (values) => {
+    if (getConfirmation && !(await requestConfirmation(getConfirmation(values)))) return;
     await onSubmit(values);
     if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
   });
@@ -63,6 +70,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       footer={
         <>
           <FormError form={form} />
+          {footerNotice}
           <Button
             label={submitLabel ?? t('common.save')}
             isDisabled={isReadOnly}

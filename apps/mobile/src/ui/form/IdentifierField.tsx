@@ -1,9 +1,6 @@
 import {
-  clabeSchema,
-  curpSchema,
+  identifierSchemas,
   isLikelyTypo,
-  nssSchema,
-  rfcSchema,
   type IdentifierKind,
 } from '@workforce/domain/identifiers';
 import type { ReactNode } from 'react';
@@ -11,8 +8,6 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from './field';
 import { TextField } from './TextField';
-
-const schemas = { rfc: rfcSchema, curp: curpSchema, nss: nssSchema, clabe: clabeSchema };
 
 interface IdentifierFieldProps<Input extends FieldValues, Output> extends FieldProps<
   Input,
@@ -29,7 +24,7 @@ export function IdentifierField<Input extends FieldValues, Output>({
 }: IdentifierFieldProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const text = useWatch({ control: fieldProps.form.control, name: fieldProps.name });
-  const identifier = schemas[kind].safeParse(text).data;
+  const identifier = identifierSchemas[kind].safeParse(text).data;
   return (
     <TextField
       {...fieldProps}

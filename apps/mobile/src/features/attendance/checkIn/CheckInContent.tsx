@@ -3,8 +3,11 @@ import {
   findNearestPlant,
   getNextCheckIn,
 } from '@workforce/domain/attendance/nextCheckIn';
+import { getLocalDate } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
+import { Notice } from '../../../ui/Notice';
 import { useCompany } from '../../companies/companyContext';
 import { useCurrentTime } from '../../../device/useCurrentTime';
 import { CheckInFooter } from './CheckInFooter';
@@ -25,9 +28,9 @@ export function CheckInContent({
   lastCheckIn,
   onRefresh,
 }: CheckInContentProps): ReactNode {
+  const { t } = useTranslation();
   const company = useCompany();
   const now = useCurrentTime();
-  const location = usePhoneLocation();
   const pendingCheckIns = useQueuedCheckIns().filter(
     ({ companyId, rejection }) => companyId === company.id && !rejection,
   );
@@ -35,6 +38,10 @@ export function CheckInContent({
   const lastEvent = pendingCheckIns.at(-1) ?? findLastEvent(shifts, lastCheckIn);
   const { kind, shift } = getNextCheckIn(shifts, lastEvent, now);
   const nextShift = shifts.find(({ startsAt }) => new Date(startsAt) > now);
+  // The last shift can end on the day after the termination date.
+  const workDate = shift?.date ?? getLocalDate(now, company.timeZone);
+  const isTerminated = company.terminationDate !== null && company.terminationDate < workDate;
+  const location = usePhoneLocation({ isEnabled: !isTerminated });
   const { position } = location;
   const plant =
     plants.find(({ id }) => id === shift?.plantId) ??
@@ -43,13 +50,14 @@ export function CheckInContent({
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
+        {isTerminated && <Notice tone="neutral" message={t('checkIn.terminated')} />}
         <RejectedCheckIns />
         <CheckInReceipt pendingCheckIns={pendingCheckIns} lastCheckIn={lastCheckIn} now={now} />
-        {plant && (
+        {plant && !isTerminated && (
           <PlantCard plant={plant} shift={shift} nextShift={nextShift} position={position} />
         )}
       </ScrollContent>
-      {plant && <CheckInFooter kind={kind} plant={plant} location={location} />}
+      {plant && !isTerminated && <CheckInFooter kind={kind} plant={plant} location={location} />}
     </>
   );
 }

@@ -3,6 +3,8 @@ export const en = {
   shift: 'Shift: {{shift}}',
   nextShift: 'Next shift: {{shift}}',
   noShift: 'No shift scheduled. You can still check in.',
+  terminated:
+    'Your employment here has ended, so you cannot check in. Your payslips and documents stay available.',
   noPlants: 'You can check in once your company adds a plant.',
   map: 'Map with the check-in area and your position',
   useLocation: 'Use my location',
@@ -40,6 +42,8 @@ export const es: typeof en = {
   shift: 'Turno: {{shift}}',
   nextShift: 'Próximo turno: {{shift}}',
   noShift: 'Sin turno programado. Aun así puedes checar.',
+  terminated:
+    'Ya tienes baja en esta empresa y no puedes checar. Tus recibos y documentos siguen disponibles.',
   noPlants: 'Podrás checar cuando tu empresa agregue una planta.',
   map: 'Mapa con el área para checar y tu ubicación',
   useLocation: 'Usar mi ubicación',

@@ -19,7 +19,7 @@ export interface PhoneLocation extends LocationState {
 }
 
 /** Follows the position only while the user can see the screen, and forgets it afterwards. */
-export function usePhoneLocation(): PhoneLocation {
+export function usePhoneLocation({ isEnabled }: { isEnabled: boolean }): PhoneLocation {
   const { location } = useDevice();
   const isFocused = useIsFocused();
   const isCovered = useIsCovered();
@@ -29,7 +29,7 @@ export function usePhoneLocation(): PhoneLocation {
   const [hasDeclined, setHasDeclined] = useState(false);
 
   useEffect(() => {
-    if (!isVisible) return undefined;
+    if (!isEnabled || !isVisible) return undefined;
 
     let isCancelled = false;
     let stopTracking: Unsubscribe | undefined;
@@ -44,7 +44,7 @@ export function usePhoneLocation(): PhoneLocation {
       stopTracking?.();
       setState({});
     };
-  }, [location, isVisible, attemptCount, hasDeclined]);
+  }, [location, isEnabled, isVisible, attemptCount, hasDeclined]);
 
   function restartTracking(): void {
     setAttemptCount((count) => count + 1);

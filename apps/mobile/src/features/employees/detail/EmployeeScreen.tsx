@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/layout/Screen';
-import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { useEmployee } from '../queries';
 import { EmployeeSummary } from './EmployeeSummary';
-import { ProfileSections } from './ProfileSections';
+import { EmployeeTabs } from './EmployeeTabs';
 
 export function EmployeeScreen({ route, navigation }: ScreenProps<'Employee'>): ReactNode {
   const { t } = useTranslation();
@@ -34,10 +33,10 @@ export function EmployeeScreen({ route, navigation }: ScreenProps<'Employee'>): 
     >
       <QueryView query={query}>
         {(data) => (
-          <ScrollContent onRefresh={query.refetch}>
+          <>
             <EmployeeSummary employee={data} />
-            <ProfileSections employee={data} />
-          </ScrollContent>
+            <EmployeeTabs employee={data} />
+          </>
         )}
       </QueryView>
     </Screen>

@@ -12,7 +12,7 @@ export function EmployeeSummary({ employee }: { employee: DirectoryEntry }): Rea
   const { name, employeeNumber, status } = employee;
   return (
     <View style={styles.summary}>
-      <Avatar name={name} size={64} />
+      <Avatar name={name} size={48} />
       <View style={styles.texts}>
         <AppText role="heading" variant="title" selectable>
           {name}
@@ -27,7 +27,13 @@ export function EmployeeSummary({ employee }: { employee: DirectoryEntry }): Rea
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   texts: { flex: 1, gap: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -14,7 +14,8 @@ export function PaySection({ employee }: { employee: Employee }): ReactNode {
       <Row
         title={t('employees.fields.dailyWage')}
         subtitle={t('employees.wages.open')}
-        trailing={<MoneyText variant="title" amount={employee.dailyWage} />}
+        value={employee.dailyWage ? undefined : t('employees.missing')}
+        trailing={employee.dailyWage && <MoneyText variant="title" amount={employee.dailyWage} />}
         onPress={() => navigation.navigate('WageHistory', { employeeId: employee.id })}
       />
       <Row title={t('employees.fields.workDaysPerWeek')} value={String(employee.workDaysPerWeek)} />

@@ -3,13 +3,14 @@ import {
   employeeIdentifierKinds,
   type EmployeeFormValues,
 } from '@workforce/domain/employees/schemas';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNewRecordId } from '../../../device/hooks';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { FormScreen } from '../../../ui/form/FormScreen';
 import { getChangedFields } from '../../../ui/form/getChangedFields';
 import { IdentifierField } from '../../../ui/form/IdentifierField';
+import { SwitchRow } from '../../../ui/form/SwitchField';
 import { TextField } from '../../../ui/form/TextField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
@@ -17,6 +18,7 @@ import { useHasAccess } from '../../companies/companyContext';
 import { useToday } from '../../companies/useToday';
 import { useCreateEmployee, useUpdateEmployee } from '../queries';
 import { EmploymentFields } from './EmploymentFields';
+import { ExistingRecordNotice } from './ExistingRecordNotice';
 import { createEmptyValues, mapEmployeeToValues } from './formValues';
 import { InfonavitCreditFields } from './InfonavitCreditFields';
 
@@ -30,6 +32,7 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
   const newEmployeeId = useNewRecordId();
   const createEmployee = useCreateEmployee();
   const updateEmployee = useUpdateEmployee();
+  const [isOnboarding, setIsOnboarding] = useState(false);
   const form = useZodForm(
     employeeFormSchema,
     employee ? mapEmployeeToValues(employee) : createEmptyValues(today),
@@ -37,7 +40,7 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
 
   async function saveEmployee(values: EmployeeFormValues): Promise<void> {
     if (employee) {
-      const { employeeNumber, ...changes } = getChangedFields(
+      const { employeeNumber, dailyWage, ...changes } = getChangedFields(
         mapEmployeeToValues(employee),
         values,
       );
@@ -45,9 +48,15 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
         ...changes,
         id: employee.id,
         employeeNumber: employeeNumber ?? undefined,
+        dailyWage: dailyWage ?? undefined,
       });
     } else {
-      await createEmployee.mutateAsync({ id: newEmployeeId, ...values });
+      await createEmployee.mutateAsync({
+        ...values,
+        id: newEmployeeId,
+        dailyWage: values.dailyWage ?? '',
+        status: isOnboarding ? 'onboarding' : 'active',
+      });
       navigation.replace('Employee', { employeeId: newEmployeeId });
     }
   }
@@ -57,6 +66,7 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
       title={t(employee ? 'employees.edit' : 'employees.new')}
       form={form}
       isReadOnly={!canWrite}
+      footerNotice={<ExistingRecordNotice error={createEmployee.error ?? updateEmployee.error} />}
       onSubmit={saveEmployee}
     >
       <Section>
@@ -70,7 +80,23 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
             label={t(`employees.fields.${name}`)}
           />
         ))}
+        <TextField
+          form={form}
+          name="phone"
+          kind="phone"
+          isNullable
+          label={t('employees.fields.phone')}
+        />
       </Section>
+      {!employee && (
+        <Section footnote={t('employees.form.onboardingHint')}>
+          <SwitchRow
+            label={t('employees.form.onboarding')}
+            value={isOnboarding}
+            onChange={setIsOnboarding}
+          />
+        </Section>
+      )}
       <EmploymentFields form={form} employee={employee} />
       <Section title={t('employees.identifiers')} footnote={t('employees.form.identifiersHint')}>
         {employeeIdentifierKinds.map((kind) => (

@@ -2,11 +2,10 @@ import type { Employee } from '@workforce/domain/employees/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../ui/form/DateField';
-import { RecordField } from '../../../ui/form/RecordField';
 import { SwitchField } from '../../../ui/form/SwitchField';
 import { TextField } from '../../../ui/form/TextField';
 import { Section } from '../../../ui/layout/Section';
-import { ActiveProjectSheet } from '../../projects/ProjectSheet';
+import { ProjectField } from '../../projects/ProjectField';
 import type { EmployeeForm } from './formValues';
 
 interface EmploymentFieldsProps {
@@ -29,14 +28,8 @@ export function EmploymentFields({ form, employee }: EmploymentFieldsProps): Rea
           hint={employee ? undefined : t('employees.form.numberHint')}
         />
         <DateField form={form} name="hireDate" label={t('employees.fields.hireDate')} />
-        <RecordField
-          form={form}
-          name="projectId"
-          label={t('projects.project')}
-          Sheet={ActiveProjectSheet}
-          initialName={employee?.projectName}
-          nullLabel={t('employees.noProject')}
-        />
+        <TextField form={form} name="position" isNullable label={t('employees.fields.position')} />
+        <ProjectField form={form} name="projectId" initialName={employee?.projectName} />
       </Section>
       <Section title={t('employees.pay')}>
         <TextField
@@ -45,7 +38,8 @@ export function EmploymentFields({ form, employee }: EmploymentFieldsProps): Rea
           kind="decimal"
           unit="MXN"
           label={t('employees.fields.dailyWage')}
-          hint={employee && t('employees.form.wageHint')}
+          isNullable={employee?.dailyWage === null}
+          hint={employee?.dailyWage ? t('employees.form.wageHint') : undefined}
         />
         <TextField
           form={form}

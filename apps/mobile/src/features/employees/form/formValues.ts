@@ -13,6 +13,8 @@ export function createEmptyValues(hireDate: LocalDate): EmployeeFormValues {
     givenNames: '',
     paternalSurname: null,
     maternalSurname: null,
+    phone: null,
+    position: null,
     employeeNumber: null,
     hireDate,
     projectId: null,

@@ -2,7 +2,6 @@ import type { RowIssue } from '@workforce/domain/spreadsheets/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../../i18n/useErrorTranslator';
-import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
 import type { Tone } from '../../../ui/theme';
@@ -17,11 +16,8 @@ interface IssueSectionProps {
 
 function IssueRow({ issue, tone }: { issue: RowIssue; tone: Tone }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const { translateCode } = useErrorTranslator();
   const { code, row, column, value } = issue;
-  const parameters = { ...issue.parameters };
-  if (parameters.date) parameters.date = formatDate(String(parameters.date));
 
   // The file has no name for a column that it lacks.
   const hasColumn = column !== undefined && code !== 'MISSING_COLUMN';
@@ -33,7 +29,7 @@ function IssueRow({ issue, tone }: { issue: RowIssue; tone: Tone }): ReactNode {
       subtitle={value && `“${value}”`}
     >
       <AppText variant="secondary" tone={tone}>
-        {translateCode({ code, parameters })}
+        {translateCode(issue)}
       </AppText>
     </Row>
   );

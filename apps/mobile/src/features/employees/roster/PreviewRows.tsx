@@ -5,6 +5,7 @@ import type {
   PreviewField,
   PreviewRow,
 } from '@workforce/domain/employees/roster/schemas';
+import { formatPhone } from '@workforce/domain/phones';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter, useLanguage } from '../../../i18n/useFormatter';
@@ -24,6 +25,7 @@ function useValueFormatter(): (field: PreviewField, value: FieldValue | null) =>
   return (field, value) => {
     if (value === null) return t('roster.noValue');
     if (field === 'dailyWage') return formatMoney(String(value));
+    if (field === 'phone') return formatPhone(String(value));
     if (field === 'hireDate' || field === 'infonavitStartDate') return formatDate(String(value));
     return getChoiceLabel(field, value, language) ?? String(value);
   };

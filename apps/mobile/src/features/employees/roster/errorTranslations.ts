@@ -38,6 +38,7 @@ export const en = {
   UNKNOWN_EMPLOYEE:
     'No employee matches this row. Check the number, add a name and hire date, or remove the row.',
   LIKELY_TYPO: 'This looks like a typo. It is imported as it is.',
+  PHONE_NOT_IMPORTED: 'This is not a 10-digit phone. The row is imported without it.',
   PLANT_WITHOUT_PROJECT: 'The plant is saved only with a project. You can assign one later.',
 };
 
@@ -82,5 +83,6 @@ export const es: typeof en = {
   UNKNOWN_EMPLOYEE:
     'Ningún empleado coincide con esta fila. Revisa el número, agrega nombre y fecha de ingreso o quita la fila.',
   LIKELY_TYPO: 'Parece un error de captura. Se importa tal como está.',
+  PHONE_NOT_IMPORTED: 'No es un teléfono de 10 dígitos. La fila se importa sin él.',
   PLANT_WITHOUT_PROJECT: 'La planta solo se guarda con un proyecto. Puedes asignarlo después.',
 };

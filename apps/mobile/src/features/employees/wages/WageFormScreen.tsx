@@ -48,9 +48,9 @@ export function WageFormScreen({ route, navigation }: ScreenProps<'WageForm'>): 
           label={t('employees.fields.dailyWage')}
         />
         {wage ? (
-          <Row title={t('employees.wages.validFrom')} value={formatDate(wage.validFrom)} />
+          <Row title={t('employees.history.validFrom')} value={formatDate(wage.validFrom)} />
         ) : (
-          <DateField form={form} name="validFrom" label={t('employees.wages.validFrom')} />
+          <DateField form={form} name="validFrom" label={t('employees.history.validFrom')} />
         )}
       </Section>
       {wage && <RemoveWageButton wage={wage} onRemoved={navigation.goBack} />}

@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../../navigation/screenParams';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/layout/Section';
+import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
 import { getVisibleData } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
@@ -19,7 +20,7 @@ export function WageHistoryScreen({ route, navigation }: ScreenProps<'WageHistor
   const canWrite = useHasAccess({ employees: 'write' });
   const employee = getVisibleData(useEmployee(employeeId));
   const currentValidFrom =
-    employee && hasConfidentialFields(employee) ? employee.wageValidFrom : undefined;
+    employee && hasConfidentialFields(employee) ? employee.wageValidFrom : null;
 
   return (
     <Screen
@@ -34,8 +35,7 @@ export function WageHistoryScreen({ route, navigation }: ScreenProps<'WageHistor
     >
       <PagedList
         query={useWages(employeeId)}
-        // Every employee has a wage.
-        emptyState={null}
+        emptyState={<EmptyState icon="cash" title={t('employees.wages.empty')} />}
         header={
           employee && (
             <Section>

@@ -21,7 +21,11 @@ export function MinimumWageNotice({ line }: { line: PayrollLine }): ReactNode {
   return (
     <Notice
       tone="critical"
-      message={t('payroll.lines.belowMinimumWage', { amount: formatMoney(unmetMinimumWage) })}
+      message={
+        Number(line.dailyWage) === 0
+          ? t('payroll.lines.noWage')
+          : t('payroll.lines.belowMinimumWage', { amount: formatMoney(unmetMinimumWage) })
+      }
       action={canEditWage ? action : undefined}
     />
   );

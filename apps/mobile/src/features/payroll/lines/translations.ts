@@ -41,6 +41,7 @@ export const en = {
   absences_other: '{{count}} absences: {{dates}}',
   minimumWageExemption: 'No ISR or IMSS is due from an employee on the minimum wage.',
   shortfall: 'The pay did not cover {{amount}} of the deductions. That part was not withheld.',
+  noWage: 'This employee has no daily wage yet. Enter it, then calculate the period again.',
   belowMinimumWage:
     'The daily wage is below the legal minimum of {{amount}}. Correct it, then calculate the period again.',
   correctWage: 'Correct wage',
@@ -103,6 +104,7 @@ export const es: typeof en = {
   absences_other: '{{count}} faltas: {{dates}}',
   minimumWageExemption: 'Quien gana el salario mínimo no paga ISR ni IMSS.',
   shortfall: 'El pago no cubrió {{amount}} de las deducciones. Esa parte no se retuvo.',
+  noWage: 'Este empleado aún no tiene salario diario. Captúralo y vuelve a calcular el periodo.',
   belowMinimumWage:
     'El salario diario es menor al mínimo legal de {{amount}}. Corrígelo y vuelve a calcular el periodo.',
   correctWage: 'Corregir salario',

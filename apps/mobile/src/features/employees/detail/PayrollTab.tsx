@@ -1,0 +1,27 @@
+import type { EmployeeProfile } from '@workforce/domain/employees/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenSection } from '../../../navigation/sections';
+import { EmptyState } from '../../../ui/query/EmptyState';
+import { PagedList } from '../../../ui/query/PagedList';
+import { PayslipRow } from '../../portal/PayslipRow';
+import { useEmployeePayslips } from '../queries';
+
+export function PayrollTab({ employee }: { employee: EmployeeProfile }): ReactNode {
+  const { t } = useTranslation();
+  const openSection = useOpenSection();
+  return (
+    <PagedList
+      query={useEmployeePayslips(employee.id)}
+      renderRow={(payslip) => <PayslipRow payslip={payslip} />}
+      emptyState={
+        <EmptyState
+          icon="receipt-text-outline"
+          title={t('portal.emptyTitle')}
+          message={t('employees.noPayslips')}
+          action={{ label: t('employees.openPayroll'), onPress: () => openSection('Payroll') }}
+        />
+      }
+    />
+  );
+}

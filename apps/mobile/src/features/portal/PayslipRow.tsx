@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Payslip } from '@workforce/domain/portal/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n/useFormatter';
+import { Row } from '../../ui/layout/Row';
+import { MoneyText } from '../../ui/MoneyText';
+
+export function PayslipRow({ payslip }: { payslip: Payslip }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatDateRange } = useFormatter();
+  return (
+    <Row
+      title={formatDateRange(payslip.start, payslip.end)}
+      subtitle={t('portal.paymentDate', { date: formatDate(payslip.paymentDate) })}
+      trailing={<MoneyText variant="strong" amount={payslip.net} />}
+      onPress={() => navigation.navigate('Payslip', { payslip })}
+    />
+  );
+}
