@@ -17,7 +17,11 @@ it.each([
   const { company, period, line } = await createPayroll({ status: 'calculated' });
   await sendLineChanges(company.owner, line, { isr: '1' });
   await sendPeriodAction(company.owner, period, 'approve');
-  await company.owner.post('/payroll-parameters', uma);
+  await company.owner.post('/payroll-parameters', {
+    name: 'umi',
+    validFrom: '2027-02-01',
+    value: '101.00',
+  });
   await company.owner.patch('/payroll-settings', { deductsRestDayShare: false });
   const member = await createMember(company, { employees: 'approve', attendance: 'approve' });
   const statement = `select id from ${table}`;
