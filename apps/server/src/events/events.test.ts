@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
+import { anonymousClient } from '../../test/client';
+import { createSecondSession, createTestUser } from '../../test/factories/accounts';
 import { createMember, createTestCompany } from '../../test/factories/companies';
 import { createPlant } from '../../test/factories/plants';
 import { startTestServer } from '../../test/startTestServer';
@@ -102,4 +104,28 @@ it('closes a socket with an invalid token', async () => {
   const [closeCode] = await once(await openSocket('invalid'), 'close');
 
   expect(closeCode).toBe(4401);
+});
+
+it('closes a new socket whose session has ended', async () => {
+  const { account } = await createTestUser();
+  await anonymousClient.post('/auth/logout', account);
+
+  const [closeCode] = await once(await openSocket(account.accessToken), 'close');
+
+  expect(closeCode).toBe(4401);
+});
+
+it("closes only the other devices' sockets when they are signed out", async () => {
+  const user = await createTestUser();
+  const ownEvents = await collectPlantEvents(user);
+  const otherDevice = await createSecondSession(user.account);
+  const otherSocket = await openSocket(otherDevice.account.accessToken);
+  await once(otherSocket, 'message');
+  const pendingClose = once(otherSocket, 'close');
+
+  await user.post('/auth/logout-other-devices');
+
+  expect((await pendingClose)[0]).toBe(4401);
+  await createPlant(await createTestCompany({ owner: user }));
+  expect(await waitForFirstEvent(ownEvents)).toMatchObject({ entity: 'plants' });
 });

@@ -5,6 +5,7 @@ import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { startChangeListener } from './changeListener';
 import {
+  closeSessionSockets,
   loadSubscriber,
   notifySubscribers,
   RECONNECT_CLOSE_CODE,
@@ -54,6 +55,7 @@ export async function registerEventRoutes(
     onChanges(changes) {
       notifySubscribers(db, subscribers, changes).catch((error) => logger.error(error));
     },
+    onSessionEnd: (sessionId) => closeSessionSockets(subscribers, sessionId),
     // Events may have been missed.
     onConnect() {
       for (const socket of subscribers.keys()) socket.close(RECONNECT_CLOSE_CODE);

@@ -1,5 +1,10 @@
 import { satisfiesAccessRule, type MemberAccess } from '@workforce/domain/access';
-import { entityEventRules, type ServerMessage } from '@workforce/domain/entities';
+import {
+  entityEventRules,
+  UNAUTHORIZED_CLOSE_CODE,
+  type ServerMessage,
+} from '@workforce/domain/entities';
+import { UnauthorizedError } from '@workforce/domain/errors';
 import { sql } from 'kysely';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../database/context';
@@ -23,12 +28,20 @@ export async function loadSubscriber(
   db: Database,
   { userId, sessionId }: Caller,
 ): Promise<Subscriber> {
-  const members = await db
-    .selectFrom('members')
-    .select('companyId')
-    .where('userId', '=', userId)
-    .execute();
-  return { sessionId, companyIds: new Set(members.map((member) => member.companyId)) };
+  const companyIds = sql<string[]>`array(select company_id from members where user_id = ${userId})`;
+  const session = await db
+    .selectFrom('sessions')
+    .select(companyIds.as('companyIds'))
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session) throw new UnauthorizedError('SESSION_REVOKED', `session ${sessionId} has ended`);
+  return { sessionId, companyIds: new Set(session.companyIds) };
+}
+
+export function closeSessionSockets(subscribers: Subscribers, endedSessionId: string): void {
+  for (const [socket, { sessionId }] of subscribers) {
+    if (sessionId === endedSessionId) socket.close(UNAUTHORIZED_CLOSE_CODE);
+  }
 }
 
 export function sendMessage(socket: WebSocket, message: ServerMessage): void {

@@ -8,6 +8,9 @@ const rateLimits = {
   // Loose, because a whole plant shares one address.
   accountRequestsPerIp: { points: 1200, duration: 60 },
   failedSignInsPerAccount: { points: 10, duration: 15 * 60 },
+  failedPasswordChecksPerUser: { points: 10, duration: 15 * 60 },
+  // For each employee or account, because a rejected username is known to exist.
+  usernameChoices: { points: 10, duration: 15 * 60 },
   codeMailsPerAddress: { points: 5, duration: 60 * 60 },
   invitationsPerUser: { points: 500, duration: 60 * 60 },
 };
@@ -20,7 +23,7 @@ export interface RateLimiter {
   deleteExpiredCounters(): Promise<void>;
 }
 
-/** Keys are e-mail and IP addresses, so only their digests are stored. */
+/** Keys include phone numbers, and e-mail and IP addresses, so only their digests are stored. */
 function hashKey(key: string): string {
   return createHash('sha256').update(key).digest('base64url');
 }

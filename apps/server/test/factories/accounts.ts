@@ -23,6 +23,13 @@ export async function acceptMailedCode(email: string, displayName = 'Ana Prueba'
   return { ...signInResult, email, password: TEST_PASSWORD };
 }
 
+/** Signs in as on another device, and returns that session's client. */
+export async function createSecondSession({ email, username, password }) {
+  const credentials = { email, username, password };
+  const signInResult = await getBody(anonymousClient.post('/auth/login', credentials));
+  return createClient({ ...signInResult, ...credentials });
+}
+
 /** A client for a new user without a company. Its paths start at the server's root. */
 export async function createTestUser(displayName?: string) {
   const email = generateEmail();

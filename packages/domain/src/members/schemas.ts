@@ -12,7 +12,8 @@ export const memberSchema = z.object({
   /** The user's id, the same in every company. */
   id: z.string(),
   displayName: z.string(),
-  email: z.string(),
+  email: z.string().nullable(),
+  username: z.string().nullable(),
   isOwner: z.boolean(),
   accessLevels: accessLevelsSchema,
   employeeId: z.string().nullable(),

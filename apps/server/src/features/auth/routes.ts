@@ -1,9 +1,14 @@
 import {
+  activationInputSchema,
+  activationResultSchema,
+  employeeLinkSchema,
+} from '@workforce/domain/auth/activationSchemas';
+import {
   acceptInviteSchema,
   codeDetailsSchema,
   codeInputSchema,
   codeRequestSchema,
-  credentialsSchema,
+  loginRequestSchema,
   refreshTokenInputSchema,
   resetPasswordSchema,
   signInResultSchema,
@@ -12,6 +17,8 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { emptyResponseSchema, type Api } from '../../http/api';
 import type { Services } from '../../services';
+import { registerAccountRoutes } from './account/routes';
+import { activateAccount, linkOwnAccount } from './activation/service';
 import { renderLinkPage } from './codes/linkPage';
 import { acceptInvite, inspectCode, requestCode, resetPassword } from './codes/service';
 import { refreshSession, signIn, signOut } from './sessions/service';
@@ -20,6 +27,8 @@ export function registerAuthRoutes(api: Api, services: Services): void {
   function limitByIp(request: FastifyRequest): Promise<void> {
     return services.rateLimiter.consumePoint('accountRequestsPerIp', request.ip);
   }
+
+  registerAccountRoutes(api, services);
 
   api.post('/auth/sign-up', {
     config: { access: 'public' },
@@ -59,6 +68,20 @@ export function registerAuthRoutes(api: Api, services: Services): void {
     handler: ({ body }) => acceptInvite(services, body),
   });
 
+  api.post('/auth/activate', {
+    config: { access: 'public' },
+    onRequest: limitByIp,
+    schema: { body: activationInputSchema, response: { 200: activationResultSchema } },
+    handler: ({ body }) => activateAccount(services, body),
+  });
+
+  api.post('/auth/link-employee', {
+    config: { access: 'user' },
+    preHandler: limitByIp,
+    schema: { body: codeInputSchema, response: { 200: employeeLinkSchema } },
+    handler: ({ userContext, body }) => linkOwnAccount(userContext, body.code),
+  });
+
   api.post('/auth/reset-password', {
     config: { access: 'public' },
     onRequest: limitByIp,
@@ -69,7 +92,7 @@ export function registerAuthRoutes(api: Api, services: Services): void {
   api.post('/auth/login', {
     config: { access: 'public' },
     onRequest: limitByIp,
-    schema: { body: credentialsSchema, response: { 200: signInResultSchema } },
+    schema: { body: loginRequestSchema, response: { 200: signInResultSchema } },
     handler: ({ body }) => signIn(services, body),
   });
 

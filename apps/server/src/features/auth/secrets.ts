@@ -1,11 +1,8 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
-import { CODE_ALPHABET, CODE_LENGTH } from '@workforce/domain/auth/schemas';
+import { CODE_ALPHABET } from '@workforce/domain/auth/schemas';
 
-export function generateCode(): string {
-  return Array.from(
-    { length: CODE_LENGTH },
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-  ).join('');
+export function generateCode(length: number): string {
+  return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
 
 export function generateRefreshToken(): string {

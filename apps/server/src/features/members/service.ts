@@ -51,6 +51,6 @@ export async function updateMember(
 export async function removeMember(context: CompanyContext, userId: string): Promise<void> {
   const member = await getMember(context, userId);
   if (member.isOwner) await assertAnotherOwnerRemains(context, userId);
-  await deleteInvitationsSentTo(context, member.email);
+  if (member.email) await deleteInvitationsSentTo(context, member.email);
   await deleteMember(context, { companyId: context.companyId, userId });
 }

@@ -33,7 +33,7 @@ describe('sign-up', () => {
     expect(response.body).toEqual({
       accessToken: expect.any(String),
       refreshToken: expect.any(String),
-      user: { id: expect.any(String), email, displayName: 'Ana' },
+      user: { id: expect.any(String), email, username: null, displayName: 'Ana' },
     });
   });
 

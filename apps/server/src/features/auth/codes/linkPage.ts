@@ -6,8 +6,12 @@ const texts: Record<Language, { button: string; hint: string }> = {
   en: { button: 'Open the app', hint: 'Or tap "I have a code" in the app and type:' },
 };
 
+export function getCodeUrl(publicUrl: string, code: string): string {
+  return `${publicUrl}/auth/open?code=${code}`;
+}
+
 /**
- * The page behind an e-mailed link. Mail programs do not link an app's own URL scheme.
+ * The page at a code's URL. Mail programs, chats and cameras do not link an app's own URL scheme.
  * `code` must have passed its schema, which allows only letters and digits.
  */
 export function renderLinkPage(appUrl: string, code: string, language: Language): string {

@@ -1,16 +1,21 @@
-import { codeLifetimeHours, formatCode, type CodePurpose } from '@workforce/domain/auth/schemas';
+import {
+  codeLifetimeHours,
+  formatCode,
+  type MailedCodePurpose,
+} from '@workforce/domain/auth/schemas';
 import type { Language } from '@workforce/domain/language';
 import type { Services } from '../../../services';
+import { getCodeUrl } from './linkPage';
 
 interface CodeMail {
   email: string;
   language: Language;
-  purpose: CodePurpose;
+  purpose: MailedCodePurpose;
   code: string;
   companyName?: string;
 }
 
-const subjects: Record<Language, Record<CodePurpose, (mail: CodeMail) => string>> = {
+const subjects: Record<Language, Record<MailedCodePurpose, (mail: CodeMail) => string>> = {
   es: {
     signUp: () => 'Crea tu cuenta de Workforce',
     invitation: ({ companyName }) => `${companyName} te invita a Workforce`,
@@ -40,7 +45,7 @@ const paragraphs: Record<Language, (link: string, code: string, hours: number) =
 export function sendCodeMail(services: Services, mail: CodeMail): Promise<void> {
   const { email, language, purpose, code } = mail;
   const subject = subjects[language][purpose](mail);
-  const link = `${services.publicUrl}/auth/open?code=${code}`;
+  const link = getCodeUrl(services.publicUrl, code);
   const body = paragraphs[language](link, formatCode(code), codeLifetimeHours[purpose]);
   return services.mailer.sendMail({
     to: email,

@@ -1,10 +1,15 @@
-import type { CodeDetails, CodePurpose } from '@workforce/domain/auth/schemas';
+import {
+  MAILED_CODE_LENGTH,
+  type CodePurpose,
+  type MailedCodeDetails,
+  type MailedCodePurpose,
+} from '@workforce/domain/auth/schemas';
 import type { SystemContext } from '../../../database/context';
 import { generateCode, hashSecret } from '../secrets';
 
 export interface AccountCode {
   purpose: CodePurpose;
-  email: string;
+  email: string | null;
   expiresAt: string;
   invitationCompanyId?: string | null;
   invitationId?: string | null;
@@ -15,7 +20,7 @@ export async function insertCode(
   context: SystemContext,
   accountCode: AccountCode,
 ): Promise<string> {
-  const code = generateCode();
+  const code = generateCode(MAILED_CODE_LENGTH);
   await context.db
     .insertInto('accountCodes')
     .values({ ...accountCode, codeHash: hashSecret(code) })
@@ -23,10 +28,10 @@ export async function insertCode(
   return code;
 }
 
-export function findCodeDetails(
+export function findMailedCodeDetails(
   context: SystemContext,
   code: string,
-): Promise<CodeDetails | undefined> {
+): Promise<MailedCodeDetails | undefined> {
   return context.db
     .selectFrom('accountCodes')
     .leftJoin('users', 'users.email', 'accountCodes.email')
@@ -50,6 +55,8 @@ export function findCodeDetails(
     ])
     .where('codeHash', '=', hashSecret(code))
     .where('accountCodes.expiresAt', '>', context.now.toISOString())
+    .where('purpose', '<>', 'activation')
+    .$narrowType<{ purpose: MailedCodePurpose; email: string }>()
     .executeTakeFirst();
 }
 
@@ -62,14 +69,12 @@ export function deleteCode(context: SystemContext, code: string): Promise<Accoun
     .executeTakeFirst();
 }
 
-export async function deletePasswordResetCodes(
-  context: SystemContext,
-  email: string,
-): Promise<void> {
+/** Deletes the sign-up and password reset codes of `email`. Invitations belong to their companies. */
+export async function deleteRequestedCodes(context: SystemContext, email: string): Promise<void> {
   await context.db
     .deleteFrom('accountCodes')
     .where('email', '=', email)
-    .where('purpose', '=', 'passwordReset')
+    .where('purpose', 'in', ['signUp', 'passwordReset'])
     .execute();
 }
 

@@ -12,18 +12,19 @@ import { setAuditUser } from '../../../database/transactions';
 import { enqueueJob } from '../../../jobs/job';
 import type { Services } from '../../../services';
 import { applyInvitation } from '../../members/invitations/service';
+import { findActivation } from '../activation/repository';
 import { sendAccountCodeJob, type AccountCodeRequest } from '../jobs';
 import { deleteUserSessions } from '../sessions/repository';
-import { startSession, verifyCredentials } from '../sessions/service';
+import { assertPasswordUnchanged, startSession, verifyCredentials } from '../sessions/service';
 import { findAccount, insertAccount, updatePasswordHash } from '../userRepository';
 import {
   deleteCode,
-  deletePasswordResetCodes,
-  findCodeDetails,
+  deleteRequestedCodes,
+  findMailedCodeDetails,
   type AccountCode,
 } from './repository';
 
-class InvalidCodeError extends ValidationError {
+export class InvalidCodeError extends ValidationError {
   constructor() {
     super({
       code: { code: 'INVALID_CODE', detail: 'is unknown, used, expired or for another purpose' },
@@ -40,14 +41,15 @@ export async function requestCode(services: Services, request: AccountCodeReques
 }
 
 export async function inspectCode(services: Services, code: string): Promise<CodeDetails> {
-  const details = await services.transactions.runAsSystem((context) =>
-    findCodeDetails(context, code),
+  const details = await services.transactions.runAsSystem(
+    async (context) =>
+      (await findMailedCodeDetails(context, code)) ?? findActivation(context, code),
   );
   if (!details) throw new InvalidCodeError();
   return details;
 }
 
-async function consumeCode(context: SystemContext, code: string): Promise<AccountCode> {
+export async function consumeCode(context: SystemContext, code: string): Promise<AccountCode> {
   const accountCode = await deleteCode(context, code);
   if (!accountCode) throw new InvalidCodeError();
   return accountCode;
@@ -58,14 +60,17 @@ export async function acceptInvite(
   services: Services,
   { code, displayName, password }: AcceptInviteInput,
 ): Promise<SignInResult> {
-  const { purpose, email, hasAccount } = await inspectCode(services, code);
-  if (purpose === 'passwordReset') throw new InvalidCodeError();
+  const details = await inspectCode(services, code);
+  if (details.purpose !== 'signUp' && details.purpose !== 'invitation')
+    throw new InvalidCodeError();
 
+  const { email, hasAccount } = details;
   const account = hasAccount
-    ? await verifyCredentials(services, { email, password })
+    ? await verifyCredentials(services, { username: email, password })
     : { id: randomUUID(), email, displayName, passwordHash: await hash(password) };
 
   return services.transactions.runAsSystem(async (context) => {
+    if (hasAccount) await assertPasswordUnchanged(context, account);
     const { invitationCompanyId, invitationId } = await consumeCode(context, code);
     if (!hasAccount) await insertAccount(context.db, account);
     if (invitationCompanyId && invitationId) {
@@ -81,16 +86,19 @@ export async function resetPassword(
   services: Services,
   { code, password }: ResetPasswordInput,
 ): Promise<SignInResult> {
-  const { purpose, email } = await inspectCode(services, code);
+  const details = await inspectCode(services, code);
+  if (details.purpose !== 'passwordReset') throw new InvalidCodeError();
+
+  const { email } = details;
   const account = await findAccount(services.db, email);
-  if (purpose !== 'passwordReset' || !account) throw new InvalidCodeError();
+  if (!account) throw new InvalidCodeError();
 
   const passwordHash = await hash(password);
   await services.rateLimiter.resetPoints('failedSignInsPerAccount', email);
   return services.transactions.runAsSystem(async (context) => {
-    await consumeCode(context, code);
-    await deletePasswordResetCodes(context, email);
     await updatePasswordHash(context.db, account.id, passwordHash);
+    await consumeCode(context, code);
+    await deleteRequestedCodes(context, email);
     await deleteUserSessions(context, account.id);
     return startSession(services, context, account);
   });

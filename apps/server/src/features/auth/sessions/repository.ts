@@ -47,6 +47,14 @@ export async function deleteUserSessions(context: SystemContext, userId: string)
   await context.db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
+export async function deleteOtherSessions(context: SystemContext, caller: Caller): Promise<void> {
+  await context.db
+    .deleteFrom('sessions')
+    .where('userId', '=', caller.userId)
+    .where('id', '<>', caller.sessionId)
+    .execute();
+}
+
 export async function insertRefreshToken(
   context: SystemContext,
   token: { tokenHash: string; sessionId: string; parentTokenHash: string | null; expiresAt: Date },

@@ -1,12 +1,12 @@
 import { hash, verify } from '@node-rs/argon2';
-import type { Credentials, SignInResult, Tokens, User } from '@workforce/domain/auth/schemas';
+import type { Credentials, SignInResult, Tokens } from '@workforce/domain/auth/schemas';
 import { addDuration } from '@workforce/domain/calendar';
 import { UnauthorizedError } from '@workforce/domain/errors';
 import type { Caller, SystemContext } from '../../../database/context';
 import type { Services } from '../../../services';
 import { signAccessToken } from '../accessTokens';
 import { generateRefreshToken, hashSecret } from '../secrets';
-import { findAccount, type Account } from '../userRepository';
+import { findAccount, getUser, lockAccount, type Account } from '../userRepository';
 import {
   deleteSession,
   extendSession,
@@ -22,22 +22,26 @@ const REFRESH_TOKEN_LIFETIME = { days: 60 };
 /** Verified when the account does not exist, so that the response time does not reveal it. */
 const decoyPasswordHash = hash(generateRefreshToken());
 
+class InvalidCredentialsError extends UnauthorizedError {
+  constructor() {
+    super('INVALID_CREDENTIALS', 'email, username or password is incorrect');
+  }
+}
+
 export async function verifyCredentials(
   services: Services,
-  { email, password }: Credentials,
+  { username, password }: Credentials,
 ): Promise<Account> {
-  await services.rateLimiter.consumePoint('failedSignInsPerAccount', email);
+  await services.rateLimiter.consumePoint('failedSignInsPerAccount', username);
 
-  const account = await findAccount(services.db, email);
+  const account = await findAccount(services.db, username);
   const isPasswordCorrect = await verify(
     account?.passwordHash ?? (await decoyPasswordHash),
     password,
   );
-  if (!account || !isPasswordCorrect) {
-    throw new UnauthorizedError('INVALID_CREDENTIALS', 'email or password is incorrect');
-  }
+  if (!account || !isPasswordCorrect) throw new InvalidCredentialsError();
 
-  await services.rateLimiter.resetPoints('failedSignInsPerAccount', email);
+  await services.rateLimiter.resetPoints('failedSignInsPerAccount', username);
   return account;
 }
 
@@ -57,19 +61,31 @@ async function issueTokens(
   return { accessToken: signAccessToken(services, caller), refreshToken };
 }
 
+/** A sign-in that overlaps a password change would otherwise keep a session that should have ended. */
+export async function assertPasswordUnchanged(
+  context: SystemContext,
+  { id, passwordHash }: Pick<Account, 'id' | 'passwordHash'>,
+): Promise<void> {
+  const account = await lockAccount(context.db, id);
+  if (account?.passwordHash !== passwordHash) throw new InvalidCredentialsError();
+}
+
 export async function startSession(
   services: Services,
   context: SystemContext,
-  { id, email, displayName }: User,
+  { id }: Pick<Account, 'id'>,
 ): Promise<SignInResult> {
   const caller = await insertSession(context, id, addDuration(context.now, REFRESH_TOKEN_LIFETIME));
   const tokens = await issueTokens(services, context, caller, null);
-  return { ...tokens, user: { id, email, displayName } };
+  return { ...tokens, user: await getUser(context.db, id) };
 }
 
 export async function signIn(services: Services, credentials: Credentials): Promise<SignInResult> {
   const account = await verifyCredentials(services, credentials);
-  return services.transactions.runAsSystem((context) => startSession(services, context, account));
+  return services.transactions.runAsSystem(async (context) => {
+    await assertPasswordUnchanged(context, account);
+    return startSession(services, context, account);
+  });
 }
 
 /**

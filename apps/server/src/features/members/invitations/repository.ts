@@ -11,6 +11,11 @@ export interface InvitationKey {
   invitationId: string;
 }
 
+/** `email` is null for an activation code. */
+type InvitationRow = Omit<Invitation, 'email'> & { email: string | null };
+
+export const isExpiredColumn = sql<boolean>`expires_at <= get_current_time()`.as('isExpired');
+
 const invitationColumns = [
   'id',
   'companyId',
@@ -19,7 +24,7 @@ const invitationColumns = [
   'employeeId',
   'expiresAt',
   sql<Partial<AccessLevels>>`access_levels`.as('accessLevels'),
-  sql<boolean>`expires_at <= get_current_time()`.as('isExpired'),
+  isExpiredColumn,
 ] as const;
 
 export function listInvitations(
@@ -29,7 +34,9 @@ export function listInvitations(
   let query = context.db
     .selectFrom('invitations')
     .select(invitationColumns)
-    .where('companyId', '=', context.companyId);
+    .where('companyId', '=', context.companyId)
+    .where('email', 'is not', null)
+    .$narrowType<{ email: string }>();
   if (employeeId) query = query.where('employeeId', '=', employeeId);
   return fetchPage(query, pageQuery, ['email', 'id']);
 }
@@ -44,6 +51,8 @@ export function findInvitation(
     .select(sql<string>`(select name from companies where id = ${companyId})`.as('companyName'))
     .where('companyId', '=', companyId)
     .where('id', '=', invitationId)
+    .where('email', 'is not', null)
+    .$narrowType<{ email: string }>()
     .executeTakeFirst();
 }
 
@@ -63,7 +72,7 @@ export async function insertInvitation(
 /** Deletes the other invitations for the same employee or, without an employee, the same address. */
 export async function deleteReplacedInvitations(
   context: SystemContext,
-  { companyId, id, email, employeeId }: Invitation,
+  { companyId, id, email, employeeId }: InvitationRow,
 ): Promise<void> {
   await context.db
     .deleteFrom('invitations')
@@ -77,7 +86,7 @@ export async function deleteReplacedInvitations(
 export async function deleteInvitation(
   context: SystemContext,
   { companyId, invitationId }: InvitationKey,
-): Promise<Invitation> {
+): Promise<InvitationRow> {
   const invitation = await context.db
     .deleteFrom('invitations')
     .where('companyId', '=', companyId)

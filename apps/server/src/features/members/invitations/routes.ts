@@ -12,10 +12,13 @@ import {
   type Api,
 } from '../../../http/api';
 import type { Services } from '../../../services';
+import { registerActivationCodeRoutes } from '../activationCodes/routes';
 import { deleteInvitation, listInvitations } from './repository';
 import { createInvitation } from './service';
 
 export function registerInvitationRoutes(api: Api, services: Services): void {
+  registerActivationCodeRoutes(api, services);
+
   // The company is in the body, and the required access depends on the grant: the service checks it.
   api.post('/auth/invite', {
     config: { access: 'user' },

@@ -10,6 +10,7 @@ import {
 } from '@workforce/domain/members/schemas';
 import type { SystemContext, UserContext } from '../../../database/context';
 import { enqueueJob } from '../../../jobs/job';
+import { deactivateOrphanedAccount } from '../../auth/account/deactivation';
 import { getCompany } from '../../companies/repository';
 import {
   deleteEmployeeOnlyMember,
@@ -75,7 +76,8 @@ async function moveEmployeeLink(
     );
   }
 
-  await deleteEmployeeOnlyMember(context, member.companyId, employeeId);
+  const removedUserId = await deleteEmployeeOnlyMember(context, member.companyId, employeeId);
+  if (removedUserId) await deactivateOrphanedAccount(context, removedUserId);
   await linkEmployee(context, member, employeeId);
 }
 
