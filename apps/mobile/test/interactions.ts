@@ -51,8 +51,8 @@ export async function waitUntilCached(device, text: string) {
   await waitFor(() => expect([...device.encryptedStore.items.values()].join()).toContain(text));
 }
 
-export async function signIn({ email, password }) {
-  await fillField('E-mail', email);
+export async function signIn({ email, username, password }) {
+  await fillField('E-mail, phone or username', email ?? username);
   await fillField('Password', password);
   await pressButton('Sign in');
 }

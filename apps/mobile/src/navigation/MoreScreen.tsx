@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { employeeInvitationRule } from '@workforce/domain/members/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountRow } from '../features/auth/account/AccountRow';
+import { EnterCodeRow } from '../features/auth/EnterCodeRow';
 import { useSession } from '../features/auth/session/sessionContext';
 import { SignOutRow } from '../features/auth/SignOutRow';
-import { useCompany } from '../features/companies/companyContext';
-import { Avatar } from '../ui/Avatar';
+import { UserRow } from '../features/auth/UserRow';
+import { useCompany, useHasAccess } from '../features/companies/companyContext';
 import { Row } from '../ui/layout/Row';
 import { Screen } from '../ui/layout/Screen';
 import { ScrollContent } from '../ui/layout/ScrollContent';
@@ -18,6 +21,7 @@ export function MoreScreen(): ReactNode {
   const navigation = useNavigation();
   const { user } = useSession();
   const company = useCompany();
+  const canIssueCodes = useHasAccess(employeeInvitationRule);
   const { tabSections, overflowSections } = useSections();
   const openSection = useOpenSection();
 
@@ -26,11 +30,7 @@ export function MoreScreen(): ReactNode {
       <ScrollContent>
         {tabSections.length === 0 && <Notice tone="info" message={t('common.noSections')} />}
         <Section>
-          <Row
-            leading={<Avatar name={user.displayName} size={48} />}
-            title={user.displayName}
-            subtitle={user.email}
-          />
+          <UserRow user={user} onPress={() => navigation.navigate('Account')} />
         </Section>
         {overflowSections.length > 0 && (
           <Section>
@@ -66,6 +66,16 @@ export function MoreScreen(): ReactNode {
               onPress={() => navigation.navigate('AuditLog')}
             />
           )}
+          {canIssueCodes && (
+            <Row
+              icon="printer-outline"
+              title={t('members.activationCodes.sheet.title')}
+              subtitle={t('members.activationCodes.sheet.description')}
+              onPress={() => navigation.navigate('ActivationSheet')}
+            />
+          )}
+          <AccountRow />
+          <EnterCodeRow />
           <SignOutRow />
         </Section>
       </ScrollContent>

@@ -33,8 +33,8 @@ export async function openPhone(browser, previewUrl: string, options = {}) {
     pressTab: (name) => page.getByRole('tab', { name, exact: true }).click(),
     fillField: (label, text) =>
       page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
-    async signIn({ email, password }, companyName: string) {
-      await phone.fillField(/^(E-mail|Correo)$/, email);
+    async signIn({ email, username, password }, companyName: string) {
+      await phone.fillField(/^(E-mail|Correo), /, email ?? username);
       await phone.fillField(/^(Password|Contraseña)$/, password);
       await phone.pressButton(/^(Sign in|Iniciar sesión)$/);
       await phone.pressText(companyName);

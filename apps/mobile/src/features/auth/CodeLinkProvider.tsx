@@ -1,13 +1,12 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '../../device/device';
 import { useRequiredContext } from '../../useRequiredContext';
-
-/** Android reports the launch link again each time it restores the app from the recent apps. */
-export const REDEEMED_CODE_KEY = 'redeemedCode';
+import { isCodeRedeemed } from './redeemedCode';
 
 interface CodeLink {
-  /** The code of an e-mailed link that opened the app, until a navigator has shown it. */
+  /** The code of a link that opened the app, until a navigator has shown it. */
   linkedCode: string | null;
+  setLinkedCode(code: string): void;
   clearLinkedCode(): void;
 }
 
@@ -20,12 +19,14 @@ export function CodeLinkProvider({ children }: { children: ReactNode }): ReactNo
   useEffect(() => {
     return device.subscribeToLinks(async (url) => {
       const code = new URL(url).searchParams.get('code');
-      if (code !== (await device.secureStore.getItem(REDEEMED_CODE_KEY))) setLinkedCode(code);
+      if (code && !(await isCodeRedeemed(device, code))) setLinkedCode(code);
     });
   }, [device]);
 
   return (
-    <CodeLinkContext value={{ linkedCode, clearLinkedCode: () => setLinkedCode(null) }}>
+    <CodeLinkContext
+      value={{ linkedCode, setLinkedCode, clearLinkedCode: () => setLinkedCode(null) }}
+    >
       {children}
     </CodeLinkContext>
   );

@@ -12,19 +12,23 @@ import { Screen } from '../../ui/layout/Screen';
 import { Section } from '../../ui/layout/Section';
 import { Notice } from '../../ui/Notice';
 import { useAuthRequests } from './queries';
+import { useIsSignedIn } from './session/sessionContext';
 
 export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>): ReactNode {
   const { linkedCode, sentTo } = route.params;
   const { t } = useTranslation();
   const { inspectCode } = useAuthRequests();
+  const isSignedIn = useIsSignedIn();
   const form = useZodForm(codeInputSchema, { code: '' });
 
   const submitForm = useSubmit(form, async ({ code }) => {
     const details = await inspectCode(code);
-    navigation.replace(details.purpose === 'passwordReset' ? 'ResetPassword' : 'AcceptInvite', {
-      code,
-      details,
-    });
+    if (details.purpose === 'activation') {
+      navigation.replace(isSignedIn ? 'LinkEmployee' : 'Activation', { code, details });
+    } else {
+      const isPasswordReset = details.purpose === 'passwordReset';
+      navigation.replace(isPasswordReset ? 'ResetPassword' : 'AcceptInvite', { code, details });
+    }
   });
 
   const submitCode = useEffectEvent((code: string) => {

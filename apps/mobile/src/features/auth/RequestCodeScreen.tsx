@@ -6,6 +6,7 @@ import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { Section } from '../../ui/layout/Section';
+import { EnterCodeRow } from './EnterCodeRow';
 import { useAuthRequests } from './queries';
 
 export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCode'>): ReactNode {
@@ -28,6 +29,9 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
     >
       <Section footnote={t(`auth.${purpose}.hint`)}>
         <TextField form={form} name="email" kind="email" label={t('auth.email')} />
+      </Section>
+      <Section title={t('auth.noEmail')} footnote={t(`auth.${purpose}.noEmailHint`)}>
+        <EnterCodeRow />
       </Section>
     </FormScreen>
   );

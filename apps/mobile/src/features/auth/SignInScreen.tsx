@@ -1,4 +1,5 @@
 import { credentialsSchema } from '@workforce/domain/auth/schemas';
+import { isEmailLoginName } from '@workforce/domain/auth/usernames';
 import { ProblemError } from '@workforce/domain/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +11,25 @@ import { useSubmit } from '../../ui/form/useSubmit';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { Row } from '../../ui/layout/Row';
 import { Section } from '../../ui/layout/Section';
+import { Notice } from '../../ui/Notice';
 import { BrandedPage } from './BrandedPage';
+import { useCodeLink } from './CodeLinkProvider';
+import { EnterCodeRow } from './EnterCodeRow';
 import { useAuthRequests } from './queries';
+import { useAuthenticator } from './session/sessionContext';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
+  const pendingCode = route.params?.pendingCode;
   const { t } = useTranslation();
   const { signIn } = useAuthRequests();
-  const form = useZodForm(credentialsSchema, { email: '', password: '' });
+  const { isAccountDeleted } = useAuthenticator();
+  const { setLinkedCode } = useCodeLink();
+  const form = useZodForm(credentialsSchema, { username: '', password: '' });
 
   const submitForm = useSubmit(form, async (credentials) => {
     try {
       await signIn(credentials);
+      if (pendingCode) setLinkedCode(pendingCode);
     } catch (error) {
       if (error instanceof ProblemError && error.problem.status < 500) throw error;
       form.setError('root', { message: t('auth.unreachable') });
@@ -28,17 +37,23 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   });
 
   function openCodeRequest(purpose: 'signUp' | 'passwordReset'): void {
-    navigation.navigate('RequestCode', { purpose, email: form.getValues('email') });
+    const loginName = form.getValues('username');
+    const email = isEmailLoginName(loginName) ? loginName : '';
+    navigation.navigate('RequestCode', { purpose, email });
   }
 
   return (
-    <BrandedPage title="Workforce" subtitle={t('auth.tagline')}>
+    <BrandedPage
+      title="Workforce"
+      subtitle={t(pendingCode ? 'auth.activation.signInFirst' : 'auth.tagline')}
+    >
+      {isAccountDeleted && <Notice tone="success" message={t('auth.account.deletion.deleted')} />}
       <Section>
         <TextField
           form={form}
-          name="email"
-          kind="email"
-          label={t('auth.email')}
+          name="username"
+          kind="username"
+          label={t('auth.loginName')}
           onSubmitEditing={() => form.setFocus('password')}
         />
         <TextField
@@ -56,18 +71,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         label={t('auth.forgotPassword')}
         onPress={() => openCodeRequest('passwordReset')}
       />
-      <Section>
-        <Row
-          icon="email-open-outline"
-          title={t('auth.haveCode')}
-          onPress={() => navigation.navigate('EnterCode', {})}
-        />
-        <Row
-          icon="account-plus-outline"
-          title={t('auth.signUp.title')}
-          onPress={() => openCodeRequest('signUp')}
-        />
-      </Section>
+      {pendingCode ? (
+        <Button variant="text" label={t('common.back')} onPress={navigation.goBack} />
+      ) : (
+        <Section>
+          <EnterCodeRow />
+          <Row
+            icon="account-plus-outline"
+            title={t('auth.signUp.title')}
+            onPress={() => openCodeRequest('signUp')}
+          />
+        </Section>
+      )}
     </BrandedPage>
   );
 }

@@ -1,3 +1,4 @@
+import { formatLoginName } from '@workforce/domain/auth/usernames';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../ui/feedback/feedbackContext';
@@ -12,7 +13,7 @@ export function SignOutRow(): ReactNode {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('auth.signOutTitle'),
-      message: t('auth.signOutMessage', { email: user.email }),
+      message: t('auth.signOutMessage', { loginName: formatLoginName(user) }),
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
     });

@@ -8,7 +8,7 @@ import type {
 import { getData } from '../../api/client';
 import { useDevice } from '../../device/device';
 import { useLanguage } from '../../i18n/useFormatter';
-import { REDEEMED_CODE_KEY } from './CodeLinkProvider';
+import { markCodeRedeemed } from './redeemedCode';
 import { useAuthenticator } from './session/sessionContext';
 
 interface AuthRequests {
@@ -23,13 +23,13 @@ interface AuthRequests {
 export function useAuthRequests(): AuthRequests {
   const { publicApi, startSession } = useAuthenticator();
   const language = useLanguage();
-  const { secureStore } = useDevice();
+  const device = useDevice();
 
   async function finishRedemption(
     signInResult: SignInResult,
     { code, password }: ResetPasswordInput,
   ): Promise<void> {
-    await secureStore.setItem(REDEEMED_CODE_KEY, code);
+    await markCodeRedeemed(device, code);
     await startSession(signInResult, password);
   }
 

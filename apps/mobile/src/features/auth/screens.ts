@@ -1,5 +1,7 @@
-import type { CodeDetails } from '@workforce/domain/auth/schemas';
+import type { ActivationCodeDetails, MailedCodeDetails } from '@workforce/domain/auth/schemas';
 import { AcceptInviteScreen } from './AcceptInviteScreen';
+import { ActivationScreen } from './activation/ActivationScreen';
+import { LinkEmployeeScreen } from './activation/LinkEmployeeScreen';
 import { EnterCodeScreen } from './EnterCodeScreen';
 import { RequestCodeScreen } from './RequestCodeScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
@@ -7,19 +9,24 @@ import { SignInScreen } from './SignInScreen';
 
 declare module '../../navigation/screenParams' {
   interface ScreenParams {
-    SignIn: undefined;
+    /** `pendingCode` opens once the user has signed in. */
+    SignIn: { pendingCode: string } | undefined;
     RequestCode: { purpose: 'signUp' | 'passwordReset'; email: string };
     EnterCode: { linkedCode?: string; sentTo?: string };
-    AcceptInvite: { code: string; details: CodeDetails };
-    ResetPassword: { code: string; details: CodeDetails };
+    AcceptInvite: { code: string; details: MailedCodeDetails };
+    ResetPassword: { code: string; details: MailedCodeDetails };
+    Activation: { code: string; details: ActivationCodeDetails };
+    LinkEmployee: { code: string; details: ActivationCodeDetails };
   }
 }
 
-/** Also reachable while signed in, for an invitation to another company. */
+/** Also reachable while signed in, for another company's code. */
 export const codeScreens = {
   EnterCode: EnterCodeScreen,
   AcceptInvite: AcceptInviteScreen,
   ResetPassword: ResetPasswordScreen,
+  Activation: ActivationScreen,
+  LinkEmployee: LinkEmployeeScreen,
 };
 
 export const signedOutScreens = {

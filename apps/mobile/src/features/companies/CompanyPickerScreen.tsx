@@ -8,6 +8,8 @@ import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Section } from '../../ui/layout/Section';
 import { EmptyState } from '../../ui/query/EmptyState';
 import { QueryView } from '../../ui/query/QueryView';
+import { AccountRow } from '../auth/account/AccountRow';
+import { EnterCodeRow } from '../auth/EnterCodeRow';
 import { SignOutRow } from '../auth/SignOutRow';
 import { useCompanySelection } from './companyContext';
 import { useCompanies } from './queries';
@@ -63,11 +65,8 @@ export function CompanyPickerScreen({ navigation }: ScreenProps<'CompanyPicker'>
           }
         </QueryView>
         <Section>
-          <Row
-            icon="email-open-outline"
-            title={t('auth.haveCode')}
-            onPress={() => navigation.navigate('EnterCode', {})}
-          />
+          <EnterCodeRow />
+          <AccountRow />
           <SignOutRow />
         </Section>
       </ScrollContent>

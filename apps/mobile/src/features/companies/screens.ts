@@ -1,4 +1,5 @@
 import type { Company } from '@workforce/domain/companies/schemas';
+import { accountScreens } from '../auth/account/screens';
 import { CompanyFormScreen } from './CompanyFormScreen';
 import { CompanyPickerScreen } from './CompanyPickerScreen';
 
@@ -9,7 +10,9 @@ declare module '../../navigation/screenParams' {
   }
 }
 
+/** Reachable while no company is selected. */
 export const companyScreens = {
   CompanyPicker: CompanyPickerScreen,
   CompanyForm: CompanyFormScreen,
+  ...accountScreens,
 };

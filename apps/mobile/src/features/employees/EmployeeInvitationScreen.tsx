@@ -29,7 +29,7 @@ export function EmployeeInvitationScreen({ route }: ScreenProps<'EmployeeInvitat
 
   return (
     <FormScreen
-      title={t('employees.access.invite')}
+      title={t('members.invitations.inviteByEmail')}
       form={form}
       submitLabel={t('members.invitations.send')}
       onSubmit={sendInvitation}

@@ -17,6 +17,8 @@ interface EmployeeSelectionSheetProps {
   selectedIds: string[];
   /** Offers only this project's employees. */
   projectId?: string;
+  /** Offers only the employees without an account. */
+  isUnlinkedOnly?: boolean;
   /** The bottom button. By default it closes the sheet. */
   action?: ButtonProps;
   onChange: (selectedIds: string[]) => void;
@@ -25,13 +27,14 @@ interface EmployeeSelectionSheetProps {
 
 /** A choice of many employees. The selection is kept when the search or a filter changes. */
 export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): ReactNode {
-  const { title, selectedIds, projectId, action, onChange, onClose } = props;
+  const { title, selectedIds, projectId, isUnlinkedOnly, action, onChange, onClose } = props;
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
   const canAddEmployees = useHasAccess({ employees: 'write' });
   const fetchEmployeeIds = useFetchEmployeeIds();
   const [userFilter, setUserFilter] = useState<EmployeeFilter>({});
-  const filter: EmployeeFilter = { projectId, status: 'notTerminated', ...userFilter };
+  const isLinked = isUnlinkedOnly ? 'false' : undefined;
+  const filter: EmployeeFilter = { projectId, isLinked, status: 'notTerminated', ...userFilter };
   const query = useEmployees(filter);
   const selectedIdSet = new Set(selectedIds);
   const isOneProject = projectId !== undefined;
@@ -65,8 +68,16 @@ export function EmployeeSelectionSheet(props: EmployeeSelectionSheetProps): Reac
           isFilterEmpty(userFilter) ? (
             <EmptyState
               icon="account-group-outline"
-              title={t('employees.emptyTitle')}
-              message={t('employees.selection.emptyMessage')}
+              title={t(
+                isUnlinkedOnly
+                  ? 'members.activationCodes.sheet.emptyTitle'
+                  : 'employees.emptyTitle',
+              )}
+              message={t(
+                isUnlinkedOnly
+                  ? 'members.activationCodes.sheet.emptyMessage'
+                  : 'employees.selection.emptyMessage',
+              )}
               action={{
                 label: t('employees.add'),
                 isDisabled: !canAddEmployees,

@@ -5,11 +5,16 @@ import type { FieldProps } from '../../ui/form/field';
 import { PickerField } from '../../ui/form/PickerField';
 import { EmployeeSelectionSheet } from './EmployeeSelectionSheet';
 
+interface EmployeesFieldProps<Input extends FieldValues, Output> extends FieldProps<Input, Output> {
+  /** Offers only the employees without an account. */
+  isUnlinkedOnly?: boolean;
+}
+
 /** A choice of many employees. The form value is the array of their ids. */
 export function EmployeesField<Input extends FieldValues, Output>(
-  props: FieldProps<Input, Output>,
+  props: EmployeesFieldProps<Input, Output>,
 ): ReactNode {
-  const { form, name, label, hint } = props;
+  const { form, name, label, hint, isUnlinkedOnly } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const selectedIds: string[] = field.value ?? [];
@@ -26,6 +31,7 @@ export function EmployeesField<Input extends FieldValues, Output>(
         <EmployeeSelectionSheet
           title={label}
           selectedIds={selectedIds}
+          isUnlinkedOnly={isUnlinkedOnly}
           onChange={field.onChange}
           onClose={closePicker}
         />

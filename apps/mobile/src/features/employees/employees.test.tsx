@@ -205,7 +205,7 @@ describe('app access', () => {
     const email = generateEmail();
     await openEmployee(company, await createEmployee(company));
 
-    await pressButton('Invite to the app');
+    await pressButton('Invite by e-mail');
     await fillField('E-mail', email);
     await pressButton('Send invitation');
     expect(await screen.findByText('Pending')).toBeVisible();
@@ -235,7 +235,7 @@ it('disables every action with employees: read', async () => {
   await openEmployee(company, await createEmployee(company), reader);
 
   expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Invite to the app' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Invite by e-mail' })).toBeDisabled();
   await pressText('Daily wage');
   expect(await screen.findByRole('button', { name: 'Change wage' })).toBeDisabled();
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatLoginName } from '@workforce/domain/auth/usernames';
 import type { MemberQuery } from '@workforce/domain/members/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ export function MemberList({ kind }: { kind: MemberQuery['kind'] }): ReactNode {
           <Row
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
-            subtitle={kind === 'staff' ? getRoleLabel(member) : member.email}
+            subtitle={kind === 'staff' ? getRoleLabel(member) : formatLoginName(member)}
             onPress={() => navigation.navigate('Member', { member })}
           />
         )}

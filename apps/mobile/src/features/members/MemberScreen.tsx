@@ -4,12 +4,12 @@ import type { Member } from '@workforce/domain/members/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { Avatar } from '../../ui/Avatar';
-import { Row } from '../../ui/layout/Row';
+import { Row, type RowProps } from '../../ui/layout/Row';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Section } from '../../ui/layout/Section';
 import { QueryView } from '../../ui/query/QueryView';
+import { UserRow } from '../auth/UserRow';
 import { useCompanies } from '../companies/queries';
 import { useMember } from './queries';
 import { useRoleLabel } from './useRoleLabel';
@@ -18,20 +18,25 @@ function CompanyAccessRow({ company, user }: { company: Company; user: Member })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getRoleLabel = useRoleLabel();
+  const { email } = user;
+
+  function getRowProps(member: Member | null): Pick<RowProps, 'subtitle' | 'onPress'> {
+    if (member) {
+      return {
+        subtitle: getRoleLabel(member),
+        onPress: () => navigation.navigate('MemberAccess', { company, member }),
+      };
+    }
+    if (!email) return { subtitle: t('members.needsActivationCode') };
+    return {
+      subtitle: t('members.notMember'),
+      onPress: () => navigation.navigate('InvitationForm', { company, email }),
+    };
+  }
+
   return (
     <QueryView query={useMember({ companyId: company.id, id: user.id })}>
-      {(member) => (
-        <Row
-          icon="domain"
-          title={company.name}
-          subtitle={member ? getRoleLabel(member) : t('members.notMember')}
-          onPress={() =>
-            member
-              ? navigation.navigate('MemberAccess', { company, member })
-              : navigation.navigate('InvitationForm', { company, email: user.email })
-          }
-        />
-      )}
+      {(member) => <Row icon="domain" title={company.name} {...getRowProps(member)} />}
     </QueryView>
   );
 }
@@ -45,11 +50,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
     <Screen title={t('members.member')}>
       <ScrollContent>
         <Section>
-          <Row
-            leading={<Avatar name={member.displayName} size={48} />}
-            title={member.displayName}
-            subtitle={member.email}
-          />
+          <UserRow user={member} />
         </Section>
         <Section title={t('members.accessByCompany')}>
           {ownedCompanies?.map((company) => (

@@ -1,5 +1,9 @@
 import type { Company } from '@workforce/domain/companies/schemas';
+import type { EmployeeProfile } from '@workforce/domain/employees/schemas';
+import type { IssuedActivationCode } from '@workforce/domain/members/activationCodeSchemas';
 import type { Member } from '@workforce/domain/members/schemas';
+import { ActivationCodeScreen } from './activationCodes/ActivationCodeScreen';
+import { ActivationSheetScreen } from './activationCodes/ActivationSheetScreen';
 import { InvitationFormScreen } from './invitations/InvitationFormScreen';
 import { MemberAccessScreen } from './MemberAccessScreen';
 import { MemberScreen } from './MemberScreen';
@@ -11,6 +15,8 @@ declare module '../../navigation/screenParams' {
     Member: { member: Member };
     MemberAccess: { company: Company; member: Member };
     InvitationForm: { company: Company; email?: string };
+    ActivationCode: { employee: EmployeeProfile; activationCode: IssuedActivationCode };
+    ActivationSheet: undefined;
   }
 }
 
@@ -19,4 +25,6 @@ export const memberScreens = {
   Member: MemberScreen,
   MemberAccess: MemberAccessScreen,
   InvitationForm: InvitationFormScreen,
+  ActivationCode: ActivationCodeScreen,
+  ActivationSheet: ActivationSheetScreen,
 };

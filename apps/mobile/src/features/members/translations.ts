@@ -1,13 +1,18 @@
+import * as activationCodes from './activationCodes/translations';
+
 export const en = {
+  activationCodes: activationCodes.en,
   title: 'Users and roles',
   segments: { staff: 'Staff', employee: 'Employees', invitations: 'Invitations' },
   member: 'User',
   noEmployeeAccounts: 'No employee uses the app yet',
-  noEmployeeAccountsHint: 'Invite each employee from their record.',
+  noEmployeeAccountsHint:
+    'Give each employee a code from their record, or print an activation sheet from More.',
   openEmployees: 'Open employees',
   accessByCompany: 'Role in each company',
   accessTo: 'Access to {{company}}',
   notMember: 'No access. Tap to invite.',
+  needsActivationCode: 'No access. They need an activation code from this company.',
   role: 'Role',
   customRole: 'Custom',
   remove: 'Remove from company',
@@ -41,13 +46,14 @@ export const en = {
     accountant: { name: 'Accountant', description: 'Records invoices and requests payments.' },
     employee: {
       name: 'Employee',
-      description: 'No module. To check in, they need the invitation from their employee record.',
+      description: 'No module. To check in, they need a code from their employee record.',
     },
   },
   invitations: {
     invitation: 'Invitation',
     new: 'New invitation',
     add: 'Invite a user',
+    inviteByEmail: 'Invite by e-mail',
     send: 'Send invitation',
     sent: 'Invitation sent to {{email}}',
     hint: 'The e-mail has a code that works once, for 48 hours.',
@@ -61,15 +67,18 @@ export const en = {
 };
 
 export const es: typeof en = {
+  activationCodes: activationCodes.es,
   title: 'Usuarios y roles',
   segments: { staff: 'Equipo', employee: 'Empleados', invitations: 'Invitaciones' },
   member: 'Usuario',
   noEmployeeAccounts: 'Ningún empleado usa la app aún',
-  noEmployeeAccountsHint: 'Invita a cada empleado desde su expediente.',
+  noEmployeeAccountsHint:
+    'Dale a cada empleado un código desde su expediente, o imprime una hoja de activación desde Más.',
   openEmployees: 'Ir a Personal',
   accessByCompany: 'Rol en cada empresa',
   accessTo: 'Acceso a {{company}}',
   notMember: 'Sin acceso. Toca para invitar.',
+  needsActivationCode: 'Sin acceso. Necesita un código de activación de esta empresa.',
   role: 'Rol',
   customRole: 'Personalizado',
   remove: 'Quitar de la empresa',
@@ -103,13 +112,14 @@ export const es: typeof en = {
     accountant: { name: 'Contabilidad', description: 'Registra facturas y solicita pagos.' },
     employee: {
       name: 'Empleado',
-      description: 'Ningún módulo. Para checar necesita la invitación desde su expediente.',
+      description: 'Ningún módulo. Para checar necesita un código desde su expediente.',
     },
   },
   invitations: {
     invitation: 'Invitación',
     new: 'Nueva invitación',
     add: 'Invitar a un usuario',
+    inviteByEmail: 'Invitar por correo',
     send: 'Enviar invitación',
     sent: 'Invitación enviada a {{email}}',
     hint: 'El correo lleva un código que sirve una vez, durante 48 horas.',

@@ -17,6 +17,12 @@ const keyboardProps = {
   decimal: { inputMode: 'decimal' },
   phone: { inputMode: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
+  username: {
+    inputMode: 'email',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    autoComplete: 'username',
+  },
   password: { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'current-password' },
   newPassword: { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;

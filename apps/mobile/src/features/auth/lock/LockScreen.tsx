@@ -1,4 +1,4 @@
-import { credentialsSchema } from '@workforce/domain/auth/schemas';
+import { passwordInputSchema } from '@workforce/domain/auth/accountSchemas';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -13,11 +13,9 @@ import { BrandedPage } from '../BrandedPage';
 import { useSession } from '../session/sessionContext';
 import { MAX_FAILURE_COUNT, type Lock, type LockState } from './lock';
 
-const passwordFormSchema = credentialsSchema.pick({ password: true });
-
 function PasswordForm({ lock }: { lock: Lock }): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(passwordFormSchema, { password: '' });
+  const form = useZodForm(passwordInputSchema, { password: '' });
   const submitForm = useSubmit(form, ({ password }) => lock.unlockWithPassword(password));
   return (
     <>

@@ -21,6 +21,7 @@ export function SessionProvider({
   const device = useDevice();
   const [session, setSession] = useState<Session>();
   const [isRestoring, setIsRestoring] = useState(true);
+  const [isAccountDeleted, setIsAccountDeleted] = useState(false);
   const [sessionOptions] = useState({ device, serverUrl, onEnd: () => setSession(undefined) });
 
   useEffect(() => {
@@ -41,7 +42,17 @@ export function SessionProvider({
       await session?.signOut();
       await saveSession(device, storedSession);
       setSession(createSession({ ...sessionOptions, storedSession, isRestored: false }));
+      setIsAccountDeleted(false);
     },
+    async updateUser(user) {
+      await session?.storage.setItem('user', JSON.stringify(user));
+      setSession((current) => (current?.user.id === user.id ? { ...current, user } : current));
+    },
+    async signOutDeletedAccount() {
+      await session?.signOut();
+      setIsAccountDeleted(true);
+    },
+    isAccountDeleted,
   };
 
   if (isRestoring) return null;

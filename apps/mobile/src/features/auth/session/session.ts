@@ -8,7 +8,7 @@ import {
   type ApiClient,
 } from '../../../api/client';
 import type { Device } from '../../../device/device';
-import { verifyPassword } from './passwordVerifier';
+import { createPasswordVerifier, verifyPassword } from './passwordVerifier';
 import {
   eraseSession,
   getSessionItemKey,
@@ -38,6 +38,8 @@ export interface Session {
   /** Does nothing if `rejectedAccessToken` has already been replaced. */
   refreshTokens(rejectedAccessToken: string): Promise<void>;
   verifyPassword(password: string): Promise<boolean>;
+  updatePasswordVerifier(newPassword: string): Promise<void>;
+  /** Every call resolves after the erasure, which would otherwise also erase the next session. */
   signOut(): Promise<void>;
 }
 
@@ -56,15 +58,19 @@ export function createSession({
   isRestored,
   onEnd,
 }: SessionOptions): Session {
-  const { user, passwordVerifier } = storedSession;
+  const { user } = storedSession;
   const sendRequest = createRequestSender(device.isConnected);
   const publicApi = createApiClient(serverUrl, sendRequest);
-  let { tokens } = storedSession;
+  let { tokens, passwordVerifier } = storedSession;
   let pendingRefresh: Promise<void> | undefined;
+  let pendingSignOut: Promise<void> | undefined;
   let hasEnded = false;
 
-  async function signOut(): Promise<void> {
-    if (hasEnded) return;
+  async function saveCurrentSecrets(): Promise<void> {
+    if (!hasEnded) await saveSecrets(device, { user, tokens, passwordVerifier });
+  }
+
+  async function endSession(): Promise<void> {
     hasEnded = true;
     // Signing out works offline too. The server's session then expires by itself.
     publicApi
@@ -73,12 +79,17 @@ export function createSession({
     await eraseSession(device, user.id).finally(onEnd);
   }
 
+  function signOut(): Promise<void> {
+    pendingSignOut ??= endSession();
+    return pendingSignOut;
+  }
+
   async function exchangeRefreshToken(): Promise<void> {
     try {
       tokens = await getData(
         publicApi.POST('/auth/refresh', { body: { refreshToken: tokens.refreshToken } }),
       );
-      if (!hasEnded) await saveSecrets(device, { ...storedSession, tokens });
+      await saveCurrentSecrets();
     } catch (error) {
       // Only a rejection ends the session. A timeout or an outage does not.
       const isRejected = error instanceof ProblemError && error.problem.status === 401;
@@ -127,6 +138,10 @@ export function createSession({
     getAccessToken: () => tokens.accessToken,
     refreshTokens,
     verifyPassword: (password) => verifyPassword(passwordVerifier, password),
+    async updatePasswordVerifier(newPassword) {
+      passwordVerifier = await createPasswordVerifier(newPassword, device.generateUuid());
+      await saveCurrentSecrets();
+    },
     signOut,
   };
 }

@@ -1,5 +1,5 @@
-import type { SignInResult } from '@workforce/domain/auth/schemas';
-import { createContext } from 'react';
+import type { SignInResult, User } from '@workforce/domain/auth/schemas';
+import { createContext, use } from 'react';
 import type { ApiClient } from '../../../api/client';
 import { useRequiredContext } from '../../../useRequiredContext';
 import type { Session } from './session';
@@ -10,6 +10,10 @@ export interface Authenticator {
   publicApi: ApiClient;
   /** Replaces the current session, if there is one. */
   startSession(result: SignInResult, password: string): Promise<void>;
+  updateUser(user: User): Promise<void>;
+  signOutDeletedAccount(): Promise<void>;
+  /** True from `signOutDeletedAccount` until the next session starts. */
+  isAccountDeleted: boolean;
 }
 
 export const AuthenticatorContext = createContext<Authenticator | undefined>(undefined);
@@ -21,4 +25,8 @@ export function useAuthenticator(): Authenticator {
 
 export function useSession(): Session {
   return useRequiredContext(SessionContext, 'SessionContext');
+}
+
+export function useIsSignedIn(): boolean {
+  return use(SessionContext) !== undefined;
 }

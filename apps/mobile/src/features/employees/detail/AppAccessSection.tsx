@@ -9,12 +9,17 @@ import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { StatusChip } from '../../../ui/StatusChip';
 import { useHasAccess } from '../../companies/companyContext';
+import { IssueCodeButton } from '../../members/activationCodes/IssueCodeButton';
+import { PendingCodeRow } from '../../members/activationCodes/PendingCodeRow';
+import { usePendingActivationCode } from '../../members/activationCodes/queries';
 import { InvitationRow } from './InvitationRow';
 
 export function AppAccessSection({ employee }: { employee: EmployeeProfile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canInvite = useHasAccess(employeeInvitationRule);
+  const { data: pendingCode } = usePendingActivationCode(employee.id);
+  const hint = t(`members.activationCodes.${employee.isLinked ? 'linkedHint' : 'unlinkedHint'}`);
 
   const accountStatus = employee.isLinked ? (
     <StatusChip tone="success" icon="cellphone-check" label={t('employees.access.linked')} />
@@ -25,16 +30,20 @@ export function AppAccessSection({ employee }: { employee: EmployeeProfile }): R
   return (
     <Section
       title={t('employees.access.title')}
-      footnote={canInvite ? undefined : t('employees.access.requiredLevels')}
+      footnote={canInvite ? hint : t('employees.access.requiredLevels')}
     >
       <View>
         <Row title={t('employees.access.account')} trailing={accountStatus} />
         {canInvite && <InvitationRow employeeId={employee.id} />}
       </View>
+      {canInvite && pendingCode && (
+        <PendingCodeRow employeeName={employee.name} pendingCode={pendingCode} />
+      )}
+      <IssueCodeButton employee={employee} />
       <Button
         variant="text"
         icon="email-plus-outline"
-        label={t(employee.isLinked ? 'employees.access.inviteAgain' : 'employees.access.invite')}
+        label={t('members.invitations.inviteByEmail')}
         isDisabled={!canInvite}
         onPress={() => navigation.navigate('EmployeeInvitation', { employee })}
       />

@@ -3,11 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../../ui/StatusChip';
 
-export function InvitationStatusChip({ invitation }: { invitation: Invitation }): ReactNode {
+export function InvitationStatusChip({
+  invitation,
+}: {
+  invitation: Pick<Invitation, 'isExpired'>;
+}): ReactNode {
   const { t } = useTranslation();
   return invitation.isExpired ? (
     <StatusChip tone="warning" icon="timer-off-outline" label={t('members.invitations.expired')} />
   ) : (
-    <StatusChip tone="info" icon="email-fast-outline" label={t('members.invitations.pending')} />
+    <StatusChip tone="info" icon="timer-sand" label={t('members.invitations.pending')} />
   );
 }

@@ -1,0 +1,91 @@
+export const en = {
+  title: 'Activation code',
+  show: 'Show activation code',
+  showNew: 'New activation code',
+  unlinkedHint: 'With an activation code, the employee needs no e-mail.',
+  linkedHint: 'If the employee forgot their password, give them a new code.',
+  replaceTitle: 'Create a new code?',
+  replacesCode: 'The pending code of {{name}} stops working.',
+  replacesAccount:
+    '{{name}} already has an account. It is unlinked when the new code is used. Their payslips and attendance stay.',
+  create: 'Create code',
+  qrCode: 'QR code',
+  validUntil: 'Valid until {{date}}, {{time}}',
+  instructions:
+    'The employee scans it with their camera, or taps "I have a code" in the app and types it.',
+  scope:
+    'Give it only to this employee: it opens their check-in and payslips. It works once, and is not shown again.',
+  sendByWhatsApp: 'WhatsApp to {{phone}}',
+  share: 'Share',
+  message:
+    '{{employeeName}}, activate your Workforce account for {{companyName}}:\n{{url}}\n\nOr tap "I have a code" in the app and type {{code}}\n\nIt is only for you and works once. {{expiryLabel}}.',
+  activated: 'Account activated',
+  noLongerPending: 'This code was used or withdrawn',
+  revoke: 'Revoke code',
+  revokeTitle: 'Revoke this code?',
+  revokeMessage: '{{name}} will no longer be able to use it.',
+  sheet: {
+    title: 'Activation sheet',
+    description: 'Codes to print for many employees',
+    employees: 'Employees without an account',
+    limit: 'Up to {{maximum}} at a time. For more, filter by plant or project.',
+    emptyTitle: 'No employees without an account',
+    emptyMessage: "For a forgotten password, create a code from the employee's record.",
+    slips: 'One slip for each employee',
+    slipsHint: 'A PDF with 8 slips a page, each with a name, a QR and a code, sorted by project.',
+    lifetime: 'Valid for 48 hours',
+    lifetimeHint: "Each code works once, and replaces the employee's pending code or invitation.",
+    create: 'Create sheet',
+    ready: 'The sheet is ready',
+    readyHint:
+      'Print or save it before you leave: the app keeps no copy. Give each employee only their own slip.',
+    share: 'Print or share',
+    fileName: 'activation-codes',
+  },
+};
+
+export const es: typeof en = {
+  title: 'Código de activación',
+  show: 'Mostrar código de activación',
+  showNew: 'Nuevo código de activación',
+  unlinkedHint: 'Con un código de activación, el empleado no necesita correo.',
+  linkedHint: 'Si el empleado olvidó su contraseña, dale un código nuevo.',
+  replaceTitle: '¿Generar un código nuevo?',
+  replacesCode: 'El código pendiente de {{name}} dejará de servir.',
+  replacesAccount:
+    '{{name}} ya tiene una cuenta. Se desvinculará cuando se use el código nuevo. Conserva sus recibos y su asistencia.',
+  create: 'Generar código',
+  qrCode: 'Código QR',
+  validUntil: 'Vence el {{date}}, {{time}}',
+  instructions:
+    'El empleado lo escanea con su cámara, o toca «Tengo un código» en la app y lo escribe.',
+  scope:
+    'Dáselo solo a este empleado: permite checar y ver sus recibos. Sirve una vez y no se vuelve a mostrar.',
+  sendByWhatsApp: 'WhatsApp al {{phone}}',
+  share: 'Compartir',
+  message:
+    '{{employeeName}}, activa tu cuenta de Workforce en {{companyName}}:\n{{url}}\n\nO toca «Tengo un código» en la app y escribe {{code}}\n\nEs solo tuyo y sirve una vez. {{expiryLabel}}.',
+  activated: 'Cuenta activada',
+  noLongerPending: 'Este código ya se usó o se canceló',
+  revoke: 'Anular código',
+  revokeTitle: '¿Anular este código?',
+  revokeMessage: '{{name}} ya no podrá usarlo.',
+  sheet: {
+    title: 'Hoja de activación',
+    description: 'Imprime códigos para varios empleados',
+    employees: 'Empleados sin cuenta',
+    limit: 'Hasta {{maximum}} a la vez. Si son más, filtra por planta o proyecto.',
+    emptyTitle: 'No hay empleados sin cuenta',
+    emptyMessage: 'Si alguien olvidó su contraseña, genera un código desde su expediente.',
+    slips: 'Una papeleta por empleado',
+    slipsHint: 'Un PDF con 8 papeletas por página, con nombre, QR y código, en orden de proyecto.',
+    lifetime: 'Vigencia de 48 horas',
+    lifetimeHint: 'Cada código sirve una vez y reemplaza el código o la invitación pendiente.',
+    create: 'Generar hoja',
+    ready: 'La hoja está lista',
+    readyHint:
+      'Imprímela o guárdala antes de salir: la app no conserva una copia. Entrega a cada empleado solo su papeleta.',
+    share: 'Imprimir o compartir',
+    fileName: 'codigos-de-activacion',
+  },
+};
