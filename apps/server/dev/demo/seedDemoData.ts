@@ -10,6 +10,7 @@ import { demoCompanies, demoEmails } from './demoGroup';
 import { seedCandidates } from './seedCandidates';
 import { seedCheckIns } from './seedCheckIns';
 import { seedDocuments } from './seedDocuments';
+import { seedFormerEmployees } from './seedFormerEmployees';
 import { seedPayroll } from './seedPayroll';
 import { seedShifts } from './seedShifts';
 import { seedWorkforce } from './seedWorkforce';
@@ -40,6 +41,7 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
     await runAsMember(scope, (context) =>
       seedDocuments({ ...context, services }, employeeIds, demoEmployeeShift?.employeeId),
     );
+    await runAsMember(scope, (context) => seedFormerEmployees(context, company.name));
     await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
     companyIds.push(companyId);

@@ -12,6 +12,13 @@ import type { DemoCompany } from './demoGroup';
 const MAX_HEADCOUNT = 100;
 const BORDER_WAGE_SUPPLEMENT = '120.00';
 
+const positions = [
+  'Operador de producción',
+  'Ensamblador',
+  'Inspector de calidad',
+  'Montacarguista',
+];
+
 const credits = [
   {
     infonavitCredit: '1914028375',
@@ -28,7 +35,9 @@ export interface StaffedPlant extends Plant {
 function completeEmployee(employee: GeneratedEmployee, plant: Plant, fields: object): NewEmployee {
   const supplement = plant.wageZone === 'northernBorder' ? BORDER_WAGE_SUPPLEMENT : 0;
   const dailyWage = serializeMoney(Decimal.add(employee.dailyWage, supplement));
-  return newEmployeeSchema.parse({ ...employee, ...fields, dailyWage });
+  const phone = `81 0000 ${employee.employeeNumber}`;
+  const position = positions[Number(employee.employeeNumber) % positions.length];
+  return newEmployeeSchema.parse({ ...employee, ...fields, dailyWage, phone, position });
 }
 
 /** Creates the company's plants, projects and employees. */

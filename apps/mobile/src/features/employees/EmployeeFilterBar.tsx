@@ -10,33 +10,39 @@ import { spacing } from '../../ui/theme';
 import { PlantFilter } from '../projects/plants/PlantFilter';
 import { ProjectFilter } from '../projects/ProjectFilter';
 import { useProjects } from '../projects/queries';
-import { UnassignedFilter } from './UnassignedFilter';
+import { EmployeeGroupFilter, filtersByGroup, type EmployeeGroup } from './EmployeeGroupFilter';
 
-/** A choice replaces the earlier ones that could contradict it. */
-interface AssignmentFilter {
+interface Choices {
   plant?: Plant | null;
   project?: Project | null;
-  isUnassigned?: boolean;
+  group?: EmployeeGroup;
 }
 
 interface EmployeeFilterBarProps {
-  /** Hides the plant and project filters, in a list of one project's employees. */
+  /** Hides the filters, in a list of one project's employees. */
   isSearchOnly?: boolean;
+  offersTerminated?: boolean;
   onChange: Dispatch<SetStateAction<EmployeeFilter>>;
 }
 
-export function EmployeeFilterBar({ isSearchOnly, onChange }: EmployeeFilterBarProps): ReactNode {
+export function EmployeeFilterBar({
+  isSearchOnly,
+  offersTerminated = false,
+  onChange,
+}: EmployeeFilterBarProps): ReactNode {
   const { t } = useTranslation();
   const hasProjects = Boolean(useProjects().data?.length);
-  const [{ plant = null, project = null, isUnassigned = false }, setAssignment] =
-    useState<AssignmentFilter>({});
+  const [{ plant = null, project = null, group = 'current' }, setChoices] = useState<Choices>({});
+  // A plant or project contradicts `unassigned`, so the later choice replaces the earlier.
+  const assignedGroup = group === 'unassigned' ? undefined : group;
 
-  function changeAssignment(assignment: AssignmentFilter): void {
-    setAssignment(assignment);
-    onChange((filter) => ({
-      ...filter,
-      plantId: assignment.plant?.id,
-      projectId: assignment.isUnassigned ? 'none' : assignment.project?.id,
+  function changeChoices(choices: Choices): void {
+    setChoices(choices);
+    onChange(({ search }) => ({
+      search,
+      plantId: choices.plant?.id,
+      projectId: choices.project?.id,
+      ...filtersByGroup[choices.group ?? 'current'],
     }));
   }
 
@@ -46,7 +52,7 @@ export function EmployeeFilterBar({ isSearchOnly, onChange }: EmployeeFilterBarP
         placeholder={t('employees.searchHint')}
         onSearch={(search) => onChange((filter) => ({ ...filter, search }))}
       />
-      {hasProjects && !isSearchOnly && (
+      {!isSearchOnly && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -54,16 +60,28 @@ export function EmployeeFilterBar({ isSearchOnly, onChange }: EmployeeFilterBarP
           style={styles.chipScroller}
           contentContainerStyle={styles.chips}
         >
-          <PlantFilter plant={plant} onChange={(value) => changeAssignment({ plant: value })} />
-          <ProjectFilter
-            project={project}
-            plantId={plant?.id}
-            onChange={(value) => changeAssignment({ plant, project: value })}
+          <EmployeeGroupFilter
+            group={group}
+            offersTerminated={offersTerminated}
+            onChange={(value) =>
+              changeChoices(
+                value === 'unassigned' ? { group: value } : { plant, project, group: value },
+              )
+            }
           />
-          <UnassignedFilter
-            isUnassigned={isUnassigned}
-            onChange={(value) => changeAssignment({ isUnassigned: value })}
-          />
+          {hasProjects && (
+            <>
+              <PlantFilter
+                plant={plant}
+                onChange={(value) => changeChoices({ plant: value, group: assignedGroup })}
+              />
+              <ProjectFilter
+                project={project}
+                plantId={plant?.id}
+                onChange={(value) => changeChoices({ plant, project: value, group: assignedGroup })}
+              />
+            </>
+          )}
         </ScrollView>
       )}
     </Toolbar>

@@ -59,9 +59,10 @@ export function EmployeesScreen(): ReactNode {
         </>
       }
     >
-      <EmployeeFilterBar onChange={setFilter} />
+      <EmployeeFilterBar offersTerminated onChange={setFilter} />
       <PagedList
-        query={useEmployees(filter)}
+        // A search finds former employees too.
+        query={useEmployees({ status: filter.search ? undefined : 'notTerminated', ...filter })}
         header={
           hasEndingContracts &&
           isFilterEmpty(filter) && <EndingContractsRow counts={contractCounts} />
