@@ -1,4 +1,6 @@
 -- The audit log, written by statement-level triggers in the transaction of each write.
+-- An entry is the first log row of a statement. An update or delete of several rows continues with
+-- one log row for each of the others.
 
 create table audit_log (
   company_id uuid not null,
@@ -6,14 +8,28 @@ create table audit_log (
   -- Null for a scheduled job. Not a foreign key: the log outlives an account.
   user_id uuid default get_current_user_id(),
   entity text not null,
+  -- The row that `old_values` and `new_values` belong to.
+  entity_id uuid not null,
+  -- Starts with `entity_id`. In an entry, every row of the statement.
   entity_ids uuid[] not null,
+  -- The length of `entity_ids`, so that a list never reads that array. Null unless this is an entry.
+  record_count integer,
   -- insert, update or delete.
   action text not null,
+  is_routine boolean not null,
   old_values jsonb,
   new_values jsonb,
   at timestamptz not null default get_current_time(),
   primary key (company_id, id)
 );
+-- Every filter of the viewer is a merge of ranges of these two, the only ones that a check-in enters.
+create index audit_log_entries on audit_log (company_id, entity, is_routine, at, id)
+  where record_count is not null;
+create index audit_log_user_entries on audit_log (company_id, user_id, entity, is_routine, at, id)
+  where record_count is not null;
+-- The updates and deletes of one row, from which its earlier values are derived.
+create index audit_log_row_changes on audit_log (company_id, entity, entity_id, id)
+  where old_values is not null;
 
 alter table audit_log enable row level security;
 create policy select_as_owner on audit_log for select
@@ -37,6 +53,12 @@ return set_config(
   'app.changes', concat(current_setting('app.changes', true), company_id, ' ', entity, e'\n'), true
 );
 
+-- Frequent writes that are nobody's decision. Resolving an alert by hand is not one of them.
+create function is_routine_write(entity text, new_values jsonb default null) returns boolean
+language sql immutable
+return entity in ('check_ins', 'payroll_lines')
+  or entity = 'alerts' and new_values ->> 'resolved_by' is null;
+
 -- One log row for each statement and company, with the ids of the affected rows.
 create function audit_row_ids() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -44,8 +66,10 @@ declare
   changed_company_id uuid;
 begin
   for changed_company_id in
-    insert into audit_log (company_id, entity, entity_ids, action)
-    select company_id, tg_table_name, array_agg(id), lower(tg_op)
+    insert into audit_log (company_id, entity, entity_id, entity_ids, record_count, action, is_routine)
+    select
+      company_id, tg_table_name, (array_agg(id))[1], array_agg(id), count(*), lower(tg_op),
+      is_routine_write(tg_table_name)
     from affected_rows
     group by company_id
     returning company_id
@@ -72,14 +96,23 @@ begin
       ) as all_rows
       group by company_id, id
     ), logged as (
-      insert into audit_log (company_id, entity, entity_ids, action, old_values, new_values)
-      select company_id, tg_table_name, array[id], 'update', changed.old_values, changed.new_values
+      insert into audit_log (
+        company_id, entity, entity_id, entity_ids, record_count, action, is_routine, old_values,
+        new_values
+      )
+      select
+        company_id, tg_table_name, id,
+        case when row_number() over company_rows = 1 then array_agg(id) over company_rows else array[id] end,
+        case when row_number() over company_rows = 1 then count(*) over company_rows end,
+        'update', is_routine_write(tg_table_name, changed.new_values), changed.old_values,
+        changed.new_values
       from row_versions, lateral (
         select jsonb_object_agg(key, versions -> 'old' -> key), jsonb_object_agg(key, value)
         from jsonb_each((versions -> 'new') - 'search_text')
         where value is distinct from versions -> 'old' -> key
       ) as changed (old_values, new_values)
       where changed.new_values is not null
+      window company_rows as (partition by company_id)
       returning company_id
     )
     select distinct company_id from logged
@@ -97,9 +130,16 @@ declare
 begin
   for changed_company_id in
     with logged as (
-      insert into audit_log (company_id, entity, entity_ids, action, old_values)
-      select company_id, tg_table_name, array[id], 'delete', to_jsonb(affected_rows) - 'search_text'
+      insert into audit_log (
+        company_id, entity, entity_id, entity_ids, record_count, action, is_routine, old_values
+      )
+      select
+        company_id, tg_table_name, id,
+        case when row_number() over company_rows = 1 then array_agg(id) over company_rows else array[id] end,
+        case when row_number() over company_rows = 1 then count(*) over company_rows end,
+        'delete', is_routine_write(tg_table_name), to_jsonb(affected_rows) - 'search_text'
       from affected_rows
+      window company_rows as (partition by company_id)
       returning company_id
     )
     select distinct company_id from logged
