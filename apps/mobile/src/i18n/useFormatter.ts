@@ -1,4 +1,4 @@
-import { getLocalTime, type LocalDate } from '@workforce/domain/calendar';
+import { getLocalDate, getLocalTime, type LocalDate } from '@workforce/domain/calendar';
 import { localesByLanguage, type Language } from '@workforce/domain/language';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,8 @@ export interface Formatter {
   formatDateRange(start: LocalDate, end: LocalDate): string;
   /** `06:05`, on the wall clock of `timeZone` and not the phone's. */
   formatTime(instant: string, timeZone: string): string;
+  /** `Jan 15, 2027, 06:05`, in `timeZone`. */
+  formatDateTime(instant: string, timeZone: string): string;
 }
 
 // In both languages, because `en-US` writes pesos as `MX$`.
@@ -34,6 +36,10 @@ function createFormatter(locale: string): Formatter {
     formatDateRange: (start, end) =>
       `${dayFormat.format(new Date(start))} – ${dateFormat.format(new Date(end))}`,
     formatTime: (instant, timeZone) => getLocalTime(new Date(instant), timeZone),
+    formatDateTime(instant, timeZone) {
+      const date = getLocalDate(new Date(instant), timeZone);
+      return `${dateFormat.format(new Date(date))}, ${getLocalTime(new Date(instant), timeZone)}`;
+    },
   };
 }
 

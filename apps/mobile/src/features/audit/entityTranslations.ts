@@ -1,0 +1,118 @@
+import type { Entity } from '@workforce/domain/entities';
+
+/** `name` is the filter's option. The other two end a sentence such as "Ana added …". */
+type EntityTranslations = Record<Entity, { name: string; singular: string; plural: string }>;
+
+export const en: EntityTranslations = {
+  companies: { name: 'Company details', singular: 'the company', plural: 'companies' },
+  members: { name: 'Users', singular: 'a user', plural: 'users' },
+  memberships: { name: 'Access levels', singular: 'an access level', plural: 'access levels' },
+  invitations: { name: 'Invitations', singular: 'an invitation', plural: 'invitations' },
+  plants: { name: 'Plants', singular: 'a plant', plural: 'plants' },
+  projects: { name: 'Projects', singular: 'a project', plural: 'projects' },
+  employees: { name: 'Employees', singular: 'an employee', plural: 'employees' },
+  employee_identities: {
+    name: 'Identifiers, bank and INFONAVIT',
+    singular: 'tax and bank details',
+    plural: 'tax and bank details',
+  },
+  employee_wages: { name: 'Wages', singular: 'a wage', plural: 'wages' },
+  past_employments: {
+    name: 'Earlier employments',
+    singular: 'an earlier employment',
+    plural: 'earlier employments',
+  },
+  documents: { name: 'Documents', singular: 'a document', plural: 'documents' },
+  contracts: { name: 'Contracts', singular: 'a contract', plural: 'contracts' },
+  candidates: { name: 'Candidates', singular: 'a candidate', plural: 'candidates' },
+  shifts: { name: 'Shifts', singular: 'a shift', plural: 'shifts' },
+  check_ins: { name: 'Check-ins', singular: 'a check-in', plural: 'check-ins' },
+  attendance_adjustments: {
+    name: 'Attendance adjustments',
+    singular: 'an attendance adjustment',
+    plural: 'attendance adjustments',
+  },
+  alerts: { name: 'Alerts', singular: 'an alert', plural: 'alerts' },
+  payroll_parameters: {
+    name: 'Payroll parameters',
+    singular: 'a payroll parameter',
+    plural: 'payroll parameters',
+  },
+  payroll_settings: {
+    name: 'Payroll settings',
+    singular: 'the payroll settings',
+    plural: 'payroll settings',
+  },
+  payroll_periods: {
+    name: 'Payroll periods',
+    singular: 'a payroll period',
+    plural: 'payroll periods',
+  },
+  payroll_lines: {
+    name: 'Payroll calculations',
+    singular: 'a payroll calculation',
+    plural: 'payroll calculations',
+  },
+  payroll_entered_values: {
+    name: 'Payroll values entered',
+    singular: 'entered payroll values',
+    plural: 'entered payroll values',
+  },
+};
+
+export const es: EntityTranslations = {
+  companies: { name: 'Datos de la empresa', singular: 'la empresa', plural: 'empresas' },
+  members: { name: 'Usuarios', singular: 'un usuario', plural: 'usuarios' },
+  memberships: { name: 'Permisos', singular: 'un permiso', plural: 'permisos' },
+  invitations: { name: 'Invitaciones', singular: 'una invitación', plural: 'invitaciones' },
+  plants: { name: 'Plantas', singular: 'una planta', plural: 'plantas' },
+  projects: { name: 'Proyectos', singular: 'un proyecto', plural: 'proyectos' },
+  employees: { name: 'Empleados', singular: 'un empleado', plural: 'empleados' },
+  employee_identities: {
+    name: 'Datos fiscales, banco e INFONAVIT',
+    singular: 'datos fiscales y bancarios',
+    plural: 'datos fiscales y bancarios',
+  },
+  employee_wages: { name: 'Salarios', singular: 'un salario', plural: 'salarios' },
+  past_employments: {
+    name: 'Periodos laborales anteriores',
+    singular: 'un periodo laboral anterior',
+    plural: 'periodos laborales anteriores',
+  },
+  documents: { name: 'Documentos', singular: 'un documento', plural: 'documentos' },
+  contracts: { name: 'Contratos', singular: 'un contrato', plural: 'contratos' },
+  candidates: { name: 'Candidatos', singular: 'un candidato', plural: 'candidatos' },
+  shifts: { name: 'Turnos', singular: 'un turno', plural: 'turnos' },
+  check_ins: { name: 'Checadas', singular: 'una checada', plural: 'checadas' },
+  attendance_adjustments: {
+    name: 'Ajustes de asistencia',
+    singular: 'un ajuste de asistencia',
+    plural: 'ajustes de asistencia',
+  },
+  alerts: { name: 'Alertas', singular: 'una alerta', plural: 'alertas' },
+  payroll_parameters: {
+    name: 'Parámetros de nómina',
+    singular: 'un parámetro de nómina',
+    plural: 'parámetros de nómina',
+  },
+  payroll_settings: {
+    name: 'Configuración de nómina',
+    singular: 'la configuración de nómina',
+    plural: 'configuraciones de nómina',
+  },
+  payroll_periods: {
+    name: 'Periodos de nómina',
+    singular: 'un periodo de nómina',
+    plural: 'periodos de nómina',
+  },
+  payroll_lines: {
+    name: 'Cálculos de nómina',
+    singular: 'un cálculo de nómina',
+    plural: 'cálculos de nómina',
+  },
+  payroll_entered_values: {
+    name: 'Capturas de nómina',
+    singular: 'una captura de nómina',
+    plural: 'capturas de nómina',
+  },
+};

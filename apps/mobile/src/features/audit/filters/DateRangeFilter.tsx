@@ -1,0 +1,73 @@
+import { addDays, type LocalDate } from '@workforce/domain/calendar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { FilterChip } from '../../../ui/FilterChip';
+import { OptionSheet } from '../../../ui/form/OptionSheet';
+import { useToday } from '../../companies/useToday';
+import { DateRangePicker, type DateRange } from './DateRangePicker';
+
+const presets = ['any', 'today', 'yesterday', 'last7Days', 'last30Days'] as const;
+type Preset = (typeof presets)[number];
+
+function getPresetRanges(today: LocalDate): Record<Preset, DateRange | undefined> {
+  const yesterday = addDays(today, -1);
+  return {
+    any: undefined,
+    today: { startDate: today, endDate: today },
+    yesterday: { startDate: yesterday, endDate: yesterday },
+    last7Days: { startDate: addDays(today, -6), endDate: today },
+    last30Days: { startDate: addDays(today, -29), endDate: today },
+  };
+}
+
+function isSameRange(first?: DateRange, second?: DateRange): boolean {
+  return first?.startDate === second?.startDate && first?.endDate === second?.endDate;
+}
+
+interface DateRangeFilterProps {
+  range: DateRange | undefined;
+  onChange: (range: DateRange | undefined) => void;
+}
+
+export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDateRange } = useFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const presetRanges = getPresetRanges(useToday());
+  const preset = presets.find((name) => isSameRange(presetRanges[name], range));
+  const options = [...presets, 'custom' as const].map((value) => ({
+    value,
+    label: t(`audit.dates.${value}`),
+  }));
+
+  function formatRange({ startDate, endDate }: DateRange): string {
+    if (preset) return t(`audit.dates.${preset}`);
+    return startDate === endDate ? formatDate(startDate) : formatDateRange(startDate, endDate);
+  }
+
+  return (
+    <>
+      <FilterChip
+        label={t('audit.dates.label')}
+        valueLabel={range && formatRange(range)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('audit.dates.label')}
+          options={options}
+          value={preset ?? 'custom'}
+          onSelect={(value) =>
+            value === 'custom' ? setIsPickerOpen(true) : onChange(presetRanges[value])
+          }
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+      {isPickerOpen && (
+        <DateRangePicker onSelect={onChange} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
+}
