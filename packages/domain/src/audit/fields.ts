@@ -24,8 +24,8 @@ export const auditedEntities = {
   invitations: {
     nameFields: ['employeeId', 'email'],
     fields: {
-      email: 'text',
       employeeId: 'employee',
+      email: 'text',
       accessLevels: 'accessLevels',
       isOwner: 'boolean',
       invitedBy: 'user',
@@ -86,8 +86,30 @@ export const auditedEntities = {
     nameFields: ['employeeId'],
     fields: { employeeId: 'employee', hireDate: 'date', terminationDate: 'date' },
   },
-  documents: { nameFields: [], fields: {} },
-  contracts: { nameFields: [], fields: {} },
+  documents: {
+    nameFields: ['employeeId', 'type'],
+    fields: {
+      employeeId: 'employee',
+      type: 'documentType',
+      mime: 'fileType',
+      uploadedAt: 'instant',
+      isFromPastEmployment: 'boolean',
+    },
+    hiddenFields: ['fileKey', 'createdAt'],
+  },
+  contracts: {
+    nameFields: ['employeeId'],
+    fields: {
+      employeeId: 'employee',
+      kind: 'contractKind',
+      startDate: 'date',
+      endDate: 'date',
+      terminationDate: 'date',
+      mime: 'fileType',
+      uploadedAt: 'instant',
+    },
+    hiddenFields: ['fileKey'],
+  },
   candidates: {
     nameFields: ['name'],
     fields: {
