@@ -1,6 +1,7 @@
 -- What the audit log's viewer reads besides the log.
 
--- The log names a row by its id, which this table's primary key lacks.
+-- The log names a row by its id, which these tables' primary keys lack.
+create index on project_assignments (company_id, id);
 create index on payroll_entered_values (company_id, id);
 
 -- Turns the numbers of a row into strings, so that an amount is never parsed as a float.

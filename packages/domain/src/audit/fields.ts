@@ -51,6 +51,7 @@ export const auditedEntities = {
       status: 'employeeStatus',
       hireDate: 'date',
       terminationDate: 'date',
+      terminationCause: 'terminationCause',
       employeeNumber: 'text',
       position: 'text',
       projectId: 'project',
@@ -60,6 +61,7 @@ export const auditedEntities = {
       paternalSurname: 'text',
       maternalSurname: 'text',
     },
+    hiddenFields: ['statusBeforeTermination'],
   },
   employee_identities: {
     nameFields: ['id'],
@@ -84,7 +86,16 @@ export const auditedEntities = {
   },
   past_employments: {
     nameFields: ['employeeId'],
-    fields: { employeeId: 'employee', hireDate: 'date', terminationDate: 'date' },
+    fields: {
+      employeeId: 'employee',
+      hireDate: 'date',
+      terminationDate: 'date',
+      terminationCause: 'terminationCause',
+    },
+  },
+  project_assignments: {
+    nameFields: ['employeeId'],
+    fields: { employeeId: 'employee', projectId: 'project', validFrom: 'date' },
   },
   documents: {
     nameFields: ['employeeId', 'type'],

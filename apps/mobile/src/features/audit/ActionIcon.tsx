@@ -18,7 +18,7 @@ export function ActionIcon({ action }: Pick<AuditEntry, 'action'>): ReactNode {
     <Avatar.Icon
       aria-hidden
       icon={icon}
-      size={28}
+      size={24}
       color={foreground}
       style={[styles.icon, { backgroundColor: background }]}
     />

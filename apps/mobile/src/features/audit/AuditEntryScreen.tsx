@@ -13,6 +13,7 @@ import { ActionIcon } from './ActionIcon';
 import { useAuditRecords } from './queries';
 import { RecordDetails } from './RecordDetails';
 import { useEntrySummary } from './useEntrySummary';
+import { useRecordFormatter } from './useRecordFormatter';
 
 function EntrySummary({ entry }: { entry: AuditEntry }): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +30,25 @@ function EntrySummary({ entry }: { entry: AuditEntry }): ReactNode {
         <Row title={t('audit.records')} value={formatNumber(entry.recordCount)} />
       )}
     </Section>
+  );
+}
+
+/** The entry holds all of it, so this also opens offline. */
+function SingleRecord({ entry }: { entry: AuditEntry }): ReactNode {
+  const { t } = useTranslation();
+  const unchangedFields = useRecordFormatter().formatUnchangedFields(entry);
+  return (
+    <ScrollContent>
+      <EntrySummary entry={entry} />
+      <RecordDetails entry={entry} record={entry.record} />
+      {unchangedFields.length > 0 && (
+        <Section title={t('audit.unchanged')}>
+          {unchangedFields.map(({ field, label, value }) => (
+            <Row key={field} title={label} value={value} />
+          ))}
+        </Section>
+      )}
+    </ScrollContent>
   );
 }
 
@@ -49,14 +69,7 @@ export function AuditEntryScreen({ route }: ScreenProps<'AuditEntry'>): ReactNod
   const { entry } = route.params;
   return (
     <Screen title={t('audit.entryTitle')}>
-      {entry.recordCount > 1 ? (
-        <RecordList entry={entry} />
-      ) : (
-        <ScrollContent>
-          <EntrySummary entry={entry} />
-          <RecordDetails entry={entry} record={entry.record} />
-        </ScrollContent>
-      )}
+      {entry.recordCount > 1 ? <RecordList entry={entry} /> : <SingleRecord entry={entry} />}
     </Screen>
   );
 }

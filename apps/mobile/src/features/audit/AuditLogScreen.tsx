@@ -2,7 +2,7 @@ import type { AuditEntry } from '@workforce/domain/audit/schemas';
 import { addDays, getLocalDate } from '@workforce/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Screen } from '../../ui/layout/Screen';
 import { EmptyState } from '../../ui/query/EmptyState';
@@ -51,11 +51,16 @@ export function AuditLogScreen(): ReactNode {
 
   return (
     <Screen title={t('audit.title')}>
-      <View style={styles.filters}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
         <UserFilter user={user} onChange={setUser} />
         <EntityFilter option={entityOption} onChange={setEntityOption} />
         <DateRangeFilter range={dateRange} onChange={setDateRange} />
-      </View>
+      </ScrollView>
       <PagedList
         query={query}
         getGroup={getDayGroup}
@@ -75,10 +80,6 @@ export function AuditLogScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+  chipScroller: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

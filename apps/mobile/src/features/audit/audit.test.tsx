@@ -67,7 +67,7 @@ it('opens a bulk assignment with each of its employees', async () => {
   });
   await openAuditLog(company);
 
-  await pressText(/Olivia Dueñas changed employees/);
+  await pressButton(/Olivia Dueñas changed employees/);
 
   expect(await screen.findByRole('heading', { name: 'Ana Ruiz' })).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Luis Soto' })).toBeVisible();
@@ -116,7 +116,7 @@ it('shows check-ins only on request', async () => {
   await openAuditLog(company);
   expect(screen.queryByText(/added a check-in/)).toBeNull();
 
-  await pressButton('Type');
+  await pressButton('Type: Key changes');
   await pressOption('Check-ins');
 
   expect(await screen.findByText(/Sofía Treviño Salazar added a check-in/)).toBeVisible();

@@ -22,6 +22,11 @@ export const en: EntityTranslations = {
     singular: 'an earlier employment',
     plural: 'earlier employments',
   },
+  project_assignments: {
+    name: 'Project assignments',
+    singular: 'a project assignment',
+    plural: 'project assignments',
+  },
   documents: { name: 'Documents', singular: 'a document', plural: 'documents' },
   contracts: { name: 'Contracts', singular: 'a contract', plural: 'contracts' },
   candidates: { name: 'Candidates', singular: 'a candidate', plural: 'candidates' },
@@ -78,6 +83,11 @@ export const es: EntityTranslations = {
     name: 'Periodos laborales anteriores',
     singular: 'un periodo laboral anterior',
     plural: 'periodos laborales anteriores',
+  },
+  project_assignments: {
+    name: 'Asignaciones a proyectos',
+    singular: 'una asignación a proyecto',
+    plural: 'asignaciones a proyectos',
   },
   documents: { name: 'Documentos', singular: 'un documento', plural: 'documentos' },
   contracts: { name: 'Contratos', singular: 'un contrato', plural: 'contratos' },

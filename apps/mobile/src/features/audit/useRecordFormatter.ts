@@ -29,6 +29,8 @@ interface RecordFormatter {
   formatName(entity: Entity, values: AuditValues): string;
   /** The fields that an update changed, or else those that have a value and are not in the name. */
   formatFields(entry: AuditEntry, record: AuditRecord): FormattedField[];
+  /** The other fields of an updated record, which tell it from similar ones. */
+  formatUnchangedFields(entry: AuditEntry): FormattedField[];
 }
 
 function createRecordFormatter(
@@ -40,6 +42,7 @@ function createRecordFormatter(
 
   function formatValue(values: AuditValues, field: AuditedField, format: FieldFormat): string {
     const value = values[field];
+    if (value === null && format === 'project') return t('employees.noProject');
     if (value === null || value === undefined) return '';
     if (isReferenceFormat(format))
       return formatName(referencedEntities[format], value as AuditValues);
@@ -88,6 +91,10 @@ function createRecordFormatter(
       action === 'update'
         ? formatChangedFields(entity, record)
         : formatFilledFields(entity, record),
+    formatUnchangedFields: ({ entity, action, record }) =>
+      action === 'update'
+        ? formatFilledFields(entity, record).filter(({ field }) => !(field in record.oldValues))
+        : [],
   };
 }
 

@@ -83,6 +83,7 @@ export function createValueFormatters(
     module: createOptionFormatter(t('members.modules', allOptions)),
     parameterName: createOptionFormatter(t('payrollParameters.names', allOptions)),
     periodStatus: createOptionFormatter(t('payroll.periods.statuses', allOptions)),
+    terminationCause: createOptionFormatter(t('employment.causes', allOptions)),
     timeZone: (zone: string) => t(`common.timeZones.${zone}`, { defaultValue: zone }),
     wageZone: createOptionFormatter(t('projects.plants.wageZones', allOptions)),
   };

@@ -62,6 +62,20 @@ it('gives the text format only to text columns', async () => {
   );
 });
 
+it('finds a row by an index on its id, in every table that has several for a company', async () => {
+  const tables = await queryAsSystem(`
+    select tgrelid::regclass::text as name
+    from pg_trigger
+    where tgname = 'audit_update' and not exists (
+      select from pg_index
+      where indrelid = tgrelid and pg_get_indexdef(indexrelid) like '%(company_id, id)'
+    )
+    order by name
+  `);
+
+  expect(tables).toEqual([{ name: 'companies' }, { name: 'payroll_settings' }]);
+});
+
 it('names a record only by fields that it shows', () => {
   const missingFields = entityNames.flatMap((entity) => {
     const { nameFields, fields } = getAuditedEntity(entity);

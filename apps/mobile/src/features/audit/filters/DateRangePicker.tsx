@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DatePickerModal, en, es, registerTranslation } from 'react-native-paper-dates';
 import { useLanguage } from '../../../i18n/useFormatter';
 import { useIsCovered } from '../../../ui/coveredContext';
+import { useToday } from '../../companies/useToday';
 
 registerTranslation('en', en);
 registerTranslation('es', es);
@@ -21,6 +22,7 @@ interface DateRangePickerProps {
 
 export function DateRangePicker({ onSelect, onClose }: DateRangePickerProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
 
   // The picker's dates are in the phone's time zone. Without `endDate`, the range is one day.
   function selectRange({ startDate, endDate }: { startDate?: Date; endDate?: Date }): void {
@@ -44,6 +46,7 @@ export function DateRangePicker({ onSelect, onClose }: DateRangePickerProps): Re
       endLabel={t('attendance.schedule.endDate')}
       startDate={undefined}
       endDate={undefined}
+      validRange={{ endDate: DateTime.fromISO(today).toJSDate() }}
       startWeekOnMonday
       allowEditing={false}
       onConfirm={selectRange}

@@ -39,9 +39,7 @@ export function EntityFilter({ option, onChange }: EntityFilterProps): ReactNode
     <>
       <FilterChip
         label={t('audit.entityLabel')}
-        valueLabel={
-          option === 'main' ? undefined : options.find(({ value }) => value === option)?.label
-        }
+        valueLabel={options.find(({ value }) => value === option)?.label}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
