@@ -31,7 +31,7 @@ export function TabBar<Value extends string>({
   }
 
   return (
-    <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
+    <View style={styles.bar}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -66,7 +66,7 @@ export function TabBar<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  bar: { borderBottomWidth: StyleSheet.hairlineWidth, marginBottom: spacing.md },
+  bar: { marginBottom: spacing.sm },
   tabs: { paddingHorizontal: spacing.xs },
   tab: { paddingHorizontal: spacing.md },
   label: {

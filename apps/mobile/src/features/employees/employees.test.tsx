@@ -101,6 +101,7 @@ describe('form', () => {
     await pressButton('Edit');
     await fillField('CURP', validIdentifiers.curp);
     await pressButton('Save');
+    await pressDialogButton('Cancel');
 
     expect(await screen.findByText('Another record already has this value.')).toBeVisible();
   });

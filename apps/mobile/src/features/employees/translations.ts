@@ -61,6 +61,7 @@ export const en = {
     identifiersHint: 'You can enter these later.',
     onboarding: 'Start with onboarding',
     onboardingHint: 'The employee becomes active once their five documents are on file.',
+    existingTitle: 'This person already has a record',
     existingEmployee: '{{name}} already has this CURP or NSS.',
     formerEmployee:
       '{{name}} worked here before with this CURP or NSS. Rehire them from that record.',
@@ -199,6 +200,7 @@ export const es: typeof en = {
     identifiersHint: 'Puedes capturar estos datos después.',
     onboarding: 'Iniciar con proceso de ingreso',
     onboardingHint: 'El empleado se activa cuando tenga sus cinco documentos en el expediente.',
+    existingTitle: 'Esta persona ya tiene expediente',
     existingEmployee: '{{name}} ya tiene esta CURP o este NSS.',
     formerEmployee:
       '{{name}} ya trabajó aquí con esta CURP o este NSS. Registra su reingreso en ese expediente.',

@@ -18,8 +18,6 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   submitLabel?: string;
   /** Disables the submit button, for a user whose level is `read`. */
   isReadOnly?: boolean;
-  /** Shown above the submit button. */
-  footerNotice?: ReactNode;
   /** For a write that cannot be undone. It is asked once the values are valid. */
   getConfirmation?: (values: Output) => Confirmation;
   /** When it resolves, the screen closes, unless `onSubmit` has navigated elsewhere. */
@@ -34,7 +32,6 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   submitLabel,
   isReadOnly = false,
-  footerNotice,
   getConfirmation,
   onSubmit,
   children,
@@ -70,7 +67,6 @@ export function FormScreen<Input extends FieldValues, Output>({
       footer={
         <>
           <FormError form={form} />
-          {footerNotice}
           <Button
             label={submitLabel ?? t('common.save')}
             isDisabled={isReadOnly}

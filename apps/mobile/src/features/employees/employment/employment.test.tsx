@@ -117,7 +117,7 @@ describe('rehire', () => {
     await pressButton('Save');
     await screen.findByText(/Ana Ruiz worked here before/);
 
-    await pressButton('Open their record');
+    await pressDialogButton('Open their record');
 
     expect(await screen.findByRole('button', { name: 'Rehire' })).toBeVisible();
   });

@@ -18,9 +18,9 @@ import { useHasAccess } from '../../companies/companyContext';
 import { useToday } from '../../companies/useToday';
 import { useCreateEmployee, useUpdateEmployee } from '../queries';
 import { EmploymentFields } from './EmploymentFields';
-import { ExistingRecordNotice } from './ExistingRecordNotice';
 import { createEmptyValues, mapEmployeeToValues } from './formValues';
 import { InfonavitCreditFields } from './InfonavitCreditFields';
+import { useOfferExistingRecord } from './useOfferExistingRecord';
 
 const nameFields = ['givenNames', 'paternalSurname', 'maternalSurname'] as const;
 
@@ -32,6 +32,7 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
   const newEmployeeId = useNewRecordId();
   const createEmployee = useCreateEmployee();
   const updateEmployee = useUpdateEmployee();
+  const offerExistingRecord = useOfferExistingRecord();
   const [isOnboarding, setIsOnboarding] = useState(false);
   const form = useZodForm(
     employeeFormSchema,
@@ -66,8 +67,7 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
       title={t(employee ? 'employees.edit' : 'employees.new')}
       form={form}
       isReadOnly={!canWrite}
-      footerNotice={<ExistingRecordNotice error={createEmployee.error ?? updateEmployee.error} />}
-      onSubmit={saveEmployee}
+      onSubmit={(values) => saveEmployee(values).catch(offerExistingRecord)}
     >
       <Section>
         {nameFields.map((name) => (
