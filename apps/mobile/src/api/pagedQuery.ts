@@ -28,23 +28,29 @@ function serializeWithoutSearch(queryKey: QueryKey | undefined): string {
   return JSON.stringify(queryKey, (name, value) => (name === 'search' ? undefined : value));
 }
 
+/** A `placeholderData`: while the user types a search, the previous rows stay until new ones arrive. */
+export function useSearchPlaceholder(
+  queryKey: QueryKey,
+): <Data>(previousData: Data, previousQuery?: { queryKey: QueryKey }) => Data | undefined {
+  const isConnected = useIsConnected();
+  return (previousData, previousQuery) =>
+    isConnected &&
+    serializeWithoutSearch(previousQuery?.queryKey) === serializeWithoutSearch(queryKey)
+      ? previousData
+      : undefined;
+}
+
 export function usePagedQuery<Item>({
   fetchPage,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const isConnected = useIsConnected();
   return useInfiniteQuery({
     ...options,
     initialPageParam: '',
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
-    // While the user types a search, the previous rows stay until the new ones arrive.
-    placeholderData: (previousData, previousQuery) =>
-      isConnected &&
-      serializeWithoutSearch(previousQuery?.queryKey) === serializeWithoutSearch(options.queryKey)
-        ? previousData
-        : undefined,
+    placeholderData: useSearchPlaceholder(options.queryKey),
   });
 }
 

@@ -2,6 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -25,13 +26,15 @@ const paperSettings = { icon: renderIcon };
 export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
-    <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
-      <KeyboardProvider>
-        <PaperProvider theme={theme} settings={paperSettings}>
-          <StatusBar style="auto" />
-          {children}
-        </PaperProvider>
-      </KeyboardProvider>
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
+        <KeyboardProvider>
+          <PaperProvider theme={theme} settings={paperSettings}>
+            <StatusBar style="auto" />
+            {children}
+          </PaperProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -8,7 +8,7 @@ export function sendConversion(client, candidate, body?) {
   return client.post(`/candidates/${candidate.id}/convert`, body);
 }
 
-export function getCandidate(company, candidate) {
+export function fetchCandidate(company, candidate) {
   return getBody(company.owner.get(`/candidates/${candidate.id}`));
 }
 

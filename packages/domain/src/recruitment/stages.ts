@@ -18,8 +18,9 @@ interface CandidateState {
   employeeId: string | null;
 }
 
-/** The stage that usually follows. Undefined for `arrived` and `rejected`. */
+/** The stage that usually follows. A rejected candidate starts again, and `arrived` is the last. */
 export function getNextStage(stage: Stage): Stage | undefined {
+  if (stage === 'rejected') return 'applied';
   return stage === 'arrived' ? undefined : stages[stages.indexOf(stage) + 1];
 }
 

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { PagedQuery } from '../../api/pagedQuery';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { CORNER_RADIUS, spacing, useAppTheme } from '../theme';
+import { NextPageStatus } from './NextPageStatus';
 import { getVisibleData, QueryView } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -78,20 +77,6 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-    />
-  );
-}
-
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
-  const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-  if (query.isFetching) return <ActivityIndicator aria-label={t('common.loading')} />;
-  return (
-    <Button
-      variant="text"
-      label={t('common.loadMore')}
-      requiresConnection
-      onPress={query.fetchNextPage}
     />
   );
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createCandidate,
   createConvertedCandidate,
-  getCandidate,
+  fetchCandidate,
   sendMove,
 } from '../../../test/factories/candidates';
 import { createTestCompany } from '../../../test/factories/companies';
@@ -36,7 +36,7 @@ describe('POST /candidates/{id}/move', () => {
       const response = await sendMove(company.owner, candidate, 'arrived');
 
       expect(response).toMatchObject({ status: 409, body: { code: 'CANDIDATE_NOT_HIRED' } });
-      expect(await getCandidate(company, candidate)).toEqual(candidate);
+      expect(await fetchCandidate(company, candidate)).toEqual(candidate);
     },
   );
 

@@ -1,11 +1,12 @@
 import {
+  conversionSchema,
   convertedEmployeeSchema,
   phoneMatchesSchema,
   phoneQuerySchema,
 } from '@workforce/domain/recruitment/schemas';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../../http/api';
 import { findPhoneMatches } from './repository';
-import { convertCandidate } from './service';
+import { convertCandidate, rehireCandidate } from './service';
 
 export function registerConversionRoutes(api: Api): void {
   api.get('/companies/:companyId/phone-matches', {
@@ -20,7 +21,14 @@ export function registerConversionRoutes(api: Api): void {
 
   api.post('/companies/:companyId/candidates/:id/convert', {
     config: { access: { recruit: 'write' } },
-    schema: { params: recordParamsSchema, response: { 201: convertedEmployeeSchema } },
-    handler: ({ context, params }) => convertCandidate(context, params.id),
+    schema: {
+      params: recordParamsSchema,
+      body: conversionSchema.nullish(),
+      response: { 201: convertedEmployeeSchema },
+    },
+    handler: ({ context, params, body }) =>
+      body?.employeeId
+        ? rehireCandidate(context, params.id, body.employeeId)
+        : convertCandidate(context, params.id),
   });
 }

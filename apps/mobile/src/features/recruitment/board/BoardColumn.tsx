@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Candidate, CandidateFilter, Column } from '@workforce/domain/recruitment/schemas';
+import { canMove } from '@workforce/domain/recruitment/stages';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NextPageStatus } from '../../../ui/query/NextPageStatus';
+import { QueryView } from '../../../ui/query/QueryView';
+import { useRefreshControl } from '../../../ui/query/useRefreshControl';
+import { CORNER_RADIUS, spacing, useAppTheme } from '../../../ui/theme';
+import { CandidateCard } from './CandidateCard';
+import { ColumnHeader } from './ColumnHeader';
+import { EmptyColumn } from './EmptyColumn';
+import type { DragHandlers } from './useCardDrag';
+import { useColumnCandidates } from './useColumnCandidates';
+import { useFrozenValue } from './useFrozenValue';
+
+interface BoardColumnProps {
+  column: Column;
+  filter: CandidateFilter;
+  width: number;
+  draggedCandidate: Candidate | undefined;
+  isDropTarget: boolean;
+  dragHandlers: DragHandlers;
+  onOpenMenu: (candidate: Candidate) => void;
+  onPressHeader: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): ReactNode {
+  const { column, filter, width, draggedCandidate, isDropTarget, onRefresh } = props;
+  const { tones } = useAppTheme();
+  const { candidates, pendingIds, listQuery, loadMore } = useColumnCandidates(column, filter);
+  // New data would recycle the dragged card's view, and with it the gesture.
+  const visibleCandidates = useFrozenValue(candidates, draggedCandidate !== undefined);
+
+  const acceptsDrop = draggedCandidate && canMove(draggedCandidate.stage, column.stage);
+  const { foreground, background } = tones[acceptsDrop ? 'info' : 'critical'];
+  const targetStyle = { borderColor: foreground, backgroundColor: background };
+
+  return (
+    <View
+      testID={`column-${column.stage}`}
+      style={[styles.column, { width }, isDropTarget && targetStyle]}
+    >
+      <ColumnHeader column={column} onPress={props.onPressHeader} />
+      <FlashList
+        data={visibleCandidates}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <CandidateCard
+            candidate={item}
+            isDragged={item.id === draggedCandidate?.id}
+            isMovePending={pendingIds.includes(item.id)}
+            dragHandlers={props.dragHandlers}
+            onOpenMenu={props.onOpenMenu}
+          />
+        )}
+        ListEmptyComponent={EmptyColumn}
+        ListFooterComponent={
+          listQuery && (
+            <QueryView query={listQuery}>{() => <NextPageStatus query={listQuery} />}</QueryView>
+          )
+        }
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={useRefreshControl(() => Promise.all([onRefresh(), listQuery?.refetch()]))}
+        // The default would keep a moved card scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.cards}
+      />
+    </View>
+  );
+});
+
+const BORDER_WIDTH = 1;
+
+const styles = StyleSheet.create({
+  column: { borderRadius: CORNER_RADIUS, borderWidth: BORDER_WIDTH, borderColor: 'transparent' },
+  cards: { paddingHorizontal: spacing.xs - BORDER_WIDTH },
+});
