@@ -26,6 +26,8 @@ async function listBundledSources(platform) {
 
 describe.each(['android', 'ios'])('the %s bundle', (platform) => {
   it.each([
+    'expo-image-manipulator',
+    'expo-image-picker',
     'expo-local-authentication',
     'expo-location',
     'expo-secure-store',
@@ -47,9 +49,14 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
   });
 });
 
-it('removes background location from the Android manifest', () => {
+it.each([
+  'ACCESS_BACKGROUND_LOCATION',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'RECORD_AUDIO',
+])('removes %s from the Android manifest', (permission) => {
   expect(android.manifest.manifest['uses-permission']).toContainEqual({
-    $: { 'android:name': 'android.permission.ACCESS_BACKGROUND_LOCATION', 'tools:node': 'remove' },
+    $: { 'android:name': `android.permission.${permission}`, 'tools:node': 'remove' },
   });
 });
 
@@ -57,6 +64,17 @@ it('asks iOS for location only while the app is in use', () => {
   const keys = Object.keys(ios.infoPlist).filter((key) => /Location|BackgroundModes/.test(key));
 
   expect(keys).toEqual(['NSLocationWhenInUseUsageDescription']);
+});
+
+it('has a Spanish text for every iOS permission, and none for the microphone', async () => {
+  const spanishTexts = JSON.parse(
+    await readFile(`${PROJECT_DIRECTORY}/assets/locales/es.json`, 'utf8'),
+  ).ios;
+  const keys = Object.keys(ios.infoPlist).filter((key) =>
+    /Camera|FaceID|Location|Microphone|Photo/.test(key),
+  );
+
+  expect(keys.sort()).toEqual(Object.keys(spanishTexts).sort());
 });
 
 it('builds SQLite with encryption on both platforms', () => {

@@ -18,7 +18,7 @@ export function assertNoOverlap(dates: ContractDates, otherContracts: Contract[]
 
   const { id, start, end } = overlappingContract;
   throw new BusinessRuleError(
-    'CONTRACT_OVERLAP',
+    end ? 'CONTRACT_OVERLAP' : 'OPEN_CONTRACT_OVERLAP',
     `the dates overlap contract ${id}, which has start ${start} and end ${end}`,
     { contractId: id, start, ...(end && { end }) },
   );

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { suggestRenewal } from './renewal';
+import { suggestNextContract, suggestRenewal } from './renewal';
 
 it.each([
   ['one calendar month', '2027-01-01', '2027-01-31', '2027-02-01', '2027-02-28'],
@@ -13,6 +13,24 @@ it.each([
     end: expectedEnd,
   });
 });
+
+it.each([
+  ['no contract', undefined, '2027-01-04'],
+  [
+    "an earlier employment's",
+    { start: '2025-01-01', end: '2025-06-30', isFromPastEmployment: true },
+    '2027-01-04',
+  ],
+  ['one with an end', { kind: 'fixed', start: '2027-01-04', end: '2027-01-31' }, '2027-02-01'],
+  ['one without an end', { kind: 'indefinite', start: '2027-01-04', end: null }, '2027-01-12'],
+])(
+  'hired 2027-01-04, suggests on 2027-01-12 the start that follows %s',
+  (_, latestContract, expectedStart) => {
+    expect(suggestNextContract(latestContract, '2027-01-04', '2027-01-12').start).toBe(
+      expectedStart,
+    );
+  },
+);
 
 it('follows an indefinite contract with one that has no end', () => {
   expect(suggestRenewal({ kind: 'indefinite', start: '2020-03-02', end: '2027-01-31' })).toEqual({

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { FormScreen } from '../../../ui/form/FormScreen';
 import { getChangedFields } from '../../../ui/form/getChangedFields';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { useDocumentAccess } from '../documents/useDocumentAccess';
-import { contractFormSchema, formatOverlapError, type ContractFormValues } from './contractForm';
+import { contractFormSchema, type ContractFormValues } from './contractForm';
 import { ContractTermFields } from './ContractTermFields';
 import { useUpdateContract } from './queries';
 
@@ -14,15 +13,12 @@ export function EditContractScreen({ route }: ScreenProps<'EditContract'>): Reac
   const { contract } = route.params;
   const { kind, start, end } = contract;
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { canWrite } = useDocumentAccess();
   const updateContract = useUpdateContract(contract.id);
   const form = useZodForm(contractFormSchema, { kind, start, end, file: null });
 
   async function saveContract({ file, ...terms }: ContractFormValues): Promise<void> {
-    await updateContract.mutateAsync(getChangedFields(contract, terms)).catch((error: unknown) => {
-      throw formatOverlapError(error, formatter);
-    });
+    await updateContract.mutateAsync(getChangedFields(contract, terms));
   }
 
   return (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNewRecordId } from '../../../device/hooks';
-import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
+import { useFeedback } from '../../../ui/feedback/feedbackContext';
 import { FormScreen } from '../../../ui/form/FormScreen';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
@@ -11,14 +11,14 @@ import { FileField } from '../../files/picking/FileField';
 import { useStartUpload } from '../../files/uploadContext';
 import { useDocumentAccess } from '../documents/useDocumentAccess';
 import { useEmployee } from '../queries';
-import { contractFormSchema, formatOverlapError, type ContractFormValues } from './contractForm';
+import { contractFormSchema, type ContractFormValues } from './contractForm';
 import { ContractTermFields } from './ContractTermFields';
 import { useCreateContract } from './queries';
 
 export function NewContractScreen({ route }: ScreenProps<'NewContract'>): ReactNode {
   const { employeeId, terms: initialTerms, file: initialFile = null } = route.params;
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { showMessage } = useFeedback();
   const { canWrite } = useDocumentAccess();
   const id = useNewRecordId();
   const employee = useEmployee(employeeId).data;
@@ -28,10 +28,9 @@ export function NewContractScreen({ route }: ScreenProps<'NewContract'>): ReactN
   const [kind, start, end] = useWatch({ control: form.control, name: ['kind', 'start', 'end'] });
 
   async function saveContract({ file, ...terms }: ContractFormValues): Promise<void> {
-    const contract = await createContract.mutateAsync({ ...terms, id }).catch((error: unknown) => {
-      throw formatOverlapError(error, formatter);
-    });
+    const contract = await createContract.mutateAsync({ ...terms, id });
     if (file) startUpload({ ...contract, entity: 'contracts' }, file);
+    showMessage(t('contracts.saved'));
   }
 
   return (

@@ -21,7 +21,8 @@ export const en = {
   months_one: '{{count}} month',
   months_other: '{{count}} months',
   file: 'Signed copy',
-  fileHint: 'You can attach it later.',
+  fileHint: 'For several pages, use a PDF. You can attach it later.',
+  saved: 'Contract saved.',
   from: 'From {{date}}',
   statuses: {
     upcoming: 'Not started',
@@ -77,7 +78,8 @@ export const es: typeof en = {
   months_one: '{{count}} mes',
   months_other: '{{count}} meses',
   file: 'Copia firmada',
-  fileHint: 'Puedes adjuntarla después.',
+  fileHint: 'Si son varias hojas, usa un PDF. Puedes adjuntarla después.',
+  saved: 'Contrato guardado.',
   from: 'Desde el {{date}}',
   statuses: {
     upcoming: 'Por iniciar',

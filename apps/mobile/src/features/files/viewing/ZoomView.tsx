@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 const MAX_SCALE = 6;
@@ -56,15 +56,13 @@ export function ZoomView({ children }: { children: ReactNode }): ReactNode {
   });
 
   return (
-    <GestureHandlerRootView>
-      <GestureDetector gesture={gesture}>
-        <View style={styles.viewport} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-          <Animated.View testID="zoom-content" style={[styles.content, transformStyle]}>
-            {children}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={gesture}>
+      <View style={styles.viewport} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+        <Animated.View testID="zoom-content" style={[styles.content, transformStyle]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -12,13 +12,7 @@ import {
 import { parseInput } from '@workforce/domain/validation';
 import type { CompanyContext } from '../../../database/context';
 import { lockEmployee } from '../repository';
-import {
-  getContract,
-  getTerminationDate,
-  insertContract,
-  listAllContracts,
-  updateContractTerms,
-} from './repository';
+import { getContract, insertContract, listAllContracts, updateContractTerms } from './repository';
 
 /** A repeat with the same id returns the first result. */
 export async function createContract(
@@ -27,10 +21,10 @@ export async function createContract(
   { id = randomUUID(), ...terms }: NewContract,
 ): Promise<Contract> {
   // The row lock serializes one employee's contracts, so that the overlap check sees them all.
-  await lockEmployee(context, employeeId);
+  const { terminationDate } = await lockEmployee(context, employeeId);
   const contracts = await listAllContracts(context, employeeId);
   if (!contracts.some((contract) => contract.id === id)) {
-    assertNotAfterTermination('start', terms.start, await getTerminationDate(context, employeeId));
+    assertNotAfterTermination('start', terms.start, terminationDate);
     assertNoOverlap(terms, contracts);
     await insertContract(context, { ...terms, id, employeeId });
   }

@@ -1,3 +1,4 @@
+import { employeeTransitions } from '@workforce/domain/employees/employment';
 import { evaluateOnboarding } from '@workforce/domain/employees/onboarding/evaluateOnboarding';
 import type { Onboarding } from '@workforce/domain/employees/onboarding/schemas';
 import { employeeSchema, type Employee } from '@workforce/domain/employees/schemas';
@@ -31,7 +32,7 @@ export async function activateEmployee(
   employeeId: string,
 ): Promise<Employee> {
   const { status } = await lockEmployee(context, employeeId);
-  assertTransition({ onboarding: ['active'], active: [], terminated: [] }, status, 'active');
+  assertTransition(employeeTransitions, status, 'active');
 
   const missingItems = (await getOnboarding(context, employeeId)).missingItems.join(', ');
   if (missingItems) {
