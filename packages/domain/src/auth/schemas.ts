@@ -54,7 +54,9 @@ export type MailedCodePurpose = MailedCodeDetails['purpose'];
 
 const activationCodeDetailsSchema = z.object({
   purpose: z.literal('activation'),
+  companyId: z.string(),
   companyName: z.string(),
+  employeeId: z.string(),
   employeeName: z.string(),
   employeeNumber: z.string(),
   /** The default username. */

@@ -121,7 +121,8 @@ export const es: typeof en = {
     attemptsLeft_other: 'No se reconoció. Te quedan {{count}} intentos.',
   },
   errors: {
-    INVALID_CREDENTIALS: 'El correo, teléfono, usuario o contraseña no es correcto.',
+    INVALID_CREDENTIALS:
+      'Los datos no coinciden. Revisa tu correo, teléfono o usuario, y tu contraseña.',
     WRONG_PASSWORD: 'Esa no es tu contraseña.',
     INVALID_USERNAME:
       'Escribe un teléfono de 10 dígitos o un nombre como sofia.t: de 3 a 30 caracteres, sin espacios.',

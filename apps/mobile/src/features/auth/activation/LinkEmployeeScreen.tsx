@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { Button } from '../../../ui/Button';
@@ -7,6 +7,7 @@ import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
 import { useCompanySelection } from '../../companies/companyContext';
+import { useCompanies } from '../../companies/queries';
 import { useSession } from '../session/sessionContext';
 import { UserRow } from '../UserRow';
 import { CodeOwnerSection } from './CodeOwnerSection';
@@ -19,6 +20,13 @@ export function LinkEmployeeScreen({ navigation, route }: ScreenProps<'LinkEmplo
   const { user } = useSession();
   const { selectedCompany, selectCompany } = useCompanySelection();
   const linkEmployee = useLinkEmployee();
+  const company = useCompanies().data?.find(({ id }) => id === details.companyId);
+  const isRecovery = linkEmployee.isIdle && company?.employeeId === details.employeeId;
+
+  // A code for this account's own employee was issued for a forgotten password.
+  useEffect(() => {
+    if (isRecovery) navigation.replace('Activation', route.params);
+  }, [isRecovery, navigation, route.params]);
 
   async function linkAndOpenCheckIn(): Promise<void> {
     const { companyId } = await linkEmployee.mutateAsync(code);
@@ -52,7 +60,7 @@ export function LinkEmployeeScreen({ navigation, route }: ScreenProps<'LinkEmplo
         <Section title={t('auth.account.title')} footnote={t('auth.activation.linkHint')}>
           <UserRow user={user} />
         </Section>
-        {details.isLinked && <Notice tone="info" message={t('auth.activation.forgotPassword')} />}
+        {details.isLinked && <Notice tone="info" message={t('auth.activation.replacesAccount')} />}
       </ScrollContent>
     </Screen>
   );

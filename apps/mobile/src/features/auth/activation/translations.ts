@@ -11,7 +11,6 @@ export const en = {
   link: 'Add to my account',
   linkHint: 'You check in and see your payslips with this account. Its password does not change.',
   createAnother: 'Create a new account',
-  forgotPassword: 'Forgot your password? Create a new account. Your payslips and attendance stay.',
 };
 
 export const es: typeof en = {
@@ -27,6 +26,4 @@ export const es: typeof en = {
   link: 'Agregar a mi cuenta',
   linkHint: 'Con esta cuenta vas a checar y ver tus recibos. Tu contraseña no cambia.',
   createAnother: 'Crear una cuenta nueva',
-  forgotPassword:
-    '¿Olvidaste tu contraseña? Crea una cuenta nueva. Conservas tus recibos y tu asistencia.',
 };

@@ -5,34 +5,24 @@ import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
-import { EmptyState } from '../../../ui/query/EmptyState';
 import { EmployeeRow } from '../../employees/EmployeeRow';
-import { useEmployee } from '../../employees/queries';
 import { CodeCard } from './CodeCard';
+import { CodeResult } from './CodeResult';
 import { usePendingActivationCode } from './queries';
 import { ShareCodeButtons } from './ShareCodeButtons';
 
 /** Shows a new code until it is redeemed, replaced or revoked. */
-export function ActivationCodeScreen({
-  navigation,
-  route,
-}: ScreenProps<'ActivationCode'>): ReactNode {
+export function ActivationCodeScreen({ route }: ScreenProps<'ActivationCode'>): ReactNode {
   const { employee, activationCode } = route.params;
   const { t } = useTranslation();
   const codeQuery = usePendingActivationCode(employee.id);
-  const hasBecomeLinked = useEmployee(employee.id).data?.isLinked && !employee.isLinked;
   // Cached data predates the code.
   const isCurrent = codeQuery.isFetchedAfterMount && codeQuery.isSuccess;
 
   if (isCurrent && codeQuery.data?.id !== activationCode.id) {
     return (
       <Screen title={t('members.activationCodes.title')}>
-        <EmptyState
-          icon={hasBecomeLinked ? 'cellphone-check' : 'qrcode-remove'}
-          title={t(`members.activationCodes.${hasBecomeLinked ? 'activated' : 'noLongerPending'}`)}
-          message={employee.name}
-          action={{ label: t('common.done'), onPress: navigation.goBack }}
-        />
+        <CodeResult employee={employee} />
       </Screen>
     );
   }

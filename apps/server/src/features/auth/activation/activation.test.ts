@@ -26,7 +26,9 @@ it('POST /auth/inspect-code names the employee of a code typed in lower case wit
 
   expect((await anonymousClient.post('/auth/inspect-code', { code: typedCode })).body).toEqual({
     purpose: 'activation',
+    companyId: expect.any(String),
     companyName: 'Aceros del Norte',
+    employeeId: expect.any(String),
     employeeName: 'Sofía Treviño Salazar',
     employeeNumber: '0042',
     phone: '+528112345678',

@@ -4,9 +4,7 @@ import type { SystemContext } from '../../../database/context';
 import { hashSecret } from '../secrets';
 
 export interface Activation extends ActivationCodeDetails {
-  companyId: string;
   invitationId: string;
-  employeeId: string;
 }
 
 export async function findActivation(
@@ -33,12 +31,12 @@ export async function lockEmployeeLink(
   context: SystemContext,
   { companyId, employeeId }: Activation,
 ): Promise<string | null> {
-  const { userId } = await context.db
+  const employee = await context.db
     .selectFrom('employees')
     .select('userId')
     .where('companyId', '=', companyId)
     .where('id', '=', employeeId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return userId;
+    .executeTakeFirst();
+  return employee?.userId ?? null;
 }
