@@ -119,7 +119,7 @@ it("uploads after three unlock failures at that user's next sign-in, and never f
     await reopenApp(device);
     await pressButton('Unlock');
     await pressButton('Unlock');
-    await screen.findByLabelText('E-mail');
+    await screen.findByLabelText('E-mail, phone or username');
   }
 
   await failUnlockThreeTimes();
