@@ -49,7 +49,9 @@ export const CandidateCard = memo(function CandidateCard(props: CandidateCardPro
       <View style={[styles.card, { backgroundColor: colors.surface }, isDragged && styles.dragged]}>
         <Pressable
           role="button"
-          disabled={isDragged}
+          delayLongPress={LONG_PRESS_MS}
+          // With a handler, the long press that starts a drag does not also count as a press.
+          onLongPress={isMovable ? () => undefined : undefined}
           onPress={() => navigation.navigate('Candidate', { candidateId: candidate.id })}
           style={({ pressed }) => pressed && styles.pressed}
         >

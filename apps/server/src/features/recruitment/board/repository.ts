@@ -7,7 +7,7 @@ import {
   type CandidateFilter,
   type Column,
 } from '@workforce/domain/recruitment/schemas';
-import { stages } from '@workforce/domain/recruitment/stages';
+import { stages, type Stage } from '@workforce/domain/recruitment/stages';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { fetchSqlPage } from '../../../database/pagination';
@@ -43,14 +43,15 @@ async function countDueArrivals(
   return rows[0]?.count ?? 0;
 }
 
-/** The first page of every stage, in the order of `listCandidates`. */
+/** The first page of each of `pageStages`, in the order of `listCandidates`. */
 async function listFirstPages(
   { db, companyId }: CompanyContext,
   filter: CandidateFilter,
+  pageStages: Stage[],
 ): Promise<Candidate[]> {
   const { rows } = await sql<Candidate>`
     select page.*
-    from unnest(${stages}::text[]) as column_stage, lateral (
+    from unnest(${pageStages}::text[]) as column_stage, lateral (
       select *
       from candidate_details
       where ${matchCandidates(companyId, filter)} and stage = column_stage
@@ -64,7 +65,9 @@ async function listFirstPages(
 
 export async function getBoard(context: CompanyContext, filter: CandidateFilter): Promise<Board> {
   const counts = await countByStage(context, filter);
-  const candidates = await listFirstPages(context, filter);
+  // Skipping the stages without a match saves a search a second scan of them.
+  const matchedStages = counts.map(({ stage }) => stage);
+  const candidates = await listFirstPages(context, filter, matchedStages);
   return {
     columns: stages.map((stage) => ({
       stage,
