@@ -20,12 +20,14 @@ create table audit_log (
   old_values jsonb,
   new_values jsonb,
   at timestamptz not null default get_current_time(),
-  primary key (company_id, id)
+  -- With `company_id` first, stale statistics let the planner scan a company's whole log for a page.
+  primary key (id, company_id)
 );
--- Every filter of the viewer is a merge of ranges of these two, the only ones that a check-in enters.
+-- Every filter of the viewer merges ranges of one of these two. Both hold the same rows; their
+-- predicates differ so that a query by user can rule out the first.
 create index audit_log_entries on audit_log (company_id, entity, is_routine, at, id)
-  where record_count is not null;
-create index audit_log_user_entries on audit_log (company_id, user_id, entity, is_routine, at, id)
+  where record_count > 0;
+create index audit_log_user_entries on audit_log (user_id, company_id, entity, is_routine, at, id)
   where record_count is not null;
 -- The updates and deletes of one row, from which its earlier values are derived.
 create index audit_log_row_changes on audit_log (company_id, entity, entity_id, id)

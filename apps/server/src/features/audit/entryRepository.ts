@@ -16,9 +16,14 @@ function selectStartOfDay({ companyId }: CompanyContext, date: LocalDate): Expre
   return sql`(select ${date}::timestamp at time zone time_zone from companies where id = ${companyId})`;
 }
 
-function matchUser(userId: string | undefined): Expression<boolean> {
-  if (!userId) return sql`true`;
-  return userId === SYSTEM_USER_ID ? sql`user_id is null` : sql`user_id = ${userId}`;
+/**
+ * The condition on `record_count` selects the index. With statistics from when one user had written
+ * everything, the planner would scan all users' entries to find one user's.
+ */
+function matchEntriesOfUser(userId: string | undefined): Expression<boolean> {
+  if (!userId) return sql`record_count > 0`;
+  const userCondition = userId === SYSTEM_USER_ID ? sql`user_id is null` : sql`user_id = ${userId}`;
+  return sql`record_count is not null and ${userCondition}`;
 }
 
 /** A cursor replaces `endDate`: given two upper bounds, an index scan may start at the farther one. */
@@ -41,6 +46,8 @@ export async function listEntryRows(
   query: AuditQuery,
 ): Promise<Page<EntryRow>> {
   const { userId, entity, startDate, excludeRoutine, limit } = query;
+  // `user_id is null` does not tell the planner that the column is constant.
+  const indexOrder = userId ? sql`user_id desc, at desc, id desc` : sql`at desc, id desc`;
   const { rows } = await sql<EntryRow>`
     select entries.*
     from
@@ -49,11 +56,11 @@ export async function listEntryRows(
       lateral (
         select ${entryColumns}
         from audit_log
-        where ${matchCompany(context, 'companyId')} and record_count is not null
+        where ${matchCompany(context, 'companyId')} and ${matchEntriesOfUser(userId)}
           and entity = range_entity and is_routine = range_is_routine
-          and ${matchUser(userId)} and ${matchUpperBound(context, query)}
+          and ${matchUpperBound(context, query)}
           and ${startDate ? sql`at >= ${selectStartOfDay(context, startDate)}` : sql`true`}
-        order by ${userId ? sql`user_id desc,` : sql``} at desc, id desc
+        order by ${indexOrder}
         limit ${limit + 1}
       ) as entries
     order by at desc, id desc

@@ -12,7 +12,8 @@ import { getColumnName } from './historyRepository';
 async function listAuditedColumns() {
   const columns = await queryAsSystem(`
     select tgrelid::regclass::text as entity, attname as name, atttypid::regtype::text as type,
-      tgfoid = 'audit_updated_values'::regproc as has_logged_values
+      tgfoid = 'audit_updated_values'::regproc as has_logged_values,
+      has_column_privilege('workforce_app', attrelid, attnum, 'select') as is_readable
     from pg_trigger
     join pg_attribute on attrelid = tgrelid and attnum > 0 and not attisdropped
     where tgname = 'audit_update'
@@ -39,12 +40,14 @@ it('shows or hides every column whose values are logged', async () => {
   ).toEqual([]);
 });
 
-it('shows only columns that exist', async () => {
+it('shows only columns that exist and that a request may read', async () => {
   const shownPaths = entityNames.flatMap((entity) =>
     listAuditedFields(entity).map(([field]) => `${entity}.${getColumnName(field)}`),
   );
 
-  expect(shownPaths.sort()).toEqual((await listColumnPaths(({ format }) => format)).sort());
+  expect(shownPaths.sort()).toEqual(
+    (await listColumnPaths((column) => column.format && column.isReadable)).sort(),
+  );
 });
 
 it('shows a uuid only as a reference', async () => {

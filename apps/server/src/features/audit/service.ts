@@ -22,9 +22,7 @@ async function attachRecords(
 
   for (const entity of new Set(entries.map((entry) => entry.entity))) {
     const entityEntries = entries.filter((entry) => entry.entity === entity);
-    const ids = entityEntries.map(({ entityId }) => entityId);
-    const firstLogId = Math.min(...entityEntries.map(({ id }) => id));
-    const histories = await getRowHistories(context, entity, ids, firstLogId);
+    const histories = await getRowHistories(context, entity, entityEntries);
     for (const entry of entityEntries) {
       const history = histories.get(entry.entityId);
       if (history) Object.assign(entry.record, getValuesAtEntry(history, entry));

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getBody } from '../../../test/client';
+import { createClient, getBody } from '../../../test/client';
 import { fetchAuditEntries } from '../../../test/factories/audit';
 import { createMember, createTestCompany } from '../../../test/factories/companies';
 import { queryAsSystem } from '../../../test/sql';
@@ -12,9 +12,9 @@ async function createFormerMember(company, displayName) {
 }
 
 async function createDeletedAccount(company) {
-  const user = await createFormerMember(company, 'Ana Ríos');
-  await queryAsSystem('delete from users where id = $1', [user.id]);
-  return user;
+  const { account } = await createMember(company, { projects: 'write' });
+  await getBody(createClient(account).post('/auth/delete-account', { password: account.password }));
+  return account.user;
 }
 
 function fetchUsers(company, query = {}) {
@@ -64,6 +64,7 @@ it("keeps a deleted account's entries, without its name", async () => {
   const { id } = await createDeletedAccount(company);
 
   expect(await fetchAuditEntries(company, { userId: id, entity: 'members' })).toMatchObject([
-    { userId: id, userName: null, record: { values: { userId: { id, name: null } } } },
+    { action: 'delete', userName: null, record: { values: { userId: { id, name: null } } } },
+    { action: 'insert', userName: null },
   ]);
 });
