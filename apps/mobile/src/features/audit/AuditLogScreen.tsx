@@ -26,11 +26,8 @@ export function AuditLogScreen(): ReactNode {
   const [user, setUser] = useState<NamedRecord | null>(null);
   const [entityOption, setEntityOption] = useState<EntityOption>('main');
   const [dateRange, setDateRange] = useState<DateRange>();
-  const query = useAuditEntries({
-    userId: user?.id,
-    ...getEntityFilter(entityOption),
-    ...dateRange,
-  });
+  const filter = { userId: user?.id, ...getEntityFilter(entityOption), ...dateRange };
+  const query = useAuditEntries(filter);
 
   function getDayGroup({ at }: AuditEntry): { key: string; title: string } {
     const date = getLocalDate(new Date(at), timeZone);
@@ -62,6 +59,8 @@ export function AuditLogScreen(): ReactNode {
         <DateRangeFilter range={dateRange} onChange={setDateRange} />
       </ScrollView>
       <PagedList
+        // Another filter starts at the top, also when its pages are cached.
+        key={JSON.stringify(filter)}
         query={query}
         getGroup={getDayGroup}
         renderRow={(entry) => <EntryRow entry={entry} />}

@@ -16,7 +16,7 @@ import { useCompany } from '../companies/companyContext';
 import { fieldLabels } from './fieldLabels';
 import { createValueFormatters } from './valueFormatters';
 
-export interface FormattedField {
+interface FormattedField {
   field: AuditedField;
   label: string;
   /** Only in an update. */

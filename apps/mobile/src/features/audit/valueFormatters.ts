@@ -13,7 +13,7 @@ import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/useFormatter';
 
 /** `row` is the whole record, for a value whose unit is in another field. */
-export type ValueFormatter = (value: never, row: AuditValues) => string;
+type ValueFormatter = (value: never, row: AuditValues) => string;
 
 const COORDINATE_DECIMAL_COUNT = 5;
 const allOptions = { returnObjects: true } as const;
@@ -73,7 +73,7 @@ export function createValueFormatters(
     adjustmentType: createOptionFormatter(t('attendance.adjustments.types', allOptions)),
     alertStatus: createOptionFormatter(t('attendance.alerts.statuses', allOptions)),
     alertType: createOptionFormatter(t('attendance.alerts.types', allOptions)),
-    candidateStage: createOptionFormatter(t('audit.stages', allOptions)),
+    candidateStage: createOptionFormatter(t('recruitment.stages', allOptions)),
     checkInKind: createOptionFormatter(t('attendance.checkIns.kinds', allOptions)),
     contractKind: createOptionFormatter(t('contracts.kinds', allOptions)),
     documentType: createOptionFormatter(t('documents.types', allOptions)),
