@@ -131,7 +131,7 @@ export const es: typeof en = {
     Projects: 'Proyectos',
     Payslips: 'Recibos',
     OwnAttendance: 'Historial',
-    OwnDocuments: 'Documentos',
+    OwnDocuments: 'Expediente',
     More: 'Más',
   },
   location: {

@@ -9,7 +9,7 @@ import { createDemoAccount, seedStaff } from './demoAccounts';
 import { demoCompanies, demoEmails } from './demoGroup';
 import { seedCandidates } from './seedCandidates';
 import { seedCheckIns } from './seedCheckIns';
-import { seedDocuments } from './seedDocuments';
+import { seedDocuments, seedNewHire } from './seedDocuments';
 import { seedFormerEmployees } from './seedFormerEmployees';
 import { seedPayroll } from './seedPayroll';
 import { seedShifts } from './seedShifts';
@@ -42,6 +42,7 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
       seedDocuments({ ...context, services }, employeeIds, demoEmployeeShift?.employeeId),
     );
     await runAsMember(scope, (context) => seedFormerEmployees(context, company.name));
+    if (index === 0) await runAsMember(scope, (context) => seedNewHire({ ...context, services }));
     await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
     companyIds.push(companyId);

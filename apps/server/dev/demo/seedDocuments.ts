@@ -76,7 +76,7 @@ async function addContract(
   await attachPdf(context, { entity: 'contracts', id }, content);
 }
 
-/** A contract for every employee, documents for the demo account's, and one new hire in onboarding. */
+/** A contract for every employee, and documents for the one with the demo account. */
 export async function seedDocuments(
   context: SeedContext,
   employeeIds: string[],
@@ -89,10 +89,13 @@ export async function seedDocuments(
     await addContract(context, employee, contractEnds[index] ?? null);
     if (employeeId === demoEmployeeId) await addDocuments(context, employee, 4);
   }
+}
 
+/** An employee in onboarding, with two of the five documents and no identifiers. */
+export async function seedNewHire(context: SeedContext): Promise<void> {
   const newHire = {
     name: 'Abril Cavazos Luna',
-    hireDate: today,
+    hireDate: await getToday(context),
     dailyWage: '460.00',
     status: 'onboarding',
   };

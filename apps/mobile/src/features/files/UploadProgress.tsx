@@ -14,7 +14,7 @@ export function UploadProgress({ progress }: { progress: number }): ReactNode {
         {t('files.uploading', { percent: Math.round(progress * 100) })}
       </AppText>
       <View aria-hidden>
-        <ProgressBar animatedValue={progress} />
+        <ProgressBar progress={progress} />
       </View>
     </View>
   );

@@ -14,6 +14,6 @@ export const es: typeof en = {
   emptyTitle: 'Aún no tienes recibos',
   emptyMessage: 'Cada recibo aparece aquí cuando tu empresa aprueba la nómina.',
   openPdf: 'Ver PDF',
-  ownDocuments: 'Mis documentos',
+  ownDocuments: 'Mi expediente',
   noDocuments: 'Aparecen aquí cuando tu empresa los agrega a tu expediente.',
 };

@@ -20,13 +20,19 @@ export function PhotoRecovery(): null {
     if (!pick) return;
 
     const { purpose, file } = pick;
-    showMessage(t('files.photoRecovered'));
-    if (purpose.kind === 'existingRecord') return startUpload(purpose.record, file);
+    showMessage(t(file ? 'files.photoRecovered' : 'files.pickInterrupted'));
+    if (purpose.kind === 'existingRecord') {
+      if (file) startUpload(purpose.record, file);
+      return;
+    }
 
     const { employeeId } = purpose;
     navigation.navigate('Employee', { employeeId });
-    if (purpose.kind === 'newDocument') await addDocument({ employeeId, type: purpose.type, file });
-    else navigation.navigate('NewContract', { employeeId, terms: purpose.terms, file });
+    if (purpose.kind === 'newContract') {
+      navigation.navigate('NewContract', { employeeId, terms: purpose.terms, file });
+    } else if (file) {
+      await addDocument({ employeeId, type: purpose.type, file });
+    }
   });
   useEffect(() => void resumePick(), []);
 

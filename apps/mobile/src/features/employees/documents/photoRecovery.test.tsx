@@ -59,6 +59,20 @@ it('reopens a half-filled contract form with its values and the photo', async ()
   );
 });
 
+it('reopens the form and says that the file was lost when the system kept no photo', async () => {
+  const { openRecord } = await setUpEmployeeRecord();
+  const { device, restartApp } = await openRecord('Contracts');
+  await pressButton('Add contract');
+  await pressOption(/Fixed term/);
+  await pressButton('Signed copy');
+  await openCamera(device);
+
+  await restartApp();
+
+  await screen.findByText(/restarted before it received the file/);
+  expect(await screen.findByRole('radio', { name: /Fixed term/ })).toBeChecked();
+});
+
 it('does not upload the photo for another user', async () => {
   const { company, employee, openRecord, listRecords } = await setUpEmployeeRecord();
   const otherClerk = await createMember(company, { employees: 'write' });

@@ -79,7 +79,13 @@ export function ChecklistSheet({
     );
   }
   return (
-    <FileSourceSheet title={title} purpose={purpose} onPick={onPick} onClose={onClose}>
+    <FileSourceSheet
+      title={title}
+      sourcesTitle={item.isComplete ? t('onboarding.addPage') : undefined}
+      purpose={purpose}
+      onPick={onPick}
+      onClose={onClose}
+    >
       {records}
       {type === 'signedContract' && contracts.length === 0 && (
         <Section>

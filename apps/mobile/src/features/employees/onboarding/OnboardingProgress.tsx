@@ -2,22 +2,18 @@ import type { ChecklistItem } from '@workforce/domain/employees/onboarding/schem
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type AppTextProps } from '../../../ui/AppText';
+import { AppText } from '../../../ui/AppText';
 import { spacing, useAppTheme } from '../../../ui/theme';
 
-interface OnboardingProgressProps extends Pick<AppTextProps, 'variant'> {
-  checklist: ChecklistItem[];
-}
-
 /** The count of documents on file, over a bar with one segment for each required document. */
-export function OnboardingProgress({ checklist, variant }: OnboardingProgressProps): ReactNode {
+export function OnboardingProgress({ checklist }: { checklist: ChecklistItem[] }): ReactNode {
   const { t } = useTranslation();
   const { colors, tones } = useAppTheme();
   const completeCount = checklist.filter((item) => item.isComplete).length;
 
   return (
     <View style={styles.column}>
-      <AppText aria-live="polite" variant={variant}>
+      <AppText aria-live="polite" variant="secondary">
         {t('onboarding.progress', { completeCount, totalCount: checklist.length })}
       </AppText>
       <View style={styles.bar}>

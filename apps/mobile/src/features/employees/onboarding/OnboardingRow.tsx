@@ -22,7 +22,7 @@ export function OnboardingRow({ employee }: { employee: EmployeeProfile }): Reac
         )}
         onPress={() => navigation.navigate('Onboarding', { employeeId: employee.id })}
       >
-        {onboarding && <OnboardingProgress checklist={onboarding.checklist} variant="secondary" />}
+        {onboarding && <OnboardingProgress checklist={onboarding.checklist} />}
       </Row>
     </Section>
   );

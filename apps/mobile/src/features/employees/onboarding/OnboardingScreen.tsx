@@ -2,11 +2,12 @@ import { hasConfidentialFields } from '@workforce/domain/employees/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
+import { Avatar } from '../../../ui/Avatar';
+import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
-import { EmployeeRow } from '../EmployeeRow';
 import { useEmployee } from '../queries';
 import { ActivationFooter } from './ActivationFooter';
 import { ChecklistRow } from './ChecklistRow';
@@ -43,12 +44,14 @@ export function OnboardingScreen({ route, navigation }: ScreenProps<'Onboarding'
         onRefresh={() => Promise.all([employeeQuery.refetch(), onboardingQuery.refetch()])}
       >
         <Section>
-          <EmployeeRow
-            employee={employee}
+          <Row
+            leading={<Avatar name={employee.name} />}
+            title={employee.name}
             onPress={() => navigation.navigate('Employee', { employeeId }, { pop: true })}
-          />
+          >
+            <OnboardingProgress checklist={onboarding.checklist} />
+          </Row>
         </Section>
-        <OnboardingProgress checklist={onboarding.checklist} variant="strong" />
         <Section>
           {onboarding.checklist.map((item) => (
             <ChecklistRow key={item.type} employee={employee} item={item} />

@@ -25,6 +25,8 @@ const iconsBySource: Record<FileSource, IconName> = {
 
 interface FileSourceSheetProps {
   title: string;
+  /** The heading of the sources. */
+  sourcesTitle?: string;
   purpose: PickPurpose;
   onPick: (file: LocalFile) => void;
   onClose: () => void;
@@ -35,6 +37,7 @@ interface FileSourceSheetProps {
 /** Offers the camera, the photo library and the PDF picker. It closes once a file is picked. */
 export function FileSourceSheet({
   title,
+  sourcesTitle,
   purpose,
   onPick,
   onClose,
@@ -77,7 +80,7 @@ export function FileSourceSheet({
         ) : (
           error !== undefined && <Notice tone="critical" message={translateError(error)} />
         )}
-        <Section>
+        <Section title={sourcesTitle}>
           {fileSources.map((source) => (
             <Row
               key={source}

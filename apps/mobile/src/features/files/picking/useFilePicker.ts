@@ -18,8 +18,8 @@ export type PickPurpose =
 interface FilePicker {
   /** Resolves to undefined if the user cancels. Rejects a file over the size limit. */
   pickFile(source: FileSource, purpose: PickPurpose): Promise<LocalFile | undefined>;
-  /** The pick that this user began in this company before the app was ended. */
-  recoverPick(): Promise<{ purpose: PickPurpose; file: LocalFile } | undefined>;
+  /** The pick that this user began in this company before the app was ended, if any. */
+  recoverPick(): Promise<{ purpose: PickPurpose; file?: LocalFile } | undefined>;
 }
 
 export function useFilePicker(): FilePicker {
@@ -40,9 +40,7 @@ export function useFilePicker(): FilePicker {
       const pendingPick = JSON.parse((await encryptedStore.getItem(PENDING_PICK_KEY)) ?? 'null');
       await encryptedStore.removeItem(PENDING_PICK_KEY);
       const file = await localFiles.recoverPhoto();
-      return file && pendingPick?.scope === scope
-        ? { purpose: pendingPick.purpose, file }
-        : undefined;
+      return pendingPick?.scope === scope ? { purpose: pendingPick.purpose, file } : undefined;
     },
   };
 }
