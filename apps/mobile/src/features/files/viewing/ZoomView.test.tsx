@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { ZoomView } from './ZoomView';
 
@@ -11,7 +12,7 @@ async function renderZoomView() {
 }
 
 function tapTwice(point) {
-  fireGestureHandler(getByGestureTestId('zoom-double-tap'), [point]);
+  fireGestureHandler(getByGestureTestId('zoom-double-tap'), [{ ...point, state: State.ACTIVE }]);
 }
 
 function waitForTransform({ translateX, translateY, scale }) {
