@@ -85,14 +85,14 @@ describe('overlap', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([201, 409]);
   });
 
-  it('rejects an edit that reaches the next contract', async () => {
+  it('rejects an edit that reaches the next, open-ended contract', async () => {
     const { owner, addContract } = await setUpEmployee();
     const contract = await addContract(FIRST_QUARTER);
     await addContract({ start: '2027-04-01' });
 
     const response = await owner.patch(contract.path, { end: '2027-04-01' });
 
-    expect(response.body.code).toBe('CONTRACT_OVERLAP');
+    expect(response.body.code).toBe('OPEN_CONTRACT_OVERLAP');
   });
 
   it('is rejected by the database too', async () => {
