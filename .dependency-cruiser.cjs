@@ -18,7 +18,9 @@ module.exports = {
       name: 'domain-does-no-io',
       severity: 'error',
       from: { path: '^packages/domain/src/', pathNot: testFile },
-      to: { pathNot: '^packages/domain/src/|^node_modules/(zod|luxon|decimal\\.js)/' },
+      to: {
+        pathNot: '^packages/domain/src/|^node_modules/(zod|luxon|decimal\\.js|libphonenumber-js)/',
+      },
     },
   ],
   options: {

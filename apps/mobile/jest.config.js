@@ -11,6 +11,10 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    // The entry that Metro bundles. The CommonJS build throws on render.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
     testPathIgnorePatterns: ['/node_modules/', '/test/(browser|bundles)/'],
     transformIgnorePatterns: [
       '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|@noble|color)',

@@ -1,5 +1,8 @@
 -- Candidates, and the two functions through which `recruit` reaches employees.
 
+create sequence candidate_ranks;
+grant usage on candidate_ranks to workforce_app;
+
 create table candidates (
   company_id uuid not null references companies,
   id uuid not null,
@@ -14,8 +17,9 @@ create table candidates (
   stage text not null default 'applied' check (stage in (
     'applied', 'screened', 'interviewed', 'offered', 'hired', 'arrived', 'rejected'
   )),
-  -- Milliseconds, the precision of a page's cursor.
-  stage_changed_at timestamptz(3) not null default get_current_time(),
+  -- A stage lists the highest first.
+  rank bigint not null default nextval('candidate_ranks'),
+  stage_changed_at timestamptz not null default get_current_time(),
   expected_arrival date,
   arrived_at timestamptz check ((arrived_at is not null) = (stage = 'arrived')),
   reject_reason text check ((reject_reason is not null) = (stage = 'rejected')),
@@ -25,8 +29,8 @@ create table candidates (
   foreign key (company_id, plant_id) references plants,
   foreign key (company_id, employee_id) references employees on delete set null (employee_id)
 );
-create index on candidates (company_id, stage, stage_changed_at, id);
-create index on candidates (company_id, stage_changed_at, id);
+create index on candidates (company_id, stage, rank, id);
+create index on candidates (company_id, rank, id);
 create index on candidates (company_id, phone);
 create index on candidates (company_id, employee_id) where employee_id is not null;
 
@@ -44,14 +48,16 @@ create policy link_employee_by_level on candidates as restrictive for update wit
   or company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[])
 );
 grant select, insert, update (
-  name, phone, position, plant_id, stage, stage_changed_at, expected_arrival, arrived_at,
+  name, phone, position, plant_id, stage, rank, stage_changed_at, expected_arrival, arrived_at,
   reject_reason, employee_id
 ) on candidates to workforce_app;
 call enable_audit('candidates');
 
--- A converted candidate is final. The depth exempts the foreign key's `on delete set null`.
-create trigger reject_change before update on candidates
-  for each row when (old.employee_id is not null and pg_trigger_depth() = 0)
+-- A converted candidate is final but for its rank. The depth exempts `on delete set null`.
+create trigger reject_change before update of
+  name, phone, position, plant_id, stage, stage_changed_at, expected_arrival, arrived_at,
+  reject_reason, employee_id
+  on candidates for each row when (old.employee_id is not null and pg_trigger_depth() = 0)
   execute function reject_change();
 
 -- A candidate's dates are in `time_zone`: the plant's, or without a plant the company's.

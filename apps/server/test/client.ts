@@ -36,8 +36,11 @@ export function createClient(account?, basePath = '') {
     const response = await sendRequest(method, basePath + path, body, account?.accessToken);
     if (!account || response.body.code !== 'TOKEN_EXPIRED') return response;
 
-    const { email, password } = account;
-    Object.assign(account, await getBody(sendRequest('POST', '/auth/login', { email, password })));
+    const { email, username, password } = account;
+    Object.assign(
+      account,
+      await getBody(sendRequest('POST', '/auth/login', { email, username, password })),
+    );
     return sendRequest(method, basePath + path, body, account.accessToken);
   }
 

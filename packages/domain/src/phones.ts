@@ -28,3 +28,9 @@ export function formatPhone(e164Number: string): string {
   if (!phone) return e164Number;
   return phone.country === DEFAULT_COUNTRY ? phone.formatNational() : phone.formatInternational();
 }
+
+/** Opens a WhatsApp chat with an E.164 number, with `text` as its draft. */
+export function getWhatsAppUrl(e164Number: string, text?: string): string {
+  const query = text ? `?text=${encodeURIComponent(text)}` : '';
+  return `https://wa.me/${e164Number.slice(1)}${query}`;
+}

@@ -1,3 +1,4 @@
+import { localesByLanguage } from '@workforce/domain/language';
 import { createInstance, type i18n } from 'i18next';
 import { resources } from './resources';
 
@@ -9,13 +10,18 @@ declare module 'i18next' {
 
 /** English on an English device, and Spanish on any other. */
 export function createI18n(languageCode: string): i18n {
+  const language = languageCode === 'en' ? 'en' : 'es';
   const instance = createInstance();
   void instance.init({
     resources,
-    lng: languageCode === 'en' ? 'en' : 'es',
+    lng: language,
     initAsync: false,
-    // React renders interpolated values as text.
-    interpolation: { escapeValue: false },
+    interpolation: {
+      // React renders interpolated values as text.
+      escapeValue: false,
+      // The number format reads it. Plain `es` would write 12,000 as 12.000.
+      defaultVariables: { locale: localesByLanguage[language] },
+    },
   });
   return instance;
 }

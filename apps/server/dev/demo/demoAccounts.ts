@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { getPresetGrant } from '@workforce/domain/members/presets';
 import type { Caller } from '../../src/database/context';
+import { setAuditUser } from '../../src/database/transactions';
 import { insertSession } from '../../src/features/auth/sessions/repository';
 import { insertAccount } from '../../src/features/auth/userRepository';
 import { insertMember, linkEmployee, upsertLevels } from '../../src/features/members/repository';
@@ -29,6 +30,7 @@ export function linkDemoAccount(
   employeeId: string,
 ): Promise<void> {
   return transactions.runAsSystem(async (context) => {
+    await setAuditUser(context, userId);
     await insertMember(context, { companyId, userId });
     await linkEmployee(context, { companyId, userId }, employeeId);
   });
@@ -39,6 +41,7 @@ export async function seedStaff(services: Services, companyIds: string[]): Promi
     const { userId } = await createDemoAccount(services, demoEmails[presetName], displayName);
     for (const companyId of companyIds) {
       await services.transactions.runAsSystem(async (context) => {
+        await setAuditUser(context, userId);
         await insertMember(context, { companyId, userId });
         await upsertLevels(context, { companyId, userId }, getPresetGrant(presetName).accessLevels);
       });

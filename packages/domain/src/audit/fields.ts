@@ -133,6 +133,7 @@ export const auditedEntities = {
       expectedArrival: 'date',
       arrivedAt: 'instant',
       employeeId: 'employee',
+      rank: 'number',
     },
     hiddenFields: ['stageChangedAt'],
   },

@@ -28,6 +28,7 @@ const levelsByPreset: Record<PresetName, Partial<AccessLevels>> = {
   recruiter: { recruit: 'write', projects: 'read' },
   payrollClerk: {
     dashboard: 'read',
+    recruit: 'write',
     employees: 'write',
     attendance: 'read',
     payroll: 'write',

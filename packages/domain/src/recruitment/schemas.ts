@@ -45,6 +45,10 @@ export const stageChangeSchema = rejectionSchema
   );
 export type StageChange = z.infer<typeof stageChangeSchema>;
 
+/** The candidate takes the position of `targetId` in their stage, or else the first. */
+export const reorderingSchema = z.object({ targetId: idSchema.optional() });
+export type Reordering = z.infer<typeof reorderingSchema>;
+
 export const candidateSchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -104,7 +108,7 @@ export const phoneMatchesSchema = z.object({
 });
 export type PhoneMatches = z.infer<typeof phoneMatchesSchema>;
 
-/** `employeeId` names a terminated employee to rehire, in place of creating one. */
+/** `employeeId` names the candidate's existing record. A terminated one is rehired. */
 export const conversionSchema = z.object({ employeeId: idSchema.optional() });
 export type Conversion = z.infer<typeof conversionSchema>;
 

@@ -47,8 +47,8 @@ export const en = {
     submit_other: 'Schedule {{count, number}} shifts',
     created_one: '1 shift scheduled.',
     created_other: '{{count, number}} shifts scheduled.',
-    skipped_one: '1 already existed or was before the hire date.',
-    skipped_other: '{{count, number}} already existed or were before the hire date.',
+    skipped_one: '1 already existed or was outside the employment.',
+    skipped_other: '{{count, number}} already existed or were outside the employment.',
   },
   alerts: {
     title: 'Alerts',
@@ -171,8 +171,8 @@ export const es: typeof en = {
     submit_other: 'Programar {{count, number}} turnos',
     created_one: 'Se programó 1 turno.',
     created_other: 'Se programaron {{count, number}} turnos.',
-    skipped_one: '1 ya existía o era anterior a la fecha de ingreso.',
-    skipped_other: '{{count, number}} ya existían o eran anteriores a la fecha de ingreso.',
+    skipped_one: '1 ya existía o caía fuera del periodo de empleo.',
+    skipped_other: '{{count, number}} ya existían o caían fuera del periodo de empleo.',
   },
   alerts: {
     title: 'Alertas',

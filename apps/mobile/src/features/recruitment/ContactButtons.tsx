@@ -1,3 +1,4 @@
+import { getWhatsAppUrl } from '@workforce/domain/phones';
 import type { Candidate } from '@workforce/domain/recruitment/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ export function ContactButtons({ candidate }: { candidate: Candidate }): ReactNo
       <IconButton
         icon="whatsapp"
         label={t('recruitment.contact.whatsApp', { name })}
-        onPress={() => openUrl(`https://wa.me/${phone.replace('+', '')}`)}
+        onPress={() => openUrl(getWhatsAppUrl(phone))}
       />
     </>
   );

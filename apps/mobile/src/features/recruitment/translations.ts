@@ -15,6 +15,7 @@ export const en = {
     phone: 'Phone',
     position: 'Position',
     expectedArrival: 'Expected arrival',
+    rank: 'Priority',
     arrivedAt: 'Arrived',
     stageChangedAt: 'In this stage since',
   },
@@ -36,6 +37,7 @@ export const en = {
   },
   moves: {
     move: 'Move',
+    moveToTop: 'Top of its column',
     moveName: 'Move {{name}}',
     moved: '{{name}} moved to {{stage}}.',
     hireFirst: 'Must be Hired first',
@@ -92,9 +94,10 @@ export const en = {
     formerEmployee:
       '{{name}} worked here before and has this phone. If this is the same person, rehire them to keep their history.',
     currentEmployee:
-      '{{name}} already works here and has this phone. Continue only if this is another person.',
-    rehire: 'Rehire',
-    rehireNeedsAccess: 'Only someone who can edit employees can rehire. Ask HR or an owner.',
+      '{{name}} already works here and has this phone. If this is the same person, use that record.',
+    formerAction: 'Rehire',
+    currentAction: 'Use that record',
+    rehireNeedsAccess: 'Only someone who can edit employees can do that. Ask HR or an owner.',
     done: '{{name}} is now an employee. HR continues the onboarding.',
     converted: 'Now an employee',
     openEmployee: 'Open employee record',
@@ -124,6 +127,7 @@ export const es: typeof en = {
     phone: 'Teléfono',
     position: 'Puesto',
     expectedArrival: 'Llegada prevista',
+    rank: 'Prioridad',
     arrivedAt: 'Llegó',
     stageChangedAt: 'En esta etapa desde',
   },
@@ -145,6 +149,7 @@ export const es: typeof en = {
   },
   moves: {
     move: 'Mover',
+    moveToTop: 'Inicio de su columna',
     moveName: 'Mover a {{name}}',
     moved: '{{name}} pasó a la etapa {{stage}}.',
     hireFirst: 'Primero hay que contratar',
@@ -201,10 +206,11 @@ export const es: typeof en = {
     formerEmployee:
       '{{name}} ya trabajó aquí y tiene este teléfono. Si es la misma persona, registra su reingreso para conservar su historial.',
     currentEmployee:
-      '{{name}} ya trabaja aquí y tiene este teléfono. Continúa solo si se trata de otra persona.',
-    rehire: 'Registrar reingreso',
+      '{{name}} ya trabaja aquí y tiene este teléfono. Si es la misma persona, usa ese expediente.',
+    formerAction: 'Registrar reingreso',
+    currentAction: 'Usar ese expediente',
     rehireNeedsAccess:
-      'Solo quien puede editar empleados registra un reingreso. Pídelo a RH o a un propietario.',
+      'Solo quien puede editar empleados puede hacerlo. Pídelo a RH o a un propietario.',
     done: '{{name}} ya es parte del personal. RH continúa con su ingreso.',
     converted: 'Ya es empleado',
     openEmployee: 'Abrir expediente',

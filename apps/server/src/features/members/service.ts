@@ -42,7 +42,10 @@ export async function updateMember(
     await deleteInvitationsSentBy(context, userId);
   }
 
-  await upsertLevels(context, memberKey, resolveAccessLevels(grantedLevels, false));
+  const savedLevels = member.isOwner
+    ? resolveAccessLevels(grantedLevels, false)
+    : changes.accessLevels;
+  await upsertLevels(context, memberKey, savedLevels ?? {});
   // Last, because owners who demote themselves can write nothing afterwards.
   await updateOwnership(context, memberKey, isOwner);
   return updatedMember;

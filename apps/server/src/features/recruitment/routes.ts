@@ -4,13 +4,19 @@ import {
   candidateQuerySchema,
   candidateSchema,
   newCandidateSchema,
+  reorderingSchema,
   stageChangeSchema,
 } from '@workforce/domain/recruitment/schemas';
-import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
+import {
+  companyParamsSchema,
+  emptyResponseSchema,
+  recordParamsSchema,
+  type Api,
+} from '../../http/api';
 import { registerBoardRoutes } from './board/routes';
 import { registerConversionRoutes } from './conversion/routes';
 import { getCandidate, insertCandidate, listCandidates } from './repository';
-import { editCandidate, moveCandidate } from './service';
+import { editCandidate, moveCandidate, reorderCandidate } from './service';
 
 export function registerRecruitmentRoutes(api: Api): void {
   api.get('/companies/:companyId/candidates', {
@@ -57,6 +63,16 @@ export function registerRecruitmentRoutes(api: Api): void {
       response: { 200: candidateSchema },
     },
     handler: ({ context, params, body }) => moveCandidate(context, params.id, body),
+  });
+
+  api.post('/companies/:companyId/candidates/:id/reorder', {
+    config: { access: { recruit: 'write' } },
+    schema: {
+      params: recordParamsSchema,
+      body: reorderingSchema,
+      response: { 204: emptyResponseSchema },
+    },
+    handler: ({ context, params, body }) => reorderCandidate(context, params.id, body),
   });
 
   api.post('/companies/:companyId/candidates/:id/confirm-arrival', {

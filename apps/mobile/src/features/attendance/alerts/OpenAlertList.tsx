@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { PagedList } from '../../../ui/query/PagedList';
-import { ChipLine } from '../ChipLine';
+import { ChipLine } from '../../../ui/ChipLine';
 import { useAttendanceFormatter } from '../useAttendanceFormatter';
 import { AlertChip } from './AlertChip';
 import { useAlerts } from './queries';

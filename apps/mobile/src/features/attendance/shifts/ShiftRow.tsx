@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { Row } from '../../../ui/layout/Row';
-import { ChipLine } from '../ChipLine';
+import { ChipLine } from '../../../ui/ChipLine';
 import { ShiftStatusChip } from './ShiftStatusChip';
 
 /** A shift's result, which opens the shift. */

@@ -1,6 +1,7 @@
 import { formatCode } from '@workforce/domain/auth/schemas';
 import type { IssuedActivationCode } from '@workforce/domain/members/activationCodeSchemas';
 import { formatPhone } from '@workforce/domain/phones';
+import { getWhatsAppUrl } from '@workforce/domain/phones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../device/device';
@@ -36,9 +37,7 @@ export function ShareCodeButtons({
         <Button
           icon="whatsapp"
           label={t('members.activationCodes.sendByWhatsApp', { phone: formatPhone(phone) })}
-          onPress={() =>
-            device.openUrl(`https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(message)}`)
-          }
+          onPress={() => device.openUrl(getWhatsAppUrl(phone, message))}
         />
       )}
       <Button

@@ -1,18 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Candidate, CandidateFilter, Column } from '@workforce/domain/recruitment/schemas';
 import { canMove } from '@workforce/domain/recruitment/stages';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 import { NextPageStatus } from '../../../ui/query/NextPageStatus';
 import { QueryView } from '../../../ui/query/QueryView';
 import { useRefreshControl } from '../../../ui/query/useRefreshControl';
-import { CORNER_RADIUS, spacing, useAppTheme } from '../../../ui/theme';
+import { CORNER_RADIUS, spacing, TOUCH_TARGET_SIZE, useAppTheme } from '../../../ui/theme';
 import { CandidateCard } from './CandidateCard';
 import { ColumnHeader } from './ColumnHeader';
 import { EmptyColumn } from './EmptyColumn';
 import type { DragHandlers } from './useCardDrag';
 import { useColumnCandidates } from './useColumnCandidates';
+import { useColumnOrder } from './useColumnOrder';
 import { useFrozenValue } from './useFrozenValue';
+
+// The list's own pan gesture would otherwise take every touch from both scroll views.
+const REORDER_HIT_AREA = { right: 0, width: TOUCH_TARGET_SIZE + spacing.xs };
+const REORDER_ACTIVATION_DISTANCE = 20;
 
 interface BoardColumnProps {
   column: Column;
@@ -30,8 +35,12 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
   const { column, filter, width, draggedCandidate, isDropTarget, onRefresh } = props;
   const { tones } = useAppTheme();
   const { candidates, pendingIds, listQuery, loadMore } = useColumnCandidates(column, filter);
-  // New data would recycle the dragged card's view, and with it the gesture.
-  const visibleCandidates = useFrozenValue(candidates, draggedCandidate !== undefined);
+  const { unsavedCandidates, saveOrder } = useColumnOrder();
+  // New data could unmount the dragged card, and with it the gesture.
+  const visibleCandidates = useFrozenValue(
+    unsavedCandidates ?? candidates,
+    draggedCandidate !== undefined,
+  );
 
   const acceptsDrop = draggedCandidate && canMove(draggedCandidate.stage, column.stage);
   const { foreground, background } = tones[acceptsDrop ? 'info' : 'critical'];
@@ -43,16 +52,17 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
       style={[styles.column, { width }, isDropTarget && targetStyle]}
     >
       <ColumnHeader column={column} onPress={props.onPressHeader} />
-      <FlashList
+      <DraggableFlatList
         data={visibleCandidates}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+        renderItem={({ item, drag }) => (
           <CandidateCard
             candidate={item}
             isDragged={item.id === draggedCandidate?.id}
             isMovePending={pendingIds.includes(item.id)}
             dragHandlers={props.dragHandlers}
             onOpenMenu={props.onOpenMenu}
+            onReorder={drag}
           />
         )}
         ListEmptyComponent={EmptyColumn}
@@ -64,8 +74,14 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         refreshControl={useRefreshControl(() => Promise.all([onRefresh(), listQuery?.refetch()]))}
-        // The default would keep a moved card scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
+        dragHitSlop={REORDER_HIT_AREA}
+        activationDistance={REORDER_ACTIVATION_DISTANCE}
+        onDragEnd={saveOrder}
+        // Seven lists are mounted at once.
+        initialNumToRender={6}
+        windowSize={3}
+        containerStyle={styles.list}
+        style={styles.list}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.cards}
@@ -78,5 +94,6 @@ const BORDER_WIDTH = 1;
 
 const styles = StyleSheet.create({
   column: { borderRadius: CORNER_RADIUS, borderWidth: BORDER_WIDTH, borderColor: 'transparent' },
+  list: { flex: 1 },
   cards: { paddingHorizontal: spacing.xs - BORDER_WIDTH },
 });

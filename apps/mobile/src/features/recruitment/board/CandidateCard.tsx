@@ -13,6 +13,7 @@ import { useHasAccess } from '../../companies/companyContext';
 import { CandidateStatus } from '../CandidateStatus';
 import { ContactButtons } from '../ContactButtons';
 import { CardContent } from './CardContent';
+import { ReorderHandle } from './ReorderHandle';
 import type { DragHandlers } from './useCardDrag';
 
 const LONG_PRESS_MS = 250;
@@ -23,10 +24,11 @@ interface CandidateCardProps {
   isMovePending: boolean;
   dragHandlers: DragHandlers;
   onOpenMenu: (candidate: Candidate) => void;
+  onReorder: () => void;
 }
 
 export const CandidateCard = memo(function CandidateCard(props: CandidateCardProps): ReactNode {
-  const { candidate, isDragged, isMovePending, dragHandlers, onOpenMenu } = props;
+  const { candidate, isDragged, isMovePending, dragHandlers, onOpenMenu, onReorder } = props;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -45,34 +47,39 @@ export const CandidateCard = memo(function CandidateCard(props: CandidateCardPro
     .onEnd((event, isDropped) => dragHandlers.endDrag(candidate, event, isDropped));
 
   return (
-    <GestureDetector gesture={dragGesture}>
-      <View style={[styles.card, { backgroundColor: colors.surface }, isDragged && styles.dragged]}>
-        <Pressable
-          role="button"
-          delayLongPress={LONG_PRESS_MS}
-          // With a handler, the long press that starts a drag does not also count as a press.
-          onLongPress={isMovable ? () => undefined : undefined}
-          onPress={() => navigation.navigate('Candidate', { candidateId: candidate.id })}
-          style={({ pressed }) => pressed && styles.pressed}
+    <View>
+      <GestureDetector gesture={dragGesture}>
+        <View
+          style={[styles.card, { backgroundColor: colors.surface }, isDragged && styles.dragged]}
         >
-          <CardContent candidate={candidate}>
-            <CandidateStatus candidate={candidate} />
-          </CardContent>
-          <AppText variant="secondary" numberOfLines={1} style={styles.phone}>
-            {formatPhone(candidate.phone)}
-          </AppText>
-        </Pressable>
-        <View style={styles.actions}>
-          <ContactButtons candidate={candidate} />
-          <IconButton
-            icon="swap-horizontal"
-            label={t('recruitment.moves.moveName', { name: candidate.name })}
-            isDisabled={!isMovable}
-            onPress={() => onOpenMenu(candidate)}
-          />
+          <Pressable
+            role="button"
+            delayLongPress={LONG_PRESS_MS}
+            // With a handler, the long press that starts a drag does not also count as a press.
+            onLongPress={isMovable ? () => undefined : undefined}
+            onPress={() => navigation.navigate('Candidate', { candidateId: candidate.id })}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <CardContent candidate={candidate}>
+              <CandidateStatus candidate={candidate} />
+            </CardContent>
+            <AppText variant="secondary" numberOfLines={1} style={styles.phone}>
+              {formatPhone(candidate.phone)}
+            </AppText>
+          </Pressable>
+          <View style={styles.actions}>
+            <ContactButtons candidate={candidate} />
+            <IconButton
+              icon="swap-horizontal"
+              label={t('recruitment.moves.moveName', { name: candidate.name })}
+              isDisabled={!isMovable}
+              onPress={() => onOpenMenu(candidate)}
+            />
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      {isMovable && <ReorderHandle onDrag={onReorder} />}
+    </View>
   );
 });
 

@@ -15,7 +15,7 @@ export function CardContent({ candidate, children }: CardContentProps): ReactNod
   const placement = formatPlacement(candidate);
   return (
     <View style={styles.content}>
-      <AppText variant="strong" numberOfLines={2}>
+      <AppText variant="strong" numberOfLines={2} style={styles.name}>
         {candidate.name}
       </AppText>
       {placement && (
@@ -30,4 +30,6 @@ export function CardContent({ candidate, children }: CardContentProps): ReactNod
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, padding: spacing.md },
+  // Clear of the reorder handle.
+  name: { marginRight: spacing.xl },
 });

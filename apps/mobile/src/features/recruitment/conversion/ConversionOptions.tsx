@@ -12,35 +12,29 @@ interface ConversionOptionsProps {
   onSelect: (conversion: Conversion) => Promise<void>;
 }
 
-/** Offers to rehire each terminated match, so that a returning worker keeps one record. */
+/** Offers each match, so that a returning employee keeps one record. */
 export function ConversionOptions({ matches, onSelect }: ConversionOptionsProps): ReactNode {
   const { t } = useTranslation();
-  const canRehire = useHasAccess({ employees: 'write' });
+  const canEditEmployees = useHasAccess({ employees: 'write' });
   const hasMatches = matches.length > 0;
-  const hasTerminatedMatch = matches.some(({ status }) => status === 'terminated');
 
   return (
     <>
-      {matches.map(({ id, name, status }) =>
-        status === 'terminated' ? (
+      {matches.map(({ id, name, status }) => {
+        const kind = status === 'terminated' ? 'former' : 'current';
+        return (
           <Fragment key={id}>
-            <Notice tone="info" message={t('recruitment.conversion.formerEmployee', { name })} />
+            <Notice tone="info" message={t(`recruitment.conversion.${kind}Employee`, { name })} />
             <Button
-              label={t('recruitment.conversion.rehire')}
-              isDisabled={!canRehire}
+              label={t(`recruitment.conversion.${kind}Action`)}
+              isDisabled={!canEditEmployees}
               requiresConnection
               onPress={() => onSelect({ employeeId: id })}
             />
           </Fragment>
-        ) : (
-          <Notice
-            key={id}
-            tone="warning"
-            message={t('recruitment.conversion.currentEmployee', { name })}
-          />
-        ),
-      )}
-      {hasTerminatedMatch && !canRehire && (
+        );
+      })}
+      {hasMatches && !canEditEmployees && (
         <AppText variant="secondary">{t('recruitment.conversion.rehireNeedsAccess')}</AppText>
       )}
       <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
-import { ChipLine } from '../../attendance/ChipLine';
+import { ChipLine } from '../../../ui/ChipLine';
 import { useHasAccess } from '../../companies/companyContext';
 import { EmployeeStatusChip } from '../../employees/EmployeeStatusChip';
 import { StageChip } from '../StageChip';

@@ -55,10 +55,10 @@ async function listFirstPages(
       select *
       from candidate_details
       where ${matchCandidates(companyId, filter)} and stage = column_stage
-      order by stage_changed_at desc, id desc
+      order by rank desc, id desc
       limit ${sql.lit(BOARD_PAGE_SIZE)}
     ) as page
-    order by stage_changed_at desc, id desc
+    order by rank desc, id desc
   `.execute(db);
   return rows;
 }

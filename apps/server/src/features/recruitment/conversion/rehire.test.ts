@@ -45,14 +45,14 @@ it('returns 403 without employees: write', async () => {
   expect(response.status).toBe(403);
 });
 
-it('returns 409 for an employee who is not terminated, and leaves the candidate unconverted', async () => {
+it('links an employee who is not terminated, and keeps their employment', async () => {
   const { company, candidate } = await createReturningWorker();
   const { id: employeeId } = await createEmployee(company);
 
   const response = await sendConversion(company.owner, candidate, { employeeId });
 
-  expect(response).toMatchObject({ status: 409, body: { code: 'INVALID_TRANSITION' } });
-  expect(await fetchCandidate(company, candidate)).toEqual(candidate);
+  expect(response.body).toMatchObject({ status: 'active', hireDate: '2026-06-01' });
+  expect(await fetchCandidate(company, candidate)).toMatchObject({ employeeId });
 });
 
 it("returns 404 for another company's employee", async () => {

@@ -6,7 +6,7 @@ import {
 } from '@workforce/domain/recruitment/schemas';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../../http/api';
 import { findPhoneMatches } from './repository';
-import { convertCandidate, rehireCandidate } from './service';
+import { convertCandidate, linkCandidate } from './service';
 
 export function registerConversionRoutes(api: Api): void {
   api.get('/companies/:companyId/phone-matches', {
@@ -28,7 +28,7 @@ export function registerConversionRoutes(api: Api): void {
     },
     handler: ({ context, params, body }) =>
       body?.employeeId
-        ? rehireCandidate(context, params.id, body.employeeId)
+        ? linkCandidate(context, params.id, body.employeeId)
         : convertCandidate(context, params.id),
   });
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../ui/AppText';
-import { spacing } from '../../ui/theme';
+import { AppText } from './AppText';
+import { spacing } from './theme';
 
 /** A status chip with secondary text beside it, for the last line of a row. */
 export function ChipLine({ chip, text }: { chip: ReactNode; text: string }): ReactNode {
