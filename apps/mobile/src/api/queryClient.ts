@@ -1,7 +1,7 @@
 import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import type { ChangeEvent, Entity } from '@workforce/domain/entities';
 import { ProblemError } from '@workforce/domain/errors';
-import { isTransientError } from './client';
+import { shouldRetryRequest } from './client';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,8 +15,9 @@ export const ALL_COMPANIES = 'allCompanies';
 
 export const COMPANIES_QUERY_KEY = [ALL_COMPANIES, 'companies'];
 
-const MAX_RETRY_COUNT = 3;
 const STALE_TIME_MS = 30_000;
+/** Not 0, because react-query polls a pending mutation that has no observer at this interval. */
+const MUTATION_GC_TIME_MS = 500;
 
 export function isAffectedByChange(query: Query, { companyId, entity }: ChangeEvent): boolean {
   const [scope] = query.queryKey;
@@ -51,10 +52,10 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         // Loaded data stays readable offline. The persister bounds what survives a restart.
         gcTime: Infinity,
-        retry: (failureCount, error) => isTransientError(error) && failureCount < MAX_RETRY_COUNT,
+        retry: shouldRetryRequest,
       },
       // Offline, a write fails at once. The default would pause it and send it later, unannounced.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
     queryCache: new QueryCache({
       // The user's access may have changed.

@@ -50,8 +50,6 @@ export function useUploadFile(): UseMutationResult<void, Error, UploadRequest> {
   const { localFiles } = useDevice();
   return useMutation({
     retry: shouldRetryRequest,
-    // react-query checks a superseded mutation at this interval until it ends. The app's default is 0.
-    gcTime: 500,
     async mutationFn({ target: { companyId, entity, id }, file, onProgress }) {
       const { url } = await getData(
         api.GET(`/companies/{companyId}/${entity}/{id}/upload-url`, {
