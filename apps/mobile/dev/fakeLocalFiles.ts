@@ -13,6 +13,7 @@ export interface FakeLocalFiles extends LocalFiles {
 /** Holds files in memory. `files` stands for the camera, the pickers and the share sheet. */
 export function createFakeLocalFiles(files: FileExchange): FakeLocalFiles {
   const isCameraPermitted = createObservable(true);
+  const isPickerOpen = createObservable(false);
   const pendingPhoto = createObservable<PickedFile | undefined>(undefined);
   const contentByUri = new Map<string, Blob>();
 
@@ -30,13 +31,16 @@ export function createFakeLocalFiles(files: FileExchange): FakeLocalFiles {
 
   return {
     isCameraPermitted,
+    isPickerOpen,
     pendingPhoto,
     contentByUri,
     async pickFile(source) {
       if (source === 'camera' && !isCameraPermitted.getValue()) throw new CameraPermissionError();
+      isPickerOpen.setValue(true);
       const file = await files.pickFile(
         source === 'pdf' ? ['application/pdf'] : ['image/jpeg', 'image/png'],
       );
+      isPickerOpen.setValue(false);
       return file && storeFile(file);
     },
     async recoverPhoto() {

@@ -18,6 +18,6 @@ export async function openEmployee(company, employee, member = company.owner) {
 
 /** Opens one of the tabs of an employee's record. */
 export async function pressRecordTab(name: string) {
-  const tab = await screen.findByRole('tab', { name });
+  const tab = await screen.findByRole(/^(tab|button)$/, { name });
   await act(async () => void fireEvent.press(tab));
 }

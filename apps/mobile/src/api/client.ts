@@ -1,6 +1,6 @@
 import { ProblemError, problemSchema } from '@workforce/domain/errors';
 import createClient, { type Client } from 'openapi-fetch';
-import type { Observable } from '../device/device';
+import type { Observable } from '../device/observable';
 import type { paths } from './schema.generated';
 
 const READ_TIMEOUT_MS = 15_000;

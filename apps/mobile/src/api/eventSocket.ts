@@ -4,7 +4,7 @@ import {
   type ChangeEvent,
   type ServerMessage,
 } from '@workforce/domain/entities';
-import type { Unsubscribe } from '../device/device';
+import type { Unsubscribe } from '../device/observable';
 
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
 const FIRST_RETRY_DELAY_MS = 500;

@@ -2,13 +2,7 @@ import type { Coordinates, Geofence } from '@workforce/domain/projects/geofence'
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../useRequiredContext';
 import type { LocalFiles } from './localFiles';
-
-export type Unsubscribe = () => void;
-
-export interface Observable<Value> {
-  getValue(): Value;
-  subscribe(listener: (value: Value) => void): Unsubscribe;
-}
+import type { Observable, Unsubscribe } from './observable';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;

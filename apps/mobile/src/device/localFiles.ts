@@ -1,3 +1,5 @@
+import type { Observable } from './observable';
+
 export const fileSources = ['camera', 'photoLibrary', 'pdf'] as const;
 export type FileSource = (typeof fileSources)[number];
 
@@ -20,6 +22,8 @@ export class CameraPermissionError extends Error {}
 
 /** Picks and transfers files without loading them into JavaScript. Only a stalled transfer times out. */
 export interface LocalFiles {
+  /** True while `pickFile` is pending. */
+  isPickerOpen: Observable<boolean>;
   /**
    * A photo becomes a reduced JPEG. Resolves to undefined if the user cancels, and rejects with a
    * `CameraPermissionError` if they deny the camera.

@@ -1,4 +1,5 @@
-import type { LocationSource, Position, Unsubscribe } from './device';
+import type { LocationSource, Position } from './device';
+import type { Unsubscribe } from './observable';
 
 const LOCATION_TIMEOUT_MS = 15_000;
 

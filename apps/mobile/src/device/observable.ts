@@ -1,4 +1,9 @@
-import type { Observable } from './device';
+export type Unsubscribe = () => void;
+
+export interface Observable<Value> {
+  getValue(): Value;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
 
 export interface WritableObservable<Value> extends Observable<Value> {
   setValue(value: Value): void;

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from './AppText';
 import type { Option } from './SegmentedControl';
@@ -7,6 +7,9 @@ import { spacing, TOUCH_TARGET_SIZE, useAppTheme } from './theme';
 
 /** Keeps part of the previous tab in view. */
 const SELECTED_TAB_OFFSET = 96;
+
+/** VoiceOver has no trait for `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps<Value extends string> {
   options: Option<Value>[];
@@ -44,7 +47,7 @@ export function TabBar<Value extends string>({
           return (
             <TouchableRipple
               key={option.value}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onLayout={({ nativeEvent }) =>
                 offsetsRef.current.set(option.value, nativeEvent.layout.x)

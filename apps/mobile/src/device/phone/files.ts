@@ -1,7 +1,6 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileExchange } from '../device';
+import { pickDocument } from './pickDocument';
 import {
   deleteTemporaryDirectories,
   getTemporaryFile,
@@ -13,9 +12,8 @@ export const files: FileExchange = {
   clearTemporaryFiles: () => deleteTemporaryDirectories(Object.values(temporaryDirectoryNames)),
 
   async pickFile(mimeTypes) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes });
-    const asset = assets?.[0];
-    return asset && { name: asset.name, content: new File(asset.uri) };
+    const document = await pickDocument(mimeTypes);
+    return document && { name: document.name, content: document.file };
   },
 
   async shareFile({ name, mimeType, bytes }) {

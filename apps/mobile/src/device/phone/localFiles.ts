@@ -1,18 +1,19 @@
 import { mimeTypesByExtension } from '@workforce/domain/files/schemas';
-import { getDocumentAsync } from 'expo-document-picker';
+import { reloadAppAsync } from 'expo';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import type { LocalFile, LocalFiles } from '../localFiles';
+import { createObservable } from '../observable';
 import { choosePhoto, recoverPhoto, takePhoto } from './photos';
+import { pickDocument } from './pickDocument';
 import { getTemporaryFile } from './temporaryFiles';
 
 async function choosePdf(): Promise<LocalFile | undefined> {
   const mimeType = mimeTypesByExtension.pdf;
-  const asset = (await getDocumentAsync({ type: mimeType })).assets?.[0];
-  return (
-    asset && { uri: asset.uri, name: asset.name, mimeType, byteCount: new File(asset.uri).size }
-  );
+  const document = await pickDocument([mimeType]);
+  if (!document) return undefined;
+  return { uri: document.file.uri, name: document.name, mimeType, byteCount: document.file.size };
 }
 
 async function downloadFile(url: string, name: string): Promise<string> {
@@ -21,9 +22,23 @@ async function downloadFile(url: string, name: string): Promise<string> {
 
 const pickersBySource = { camera: takePhoto, photoLibrary: choosePhoto, pdf: choosePdf };
 
+const isPickerOpen = createObservable(false);
+
 export const localFiles: LocalFiles = {
-  pickFile: (source) => pickersBySource[source](),
-  recoverPhoto,
+  isPickerOpen,
+
+  pickFile(source) {
+    isPickerOpen.setValue(true);
+    return pickersBySource[source]().finally(() => isPickerOpen.setValue(false));
+  },
+
+  recoverPhoto() {
+    if (!isPickerOpen.getValue()) return recoverPhoto();
+    // Android destroyed only the activity. That pick never settles, and the library opens no other
+    // until the app reloads. The recovery runs again then.
+    return new Promise((_, reject) => void reloadAppAsync().catch(reject));
+  },
+
   openSettings: () => Linking.openSettings(),
   downloadFile,
   hasFile: (uri) => new File(uri).exists,

@@ -9,7 +9,8 @@ import {
   type LocationPermissionResponse,
 } from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import type { LocationPermission, LocationSource, Position, Unsubscribe } from '../device';
+import type { LocationPermission, LocationSource, Position } from '../device';
+import type { Unsubscribe } from '../observable';
 
 /** Stands for an accuracy that the platform did not report. No geofence accepts it. */
 const UNKNOWN_ACCURACY_M = 9999;

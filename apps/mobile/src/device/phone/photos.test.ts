@@ -2,13 +2,15 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { CameraPermissionError } from '../localFiles';
 import { recoverPhoto, takePhoto } from './photos';
+import { listTemporaryFiles } from './temporaryFiles';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-file-system', () => ({ File: class {}, Directory: class {}, Paths: {} }));
+jest.mock('expo-file-system', () => ({ File: class {} }));
+jest.mock('./temporaryFiles');
 
 /** The camera returns a photo with these dimensions. Returns the manipulator's `resize`. */
 function setUpCamera(dimensions) {
@@ -56,3 +58,11 @@ it.each([null, { canceled: true, assets: null }, { code: 'ERR_FAILED', message: 
     expect(await recoverPhoto()).toBeUndefined();
   },
 );
+
+it("recovers the camera's file when the library has lost its result", async () => {
+  setUpCamera({ width: 1600, height: 1200 });
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+  listTemporaryFiles.mockReturnValueOnce([{ uri: 'file:///capture.jpg' }]);
+
+  expect(await recoverPhoto()).toMatchObject({ uri: 'file:///reduced.jpg' });
+});

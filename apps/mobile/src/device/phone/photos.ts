@@ -6,10 +6,13 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  type ImagePickerResult,
 } from 'expo-image-picker';
 import { CameraPermissionError, type LocalFile } from '../localFiles';
-import { deleteTemporaryDirectories, temporaryDirectoryNames } from './temporaryFiles';
+import {
+  deleteTemporaryDirectories,
+  listTemporaryFiles,
+  temporaryDirectoryNames,
+} from './temporaryFiles';
 
 /** About 185 dpi on a letter-size page. */
 const MAX_SIDE_PIXELS = 2048;
@@ -33,9 +36,7 @@ async function reducePhoto(uri: string): Promise<LocalFile> {
   return { uri: result.uri, mimeType: mimeTypesByExtension.jpg, byteCount: size };
 }
 
-async function readPickedPhoto(
-  assets: ImagePickerResult['assets'],
-): Promise<LocalFile | undefined> {
+async function readPickedPhoto(assets: { uri: string }[] | null): Promise<LocalFile | undefined> {
   try {
     return assets?.[0] && (await reducePhoto(assets[0].uri));
   } finally {
@@ -63,5 +64,10 @@ export async function choosePhoto(): Promise<LocalFile | undefined> {
 
 export async function recoverPhoto(): Promise<LocalFile | undefined> {
   const result = await getPendingResultAsync();
-  return readPickedPhoto(result && 'assets' in result ? result.assets : null);
+  // The library loses its result when the process is killed, but the camera's file is still there.
+  return readPickedPhoto(
+    result && 'assets' in result
+      ? result.assets
+      : listTemporaryFiles(temporaryDirectoryNames.imagePicker),
+  );
 }

@@ -15,6 +15,13 @@ export function getTemporaryFile(name: string): File {
   return new File(directory, name);
 }
 
+/** Leaves out empty files, which is what a cancelled camera leaves. */
+export function listTemporaryFiles(directoryName: string): File[] {
+  const directory = new Directory(Paths.cache, directoryName);
+  const entries = directory.exists ? directory.list() : [];
+  return entries.filter((entry): entry is File => entry instanceof File && entry.size > 0);
+}
+
 export function deleteTemporaryDirectories(names: string[]): void {
   for (const name of names) {
     const directory = new Directory(Paths.cache, name);

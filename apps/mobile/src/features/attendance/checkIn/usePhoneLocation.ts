@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useDevice, type Position, type Unsubscribe } from '../../../device/device';
+import { useDevice, type Position } from '../../../device/device';
+import type { Unsubscribe } from '../../../device/observable';
 import { useAppStatus } from '../../../device/hooks';
 import { trackPhone, type LocationFailure } from '../../../device/locatePhone';
 import { useIsCovered } from '../../../ui/coveredContext';

@@ -1,5 +1,10 @@
-import type { AuthenticationResult, Device, Observable, Unsubscribe } from '../../../device/device';
-import { createObservable, waitForValue } from '../../../device/observable';
+import type { AuthenticationResult, Device } from '../../../device/device';
+import {
+  createObservable,
+  waitForValue,
+  type Observable,
+  type Unsubscribe,
+} from '../../../device/observable';
 import type { Session } from '../session/session';
 
 export const MAX_FAILURE_COUNT = 3;
@@ -74,7 +79,9 @@ export function createLock(device: Device, session: Session, promptMessage: stri
       shouldPromptWhenActive = true;
       updateState({ isLocked: true });
     }
-    if (appStatus === 'active' && shouldPromptWhenActive) void unlockWithDevice();
+    // Android is briefly active between the camera's permission request and the camera.
+    const isActive = appStatus === 'active' && !device.localFiles.isPickerOpen.getValue();
+    if (isActive && shouldPromptWhenActive) void unlockWithDevice();
   }
 
   return {
@@ -83,7 +90,10 @@ export function createLock(device: Device, session: Session, promptMessage: stri
     unlockWithPassword: async (password) => recordAttempt(await session.verifyPassword(password)),
     watchAppStatus() {
       handleAppStatus();
-      return device.appStatus.subscribe(handleAppStatus);
+      const unsubscribers = [device.appStatus, device.localFiles.isPickerOpen].map((observable) =>
+        observable.subscribe(handleAppStatus),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };
 }

@@ -60,7 +60,10 @@ export function ChecklistRow({ employee, item }: ChecklistRowProps): ReactNode {
     <>
       <Row
         leading={
-          <View aria-label={t(isComplete ? 'onboarding.complete' : 'onboarding.pending')}>
+          <View
+            collapsable={false}
+            aria-label={t(isComplete ? 'onboarding.complete' : 'onboarding.pending')}
+          >
             <Icon
               source={isComplete ? 'check-circle' : 'circle-outline'}
               size={24}

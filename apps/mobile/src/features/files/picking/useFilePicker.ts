@@ -38,8 +38,9 @@ export function useFilePicker(): FilePicker {
 
     async recoverPick() {
       const pendingPick = JSON.parse((await encryptedStore.getItem(PENDING_PICK_KEY)) ?? 'null');
-      await encryptedStore.removeItem(PENDING_PICK_KEY);
-      const file = await localFiles.recoverPhoto();
+      const file = await localFiles
+        .recoverPhoto()
+        .finally(() => encryptedStore.removeItem(PENDING_PICK_KEY));
       return pendingPick?.scope === scope ? { purpose: pendingPick.purpose, file } : undefined;
     },
   };

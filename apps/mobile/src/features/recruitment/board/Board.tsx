@@ -27,6 +27,7 @@ export function Board({ columns: savedColumns, filter, onRefresh }: BoardProps):
     () => pendingMoves.reduce(applyMove, savedColumns),
     [pendingMoves, savedColumns],
   );
+  const [isReordering, setIsReordering] = useState(false);
   const [menuCandidate, setMenuCandidate] = useState<Candidate>();
   const [isColumnSheetOpen, setIsColumnSheetOpen] = useState(false);
   const openColumnSheet = useCallback(() => setIsColumnSheetOpen(true), []);
@@ -44,6 +45,7 @@ export function Board({ columns: savedColumns, filter, onRefresh }: BoardProps):
         ref={scrollViewRef}
         testID="board"
         horizontal
+        scrollEnabled={!isReordering}
         snapToOffsets={scroll.snapOffsets}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
@@ -65,6 +67,8 @@ export function Board({ columns: savedColumns, filter, onRefresh }: BoardProps):
             draggedCandidate={drag.card?.candidate}
             isDropTarget={column.stage === drag.targetStage}
             dragHandlers={drag.handlers}
+            isReordering={isReordering}
+            onReorderingChange={setIsReordering}
             onOpenMenu={setMenuCandidate}
             onPressHeader={openColumnSheet}
             onRefresh={onRefresh}

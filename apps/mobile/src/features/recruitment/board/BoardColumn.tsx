@@ -3,6 +3,7 @@ import { canMove } from '@workforce/domain/recruitment/stages';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { RefreshControl } from 'react-native-gesture-handler';
 import { NextPageStatus } from '../../../ui/query/NextPageStatus';
 import { QueryView } from '../../../ui/query/QueryView';
 import { useRefreshControl } from '../../../ui/query/useRefreshControl';
@@ -26,6 +27,8 @@ interface BoardColumnProps {
   draggedCandidate: Candidate | undefined;
   isDropTarget: boolean;
   dragHandlers: DragHandlers;
+  isReordering: boolean;
+  onReorderingChange: (isReordering: boolean) => void;
   onOpenMenu: (candidate: Candidate) => void;
   onPressHeader: () => void;
   onRefresh: () => Promise<unknown>;
@@ -39,8 +42,12 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
   // New data could unmount the dragged card, and with it the gesture.
   const visibleCandidates = useFrozenValue(
     unsavedCandidates ?? candidates,
-    draggedCandidate !== undefined,
+    draggedCandidate !== undefined || props.isReordering,
   );
+  const refreshControl = useRefreshControl(() => Promise.all([onRefresh(), listQuery?.refetch()]), {
+    Control: RefreshControl,
+    isEnabled: !props.isReordering,
+  });
 
   const acceptsDrop = draggedCandidate && canMove(draggedCandidate.stage, column.stage);
   const { foreground, background } = tones[acceptsDrop ? 'info' : 'critical'];
@@ -73,10 +80,14 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
         }
         onEndReached={loadMore}
         onEndReachedThreshold={1}
-        refreshControl={useRefreshControl(() => Promise.all([onRefresh(), listQuery?.refetch()]))}
+        refreshControl={refreshControl}
         dragHitSlop={REORDER_HIT_AREA}
         activationDistance={REORDER_ACTIVATION_DISTANCE}
-        onDragEnd={saveOrder}
+        onDragBegin={() => props.onReorderingChange(true)}
+        onDragEnd={(drop) => {
+          saveOrder(drop);
+          props.onReorderingChange(false);
+        }}
         // Seven lists are mounted at once.
         initialNumToRender={6}
         windowSize={3}

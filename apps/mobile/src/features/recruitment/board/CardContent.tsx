@@ -2,7 +2,7 @@ import type { Candidate } from '@workforce/domain/recruitment/schemas';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
-import { spacing } from '../../../ui/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../../ui/theme';
 import { formatPlacement } from '../formatPlacement';
 
 interface CardContentProps {
@@ -15,11 +15,11 @@ export function CardContent({ candidate, children }: CardContentProps): ReactNod
   const placement = formatPlacement(candidate);
   return (
     <View style={styles.content}>
-      <AppText variant="strong" numberOfLines={2} style={styles.name}>
+      <AppText variant="strong" numberOfLines={2} style={styles.text}>
         {candidate.name}
       </AppText>
       {placement && (
-        <AppText variant="secondary" numberOfLines={2}>
+        <AppText variant="secondary" numberOfLines={2} style={styles.text}>
           {placement}
         </AppText>
       )}
@@ -31,5 +31,5 @@ export function CardContent({ candidate, children }: CardContentProps): ReactNod
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, padding: spacing.md },
   // Clear of the reorder handle.
-  name: { marginRight: spacing.xl },
+  text: { marginRight: TOUCH_TARGET_SIZE - spacing.md },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { TOUCH_TARGET_SIZE, useAppTheme } from '../../../ui/theme';
+import { CORNER_RADIUS, TOUCH_TARGET_SIZE, useAppTheme } from '../../../ui/theme';
+
+const LONG_PRESS_MS = 150;
 
 /**
  * Starts a drag within the column. It lies over the card's corner, outside the card's own gesture.
@@ -10,7 +12,14 @@ import { TOUCH_TARGET_SIZE, useAppTheme } from '../../../ui/theme';
 export function ReorderHandle({ onDrag }: { onDrag: () => void }): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <Pressable aria-hidden testID="reorder-handle" onPressIn={onDrag} style={styles.handle}>
+    <Pressable
+      aria-hidden
+      // The list stays stuck in a drag if a swipe takes the touch after `onDrag`, so a swipe must not start one.
+      onLongPress={onDrag}
+      delayLongPress={LONG_PRESS_MS}
+      // Without a background, Android passes the touch to the card's gesture too.
+      style={[styles.handle, { backgroundColor: colors.surface }]}
+    >
       <Icon source="drag-horizontal-variant" size={20} color={colors.outline} />
     </Pressable>
   );
@@ -23,6 +32,7 @@ const styles = StyleSheet.create({
     right: 0,
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
+    borderTopRightRadius: CORNER_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,7 +1,7 @@
 import type { CheckIn } from '@workforce/domain/attendance/checkInSchemas';
 import type { ErrorDescription } from '@workforce/domain/errors';
-import type { KeyValueStore, Observable, Position } from '../../../../device/device';
-import { createObservable } from '../../../../device/observable';
+import type { KeyValueStore, Position } from '../../../../device/device';
+import { createObservable, type Observable } from '../../../../device/observable';
 
 /** Part of the storage key. A release that changes it must upload what the old key holds. */
 const FORMAT_VERSION = 1;
