@@ -18,8 +18,10 @@ class NamingPlugin extends CamelCasePlugin {
   /** Converts each column's name once. `mapRow` would do it for every row, after pg has built it. */
   createRows({ fields, rows }: pg.QueryArrayResult): UnknownRow[] {
     const names = fields.map((field) => this.camelCase(field.name));
+    // V8 stores a wide object that is built key by key as a hash table, at several times the size.
+    const emptyRow = Object.fromEntries(names.map((name) => [name, null]));
     return rows.map((values) => {
-      const row: UnknownRow = {};
+      const row: UnknownRow = { ...emptyRow };
       names.forEach((name, index) => (row[name] = values[index]));
       return row;
     });
