@@ -55,11 +55,12 @@ return set_config(
   'app.changes', concat(current_setting('app.changes', true), company_id, ' ', entity, e'\n'), true
 );
 
--- Frequent writes that are nobody's decision. Resolving an alert by hand is not one of them.
+-- Frequent writes that an owner rarely looks for. Resolving an alert by hand is not one of them.
 create function is_routine_write(entity text, new_values jsonb default null) returns boolean
 language sql immutable
 return entity in ('check_ins', 'payroll_lines')
-  or entity = 'alerts' and new_values ->> 'resolved_by' is null;
+  or entity = 'alerts' and new_values ->> 'resolved_by' is null
+  or entity = 'candidates' and (new_values - 'rank' = '{}') is true;
 
 -- One log row for each statement and company, with the ids of the affected rows.
 create function audit_row_ids() returns trigger

@@ -18,10 +18,15 @@ create policy select_by_level_or_own on past_employments for select using (
   company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'read'))::uuid[])
   or (company_id, employee_id) in (select * from get_own_employees())
 );
-create policy insert_by_level on past_employments for insert
-  with check (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
-grant select, insert on past_employments to workforce_app;
+create policy manage_by_level on past_employments
+  using (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
+grant select, insert, delete on past_employments to workforce_app;
 call enable_audit('past_employments');
+
+-- The day of an employment that is nearest to `target_date`.
+create function clamp_to_employment(hire_date date, termination_date date, target_date date) returns date
+language sql immutable
+return least(greatest(target_date, hire_date), termination_date);
 
 -- The last day of the employment before the latest, or -infinity without one.
 create function get_previous_termination_date(employee employees) returns date
@@ -47,25 +52,35 @@ begin
   ) is true;
 end $$;
 
--- Moves an employment's first wage back with its hire date. Left in place, it would override a
--- later raise dated between the new hire date and the old one.
-create function backdate_first_wage() returns trigger
+-- False when the hire date changes because of a rehire, or because one is cancelled.
+create function is_hire_date_edited(old_row employees, new_row employees) returns boolean
+language sql immutable
+return (old_row).hire_date <> (new_row).hire_date
+  and (old_row).termination_date is not distinct from (new_row).termination_date;
+
+-- Keeps an employment's first entry in the table `tg_argv[0]` on the hire date, unless that would
+-- pass the next entry. Left in place, it could override an entry that is added on the new date.
+create function move_first_entry() returns trigger
 language plpgsql as $$
+declare
+  entry_dates date[];
 begin
-  update employee_wages
-  set valid_from = new.hire_date
-  where company_id = new.company_id and employee_id = new.id and valid_from > new.hire_date
-    and valid_from = (
-      select min(valid_from)
-      from employee_wages
-      where company_id = new.company_id and employee_id = new.id
-        and valid_from > get_previous_termination_date(new)
-    );
+  execute format(
+    'select array_agg(valid_from order by valid_from) from %I '
+    'where company_id = $1 and employee_id = $2 and valid_from > $3', tg_argv[0]
+  ) into entry_dates using new.company_id, new.id, get_previous_termination_date(new);
+
+  if entry_dates[1] <= old.hire_date and (entry_dates[2] <= new.hire_date) is not true then
+    execute format(
+      'update %I set valid_from = $4 where company_id = $1 and employee_id = $2 and valid_from = $3',
+      tg_argv[0]
+    ) using new.company_id, new.id, entry_dates[1], new.hire_date;
+  end if;
   return null;
 end $$;
 
-create trigger backdate_first_wage after update of hire_date on employees
-  for each row when (new.hire_date < old.hire_date) execute function backdate_first_wage();
+create trigger move_first_wage after update of hire_date on employees
+  for each row when (is_hire_date_edited(old, new)) execute function move_first_entry('employee_wages');
 
 -- Check-ins and adjustments are final, so a shift that has one stays. Payroll ignores it.
 create function delete_unrecorded_shifts(employee employees, dates daterange) returns void
@@ -104,50 +119,41 @@ create trigger delete_later_shifts after update of termination_date on employees
 
 create function delete_shifts_before_hire() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  first_worked_date date;
 begin
+  select min(date) into first_worked_date
+  from shift_attendance
+  where company_id = new.company_id and employee_id = new.id
+    and date between old.hire_date and new.hire_date - 1 and check_in_at is not null;
+  if first_worked_date is not null then
+    raise exception 'WORKED_BEFORE_HIRE' using
+      detail = format('employee %s worked on %s, before %s', new.id, first_worked_date, new.hire_date),
+      hint = json_build_object('name', new.name, 'date', first_worked_date);
+  end if;
+
+  -- Past absences stay, in case the new date is a typo.
   perform delete_unrecorded_shifts(
     new, daterange(least(get_company_date(new.company_id), new.hire_date), new.hire_date)
   );
   return null;
 end $$;
 
--- For a start that is postponed, and not for a rehire. Past shifts stay, in case the date is a typo.
 create trigger delete_earlier_shifts after update of hire_date on employees
-  for each row when (new.hire_date > old.hire_date and old.status <> 'terminated')
+  for each row when (new.hire_date > old.hire_date and is_hire_date_edited(old, new))
   execute function delete_shifts_before_hire();
 
--- Deletes a record that was created by mistake. The foreign keys reject one with a history.
-create function delete_onboarding_employee(target_company_id uuid, target_employee_id uuid)
-returns void
+-- A former employee's account keeps only their own records. An owner stays one.
+create function revoke_former_employee_levels() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  employee employees;
-  period_ids uuid[];
 begin
-  select * into strict employee
-  from employees
-  where company_id = target_company_id and id = target_employee_id and status = 'onboarding'
-    and company_id = any (get_permitted_company_ids('{employees}', 'write'));
-
-  -- A calculation that includes the employee is void, so its period is a draft again.
-  with reverted as (
-    update payroll_periods
-    set status = default, gross_total = default, imss_total = default, isr_total = default,
-      infonavit_total = default, net_total = default, line_count = default, entered_count = default,
-      shortfall_count = default, below_minimum_wage_count = default, expired_parameters = default
-    where company_id = employee.company_id and status = 'calculated' and id in (
-      select period_id from payroll_lines where company_id = employee.company_id and employee_id = employee.id
-    )
-    returning id
-  )
-  select array_agg(id) into period_ids from reverted;
-  delete from payroll_lines where company_id = employee.company_id and period_id = any (period_ids);
-
-  perform delete_unrecorded_shifts(employee, '(,)');
-  delete from payroll_entered_values where company_id = employee.company_id and employee_id = employee.id;
-  delete from invitations where company_id = employee.company_id and employee_id = employee.id;
-  delete from employees where company_id = employee.company_id and id = employee.id;
-exception when foreign_key_violation then
-  raise exception 'EMPLOYEE_HAS_HISTORY' using
-    detail = format('employee %s has attendance, a payslip or an earlier employment', target_employee_id);
+  if exists (select from members where company_id = new.company_id and user_id = new.user_id and not is_owner) then
+    update memberships set level = 'none' where company_id = new.company_id and user_id = new.user_id;
+    delete from invitations where company_id = new.company_id and invited_by = new.user_id;
+  end if;
+  return null;
 end $$;
+
+create trigger revoke_levels after update of status on employees
+  for each row when (new.status = 'terminated' and old.status <> 'terminated')
+  execute function revoke_former_employee_levels();

@@ -49,12 +49,12 @@ begin
   update employees
   set project_id = (
     select project_id
-    from get_assignment_on_date(company_id, employees.id, least(greatest(today, hire_date), termination_date))
+    from get_assignment_on_date(company_id, employees.id, clamp_to_employment(hire_date, termination_date, today))
   )
   where company_id = target_company_id and (employee_ids is null or id = any (employee_ids))
     and project_id is distinct from (
       select project_id
-      from get_assignment_on_date(company_id, employees.id, least(greatest(today, hire_date), termination_date))
+      from get_assignment_on_date(company_id, employees.id, clamp_to_employment(hire_date, termination_date, today))
     );
 end $$;
 
@@ -69,22 +69,6 @@ end $$;
 create trigger insert_first_assignments after insert on employees referencing new table new_employees
   for each statement execute function insert_first_assignments();
 
--- The project that an employment started in follows a hire date that moves back.
-create function backdate_first_assignment() returns trigger
-language plpgsql as $$
-begin
-  update project_assignments
-  set valid_from = new.hire_date
-  where company_id = new.company_id and employee_id = new.id
-    and valid_from between new.hire_date + 1 and old.hire_date
-    and valid_from = (
-      select min(valid_from)
-      from project_assignments
-      where company_id = new.company_id and employee_id = new.id
-        and valid_from > get_previous_termination_date(new)
-    );
-  return null;
-end $$;
-
-create trigger backdate_first_assignment after update of hire_date on employees
-  for each row when (new.hire_date < old.hire_date) execute function backdate_first_assignment();
+create trigger move_first_assignment after update of hire_date on employees
+  for each row when (is_hire_date_edited(old, new))
+  execute function move_first_entry('project_assignments');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, type LocalDate } from '../calendar';
-import type { FieldErrors } from '../errors';
+import { ValidationError, type FieldErrors } from '../errors';
 import { positiveMoneySchema } from '../money';
 import { idSchema } from '../text';
 import type { Transitions } from '../transitions';
@@ -77,6 +77,14 @@ export function findEmployment(
   return employments.find(
     ({ hireDate, terminationDate }) => hireDate <= end && (terminationDate ?? start) >= start,
   );
+}
+
+/** For an entry of a dated history, such as a wage. */
+export function assertIsInEmployment(employments: Employment[], validFrom: LocalDate): void {
+  if (!findEmployment(employments, validFrom)) {
+    const detail = 'is before hireDate or after terminationDate';
+    throw new ValidationError({ validFrom: { code: 'OUTSIDE_EMPLOYMENT', detail } });
+  }
 }
 
 /** An employment starts after the previous one has ended, and not after its own end. */

@@ -140,7 +140,7 @@ export const employeeSchema = employeeProfileSchema.extend({
   terminationCause: z.enum(terminationCauses).nullable(),
   /** Latest first. */
   pastEmployments: z.array(pastEmploymentSchema),
-  /** The wage today or, before `hireDate`, on that date. Null until onboarding enters one. */
+  /** The wage on the day of the employment that is nearest to today. Null until onboarding enters one. */
   dailyWage: z.string().nullable(),
   /** The `validFrom` of the wage history's entry that holds `dailyWage`. */
   wageValidFrom: z.string().nullable(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, type LocalDate } from '../calendar';
+import { dateSchema } from '../calendar';
 import { positiveMoneySchema } from '../money';
 
 export const wageFieldsSchema = z.object({ validFrom: dateSchema, dailyWage: positiveMoneySchema });
@@ -13,8 +13,3 @@ export const wageSchema = z.object({
   dailyWage: z.string(),
 });
 export type Wage = z.infer<typeof wageSchema>;
-
-/** The date on which an employee's current wage is read or changed. */
-export function getCurrentWageDate(hireDate: LocalDate, today: LocalDate): LocalDate {
-  return hireDate > today ? hireDate : today;
-}

@@ -57,6 +57,7 @@ export const en = {
   form: {
     numberHint: 'Leave it empty to use the next number.',
     wageHint: 'A change applies from today. For another date, use the wage history.',
+    startingWageHint: 'It applies from the hire date. For a raise, use the wage history.',
     subsidyHint: 'Turn it off if another employer applies it.',
     identifiersHint: 'You can enter these later.',
     onboarding: 'Start with onboarding',
@@ -133,7 +134,6 @@ export const en = {
   },
   errors: {
     INVALID_CREDIT_VALUE: 'Enter a number above zero, with up to 4 decimals.',
-    WAGE_BEFORE_HIRE_DATE: 'This date is before the hire date.',
     LAST_WAGE: 'An employee needs a wage. Correct this one instead.',
   },
 };
@@ -194,6 +194,7 @@ export const es: typeof en = {
   form: {
     numberHint: 'Déjalo vacío para usar el siguiente número.',
     wageHint: 'El cambio aplica desde hoy. Para otra fecha, usa el historial de salarios.',
+    startingWageHint: 'Aplica desde su ingreso. Para un aumento, usa el historial de salarios.',
     subsidyHint: 'Desactívalo si otro patrón ya lo aplica.',
     identifiersHint: 'Puedes capturar estos datos después.',
     onboarding: 'Iniciar con proceso de ingreso',
@@ -270,7 +271,6 @@ export const es: typeof en = {
   },
   errors: {
     INVALID_CREDIT_VALUE: 'Escribe un número mayor que cero, con hasta 4 decimales.',
-    WAGE_BEFORE_HIRE_DATE: 'Esta fecha es anterior a la de ingreso.',
     LAST_WAGE: 'El empleado necesita un salario. Mejor corrige este.',
   },
 };

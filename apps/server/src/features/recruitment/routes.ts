@@ -69,10 +69,10 @@ export function registerRecruitmentRoutes(api: Api): void {
     config: { access: { recruit: 'write' } },
     schema: {
       params: recordParamsSchema,
-      body: reorderingSchema,
+      body: reorderingSchema.nullish(),
       response: { 204: emptyResponseSchema },
     },
-    handler: ({ context, params, body }) => reorderCandidate(context, params.id, body),
+    handler: ({ context, params, body }) => reorderCandidate(context, params.id, body ?? {}),
   });
 
   api.post('/companies/:companyId/candidates/:id/confirm-arrival', {

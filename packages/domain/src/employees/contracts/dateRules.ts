@@ -9,10 +9,15 @@ function endsBefore(first: ContractDates, second: ContractDates): boolean {
   return first.end !== null && first.end < second.start;
 }
 
+/** Until a rehire, undoing the termination brings a cancelled contract back. */
+function isVoid(contract: Contract): boolean {
+  return contract.isFromPastEmployment && isCancelled(contract);
+}
+
 /** The error's parameters are the other contract's `contractId`, `start` and, if it has one, `end`. */
 export function assertNoOverlap(dates: ContractDates, otherContracts: Contract[]): void {
   const overlappingContract = otherContracts.find(
-    (other) => !isCancelled(other) && !endsBefore(dates, other) && !endsBefore(other, dates),
+    (other) => !isVoid(other) && !endsBefore(dates, other) && !endsBefore(other, dates),
   );
   if (!overlappingContract) return;
 

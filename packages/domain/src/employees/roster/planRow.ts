@@ -5,11 +5,16 @@ import { validateInput } from '../../validation';
 import { checkHireDate, clampToEmployment } from '../employment';
 import { infonavitCreditSchema } from '../infonavitCredit';
 import { newEmployeeSchema, type EmployeeChanges, type NewEmployee } from '../schemas';
-import { getCurrentWageDate } from '../wages';
 import { getChanges } from './changes';
 import type { RosterField } from './columns';
 import { createProjectResolver } from './projects';
-import { checkCreditPercentage, checkStatus, checkTypos, checkWageDate } from './rowChecks';
+import {
+  checkCreditPercentage,
+  checkStatus,
+  checkTerminationDate,
+  checkTypos,
+  checkWageDate,
+} from './rowChecks';
 import type {
   RosterEmployee,
   RosterIssue,
@@ -60,7 +65,7 @@ function planUpdate(
   const updatedEmployee = { ...employee, ...changes };
   const { hireDate } = updatedEmployee;
   const wageValidFrom = employee.dailyWage
-    ? getCurrentWageDate(hireDate, dates.wageValidFrom)
+    ? clampToEmployment(updatedEmployee, dates.wageValidFrom)
     : hireDate;
   const projectValidFrom = clampToEmployment(updatedEmployee, dates.today);
   return {
@@ -106,6 +111,7 @@ export function createRowPlanner(
     const errors = [...row.errors, ...ruleErrors.filter(({ field }) => !hasCellError(row, field))];
     const warnings = listFieldIssues<RosterField>(rowNumber, {
       ...row.warnings,
+      ...checkTerminationDate(match),
       ...checkTypos(changes),
       ...projectWarnings,
     });

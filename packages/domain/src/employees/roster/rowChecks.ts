@@ -22,6 +22,18 @@ export function checkStatus({ row, employee }: RowMatch, today: LocalDate): Fiel
     : {};
 }
 
+/** A warning, because some systems export a contract's last day in this column. */
+export function checkTerminationDate({ row, employee }: RowMatch): FieldErrors {
+  const { terminationDate, hireDate = employee?.hireDate ?? '' } = row.values;
+  const isNew =
+    terminationDate && terminationDate >= hireDate && terminationDate !== employee?.terminationDate;
+  const warning = {
+    code: 'TERMINATION_NOT_IMPORTED',
+    detail: 'an import saves no terminationDate',
+  };
+  return isNew ? { terminationDate: warning } : {};
+}
+
 /** A workbook stores a cell that shows `20%` as 0.2. */
 export function checkCreditPercentage(
   changes: EmployeeChanges,

@@ -62,7 +62,10 @@ export function calculateLine(rules: PeriodRules, input: LineInput): LineResult 
     infonavit: serializeMoney(netPay.infonavit),
     net: serializeMoney(netPay.net),
     shortfall: serializeMoney(netPay.shortfall),
-    unmetMinimumWage: underpaidDay ? serializeMoney(underpaidDay.terms.minimumWage) : null,
+    unmetMinimumWage:
+      underpaidDay && earnings.daysWorked.gt(0)
+        ? serializeMoney(underpaidDay.terms.minimumWage)
+        : null,
     entered,
     breakdown: {
       calculated: {

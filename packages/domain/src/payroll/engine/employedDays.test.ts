@@ -27,13 +27,28 @@ describe('an employment that ends in the period', () => {
     expect(line.subsidy).toBe(calculateTestLine({ dailyWage: '400.00' }).subsidy);
   });
 
-  it('gets the subsidy by the projected income if a rehire follows', () => {
+  it('is paid the same once a later rehire is recorded', () => {
     const line = calculateTestLine({
       dailyWage: '1000.00',
-      hireDate: '2027-01-18',
+      hireDate: '2027-03-01',
       pastEmployments: [{ hireDate: '2026-06-01', terminationDate: '2027-01-07' }],
     });
 
-    expect(line.subsidy).toBe('0.00');
+    expect(line).toEqual(
+      calculateTestLine({ dailyWage: '1000.00', terminationDate: '2027-01-07' }),
+    );
   });
+});
+
+it('reports no unmet minimum wage on a line without a paid day', () => {
+  const date = '2027-01-11';
+
+  const line = calculateTestLine({
+    wages: [],
+    hireDate: date,
+    terminationDate: date,
+    absenceDates: [date],
+  });
+
+  expect(line).toMatchObject({ daysWorked: '0', unmetMinimumWage: null });
 });

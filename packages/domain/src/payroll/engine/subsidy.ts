@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../calendar';
+import { addDays, type LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
 import { Decimal, roundMoney } from '../../money';
 import { getPeriodLength, type DateRange } from '../frequency';
@@ -17,7 +17,7 @@ export interface SubsidyRule {
   monthlyAmount: Decimal;
   periodAmount: Decimal;
   isLastPaymentOfMonth: boolean;
-  periodEnd: LocalDate;
+  nextPeriodStart: LocalDate;
   earlierPeriods: DateRange[];
 }
 
@@ -46,7 +46,7 @@ export function getSubsidyRule({ values }: ResolvedParameters, period: PeriodDat
     monthlyAmount,
     periodAmount: prorateMonthlyAmount(monthlyAmount, taxDays),
     isLastPaymentOfMonth: isLastPaymentOfMonth(period),
-    periodEnd: period.end,
+    nextPeriodStart: addDays(period.end, 1),
     earlierPeriods: listEarlierPeriodsOfMonth(period),
   };
 }
@@ -88,9 +88,7 @@ function calculateMonthEndSubsidy(
  * line, as in the month in which a company starts here.
  */
 function isMonthIncomeKnown(rule: SubsidyRule, { employments, monthToDate }: LineInput): boolean {
-  const isFinalPayment = employments.every(
-    ({ terminationDate }) => terminationDate !== null && terminationDate <= rule.periodEnd,
-  );
+  const isFinalPayment = !findEmployment(employments, rule.nextPeriodStart);
   if (!rule.isLastPaymentOfMonth && !isFinalPayment) return false;
 
   const earlierPaymentCount = rule.earlierPeriods.filter(({ start, end }) =>

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { DestructiveButton } from '../../../ui/DestructiveButton';
 import { Section } from '../../../ui/layout/Section';
 import { useHasAccess } from '../../companies/companyContext';
-import { useCancelTermination, useDeleteEmployee } from './queries';
+import { useCancelChange, useDeleteEmployee } from './queries';
 
 export function EmploymentActions({ employee }: { employee: Employee }): ReactNode {
   const { id, name, status, terminationDate, pastEmployments, isLinked } = employee;
@@ -15,7 +15,8 @@ export function EmploymentActions({ employee }: { employee: Employee }): ReactNo
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const canWrite = useHasAccess({ employees: 'write' });
-  const cancelTermination = useCancelTermination(id);
+  const cancelTermination = useCancelChange(id, 'termination');
+  const cancelRehire = useCancelChange(id, 'rehire');
   const deleteEmployee = useDeleteEmployee(id);
 
   return (
@@ -35,6 +36,15 @@ export function EmploymentActions({ employee }: { employee: Employee }): ReactNo
           isDestructive
           isDisabled={!canWrite}
           onPress={() => navigation.navigate('TerminationForm', { employee })}
+        />
+      )}
+      {status === 'onboarding' && pastEmployments.length > 0 && (
+        <DestructiveButton
+          label={t('employment.rehire.cancel')}
+          title={t('employment.rehire.cancelTitle')}
+          message={t('employment.rehire.cancelMessage', { name })}
+          isDisabled={!canWrite}
+          onConfirm={cancelRehire.mutateAsync}
         />
       )}
       {status === 'onboarding' && pastEmployments.length === 0 && !isLinked && (

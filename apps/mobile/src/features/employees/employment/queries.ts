@@ -12,12 +12,15 @@ export function useTerminateEmployee(id: string): UseMutationResult<unknown, Err
   });
 }
 
-export function useCancelTermination(id: string): UseMutationResult<unknown, Error, void> {
+export function useCancelChange(
+  id: string,
+  change: 'termination' | 'rehire',
+): UseMutationResult<unknown, Error, void> {
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId, id } };
   return useMutation({
     mutationFn: () =>
-      getData(api.POST('/companies/{companyId}/employees/{id}/cancel-termination', { params })),
+      getData(api.POST(`/companies/{companyId}/employees/{id}/cancel-${change}`, { params })),
   });
 }
 

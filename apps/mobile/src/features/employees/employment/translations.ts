@@ -18,7 +18,7 @@ export const en = {
   termination: {
     title: 'Terminate employment',
     action: 'Terminate',
-    hint: 'The last day is paid. The employee keeps their payslips and documents in the app.',
+    hint: 'The last day is paid. In the app, the employee keeps their payslips and documents, and loses any role except Owner.',
     confirmTitle: 'Terminate {{name}}?',
     confirmMessage:
       'Their shifts after {{date}} are removed, and they cannot check in after that day.',
@@ -33,6 +33,10 @@ export const en = {
     title: 'Rehire employee',
     action: 'Rehire',
     date: 'New hire date',
+    cancel: 'Undo rehire',
+    cancelTitle: 'Undo this rehire?',
+    cancelMessage:
+      'Do this if {{name}} never came back. The earlier termination applies again, and the new shifts are removed.',
     hint: 'The record keeps its history and documents. Seniority starts again, and onboarding asks for a new contract.',
   },
   deletion: {
@@ -45,6 +49,8 @@ export const en = {
     TERMINATION_BEFORE_HIRE: 'The employee was hired on {{date}}. Choose that day or a later one.',
     WORKED_AFTER_TERMINATION:
       'The employee worked on {{date}}. Choose that day or a later one, or correct that shift in Attendance.',
+    WORKED_BEFORE_HIRE: '{{name}} worked on {{date}}, so the hire date cannot be later.',
+    TERMINATION_PENDING: 'This employee leaves on {{date}}. Undo that termination first.',
     EMPLOYMENT_OVERLAP: 'The previous employment ended on {{date}}. Choose a later day.',
     HIRE_AFTER_TERMINATION: 'The employment ends on {{date}}. Choose that day or an earlier one.',
     EMPLOYEE_HAS_HISTORY:
@@ -72,7 +78,7 @@ export const es: typeof en = {
   termination: {
     title: 'Registrar baja',
     action: 'Dar de baja',
-    hint: 'El último día se paga. El empleado conserva sus recibos y documentos en la app.',
+    hint: 'El último día se paga. En la app conserva sus recibos y documentos, y pierde cualquier rol salvo el de propietario.',
     confirmTitle: '¿Dar de baja a {{name}}?',
     confirmMessage:
       'Se quitan sus turnos posteriores al {{date}} y ya no podrá checar después de ese día.',
@@ -87,6 +93,10 @@ export const es: typeof en = {
     title: 'Reingreso',
     action: 'Registrar reingreso',
     date: 'Fecha de reingreso',
+    cancel: 'Deshacer reingreso',
+    cancelTitle: '¿Deshacer este reingreso?',
+    cancelMessage:
+      'Hazlo si {{name}} nunca regresó. Vuelve a aplicar su baja anterior y se quitan sus nuevos turnos.',
     hint: 'El expediente conserva su historial y sus documentos. La antigüedad empieza de nuevo y el ingreso pide un contrato nuevo.',
   },
   deletion: {
@@ -99,6 +109,8 @@ export const es: typeof en = {
     TERMINATION_BEFORE_HIRE: 'Ingresó el {{date}}. Elige ese día o uno posterior.',
     WORKED_AFTER_TERMINATION:
       'Trabajó el {{date}}. Elige ese día o uno posterior, o corrige ese turno en Asistencia.',
+    WORKED_BEFORE_HIRE: '{{name}} trabajó el {{date}}, así que su ingreso no puede ser posterior.',
+    TERMINATION_PENDING: 'Este empleado causa baja el {{date}}. Primero deshaz esa baja.',
     EMPLOYMENT_OVERLAP: 'Su baja anterior fue el {{date}}. Elige un día posterior.',
     HIRE_AFTER_TERMINATION: 'Su último día es el {{date}}. Elige ese día o uno anterior.',
     EMPLOYEE_HAS_HISTORY:

@@ -39,7 +39,12 @@ export function EmploymentFields({ form, employee }: EmploymentFieldsProps): Rea
           unit="MXN"
           label={t('employees.fields.dailyWage')}
           isNullable={employee?.dailyWage === null}
-          hint={employee?.dailyWage ? t('employees.form.wageHint') : undefined}
+          hint={
+            employee &&
+            t(
+              `employees.form.${employee.status === 'onboarding' ? 'startingWageHint' : 'wageHint'}`,
+            )
+          }
         />
         <TextField
           form={form}

@@ -4,6 +4,7 @@ import {
   type Employee,
   type EmployeeFormValues,
 } from '@workforce/domain/employees/schemas';
+import { formatPhone } from '@workforce/domain/phones';
 import type { UseFormReturn } from 'react-hook-form';
 
 export type EmployeeForm = UseFormReturn<EmployeeFormValues, unknown, EmployeeFormValues>;
@@ -34,6 +35,10 @@ export function createEmptyValues(hireDate: LocalDate): EmployeeFormValues {
 
 export function mapEmployeeToValues(employee: Employee): EmployeeFormValues {
   const creditValue = employee.infonavitCreditValue;
-  // The field shows `20`, not the API's `20.0000`.
-  return { ...employee, infonavitCreditValue: creditValue && String(Number(creditValue)) };
+  return {
+    ...employee,
+    phone: employee.phone && formatPhone(employee.phone),
+    // The field shows `20`, not the API's `20.0000`.
+    infonavitCreditValue: creditValue && String(Number(creditValue)),
+  };
 }

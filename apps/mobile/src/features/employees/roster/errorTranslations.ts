@@ -39,6 +39,8 @@ export const en = {
     'No employee matches this row. Check the number, add a name and hire date, or remove the row.',
   LIKELY_TYPO: 'This looks like a typo. It is imported as it is.',
   PHONE_NOT_IMPORTED: 'This is not a 10-digit phone. The row is imported without it.',
+  TERMINATION_NOT_IMPORTED:
+    'This date is not imported. Enter the termination in the employee record.',
   PLANT_WITHOUT_PROJECT: 'The plant is saved only with a project. You can assign one later.',
 };
 
@@ -84,5 +86,6 @@ export const es: typeof en = {
     'Ningún empleado coincide con esta fila. Revisa el número, agrega nombre y fecha de ingreso o quita la fila.',
   LIKELY_TYPO: 'Parece un error de captura. Se importa tal como está.',
   PHONE_NOT_IMPORTED: 'No es un teléfono de 10 dígitos. La fila se importa sin él.',
+  TERMINATION_NOT_IMPORTED: 'Esta fecha no se importa. Registra la baja en el expediente.',
   PLANT_WITHOUT_PROJECT: 'La planta solo se guarda con un proyecto. Puedes asignarlo después.',
 };

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@workforce/domain/calendar';
 import type { Contract, ContractTerms } from '@workforce/domain/employees/contracts/schemas';
 import { NotFoundError } from '@workforce/domain/errors';
 import type { Page, PageQuery } from '@workforce/domain/pagination';
@@ -52,13 +53,34 @@ export async function getContract(context: CompanyContext, contractId: string): 
   return contract;
 }
 
+/** The last day of the first past employment that reaches `date`. */
+export async function findPastTerminationDate(
+  { db, companyId }: CompanyContext,
+  employeeId: string,
+  date: LocalDate,
+): Promise<LocalDate | null> {
+  const employment = await db
+    .selectFrom('pastEmployments')
+    .select('terminationDate')
+    .where('companyId', '=', companyId)
+    .where('employeeId', '=', employeeId)
+    .where('terminationDate', '>=', date)
+    .orderBy('terminationDate')
+    .executeTakeFirst();
+  return employment?.terminationDate ?? null;
+}
+
 export async function insertContract(
   { db, companyId }: CompanyContext,
-  { id, employeeId, kind, start, end }: ContractTerms & Pick<Contract, 'id' | 'employeeId'>,
+  {
+    start,
+    end,
+    ...fields
+  }: ContractTerms & Pick<Contract, 'id' | 'employeeId' | 'terminationDate'>,
 ): Promise<void> {
   await db
     .insertInto('contracts')
-    .values({ companyId, id, employeeId, kind, startDate: start, endDate: end })
+    .values({ ...fields, companyId, startDate: start, endDate: end })
     .execute();
 }
 

@@ -78,6 +78,27 @@ export async function startNextEmployment(
   `.execute(db);
 }
 
+/** The reverse of `startNextEmployment`. A trigger rejects it once a later shift has been worked. */
+export async function restorePreviousEmployment(
+  { db, companyId }: CompanyContext,
+  employeeId: string,
+): Promise<boolean> {
+  const isOfEmployee = sql`(company_id, employee_id) = (${companyId}, ${employeeId})`;
+  const { numAffectedRows } = await sql`
+    with previous as (
+      delete from past_employments
+      where ${isOfEmployee} and hire_date = (select max(hire_date) from past_employments where ${isOfEmployee})
+      returning hire_date, termination_date, termination_cause
+    )
+    update employees
+    set hire_date = previous.hire_date, status = 'terminated', status_before_termination = 'active',
+      termination_date = previous.termination_date, termination_cause = previous.termination_cause
+    from previous
+    where (company_id, id) = (${companyId}, ${employeeId})
+  `.execute(db);
+  return numAffectedRows === 1n;
+}
+
 /** The database rejects an employee with attendance, a payslip or an earlier employment. */
 export async function deleteOnboardingEmployee(
   { db, companyId }: CompanyContext,

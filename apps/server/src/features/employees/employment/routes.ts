@@ -1,7 +1,13 @@
 import { rehireSchema, terminationSchema } from '@workforce/domain/employees/employment';
 import { employeeResponseSchema } from '@workforce/domain/employees/schemas';
 import { emptyResponseSchema, recordParamsSchema, type Api } from '../../../http/api';
-import { cancelTermination, deleteEmployee, rehireEmployee, terminateEmployee } from './service';
+import {
+  cancelRehire,
+  cancelTermination,
+  deleteEmployee,
+  rehireEmployee,
+  terminateEmployee,
+} from './service';
 
 export function registerEmploymentRoutes(api: Api): void {
   api.post('/companies/:companyId/employees/:id/terminate', {
@@ -28,6 +34,12 @@ export function registerEmploymentRoutes(api: Api): void {
       response: { 200: employeeResponseSchema },
     },
     handler: ({ context, params, body }) => rehireEmployee(context, params.id, body),
+  });
+
+  api.post('/companies/:companyId/employees/:id/cancel-rehire', {
+    config: { access: { employees: 'write' } },
+    schema: { params: recordParamsSchema, response: { 200: employeeResponseSchema } },
+    handler: ({ context, params }) => cancelRehire(context, params.id),
   });
 
   api.delete('/companies/:companyId/employees/:id', {

@@ -21,11 +21,11 @@ export async function listRosterEmployees(
       projects.name as project_name, plants.name as plant_name,
       (
         select daily_wage
-        from get_wage_on_date(employees.company_id, employees.id, greatest(hire_date, ${today}))
+        from get_wage_on_date(employees.company_id, employees.id, clamp_to_employment(hire_date, termination_date, ${today}))
       ) as daily_wage,
       (
         select daily_wage
-        from get_wage_on_date(employees.company_id, employees.id, greatest(hire_date, ${wageValidFrom}))
+        from get_wage_on_date(employees.company_id, employees.id, clamp_to_employment(hire_date, termination_date, ${wageValidFrom}))
       ) as replaced_daily_wage,
       (
         select max(valid_from) from employee_wages

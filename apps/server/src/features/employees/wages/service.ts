@@ -1,10 +1,11 @@
 import type { LocalDate } from '@workforce/domain/calendar';
+import { assertIsInEmployment } from '@workforce/domain/employees/employment';
 import { hasConfidentialFields } from '@workforce/domain/employees/schemas';
 import type { Wage, WageFields } from '@workforce/domain/employees/wages';
-import { BusinessRuleError, NotFoundError, ValidationError } from '@workforce/domain/errors';
+import { BusinessRuleError, NotFoundError } from '@workforce/domain/errors';
 import type { Page, PageQuery } from '@workforce/domain/pagination';
 import type { CompanyContext } from '../../../database/context';
-import { lockEmployee } from '../repository';
+import { findConfidentialFields, lockEmployee } from '../repository';
 import { getEmployee } from '../service';
 import { deleteWage, listWageDates, listWages, upsertWage } from './repository';
 
@@ -27,13 +28,11 @@ export async function setWage(
   employeeId: string,
   wage: WageFields,
 ): Promise<Wage> {
-  const { hireDate } = await lockEmployee(context, employeeId);
-  const isCorrection = (await listWageDates(context, employeeId)).includes(wage.validFrom);
-  if (wage.validFrom < hireDate && !isCorrection) {
-    throw new ValidationError({
-      validFrom: { code: 'WAGE_BEFORE_HIRE_DATE', detail: `precedes hireDate ${hireDate}` },
-    });
-  }
+  const employee = await lockEmployee(context, employeeId);
+  const fields = await findConfidentialFields(context, employeeId, wage.validFrom);
+  const isCorrection = fields?.wageValidFrom === wage.validFrom;
+  if (!isCorrection)
+    assertIsInEmployment([employee, ...(fields?.pastEmployments ?? [])], wage.validFrom);
   return upsertWage(context, employeeId, wage);
 }
 

@@ -53,7 +53,7 @@ describe('PUT /employees/{id}/wages/{validFrom}', () => {
 
     const response = await owner.put(`${path}/wages/2026-05-31`, { dailyWage: '450' });
 
-    expect(response.body.errors).toMatchObject({ validFrom: { code: 'WAGE_BEFORE_HIRE_DATE' } });
+    expect(response.body.errors).toMatchObject({ validFrom: { code: 'OUTSIDE_EMPLOYMENT' } });
   });
 
   it('returns 403 with payroll: approve alone', async () => {

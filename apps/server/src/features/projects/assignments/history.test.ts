@@ -73,6 +73,15 @@ describe("an employee's project history", () => {
     expect(await listHistory()).toEqual([['2026-06-01', 'Pintura']]);
   });
 
+  it('keeps a scheduled return to the current project', async () => {
+    const { firstProject, secondProject, setAssignment, listHistory } = await setUpHistory();
+
+    await setAssignment('2027-02-01', firstProject);
+    await setAssignment('2027-01-20', secondProject);
+
+    expect((await listHistory())[0]).toEqual(['2027-02-01', 'Empaque']);
+  });
+
   it('follows a hireDate that moves back', async () => {
     const { company, employee, listHistory } = await setUpHistory();
 

@@ -1,5 +1,5 @@
 import { BusinessRuleError, ValidationError } from '@workforce/domain/errors';
-import { findEmployment } from '@workforce/domain/employees/employment';
+import { assertIsInEmployment } from '@workforce/domain/employees/employment';
 import type {
   AssignmentFields,
   BulkAssignment,
@@ -72,11 +72,7 @@ export async function setAssignment(
   employeeId: string,
   { projectId, validFrom }: AssignmentFields,
 ): Promise<void> {
-  const employee = await getEmployeeProfile(context, employeeId);
-  if (!findEmployment([employee], validFrom)) {
-    const detail = 'is before hireDate or after terminationDate';
-    throw new ValidationError({ validFrom: { code: 'OUTSIDE_EMPLOYMENT', detail } });
-  }
+  assertIsInEmployment([await getEmployeeProfile(context, employeeId)], validFrom);
   if (projectId) await assertProjectIsActive(context, projectId);
   await saveAssignments(context, [{ employeeId, projectId, validFrom }]);
 }

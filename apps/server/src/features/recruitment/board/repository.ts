@@ -16,7 +16,6 @@ import { matchCandidates } from '../matchCandidates';
 // Expressions on a row of `candidate_details`.
 const today = sql`((select get_current_time()) at time zone time_zone)::date`;
 const isArrivalDue = sql`stage = 'hired' and expected_arrival <= ${today}`;
-const hasArrivedToday = sql`stage = 'arrived' and (arrived_at at time zone time_zone)::date = ${today}`;
 
 async function countByStage(
   { db, companyId }: CompanyContext,
@@ -78,10 +77,7 @@ export async function getBoard(context: CompanyContext, filter: CandidateFilter)
   };
 }
 
-/**
- * The due arrivals, today's first. A confirmed one keeps its position for the rest of the day, or
- * until it is converted.
- */
+/** The due arrivals, today's first. A confirmed one keeps its position until it is converted. */
 export function listArrivals(
   { db, companyId }: CompanyContext,
   query: ArrivalQuery,
@@ -92,7 +88,7 @@ export function listArrivals(
       lateral (select greatest(${today} - expected_arrival, 0) as overdue_day_count) as delay
     where ${matchCandidates(companyId, query)}
       and employee_id is null
-      and (${isArrivalDue} or ${hasArrivedToday})
+      and (${isArrivalDue} or stage = 'arrived')
   `;
   return fetchSqlPage(db, arrivals, query, ['overdueDayCount', 'searchText', 'id']);
 }

@@ -75,3 +75,12 @@ it('rehires one employee once for two candidates at the same time', async () => 
   const { body } = await company.owner.get(`/employees/${employee.id}`);
   expect(body.pastEmployments).toHaveLength(1);
 });
+
+it('returns 409 for an employee whose termination is still to come', async () => {
+  const { company, candidate } = await createReturningWorker();
+  const employee = await terminateEmployee(company, await createEmployee(company), '2027-01-20');
+
+  const response = await sendConversion(company.owner, candidate, { employeeId: employee.id });
+
+  expect(response.body.code).toBe('TERMINATION_PENDING');
+});

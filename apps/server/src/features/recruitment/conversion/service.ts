@@ -2,6 +2,7 @@ import { assertAccessRule } from '@workforce/domain/access';
 import { getLocalDate, type LocalDate } from '@workforce/domain/calendar';
 import { createEmployeeNumberSequence } from '@workforce/domain/employees/employeeNumbers';
 import { splitFullName } from '@workforce/domain/employees/names';
+import { BusinessRuleError } from '@workforce/domain/errors';
 import type { Candidate, ConvertedEmployee } from '@workforce/domain/recruitment/schemas';
 import { assertCanConvert } from '@workforce/domain/recruitment/stages';
 import type { CompanyContext } from '../../../database/context';
@@ -63,6 +64,9 @@ export async function linkCandidate(
   const employee = await lockEmployee(context, employeeId);
   if (employee.status === 'terminated') {
     await rehireEmployee(context, employeeId, await getEmploymentFields(context, candidate));
+  } else if (employee.terminationDate) {
+    const detail = `employee ${employeeId} has terminationDate ${employee.terminationDate}`;
+    throw new BusinessRuleError('TERMINATION_PENDING', detail, { date: employee.terminationDate });
   }
   await updateProfile(context, employeeId, {
     phone: candidate.phone,

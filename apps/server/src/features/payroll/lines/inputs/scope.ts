@@ -1,3 +1,4 @@
+import { listDates } from '@workforce/domain/calendar';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression } from 'kysely';
 
@@ -23,4 +24,18 @@ export function isEmployedInPeriod({ companyId, start, end }: PayrollPeriod): Ex
       )
     )
   )`;
+}
+
+/** The `(employee id, date)` of each day of `period` that an employee's line does not cover. */
+export function selectUnemployedDays(period: PayrollPeriod): Expression<unknown> {
+  return sql`
+    select id, day
+    from employees, unnest(${listDates(period.start, period.end)}::date[]) as day
+    where ${isEmployedInPeriod(period)} and (day < hire_date or day > termination_date)
+      and not exists (
+        select from past_employments
+        where (company_id, employee_id) = (employees.company_id, employees.id)
+          and day between hire_date and termination_date
+      )
+  `;
 }

@@ -2,7 +2,7 @@ import type { WageZone } from '@workforce/domain/projects/plantSchemas';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { findProject } from '../../../projects/repository';
-import { isInScope, type InputScope } from './scope';
+import { isInScope, selectUnemployedDays, type InputScope } from './scope';
 
 interface WageZones {
   /** By employee id, the zone of most of their shifts in the period. The border wins a tie. */
@@ -62,6 +62,7 @@ export async function findWageZones(
     from shifts
     where company_id = ${companyId} and ${isInScope(scope)}
       and date between ${scope.period.start} and ${scope.period.end}
+      and (employee_id, date) not in (${selectUnemployedDays(scope.period)})
     group by employee_id
   `.execute(db);
   const shiftZones = new Map(rows.map(({ employeeId, wageZone }) => [employeeId, wageZone]));
