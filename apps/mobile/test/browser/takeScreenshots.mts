@@ -28,6 +28,10 @@ async function takeScreenshots(browser, previewUrl) {
   await owner.pressTab('Payroll');
   await owner.pressText('Calculated');
   await saveScreenshot(owner, 'payroll');
+  await owner.pressButton('Back');
+  await owner.pressTab('More');
+  await owner.pressText('Recruitment');
+  await saveScreenshot(owner, 'recruitment');
 
   const employee = await openPhone(browser, previewUrl, { locale: 'es-MX', colorScheme: 'dark' });
   await employee.signIn({ email: demoEmails.employee, password: DEMO_PASSWORD }, companyName);

@@ -133,9 +133,8 @@ export const auditedEntities = {
       expectedArrival: 'date',
       arrivedAt: 'instant',
       employeeId: 'employee',
-      rank: 'number',
     },
-    hiddenFields: ['stageChangedAt'],
+    hiddenFields: ['stageChangedAt', 'rank'],
   },
   shifts: {
     nameFields: ['employeeId', 'date'],

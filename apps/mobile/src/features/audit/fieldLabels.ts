@@ -70,7 +70,6 @@ export const fieldLabels = {
   projectId: 'projects.project',
   radiusM: 'projects.plants.radius',
   reason: 'attendance.adjustments.reason',
-  rank: 'recruitment.fields.rank',
   rejectReason: 'recruitment.rejection.reason',
   resolvedAt: 'audit.fields.resolvedAt',
   resolvedBy: 'audit.fields.resolvedBy',

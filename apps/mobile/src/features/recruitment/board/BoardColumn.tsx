@@ -18,7 +18,7 @@ import { useFrozenValue } from './useFrozenValue';
 
 // The list's own pan gesture would otherwise take every touch from both scroll views.
 const REORDER_HIT_AREA = { right: 0, width: TOUCH_TARGET_SIZE + spacing.xs };
-const REORDER_ACTIVATION_DISTANCE = 20;
+const IDLE_ACTIVATION_DISTANCE = 20;
 
 interface BoardColumnProps {
   column: Column;
@@ -82,7 +82,7 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         dragHitSlop={REORDER_HIT_AREA}
-        activationDistance={REORDER_ACTIVATION_DISTANCE}
+        activationDistance={props.isReordering ? 1 : IDLE_ACTIVATION_DISTANCE}
         onDragBegin={() => props.onReorderingChange(true)}
         onDragEnd={(drop) => {
           saveOrder(drop);
