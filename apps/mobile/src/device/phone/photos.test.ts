@@ -1,16 +1,15 @@
+import { Directory, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { CameraPermissionError } from '../localFiles';
 import { recoverPhoto, takePhoto } from './photos';
-import { listTemporaryFiles } from './temporaryFiles';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-file-system', () => ({ File: class {} }));
-jest.mock('./temporaryFiles');
+jest.mock('expo-file-system', () => ({ File: class {}, Directory: jest.fn(), Paths: {} }));
 
 /** The camera returns a photo with these dimensions. Returns the manipulator's `resize`. */
 function setUpCamera(dimensions) {
@@ -62,7 +61,8 @@ it.each([null, { canceled: true, assets: null }, { code: 'ERR_FAILED', message: 
 it("recovers the camera's file when the library has lost its result", async () => {
   setUpCamera({ width: 1600, height: 1200 });
   ImagePicker.getPendingResultAsync.mockResolvedValue(null);
-  listTemporaryFiles.mockReturnValueOnce([{ uri: 'file:///capture.jpg' }]);
+  const capture = Object.assign(new File(), { uri: 'file:///capture.jpg', size: 2_000_000 });
+  Directory.mockImplementationOnce(() => ({ exists: true, list: () => [capture] }));
 
   expect(await recoverPhoto()).toMatchObject({ uri: 'file:///reduced.jpg' });
 });
