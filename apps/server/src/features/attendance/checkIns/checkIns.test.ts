@@ -4,7 +4,6 @@ import { describe, expect, it } from 'vitest';
 import { createAttendanceFixture, sendCheckIn } from '../../../../test/factories/attendance';
 import { createLinkedEmployee } from '../../../../test/factories/employees';
 import { createPlant } from '../../../../test/factories/plants';
-import { queryAsSystem } from '../../../../test/sql';
 import { DEFAULT_TEST_TIME as at } from '../../../../test/testServer';
 
 describe('the position of a check-in', () => {
