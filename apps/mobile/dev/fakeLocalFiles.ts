@@ -3,6 +3,7 @@ import { CameraPermissionError, type LocalFile, type LocalFiles } from '../src/d
 import { createObservable, type WritableObservable } from '../src/device/observable';
 
 export interface FakeLocalFiles extends LocalFiles {
+  isPickerOpen: WritableObservable<boolean>;
   /** Opening the settings makes it true. */
   isCameraPermitted: WritableObservable<boolean>;
   /** What `recoverPhoto` returns, once. */

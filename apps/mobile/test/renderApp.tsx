@@ -14,6 +14,8 @@ export async function renderApp({
   device = createTestDevice(),
   serverUrl = process.env.TEST_SERVER_URL,
 } = {}) {
+  // A new process has no pending pick.
+  device.localFiles.isPickerOpen.setValue(false);
   render(<App device={device} serverUrl={serverUrl} />);
   await act(async () => undefined);
   return {
