@@ -35,7 +35,7 @@ export interface RosterEmployee extends ProfileFields, IdentityFields {
   projectId: string | null;
   projectName: string | null;
   plantName: string | null;
-  /** The wage today. Null until onboarding enters one. */
+  /** The wage on the employment's day that is nearest to today. Null until onboarding enters one. */
   dailyWage: string | null;
   /** The wage on the date from which the import changes wages. */
   replacedDailyWage: string | null;

@@ -20,7 +20,7 @@ import {
   lockBulkScheduling,
   lockSchedule,
   updateShift,
-  type Employment,
+  type NamedEmployment,
 } from './repository';
 
 /** Fails at `field` unless every id is an employee of the company who has not left before `date`. */
@@ -29,7 +29,7 @@ async function getCurrentEmployments(
   employeeIds: string[],
   date: LocalDate,
   field: string,
-): Promise<Employment[]> {
+): Promise<NamedEmployment[]> {
   const employments = await listEmployments(context, employeeIds);
   if (employments.length < new Set(employeeIds).size) {
     throw new ValidationError({

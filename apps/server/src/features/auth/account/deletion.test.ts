@@ -78,7 +78,7 @@ describe("the employer's records", () => {
     expect((await newClient.get(`/companies/${company.id}/payslips`)).body.items).toHaveLength(1);
   });
 
-  it("keep the user's audit log entries, and record their removal", async () => {
+  it("keep the user's audit log entries", async () => {
     const { client, addCheckIn } = await createAttendanceFixture();
     await addCheckIn({ at: DEFAULT_TEST_TIME });
 
@@ -88,6 +88,16 @@ describe("the employer's records", () => {
       client.account.user.id,
     ]);
     expect(entries).toContainEqual({ entity: 'check_ins', action: 'insert' });
+  });
+
+  it("record the user's removal in the audit log", async () => {
+    const { client } = await createAttendanceFixture();
+
+    await deleteAccount(client);
+
+    const entries = await queryAsSystem('select entity, action from audit_log where user_id = $1', [
+      client.account.user.id,
+    ]);
     expect(entries).toContainEqual({ entity: 'members', action: 'delete' });
   });
 });
