@@ -4,7 +4,7 @@ import { addDays, type LocalDate } from '@workforce/domain/calendar';
 import type { Page, PageQuery } from '@workforce/domain/pagination';
 import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../database/context';
-import { matchCompany } from '../attendance/matchCompany';
+import { matchCompany } from '../../database/matchCompany';
 
 export interface EntryRow extends Omit<AuditEntry, 'id' | 'userName' | 'record'> {
   id: number;

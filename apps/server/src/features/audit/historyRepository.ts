@@ -4,7 +4,7 @@ import type { AuditValues } from '@workforce/domain/audit/schemas';
 import type { Entity } from '@workforce/domain/entities';
 import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../database/context';
-import { matchCompany } from '../attendance/matchCompany';
+import { matchCompany } from '../../database/matchCompany';
 
 /** `dailyWage` is stored as `daily_wage`. */
 export function getColumnName(field: string): string {

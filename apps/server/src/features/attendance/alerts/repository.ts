@@ -3,9 +3,9 @@ import { NotFoundError } from '@workforce/domain/errors';
 import type { Page } from '@workforce/domain/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { CompanyContext, SystemContext } from '../../../database/context';
+import { matchCompany } from '../../../database/matchCompany';
 import { fetchPage } from '../../../database/pagination';
 import type { DB } from '../../../database/schema.generated';
-import { matchCompany } from '../matchCompany';
 
 type AlertSelection = SelectQueryBuilder<
   DB,

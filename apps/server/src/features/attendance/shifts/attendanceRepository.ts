@@ -9,11 +9,11 @@ import { NotFoundError } from '@workforce/domain/errors';
 import type { Page } from '@workforce/domain/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
+import { matchCompany } from '../../../database/matchCompany';
 import { fetchPage } from '../../../database/pagination';
 import type { DB } from '../../../database/schema.generated';
 import { matchSearchWords } from '../../../database/search';
 import { matchVisibleEmployees } from '../access';
-import { matchCompany } from '../matchCompany';
 
 type ShiftFilter = Omit<ShiftQuery, 'limit' | 'cursor'>;
 type ShiftSelection<Row> = SelectQueryBuilder<

@@ -1,5 +1,5 @@
 import { sql, type Expression } from 'kysely';
-import type { CompanyContext } from '../../database/context';
+import type { CompanyContext } from './context';
 
 /**
  * For a query that joins large tables. The subquery hides the id from the planner, which would
