@@ -7,6 +7,8 @@ export const Decimal = DecimalBase.clone({ precision: 34 });
 export type Decimal = DecimalBase;
 export type DecimalValue = DecimalBase.Value;
 
+export const ZERO = new Decimal(0);
+
 export function roundHalfUp(value: Decimal, decimalCount: number): Decimal {
   // decimal.js copies and rounds even when nothing changes, which shows in a large payroll.
   if (value.decimalPlaces() <= decimalCount) return value;
@@ -39,3 +41,11 @@ export const positiveMoneySchema = moneySchema.refine(
   (amount) => amount !== '0.00',
   describeIssue('NOT_POSITIVE', 'must be greater than 0'),
 );
+
+export function sumValues(values: DecimalValue[]): Decimal {
+  return values.reduce<Decimal>((sum, value) => sum.plus(value), ZERO);
+}
+
+export function negateAmount(amount: DecimalValue): string {
+  return serializeMoney(Decimal.sub(0, amount));
+}

@@ -1,16 +1,10 @@
-import { Decimal } from '../../money';
-
-export const ZERO = new Decimal(0);
+import { Decimal, ZERO } from '../../money';
 
 const ONE_PERCENT = new Decimal('0.01');
 
 /** Not rounded. */
 export function applyPercent(base: Decimal, percent: Decimal | number): Decimal {
   return base.times(percent).times(ONE_PERCENT);
-}
-
-export function sumValues(values: Decimal[]): Decimal {
-  return values.length > 0 ? values.reduce((sum, value) => sum.plus(value)) : ZERO;
 }
 
 /** What `value` exceeds `threshold` by, or zero. */

@@ -1,8 +1,7 @@
 import type { LocalDate } from '../../calendar';
-import { Decimal, serializeMoney } from '../../money';
+import { Decimal, serializeMoney, ZERO } from '../../money';
 import type { LineAmounts } from '../lineSchemas';
 import type { ExpiredParameter } from '../parameters/schemas';
-import { ZERO } from './arithmetic';
 import { withholdDeductions } from './deductions';
 import { calculateEarnings } from './earnings';
 import { listEmployedDays } from './employedDays';

@@ -1,6 +1,6 @@
-import type { Decimal } from '../../money';
+import { sumValues, type Decimal } from '../../money';
 import type { DeductionName } from '../lineSchemas';
-import { calculateExcess, sumValues } from './arithmetic';
+import { calculateExcess } from './arithmetic';
 
 type Deductions = Record<DeductionName, Decimal>;
 

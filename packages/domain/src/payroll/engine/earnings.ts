@@ -1,5 +1,4 @@
-import { Decimal, roundMoney, serializeMoney } from '../../money';
-import { sumValues } from './arithmetic';
+import { Decimal, roundMoney, serializeMoney, sumValues } from '../../money';
 import { isPaidDay, type EmployedDay } from './employedDays';
 import type { DatedWage, LineInput } from './lineInput';
 import type { PeriodRules } from './periodRules';

@@ -1,6 +1,6 @@
-import { roundMoney, type Decimal } from '../../money';
+import { roundMoney, sumValues, type Decimal } from '../../money';
 import { imssBranches, type ImssBranch } from '../lineSchemas';
-import { applyPercent, calculateExcess, sumValues } from './arithmetic';
+import { applyPercent, calculateExcess } from './arithmetic';
 import type { EmployedDay } from './employedDays';
 import { splitIntoSegments, type Segment } from './segments';
 

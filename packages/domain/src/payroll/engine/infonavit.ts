@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../calendar';
 import type { WithholdingNotice } from '../../employees/infonavitCredit';
-import { Decimal, roundMoney } from '../../money';
-import { applyPercent, calculateExcess, sumValues, ZERO } from './arithmetic';
+import { Decimal, roundMoney, sumValues, ZERO } from '../../money';
+import { applyPercent, calculateExcess } from './arithmetic';
 import { isPaidDay, type EmployedDay } from './employedDays';
 import type { InfonavitCredit } from './lineInput';
 import { splitIntoSegments, type Segment } from './segments';

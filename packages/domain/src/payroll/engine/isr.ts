@@ -1,9 +1,9 @@
 import type { LocalDate } from '../../calendar';
-import { Decimal, roundMoney } from '../../money';
+import { Decimal, roundMoney, ZERO } from '../../money';
 import type { PeriodLength } from '../frequency';
 import type { ParameterEntry, TaxBracket } from '../parameters/schemas';
 import { getLatestEntry } from '../parameters/validity';
-import { applyPercent, calculateExcess, ZERO } from './arithmetic';
+import { applyPercent, calculateExcess } from './arithmetic';
 import type { Subsidy } from './subsidy';
 
 /** The highest bracket comes first. */

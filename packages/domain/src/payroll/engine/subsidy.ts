@@ -1,11 +1,11 @@
 import { addDays, type LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
-import { Decimal, roundMoney } from '../../money';
+import { Decimal, roundMoney, ZERO } from '../../money';
 import { getPeriodLength, type DateRange } from '../frequency';
 import type { ResolvedParameters } from '../parameters/validity';
 import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth } from '../payCalendar';
 import type { PeriodDates } from '../periodSchemas';
-import { applyPercent, calculateExcess, ZERO } from './arithmetic';
+import { applyPercent, calculateExcess } from './arithmetic';
 import type { LineInput } from './lineInput';
 
 const TAX_DAYS_PER_MONTH = new Decimal('30.4');
