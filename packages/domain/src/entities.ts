@@ -1,4 +1,6 @@
 import { requireReadInAny, type AccessRule } from './access';
+import { invoiceReadRule } from './invoices/schemas';
+import { treasuryReadRule } from './treasury/accountSchemas';
 
 /** The modules that show employees by name, and so also their plants and projects. */
 export const directoryReadRule = requireReadInAny('employees', 'attendance', 'payroll', 'projects');
@@ -33,9 +35,24 @@ export const entityEventRules = {
   alerts: requireReadInAny('attendance', 'dashboard'),
   payroll_parameters: { payroll: 'read' },
   payroll_settings: { payroll: 'read' },
-  payroll_periods: { anyOf: [requireReadInAny('payroll', 'cfo'), 'employee'] },
+  payroll_periods: { anyOf: [requireReadInAny('payroll', 'treasury', 'cfo'), 'employee'] },
   payroll_lines: { payroll: 'read' },
   payroll_entered_values: { payroll: 'read' },
+  exchange_rates: invoiceReadRule,
+  counterparties: invoiceReadRule,
+  invoices: invoiceReadRule,
+  invoice_events: invoiceReadRule,
+  invoice_settlements: invoiceReadRule,
+  invoice_relations: invoiceReadRule,
+  invoice_imports: { invoices: 'write' },
+  bank_accounts: treasuryReadRule,
+  bank_transactions: treasuryReadRule,
+  disbursements: treasuryReadRule,
+  disbursement_allocations: treasuryReadRule,
+  statement_lines: { treasury: 'read' },
+  listed_taxpayers: invoiceReadRule,
+  compliance_settings: requireReadInAny('invoices', 'cfo'),
+  tax_filings: requireReadInAny('invoices', 'cfo'),
 } satisfies Record<string, AccessRule>;
 
 export type Entity = keyof typeof entityEventRules;

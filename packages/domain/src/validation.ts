@@ -21,6 +21,18 @@ export function describeIssue(
   return { error: detail, path: options.path, params: { code, parameters: options.parameters } };
 }
 
+/** A check of an object whose fields are each valid, from a function that forms and edits share. */
+export function createFieldCheck<Value>(
+  findErrors: (value: Value) => FieldErrors,
+): z.core.CheckFn<Value> {
+  return ({ value, issues }) => {
+    if (issues.length > 0) return;
+    for (const [field, { detail, ...params }] of Object.entries(findErrors(value))) {
+      issues.push({ code: 'custom', input: value, path: [field], message: detail, params });
+    }
+  };
+}
+
 function mapIssueToError(issue: z.core.$ZodIssue): ErrorDescription {
   const detail = issue.message;
   if (issue.input === undefined || issue.input === null || issue.input === '') {

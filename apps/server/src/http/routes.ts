@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { registerAttendanceRoutes } from '../features/attendance/routes';
 import { registerAuditRoutes } from '../features/audit/routes';
 import { registerAuthRoutes } from '../features/auth/routes';
+import { registerCfoRoutes } from '../features/cfo/routes';
 import { registerCompanyRoutes } from '../features/companies/routes';
+import { registerComplianceRoutes } from '../features/compliance/routes';
 import { registerDashboardRoutes } from '../features/dashboard/routes';
 import { registerContractRoutes } from '../features/employees/contracts/routes';
 import { registerDocumentRoutes } from '../features/employees/documents/routes';
@@ -11,6 +13,7 @@ import { registerOnboardingRoutes } from '../features/employees/onboarding/route
 import { registerRosterRoutes } from '../features/employees/roster/routes';
 import { registerEmployeeRoutes } from '../features/employees/routes';
 import { registerFileRoutes } from '../features/files/routes';
+import { registerInvoiceRoutes } from '../features/invoices/routes';
 import { registerInvitationRoutes } from '../features/members/invitations/routes';
 import { registerMemberRoutes } from '../features/members/routes';
 import { registerPayrollRoutes } from '../features/payroll/routes';
@@ -18,6 +21,7 @@ import { registerPortalRoutes } from '../features/portal/routes';
 import { registerPlantRoutes } from '../features/projects/plants/routes';
 import { registerProjectRoutes } from '../features/projects/routes';
 import { registerRecruitmentRoutes } from '../features/recruitment/routes';
+import { registerTreasuryRoutes } from '../features/treasury/routes';
 import type { Services } from '../services';
 import type { Api } from './api';
 
@@ -36,13 +40,16 @@ export function registerRoutes(api: Api, services: Services): void {
   registerAttendanceRoutes(api);
   registerAuditRoutes(api);
   registerAuthRoutes(api, services);
+  registerCfoRoutes(api);
   registerCompanyRoutes(api);
+  registerComplianceRoutes(api, services);
   registerContractRoutes(api, services);
   registerDashboardRoutes(api);
   registerDocumentRoutes(api, services);
   registerEmployeeRoutes(api);
   registerFileRoutes(api, services);
   registerInvitationRoutes(api, services);
+  registerInvoiceRoutes(api, services);
   registerMemberRoutes(api);
   registerOnboardingRoutes(api);
   registerPayrollRoutes(api);
@@ -51,4 +58,5 @@ export function registerRoutes(api: Api, services: Services): void {
   registerProjectRoutes(api);
   registerRecruitmentRoutes(api);
   registerRosterRoutes(api);
+  registerTreasuryRoutes(api);
 }

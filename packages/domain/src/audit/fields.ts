@@ -234,6 +234,21 @@ export const auditedEntities = {
       infonavit: 'money',
     },
   },
+  exchange_rates: { nameFields: [], fields: {} },
+  counterparties: { nameFields: [], fields: {} },
+  invoices: { nameFields: [], fields: {} },
+  invoice_events: { nameFields: [], fields: {} },
+  invoice_settlements: { nameFields: [], fields: {} },
+  invoice_relations: { nameFields: [], fields: {} },
+  invoice_imports: { nameFields: [], fields: {} },
+  bank_accounts: { nameFields: [], fields: {} },
+  bank_transactions: { nameFields: [], fields: {} },
+  disbursements: { nameFields: [], fields: {} },
+  disbursement_allocations: { nameFields: [], fields: {} },
+  statement_lines: { nameFields: [], fields: {} },
+  listed_taxpayers: { nameFields: [], fields: {} },
+  compliance_settings: { nameFields: [], fields: {} },
+  tax_filings: { nameFields: [], fields: {} },
 } as const satisfies Record<Entity, AuditedEntity>;
 
 /** The formats of a column that holds a record's id, with that record's table. `user` is one more. */

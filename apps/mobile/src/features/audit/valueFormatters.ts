@@ -57,7 +57,7 @@ export function createValueFormatters(
     fileType: (mime: string) => t(mime === 'application/pdf' ? 'audit.pdf' : 'files.photo'),
     instant: (value: string) => formatDateTime(value, timeZone),
     meters: (value: string) => `${formatNumber(value)}\u00a0m`,
-    money: formatMoney,
+    money: (amount: string) => formatMoney(amount),
     number: formatNumber,
     phone: formatPhone,
     text: String,
