@@ -5,6 +5,8 @@ import { NetworkError } from '../api/client';
 import { translationFileNames } from './resources';
 import { useFormatter } from './useFormatter';
 
+const AMOUNT_PATTERN = /^-?\d+\.\d\d$/;
+
 interface ErrorTranslator {
   /** Finds `code` under `errors` in any translation file, and interpolates its parameters. */
   translateCode(description: Pick<ErrorDescription, 'code' | 'parameters'>): string;
@@ -13,17 +15,24 @@ interface ErrorTranslator {
 
 export function useErrorTranslator(): ErrorTranslator {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatMoney } = useFormatter();
+
+  /** An error that has amounts names their currency in the parameter `currency`. */
+  function formatParameter(value: string | number, currency?: string): string | number {
+    if (typeof value === 'number') return value;
+    if (dateSchema.safeParse(value).success) return formatDate(value);
+    return currency && AMOUNT_PATTERN.test(value) ? formatMoney(value, currency) : value;
+  }
 
   function translateCode({
     code,
     parameters,
   }: Pick<ErrorDescription, 'code' | 'parameters'>): string {
     const keys = translationFileNames.map((name) => `${name}.errors.${code}`);
-    const values = Object.entries(parameters ?? {}).map(([name, value]) => {
-      const date = dateSchema.safeParse(value).data;
-      return [name, date ? formatDate(date) : value];
-    });
+    const values = Object.entries(parameters ?? {}).map(([name, value]) => [
+      name,
+      formatParameter(value, parameters?.currency?.toString()),
+    ]);
     return t(keys, {
       replace: Object.fromEntries(values),
       defaultValue: t('common.errors.UNKNOWN'),

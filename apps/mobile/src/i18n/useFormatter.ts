@@ -3,11 +3,15 @@ import { localesByLanguage, type Language } from '@workforce/domain/language';
 import { useTranslation } from 'react-i18next';
 
 export interface Formatter {
-  /** `$6,000.00`, from the API's `6000.00`. */
-  formatMoney(amount: string): string;
+  /** `$6,000.00`, from the API's `6000.00`. In a currency other than MXN, `USD 6,000.00`. */
+  formatMoney(amount: string, currency?: string): string;
   formatNumber(value: number | string): string;
   /** `Jan 15, 2027` */
   formatDate(date: LocalDate): string;
+  /** `Jan 15` */
+  formatDay(date: LocalDate): string;
+  /** `January 2027` */
+  formatMonth(date: LocalDate): string;
   /** `Fri, Jan 15` */
   formatWeekdayDate(date: LocalDate): string;
   /** `Jan 1 – Jan 15, 2027` */
@@ -20,6 +24,12 @@ export interface Formatter {
 
 // In both languages, because `en-US` writes pesos as `MX$`.
 const moneyFormat = new Intl.NumberFormat('es-MX', { style: 'currency', currency: 'MXN' });
+const amountFormat = new Intl.NumberFormat('es-MX', { minimumFractionDigits: 2 });
+
+function formatMoney(amount: string, currency = 'MXN'): string {
+  if (currency === 'MXN') return moneyFormat.format(Number(amount));
+  return `${currency}\u00a0${amountFormat.format(Number(amount))}`;
+}
 
 function createFormatter(locale: string): Formatter {
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
@@ -27,11 +37,18 @@ function createFormatter(locale: string): Formatter {
   const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);
   const dateFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
   const weekdayFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, weekday: 'short' });
+  const monthFormat = new Intl.DateTimeFormat(locale, {
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
 
   return {
-    formatMoney: (amount) => moneyFormat.format(Number(amount)),
+    formatMoney,
     formatNumber: (value) => numberFormat.format(Number(value)),
     formatDate: (date) => dateFormat.format(new Date(date)),
+    formatDay: (date) => dayFormat.format(new Date(date)),
+    formatMonth: (date) => monthFormat.format(new Date(date)),
     formatWeekdayDate: (date) => weekdayFormat.format(new Date(date)),
     formatDateRange: (start, end) =>
       `${dayFormat.format(new Date(start))} – ${dateFormat.format(new Date(end))}`,

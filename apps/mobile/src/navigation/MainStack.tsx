@@ -2,20 +2,29 @@ import type { ReactNode } from 'react';
 import { attendanceScreens } from '../features/attendance/screens';
 import { auditScreens } from '../features/audit/screens';
 import { codeScreens } from '../features/auth/screens';
+import { forecastScreens } from '../features/cfo/forecast/screens';
+import { cfoScreens } from '../features/cfo/screens';
 import { useCompanySelection } from '../features/companies/companyContext';
 import { companyScreens } from '../features/companies/screens';
+import { taxCalendarScreens } from '../features/compliance/calendar/screens';
+import { listedTaxpayerScreens } from '../features/compliance/listedTaxpayers/screens';
+import { complianceScreens } from '../features/compliance/screens';
 import { contractScreens } from '../features/employees/contracts/screens';
 import { PhotoRecovery } from '../features/employees/documents/PhotoRecovery';
 import { documentScreens } from '../features/employees/documents/screens';
 import { onboardingScreens } from '../features/employees/onboarding/screens';
 import { rosterScreens } from '../features/employees/roster/screens';
 import { employeeScreens } from '../features/employees/screens';
+import { invoiceImportScreens } from '../features/invoices/imports/screens';
+import { invoiceScreens } from '../features/invoices/screens';
 import { memberScreens } from '../features/members/screens';
 import { payrollParameterScreens } from '../features/payroll/parameters/screens';
 import { payrollScreens } from '../features/payroll/screens';
 import { portalScreens } from '../features/portal/screens';
 import { projectScreens } from '../features/projects/screens';
 import { recruitmentScreens } from '../features/recruitment/screens';
+import { treasuryScreens } from '../features/treasury/screens';
+import { statementScreens } from '../features/treasury/statements/screens';
 import { CompanyScreenLayout } from './CompanyScreenLayout';
 import { SectionScreen } from './SectionScreen';
 import { renderScreens, Stack, stackScreenOptions } from './stack';
@@ -26,9 +35,15 @@ const selectedCompanyScreens = {
   Section: SectionScreen,
   ...attendanceScreens,
   ...auditScreens,
+  ...cfoScreens,
+  ...complianceScreens,
   ...contractScreens,
   ...documentScreens,
   ...employeeScreens,
+  ...forecastScreens,
+  ...invoiceImportScreens,
+  ...invoiceScreens,
+  ...listedTaxpayerScreens,
   ...memberScreens,
   ...onboardingScreens,
   ...payrollParameterScreens,
@@ -37,6 +52,9 @@ const selectedCompanyScreens = {
   ...projectScreens,
   ...recruitmentScreens,
   ...rosterScreens,
+  ...statementScreens,
+  ...taxCalendarScreens,
+  ...treasuryScreens,
 };
 
 /** Starts at the tabs or, while no company is selected, at the company picker. */

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type AppTextProps } from '../../ui/AppText';
-import { MoneyText } from '../../ui/MoneyText';
-import { spacing } from '../../ui/theme';
+import { AppText, type AppTextProps } from './AppText';
+import { MoneyText } from './MoneyText';
+import { spacing } from './theme';
 
 interface AmountLineProps extends Pick<AppTextProps, 'variant'> {
   label: string;
   amount: string;
+  currency?: string;
 }
 
 /** A label with its amount at the right. A screen reader reads the two together. */
-export function AmountLine({ label, amount, variant }: AmountLineProps): ReactNode {
+export function AmountLine({ label, amount, currency, variant }: AmountLineProps): ReactNode {
   return (
     <View accessible style={styles.line}>
       <AppText variant={variant} style={styles.label}>
         {label}
       </AppText>
-      <MoneyText variant={variant} amount={amount} />
+      <MoneyText variant={variant} amount={amount} currency={currency} />
     </View>
   );
 }

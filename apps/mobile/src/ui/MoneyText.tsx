@@ -4,14 +4,16 @@ import { AppText, type AppTextProps } from './AppText';
 
 interface MoneyTextProps extends Omit<AppTextProps, 'children'> {
   amount: string;
+  /** Defaults to MXN. */
+  currency?: string;
 }
 
 /** An amount shrinks to fit, and is never cut off or wrapped. */
-export function MoneyText({ amount, ...textProps }: MoneyTextProps): ReactNode {
+export function MoneyText({ amount, currency, ...textProps }: MoneyTextProps): ReactNode {
   const { formatMoney } = useFormatter();
   return (
     <AppText numberOfLines={1} adjustsFontSizeToFit {...textProps}>
-      {formatMoney(amount)}
+      {formatMoney(amount, currency)}
     </AppText>
   );
 }

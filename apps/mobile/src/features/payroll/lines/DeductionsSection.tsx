@@ -2,8 +2,8 @@ import { listDeductionParts, sumDeductions } from '@workforce/domain/payroll/ded
 import { deductionNames, type PayrollLine } from '@workforce/domain/payroll/lineSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountGroup, AmountLine } from '../../../ui/AmountLine';
 import { Section } from '../../../ui/layout/Section';
-import { AmountGroup, AmountLine } from '../AmountLine';
 import { LineChip } from './LineChip';
 
 export function DeductionsSection({ line }: { line: PayrollLine }): ReactNode {

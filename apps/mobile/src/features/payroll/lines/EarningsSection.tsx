@@ -2,9 +2,9 @@ import type { PayrollLine } from '@workforce/domain/payroll/lineSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { AmountGroup, AmountLine } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { Section } from '../../../ui/layout/Section';
-import { AmountGroup, AmountLine } from '../AmountLine';
 import { DaysAndWage } from './DaysAndWage';
 import { LineChip } from './LineChip';
 

@@ -3,12 +3,12 @@ import type { PeriodDates } from '@workforce/domain/payroll/periodSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { AmountGroup } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { MoneyText } from '../../../ui/MoneyText';
 import { Notice } from '../../../ui/Notice';
-import { AmountGroup } from '../AmountLine';
 import { DeductionsSection } from './DeductionsSection';
 import { EarningsSection } from './EarningsSection';
 

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { AmountGroup } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { MoneyText } from '../../../ui/MoneyText';
 import { spacing } from '../../../ui/theme';
-import { AmountGroup } from '../AmountLine';
 import { DaysAndWage } from './DaysAndWage';
 import { LineChip } from './LineChip';
 

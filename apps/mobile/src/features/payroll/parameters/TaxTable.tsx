@@ -2,10 +2,10 @@ import type { TaxBracket } from '@workforce/domain/payroll/parameters/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AmountGroup } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { MoneyText } from '../../../ui/MoneyText';
 import { spacing } from '../../../ui/theme';
-import { AmountGroup } from '../AmountLine';
 
 export function TaxTable({ brackets }: { brackets: TaxBracket[] }): ReactNode {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { AmountGroup, AmountLine } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { Section } from '../../../ui/layout/Section';
 import { MoneyText } from '../../../ui/MoneyText';
 import { spacing } from '../../../ui/theme';
-import { AmountGroup, AmountLine } from '../AmountLine';
 import { PeriodStatusChip } from './PeriodStatusChip';
 
 const totalNames = ['gross', ...deductionNames] as const;
