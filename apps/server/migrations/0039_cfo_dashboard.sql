@@ -1,0 +1,70 @@
+-- The amounts behind the CFO dashboard. Each figure and the list that it opens read the same function.
+-- The functions are plain SQL so that PostgreSQL inlines them, and reads only the selected columns.
+
+create index on invoices (company_id, direction, due_date) include (
+  id, type, issue_date, counterparty_key, exchange_rate, open_amount
+) where open_amount > 0;
+
+create function get_aging_bucket(days_past_due integer) returns text
+language sql immutable parallel safe
+return case
+  when days_past_due < 0 then 'notDue'
+  when days_past_due <= 30 then 'days0To30'
+  when days_past_due <= 60 then 'days31To60'
+  when days_past_due <= 90 then 'days61To90'
+  else 'over90Days'
+end;
+
+-- What reduced each invoice or credit note after `as_of`.
+create function list_later_settlements(target_company_id uuid, as_of date)
+returns table (invoice_id uuid, counted_amount numeric)
+language sql stable as $$
+  select invoice_id, counted_amount from invoice_settlements
+  where company_id = target_company_id and date > as_of
+  union all
+  select document_id, counted_amount from invoice_settlements
+  where company_id = target_company_id and date > as_of and kind = 'creditNote'
+$$;
+
+-- `open_amount_mxn` is at the document's own rate, and null if it has none.
+create type open_document as (
+  id uuid, type text, direction text, uuid text collate "C", folio text, counterparty_rfc text,
+  counterparty_name text, counterparty_key text collate "C", search_text text collate "C",
+  issue_date date, due_date date, currency text, exchange_rate numeric, total numeric,
+  open_amount numeric, open_amount_mxn numeric, days_past_due integer, aging_bucket text
+);
+
+-- The unpaid invoices and unapplied credit notes at the end of `as_of`.
+create function list_open_documents(target_company_id uuid, as_of date) returns setof open_document
+language sql stable as $$
+  select
+    id, type, direction, uuid, folio, counterparty_rfc, counterparty_name, counterparty_key,
+    search_text, issue_date, due_date, currency, exchange_rate, total, amount,
+    round(amount * exchange_rate, 2), as_of - due_date, get_aging_bucket(as_of - due_date)
+  from (
+    select invoices.*, open_amount::numeric as amount
+    from invoices
+    where company_id = target_company_id and open_amount > 0 and (
+      -- Runs once, and for today spares the lookup for each invoice.
+      not exists (select from list_later_settlements(target_company_id, as_of))
+      or not exists (select from list_later_settlements(company_id, as_of) where invoice_id = id)
+    )
+    union all
+    select invoice.*, open_amount + later_amount
+    from (
+      select invoice_id, sum(counted_amount) as later_amount
+      from list_later_settlements(target_company_id, as_of)
+      group by invoice_id
+    ) as settlements, lateral (
+      select * from invoices where (company_id, id) = (target_company_id, invoice_id) limit 1
+    ) as invoice
+    where open_amount + later_amount > 0
+  ) as documents
+  where issue_date <= as_of
+$$;
+
+-- The receivables (direction `issued`) and payables (`received`) at the end of `as_of`.
+create function list_open_invoices(target_company_id uuid, as_of date) returns setof open_document
+language sql stable as $$
+  select * from list_open_documents(target_company_id, as_of) where type = 'invoice'
+$$;
