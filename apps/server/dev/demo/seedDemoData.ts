@@ -10,6 +10,7 @@ import { demoCompanies, demoEmails } from './demoGroup';
 import { seedCandidates } from './seedCandidates';
 import { seedCheckIns } from './seedCheckIns';
 import { seedDocuments, seedNewHire } from './seedDocuments';
+import { seedFinances } from './seedFinances';
 import { seedFormerEmployees } from './seedFormerEmployees';
 import { seedPayroll } from './seedPayroll';
 import { seedShifts } from './seedShifts';
@@ -45,6 +46,9 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
     if (index === 0) await runAsMember(scope, (context) => seedNewHire({ ...context, services }));
     await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
+    await runAsMember(scope, (context) =>
+      seedFinances({ ...context, services }, employeeIds.length),
+    );
     companyIds.push(companyId);
   }
   await seedStaff(services, companyIds);

@@ -1,0 +1,27 @@
+import { addDays } from '@workforce/domain/calendar';
+import type { CompanyContext } from '../../src/database/context';
+import { getToday } from '../../src/features/companies/repository';
+import type { Services } from '../../src/services';
+import { DEMO_USD_RATE, seedInvoices, seedOtherDocuments, type DemoLedger } from './seedInvoices';
+import { seedBankAccounts, seedInvoicePayments, seedPayrollPayments } from './seedTreasury';
+
+const LARGEST_HEADCOUNT = 42;
+
+export async function seedFinances(
+  context: CompanyContext & { services: Services },
+  headcount: number,
+): Promise<void> {
+  const today = await getToday(context);
+  const scale = headcount / LARGEST_HEADCOUNT;
+  const ledger: DemoLedger = { today, scale, monthCount: scale < 1 ? 3 : 5 };
+
+  await context.db
+    .insertInto('exchangeRates')
+    .values({ companyId: context.companyId, date: addDays(today, -1), usdMxn: DEMO_USD_RATE })
+    .execute();
+  const accountIds = await seedBankAccounts(context, ledger);
+  const invoices = await seedInvoices(context, ledger);
+  await seedInvoicePayments(context, ledger, accountIds, invoices);
+  await seedPayrollPayments(context, ledger, accountIds);
+  await seedOtherDocuments(context, ledger, invoices);
+}
