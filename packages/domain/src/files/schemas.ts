@@ -15,12 +15,13 @@ export const mimeTypesByExtension: Record<FileExtension, string> = {
 };
 
 /** The tables whose records hold an uploaded file. */
-export const uploadEntities = ['documents', 'contracts'] as const;
+export const uploadEntities = ['documents', 'contracts', 'taxFilings'] as const;
 export type UploadEntity = (typeof uploadEntities)[number];
 
 export const acceptedExtensionsByEntity: Record<UploadEntity, FileExtension[]> = {
   documents: ['pdf', 'jpg', 'png'],
   contracts: ['pdf', 'jpg', 'png'],
+  taxFilings: ['pdf', 'jpg', 'png'],
 };
 
 /** Identifies the record that a file belongs to. */

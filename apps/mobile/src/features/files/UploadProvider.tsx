@@ -4,7 +4,7 @@ import { isTransientError } from '../../api/client';
 import { invalidateQueries, isAffectedByChange } from '../../api/queryClient';
 import { useDevice } from '../../device/device';
 import type { LocalFile } from '../../device/localFiles';
-import type { FileRecord } from './fileRecord';
+import { locationsByEntity, type FileRecord } from './fileRecord';
 import { useUploadFile } from './queries';
 import { UploadContext, type Upload, type Uploads } from './uploadContext';
 
@@ -41,7 +41,8 @@ export function UploadProvider({ children }: { children: ReactNode }): ReactNode
       throw error;
     }
     // Until the record is refetched, it would show its file as missing.
-    await invalidateQueries(queryClient, (query) => isAffectedByChange(query, target));
+    const change = { companyId, entity: locationsByEntity[record.entity].table };
+    await invalidateQueries(queryClient, (query) => isAffectedByChange(query, change));
     discardUpload();
   }
 

@@ -1,3 +1,4 @@
+import type { Entity } from '@workforce/domain/entities';
 import type { FileFields, UploadEntity } from '@workforce/domain/files/schemas';
 
 /** A record of the selected company that holds an uploaded file. */
@@ -5,3 +6,10 @@ export interface FileRecord extends FileFields {
   entity: UploadEntity;
   id: string;
 }
+
+/** `path` is the parent of the routes `upload-url` and `download-url`. */
+export const locationsByEntity = {
+  documents: { table: 'documents', path: 'documents/{id}' },
+  contracts: { table: 'contracts', path: 'contracts/{id}' },
+  taxFilings: { table: 'tax_filings', path: 'tax-filings/{id}' },
+} as const satisfies Record<UploadEntity, { table: Entity; path: string }>;

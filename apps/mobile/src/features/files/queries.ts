@@ -11,7 +11,7 @@ import { useDevice } from '../../device/device';
 import type { LocalFile } from '../../device/localFiles';
 import { useSession } from '../auth/session/sessionContext';
 import { useCompany, useCompanyApi } from '../companies/companyContext';
-import type { FileRecord } from './fileRecord';
+import { locationsByEntity, type FileRecord } from './fileRecord';
 
 /** A signed URL expires within minutes, so each viewer and each download requests its own. */
 export type FetchDownloadUrl = () => Promise<SignedUrl>;
@@ -20,7 +20,7 @@ export function useFetchDownloadUrl({ entity, id }: FileRecord): FetchDownloadUr
   const { api, companyId } = useCompanyApi();
   return () =>
     getData(
-      api.GET(`/companies/{companyId}/${entity}/{id}/download-url`, {
+      api.GET(`/companies/{companyId}/${locationsByEntity[entity].path}/download-url`, {
         params: { path: { companyId, id } },
       }),
     );
@@ -52,7 +52,7 @@ export function useUploadFile(): UseMutationResult<void, Error, UploadRequest> {
     retry: shouldRetryRequest,
     async mutationFn({ target: { companyId, entity, id }, file, onProgress }) {
       const { url } = await getData(
-        api.GET(`/companies/{companyId}/${entity}/{id}/upload-url`, {
+        api.GET(`/companies/{companyId}/${locationsByEntity[entity].path}/upload-url`, {
           params: { path: { companyId, id } },
         }),
       );
