@@ -13,13 +13,21 @@ registerTranslation('es', es);
 
 const MODAL_START_YEAR = 1950;
 
+interface DateFieldProps<Input extends FieldValues, Output> extends FieldProps<Input, Output> {
+  /** The last date that the picker offers. */
+  maximumDate?: LocalDate;
+  warning?: string;
+}
+
 /** The form value is a `YYYY-MM-DD` string. */
 export function DateField<Input extends FieldValues, Output>({
   form,
   name,
   label,
   hint,
-}: FieldProps<Input, Output>): ReactNode {
+  maximumDate,
+  warning,
+}: DateFieldProps<Input, Output>): ReactNode {
   const language = useLanguage();
   const { formatDate } = useFormatter();
   const isCovered = useIsCovered();
@@ -40,6 +48,7 @@ export function DateField<Input extends FieldValues, Output>({
         locale={language}
         label={label}
         date={value ? DateTime.fromISO(value).toJSDate() : undefined}
+        validRange={maximumDate ? { endDate: DateTime.fromISO(maximumDate).toJSDate() } : undefined}
         startYear={MODAL_START_YEAR}
         startWeekOnMonday
         allowEditing={false}
@@ -54,6 +63,7 @@ export function DateField<Input extends FieldValues, Output>({
     <PickerField
       label={label}
       hint={hint}
+      warning={warning}
       icon="calendar-blank-outline"
       error={fieldState.error?.message}
       valueLabel={value && formatDate(value)}

@@ -11,6 +11,7 @@ interface PickerFieldProps {
   valueLabel: string | undefined;
   icon?: IconName;
   hint?: string;
+  warning?: string;
   error?: string;
   /** Rendered while the picker is open. */
   renderPicker: (closePicker: () => void) => ReactNode;
@@ -22,6 +23,7 @@ export function PickerField({
   valueLabel,
   icon = 'chevron-down',
   hint,
+  warning,
   error,
   renderPicker,
 }: PickerFieldProps): ReactNode {
@@ -54,7 +56,7 @@ export function PickerField({
           <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
         </View>
       </TouchableRipple>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={error} warning={warning} hint={hint} />
       {isOpen && renderPicker(() => setIsOpen(false))}
     </View>
   );
