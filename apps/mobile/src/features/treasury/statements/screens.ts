@@ -1,1 +1,9 @@
-export const statementScreens = {};
+import { ReconciliationScreen } from './ReconciliationScreen';
+
+declare module '../../../navigation/screenParams' {
+  interface ScreenParams {
+    Reconciliation: { bankAccountId: string };
+  }
+}
+
+export const statementScreens = { Reconciliation: ReconciliationScreen };

@@ -1,3 +1,3 @@
-export const en = {};
+export const en = { title: 'Reconciliation' };
 
-export const es: typeof en = {};
+export const es: typeof en = { title: 'Conciliación' };
