@@ -1,1 +1,7 @@
+declare module '../../../navigation/screenParams' {
+  interface ScreenParams {
+    InvoiceImport: undefined;
+  }
+}
+
 export const invoiceImportScreens = {};
