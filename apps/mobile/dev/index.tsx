@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
+import { createTableRateSource } from '../src/features/cfo/rates/tableRateSource';
 import { createBrowserDevice } from './browserDevice';
 import { DevPanel } from './DevPanel';
 import { addPreviewStyles } from './previewStyles';
@@ -11,7 +12,7 @@ const device = createBrowserDevice();
 addPreviewStyles();
 registerRootComponent(() => (
   <>
-    <App device={device} serverUrl={serverUrl} />
+    <App device={device} serverUrl={serverUrl} createRateSource={createTableRateSource} />
     <DevPanel device={device} />
   </>
 ));

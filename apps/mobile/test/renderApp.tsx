@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import NodeWebSocket from 'ws';
 import { createFakeDevice } from '../dev/fakeDevice';
+import { createFakeRateSource } from '../dev/fakeRateSource';
 import { App } from '../src/App';
 import { createPasswordVerifier } from '../src/features/auth/session/passwordVerifier';
 import { getSessionItemKey, saveSession } from '../src/features/auth/session/storedSession';
@@ -13,17 +14,18 @@ export function createTestDevice(overrides = {}) {
 export async function renderApp({
   device = createTestDevice(),
   serverUrl = process.env.TEST_SERVER_URL,
+  createRateSource = createFakeRateSource,
 } = {}) {
   // A new process has no pending pick.
   device.localFiles.isPickerOpen.setValue(false);
-  render(<App device={device} serverUrl={serverUrl} />);
+  render(<App device={device} serverUrl={serverUrl} createRateSource={createRateSource} />);
   await act(async () => undefined);
   return {
     device,
     /** Ends the process and launches again. Only the device's stores survive. */
     async restartApp() {
       screen.unmount();
-      await renderApp({ device, serverUrl });
+      await renderApp({ device, serverUrl, createRateSource });
     },
   };
 }

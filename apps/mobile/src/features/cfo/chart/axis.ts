@@ -1,0 +1,38 @@
+// Floats are enough here: they position the line and name its ticks, and are never added up.
+
+const MAX_INTERVAL_COUNT = 4;
+const ROUND_FACTORS = [1, 2, 5, 10, 20];
+/** A smaller range is widened to this part of the largest value, so that its ticks stay short. */
+const MIN_RANGE_RATIO = 0.1;
+
+export interface Axis {
+  min: number;
+  max: number;
+  /** Round, evenly spaced values from `min` through `max`. */
+  ticks: number[];
+}
+
+export function calculateAxis(values: number[]): Axis {
+  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+  const minRange = Math.max(highest, -lowest) * MIN_RANGE_RATIO;
+  const range = Math.max(highest - lowest, minRange, MAX_INTERVAL_COUNT);
+  const countIntervals = (step: number): number =>
+    Math.ceil((lowest + range) / step) - Math.floor(lowest / step);
+
+  const magnitude = 10 ** Math.floor(Math.log10(range / MAX_INTERVAL_COUNT));
+  const roundSteps = ROUND_FACTORS.map((factor) => factor * magnitude);
+  const step = Math.min(...roundSteps.filter((size) => countIntervals(size) <= MAX_INTERVAL_COUNT));
+  const min = Math.floor(lowest / step) * step;
+  const ticks = Array.from({ length: countIntervals(step) + 1 }, (_, index) => min + index * step);
+  return { min, max: Math.max(...ticks), ticks };
+}
+
+/** 1,500,000 as 1.5 `million`. `Intl` has no compact notation in Hermes on iOS. */
+export function abbreviateNumber(value: number): {
+  value: number;
+  unit: 'one' | 'thousand' | 'million';
+} {
+  if (Math.abs(value) >= 1e6) return { value: value / 1e6, unit: 'million' };
+  if (Math.abs(value) >= 1e3) return { value: value / 1e3, unit: 'thousand' };
+  return { value, unit: 'one' };
+}
