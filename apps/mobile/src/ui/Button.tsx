@@ -1,10 +1,9 @@
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { useIsConnected } from '../device/hooks';
-import { useErrorTranslator } from '../i18n/useErrorTranslator';
-import { useFeedback } from './feedback/feedbackContext';
 import { TOUCH_TARGET_SIZE, useAppTheme, type IconName } from './theme';
+import { usePendingPress } from './usePendingPress';
 
 const paperModes = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
 
@@ -36,24 +35,8 @@ export function Button({
   requiresConnection = false,
 }: ButtonProps): ReactNode {
   const { foreground, background } = useAppTheme().tones[isDestructive ? 'critical' : 'info'];
-  const { showMessage } = useFeedback();
-  const { translateError } = useErrorTranslator();
   const isConnected = useIsConnected();
-  const [isPending, setIsPending] = useState(false);
-  // A second tap can arrive before the state above has rendered.
-  const isPendingRef = useRef(false);
-
-  async function handlePress(): Promise<void> {
-    if (isPendingRef.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-
-    isPendingRef.current = true;
-    setIsPending(true);
-    await result.catch((error: unknown) => showMessage(translateError(error)));
-    isPendingRef.current = false;
-    setIsPending(false);
-  }
+  const { isPending, handlePress } = usePendingPress(onPress);
 
   return (
     <PaperButton

@@ -8,10 +8,18 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   isDisabled?: boolean;
+  /** Replaces the icon with a spinner. */
+  isLoading?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, isDisabled, onPress }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  isDisabled,
+  isLoading,
+  onPress,
+}: IconButtonProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <PaperIconButton
@@ -19,6 +27,7 @@ export function IconButton({ icon, label, isDisabled, onPress }: IconButtonProps
       iconColor={colors.primary}
       accessibilityLabel={label}
       disabled={isDisabled}
+      loading={isLoading}
       onPress={() => onPress()}
       style={styles.button}
     />

@@ -56,16 +56,24 @@ function startTask<Result>(name: TaskName, input: object): Promise<Result> {
  * Runs a spreadsheet library in a child process. The libraries block the event loop, and one
  * distant cell in a small workbook makes them allocate gigabytes, which aborts the whole process
  * even from a worker thread. Tasks run one at a time, so `MAX_HEAP_MB` bounds their total.
+ * `loadInput` is called when the task starts, so a queued task holds no input in memory.
  */
-export async function runTask<Result>(name: TaskName, input: object): Promise<Result> {
+export async function runLazyTask<Result>(
+  name: TaskName,
+  loadInput: () => Promise<object>,
+): Promise<Result> {
   if (pendingTaskCount >= MAX_PENDING_TASK_COUNT) {
     throw new RateLimitError('concurrentSpreadsheets', RETRY_AFTER_SECONDS);
   }
 
   pendingTaskCount++;
   const task = previousTask
-    .then(() => startTask<Result>(name, input))
+    .then(async () => startTask<Result>(name, await loadInput()))
     .finally(() => pendingTaskCount--);
   previousTask = Promise.allSettled([task]).then(() => undefined);
   return task;
+}
+
+export function runTask<Result>(name: TaskName, input: object): Promise<Result> {
+  return runLazyTask(name, async () => input);
 }
