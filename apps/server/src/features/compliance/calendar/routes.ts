@@ -1,23 +1,81 @@
-import { signedUrlSchema, type UploadEntity } from '@workforce/domain/files/schemas';
-import { recordParamsSchema, type Api } from '../../../http/api';
+import { dateSchema } from '@workforce/domain/calendar';
+import {
+  calendarMonthSchema,
+  obligationKeySchema,
+  obligationSchema,
+  upcomingObligationsSchema,
+} from '@workforce/domain/compliance/calendar/schemas';
+import {
+  calendarSettingsChangesSchema,
+  calendarSettingsSchema,
+} from '@workforce/domain/compliance/calendar/settings';
+import {
+  getCalendarMonth,
+  getUpcomingObligations,
+  listOverdueObligations,
+} from '@workforce/domain/compliance/calendar/views';
+import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
+import { z } from 'zod';
+import { companyParamsSchema, type Api } from '../../../http/api';
 import type { Services } from '../../../services';
-import { createRecordDownloadUrl } from '../../files/service';
-import { createUploadUrl } from '../../files/uploadService';
-
-const entity = 'taxFilings' as UploadEntity;
+import { getCompany } from '../../companies/repository';
+import { registerFilingRoutes } from './filingRoutes';
+import { editCalendarSettings, getObligation, getTaxCalendar } from './service';
+import { getCalendarSettings } from './settingsRepository';
 
 export function registerCalendarRoutes(api: Api, services: Services): void {
-  api.get('/companies/:companyId/tax-filings/:id/upload-url', {
-    config: { access: { invoices: 'write' } },
-    schema: { params: recordParamsSchema, response: { 200: signedUrlSchema } },
-    handler: ({ context, caller, params }) =>
-      createUploadUrl(services, context, caller, { ...params, entity }),
+  registerFilingRoutes(api, services);
+
+  api.get('/companies/:companyId/tax-calendar', {
+    config: { access: { invoices: 'read' } },
+    schema: {
+      description: 'What falls due in the month that contains `date`.',
+      params: companyParamsSchema,
+      querystring: z.object({ date: dateSchema }),
+      response: { 200: calendarMonthSchema },
+    },
+    handler: async ({ context, query }) => getCalendarMonth(await getTaxCalendar(context), query.date),
   });
 
-  api.get('/companies/:companyId/tax-filings/:id/download-url', {
+  api.get('/companies/:companyId/upcoming-obligations', {
     config: { access: { invoices: 'read' } },
-    schema: { params: recordParamsSchema, response: { 200: signedUrlSchema } },
-    handler: ({ context, params }) =>
-      createRecordDownloadUrl(services, context, { ...params, entity }),
+    schema: { params: companyParamsSchema, response: { 200: upcomingObligationsSchema } },
+    handler: async ({ context }) => getUpcomingObligations(await getTaxCalendar(context)),
+  });
+
+  api.get('/companies/:companyId/overdue-obligations', {
+    config: { access: { invoices: 'read' } },
+    schema: {
+      params: companyParamsSchema,
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(obligationSchema) },
+    },
+    handler: async ({ context, query }) => listOverdueObligations(await getTaxCalendar(context), query),
+  });
+
+  api.get('/companies/:companyId/obligations/:kind/:periodStart', {
+    config: { access: { invoices: 'read' } },
+    schema: {
+      params: companyParamsSchema.extend(obligationKeySchema.shape),
+      response: { 200: obligationSchema },
+    },
+    handler: ({ context, params }) => getObligation(context, params),
+  });
+
+  api.get('/companies/:companyId/compliance-settings', {
+    config: { access: { invoices: 'read' } },
+    schema: { params: companyParamsSchema, response: { 200: calendarSettingsSchema } },
+    handler: async ({ context }) =>
+      getCalendarSettings(context, await getCompany(context, context.companyId)),
+  });
+
+  api.patch('/companies/:companyId/compliance-settings', {
+    config: { access: { invoices: 'write' } },
+    schema: {
+      params: companyParamsSchema,
+      body: calendarSettingsChangesSchema,
+      response: { 200: calendarSettingsSchema },
+    },
+    handler: ({ context, body }) => editCalendarSettings(context, body),
   });
 }
