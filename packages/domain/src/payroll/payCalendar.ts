@@ -41,8 +41,12 @@ function getPreviousPeriod(period: DateRange): DateRange {
 }
 
 /** Assumes that `other` is paid as many days after its end as `period` is. */
+export function inferPaymentDate(period: PeriodDates, other: DateRange): LocalDate {
+  return addDays(period.paymentDate, countDays(period.end, other.end) - 1);
+}
+
 function isPaidInSameMonth(period: PeriodDates, other: DateRange): boolean {
-  const paymentDate = addDays(period.paymentDate, countDays(period.end, other.end) - 1);
+  const paymentDate = inferPaymentDate(period, other);
   return parseLocalDate(paymentDate).hasSame(parseLocalDate(period.paymentDate), 'month');
 }
 

@@ -4,7 +4,7 @@ export function getChangedFields<Fields extends object>(
   edited: Fields,
 ): Partial<Fields> {
   const entries = Object.entries(edited).filter(
-    ([name, value]) => value !== original[name as keyof Fields],
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name as keyof Fields]),
   );
   return Object.fromEntries(entries) as Partial<Fields>;
 }

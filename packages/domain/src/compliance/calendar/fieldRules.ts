@@ -20,5 +20,7 @@ export function findFiledDateErrors(
 export function findStartDateErrors(startDate: LocalDate, creationDate: LocalDate): FieldErrors {
   if (startDate <= creationDate) return {};
   const detail = `must not be after the company's creation on ${creationDate}`;
-  return { startDate: { code: 'CALENDAR_START_TOO_LATE', detail, parameters: { date: creationDate } } };
+  return {
+    startDate: { code: 'CALENDAR_START_TOO_LATE', detail, parameters: { date: creationDate } },
+  };
 }

@@ -91,6 +91,8 @@ describe('with usesSixthDigit', () => {
   });
 
   it('does not move IMSS', () => {
-    expect(getObligation('imss', '2027-01-01', { usesSixthDigit: true }).dueDate).toBe('2027-02-17');
+    expect(getObligation('imss', '2027-01-01', { usesSixthDigit: true }).dueDate).toBe(
+      '2027-02-17',
+    );
   });
 });

@@ -46,7 +46,10 @@ function listCandidateKeys(range: DateRange, kinds: readonly ObligationKind[]): 
   return kinds.flatMap((kind) => years.flatMap((year) => listKeysOfYear(kind, year)));
 }
 
-function createObligation({ taxpayer, filings, today }: TaxCalendar, key: ObligationKey): Obligation {
+function createObligation(
+  { taxpayer, filings, today }: TaxCalendar,
+  key: ObligationKey,
+): Obligation {
   const { periodMonthCount, getNominalDate, findExtension } = obligationRules[key.kind];
   const periodEnd = serializeLocalDate(
     parseLocalDate(key.periodStart).plus({ months: periodMonthCount, days: -1 }),
@@ -70,7 +73,10 @@ function createObligation({ taxpayer, filings, today }: TaxCalendar, key: Obliga
 }
 
 /** A filed obligation stays whatever the settings say, so that its receipt can be found. */
-function isInCalendar({ kind, dueDate, periodEnd, filing }: Obligation, taxpayer: Taxpayer): boolean {
+function isInCalendar(
+  { kind, dueDate, periodEnd, filing }: Obligation,
+  taxpayer: Taxpayer,
+): boolean {
   if (filing) return true;
   const { startDate, disabledKinds, repseStartDate } = taxpayer;
   if (dueDate < startDate || disabledKinds.includes(kind)) return false;

@@ -5,7 +5,7 @@ import type { EmployedDay } from './employedDays';
 import { splitIntoSegments, type Segment } from './segments';
 
 /** LSS art. 106-II. */
-const EXCESS_THRESHOLD_IN_UMA = 3;
+export const EXCESS_THRESHOLD_IN_UMA = 3;
 
 /** The minimum wage changes on 1 January, and the UMA on 1 February. */
 const parameterNames = [

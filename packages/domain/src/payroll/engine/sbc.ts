@@ -5,7 +5,7 @@ import { Decimal, roundHalfUp, roundMoney, serializeMoney } from '../../money';
 const DAYS_PER_YEAR = 365;
 const FACTOR_DECIMAL_COUNT = 4;
 /** LFT art. 87. */
-const AGUINALDO_DAYS = 15;
+export const AGUINALDO_DAYS = 15;
 /** LFT art. 80. */
 const VACATION_PREMIUM_RATE = new Decimal('0.25');
 /** LSS art. 28. */

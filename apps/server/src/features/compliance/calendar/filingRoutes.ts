@@ -25,7 +25,11 @@ export function registerFilingRoutes(api: Api, services: Services): void {
 
   api.patch('/companies/:companyId/tax-filings/:id', {
     config: { access: { invoices: 'write' } },
-    schema: { params: recordParamsSchema, body: filingChangesSchema, response: { 200: filingSchema } },
+    schema: {
+      params: recordParamsSchema,
+      body: filingChangesSchema,
+      response: { 200: filingSchema },
+    },
     handler: ({ context, params, body }) => editFiling(context, params.id, body),
   });
 

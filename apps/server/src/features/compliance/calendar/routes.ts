@@ -34,7 +34,8 @@ export function registerCalendarRoutes(api: Api, services: Services): void {
       querystring: z.object({ date: dateSchema }),
       response: { 200: calendarMonthSchema },
     },
-    handler: async ({ context, query }) => getCalendarMonth(await getTaxCalendar(context), query.date),
+    handler: async ({ context, query }) =>
+      getCalendarMonth(await getTaxCalendar(context), query.date),
   });
 
   api.get('/companies/:companyId/upcoming-obligations', {
@@ -50,7 +51,8 @@ export function registerCalendarRoutes(api: Api, services: Services): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(obligationSchema) },
     },
-    handler: async ({ context, query }) => listOverdueObligations(await getTaxCalendar(context), query),
+    handler: async ({ context, query }) =>
+      listOverdueObligations(await getTaxCalendar(context), query),
   });
 
   api.get('/companies/:companyId/obligations/:kind/:periodStart', {

@@ -66,7 +66,8 @@ export async function fileObligation(
   await insertFiling(context, { ...fields, id });
 
   const filing = await findFiling(context, id);
-  if (!filing) throw new BusinessRuleError('ALREADY_FILED', `obligation ${obligation.id} has a filing`);
+  if (!filing)
+    throw new BusinessRuleError('ALREADY_FILED', `obligation ${obligation.id} has a filing`);
   return filing;
 }
 

@@ -43,7 +43,11 @@ export async function upsertCalendarSettings(
   if (!hasChanges(changes)) return;
   await db
     .insertInto('complianceSettings')
-    .values({ ...createDefaultSettings(getCreationDate(company)), ...changes, companyId: company.id })
+    .values({
+      ...createDefaultSettings(getCreationDate(company)),
+      ...changes,
+      companyId: company.id,
+    })
     .onConflict((conflict) => conflict.columns(['companyId', 'id']).doUpdateSet(changes))
     .execute();
 }
