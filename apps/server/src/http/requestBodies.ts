@@ -28,7 +28,7 @@ export function registerJsonParser(api: Api): void {
   );
 }
 
-function rejectMalformedUpload(error: Error): never {
+export function rejectMalformedUpload(error: Error): never {
   const detail = `the multipart body is malformed: ${error.message}`;
   throw new ValidationError({ file: { code: 'INVALID_VALUE', detail } });
 }

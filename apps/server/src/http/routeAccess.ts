@@ -13,6 +13,8 @@ declare module 'fastify' {
   interface FastifyContextConfig extends TransactionOptions {
     /** `user` is anyone signed in. An `AccessRule` applies to the company in the path. */
     access?: 'public' | 'user' | AccessRule;
+    /** For long work under an `AccessRule`: the handler runs after the check, with no `context`. */
+    runsOwnTransactions?: boolean;
   }
 
   interface FastifyRequest {
@@ -35,7 +37,7 @@ async function authenticateRequest(services: Services, request: FastifyRequest):
 }
 
 function protectRoute(api: Api, services: Services, route: RouteOptions): void {
-  const { access, isolationLevel, reusesPlans } = route.config ?? {};
+  const { access, isolationLevel, reusesPlans, runsOwnTransactions } = route.config ?? {};
   if (!access) throw new Error(`route ${route.method} ${route.url} has no config.access`);
   if (access === 'public') return;
 
@@ -61,6 +63,12 @@ function protectRoute(api: Api, services: Services, route: RouteOptions): void {
     const { companyId } = parseInput(compiledParamsSchema, request.params);
     const isReadOnly = request.method === 'GET';
     const scope = { ...request.caller, companyId, isolationLevel, reusesPlans, isReadOnly };
+    if (runsOwnTransactions) {
+      await services.transactions.runAsMember(scope, async ({ member }) =>
+        assertAccessRule(member, access),
+      );
+      return runHandler(request, reply);
+    }
     return services.transactions.runAsMember(scope, (context) => {
       assertAccessRule(context.member, access);
       request.context = context;
