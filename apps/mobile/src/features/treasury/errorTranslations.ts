@@ -16,19 +16,21 @@ export const en = {
   EXCEEDS_PAYROLL_AMOUNT:
     'The payroll period has only {{payableAmount}} left to pay, less than {{amount}}.',
   SAME_ACCOUNT: 'Choose a different account.',
+  INVOICES_REQUIRED: 'Choose the invoices, or select Other.',
+  TRANSACTION_IS_REVERSED: 'This transaction is already reversed.',
 };
 
 export const es: typeof en = {
   INSUFFICIENT_BALANCE:
     'Se necesitan {{amount}} y la cuenta solo tiene {{availableBalance}} disponibles.',
   BALANCE_IS_RESERVED:
-    'La cuenta quedaría con {{balance}} y sus pagos autorizados suman {{reservedAmount}}. Págalos o recházalos primero.',
+    'La cuenta quedaría con {{balance}} y sus pagos aprobados suman {{reservedAmount}}. Págalos o recházalos primero.',
   AMOUNT_BELOW_INVOICES:
     'Las facturas suman {{requiredAmount}}, pero el importe es {{amount}}. Auméntalo o reduce el importe de alguna factura.',
   EXCEEDS_OPEN_AMOUNT:
     'Una factura de {{counterpartyName}} tiene un saldo de solo {{payableAmount}}, menor que {{amount}}.',
   INVOICE_NOT_PAYABLE:
-    'Una factura de {{counterpartyName}} ya no tiene saldo: está pagada, cancelada, en borrador o en otro pago autorizado.',
+    'Una factura de {{counterpartyName}} ya no tiene saldo: está pagada, cancelada, en borrador o en otro pago aprobado.',
   MIXED_CURRENCIES: 'Las facturas de un mismo pago deben estar en la misma moneda.',
   UNSUPPORTED_CURRENCY_PAIR: 'No se puede convertir de {{from}} a {{to}}. Usa una cuenta en pesos.',
   PERIOD_NOT_APPROVED: 'El periodo de nómina no está aprobado.',
@@ -36,4 +38,6 @@ export const es: typeof en = {
   EXCEEDS_PAYROLL_AMOUNT:
     'Del periodo de nómina solo quedan {{payableAmount}} por pagar, menos que {{amount}}.',
   SAME_ACCOUNT: 'Elige una cuenta distinta.',
+  INVOICES_REQUIRED: 'Elige las facturas o selecciona Otro.',
+  TRANSACTION_IS_REVERSED: 'Este movimiento ya se revirtió.',
 };

@@ -16,6 +16,11 @@ export const en = {
   full: 'Settles the invoice',
   partial: '{{remainder}} stays open',
   excess: 'Only {{payableAmount}} is open.',
+  partOfTotal: 'Part of a total of {{total}}',
+  unapplied: '{{amount}} is not applied to any invoice.',
+  shortfall: 'The amount is {{amount}} short of the invoices.',
+  reallocate: 'Apply to the earliest due',
+  severalRfcs: 'The invoices belong to {{rfcCount}} different RFCs.',
 };
 
 export const es: typeof en = {
@@ -24,7 +29,7 @@ export const es: typeof en = {
   search: 'Nombre, RFC o folio',
   empty: 'Ninguna factura tiene saldo pendiente.',
   description: '{{reference}} · Vence {{date}}',
-  reserved: 'Ya está en un pago autorizado',
+  reserved: 'Ya está en un pago aprobado',
   otherCurrency: 'En {{currency}}: va en un pago aparte',
   done_zero: 'Listo',
   done_one: 'Listo: 1 factura',
@@ -36,4 +41,9 @@ export const es: typeof en = {
   full: 'Liquida la factura',
   partial: 'Queda un saldo de {{remainder}}',
   excess: 'El saldo es de solo {{payableAmount}}.',
+  partOfTotal: 'Parte de un total de {{total}}',
+  unapplied: '{{amount}} sin aplicar a ninguna factura.',
+  shortfall: 'Faltan {{amount}} para cubrir las facturas.',
+  reallocate: 'Aplicar por vencimiento',
+  severalRfcs: 'Las facturas son de {{rfcCount}} RFC distintos.',
 };

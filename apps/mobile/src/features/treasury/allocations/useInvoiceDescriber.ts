@@ -1,6 +1,7 @@
 import type { InvoiceSummary } from '@workforce/domain/invoices/schemas';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { formatFolio } from '../../invoices/formatFolio';
 
 type DescribedInvoice = Pick<InvoiceSummary, 'folio' | 'uuid' | 'dueDate'>;
 
@@ -8,9 +9,9 @@ type DescribedInvoice = Pick<InvoiceSummary, 'folio' | 'uuid' | 'dueDate'>;
 export function useInvoiceDescriber(): (invoice: DescribedInvoice) => string {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  return ({ folio, uuid, dueDate }) =>
+  return (invoice) =>
     t('treasury.allocations.description', {
-      reference: folio ?? uuid?.slice(0, 8),
-      date: formatDate(dueDate),
+      reference: formatFolio(invoice),
+      date: formatDate(invoice.dueDate),
     });
 }

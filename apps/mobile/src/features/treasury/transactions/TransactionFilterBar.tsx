@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateRangeFilter } from '../../audit/filters/DateRangeFilter';
+import { useToday } from '../../companies/useToday';
+import { AccountFilter } from '../accounts/AccountFilter';
+import { FilterBar } from '../FilterBar';
+import type { TransactionFilter } from './queries';
+
+interface TransactionFilterBarProps {
+  filter: TransactionFilter;
+  hasAccountFilter?: boolean;
+  onChange: (filter: TransactionFilter) => void;
+}
+
+export function TransactionFilterBar(props: TransactionFilterBarProps): ReactNode {
+  const { filter, hasAccountFilter = false, onChange } = props;
+  const { t } = useTranslation();
+  const today = useToday();
+  const { startDate, endDate = today, ...filterWithoutDates } = filter;
+  return (
+    <FilterBar
+      placeholder={t('treasury.transactions.search')}
+      onSearch={(search) => onChange({ ...filter, search })}
+    >
+      {hasAccountFilter && (
+        <AccountFilter
+          accountId={filter.bankAccountId}
+          onChange={(bankAccountId) => onChange({ ...filter, bankAccountId })}
+        />
+      )}
+      <DateRangeFilter
+        range={startDate ? { startDate, endDate } : undefined}
+        onChange={(range) => onChange({ ...filterWithoutDates, ...range })}
+      />
+    </FilterBar>
+  );
+}
