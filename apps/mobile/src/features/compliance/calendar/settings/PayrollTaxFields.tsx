@@ -1,0 +1,51 @@
+import { DEFAULT_WORK_RISK_PERCENT, getIsnDueDay, getIsnPercent } from '@workforce/domain/compliance/calendar/settings';
+import { stateCodes, states } from '@workforce/domain/compliance/calendar/states';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SelectField } from '../../../../ui/form/SelectField';
+import { TextField } from '../../../../ui/form/TextField';
+import { Section } from '../../../../ui/layout/Section';
+import type { SettingsFieldsProps } from './settingsForm';
+
+const stateOptions = stateCodes.map((code) => ({ value: code, label: states[code].name }));
+
+export function PayrollTaxFields({ form }: SettingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const state = useWatch({ control: form.control, name: 'state' });
+  const percentProps = { form, kind: 'decimal', unit: '%', isNullable: true } as const;
+
+  function describeDefault(value: number | string): string {
+    return t('taxCalendar.settings.defaultHint', { value });
+  }
+
+  return (
+    <>
+      <Section title={t('taxCalendar.kinds.isn.name')}>
+        <SelectField form={form} name="state" label={t('taxCalendar.settings.state')} options={stateOptions} />
+        <TextField
+          form={form}
+          name="isnDueDay"
+          kind="integer"
+          isNullable
+          label={t('taxCalendar.settings.isnDueDay')}
+          hint={describeDefault(getIsnDueDay({ state, isnDueDay: null }))}
+        />
+        <TextField
+          {...percentProps}
+          name="isnPercent"
+          label={t('taxCalendar.settings.isnPercent')}
+          hint={describeDefault(`${getIsnPercent({ state, isnPercent: null })}%`)}
+        />
+      </Section>
+      <Section title={t('taxCalendar.kinds.workRiskPremium.name')} footnote={t('taxCalendar.settings.workRiskFootnote')}>
+        <TextField
+          {...percentProps}
+          name="workRiskPercent"
+          label={t('taxCalendar.settings.workRiskPercent')}
+          hint={describeDefault(`${DEFAULT_WORK_RISK_PERCENT}%`)}
+        />
+      </Section>
+    </>
+  );
+}
