@@ -13,7 +13,7 @@ const FALLBACK_ISN_DUE_DAY = 10;
 /** The rate of most states. */
 const FALLBACK_ISN_PERCENT = '3';
 /** LSS art. 73: the mean premium of class III, the middle one of five. */
-export const DEFAULT_WORK_RISK_PERCENT = '2.5984';
+const FALLBACK_WORK_RISK_PERCENT = '2.5984';
 /** LSS art. 74. No state's ISN is near it. */
 const MAX_PERCENT = 15;
 
@@ -86,4 +86,8 @@ export function getIsnDueDay(settings: IsnDueDaySettings): number {
 export function getIsnPercent(settings: Pick<CalendarSettings, 'state' | 'isnPercent'>): string {
   const { state, isnPercent } = settings;
   return isnPercent ?? (state ? states[state].isnPercent : FALLBACK_ISN_PERCENT);
+}
+
+export function getWorkRiskPercent(settings: Pick<CalendarSettings, 'workRiskPercent'>): string {
+  return settings.workRiskPercent ?? FALLBACK_WORK_RISK_PERCENT;
 }

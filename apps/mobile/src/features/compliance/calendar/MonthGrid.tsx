@@ -52,7 +52,9 @@ function DayCell({ date, today, month }: DayCellProps): ReactNode {
       >
         {parseLocalDate(date).day}
       </AppText>
-      {statusStyle && <Icon source={statusStyle.icon} size={12} color={tones[statusStyle.tone].foreground} />}
+      {statusStyle && (
+        <Icon source={statusStyle.icon} size={12} color={tones[statusStyle.tone].foreground} />
+      )}
     </View>
   );
 }
@@ -78,7 +80,11 @@ export function MonthGrid({ monthStart, month }: MonthGridProps): ReactNode {
       {listWeeks(monthStart).map((dates, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {dates.map((date, index) =>
-            date ? <DayCell key={index} date={date} today={today} month={month} /> : <View key={index} style={styles.cell} />,
+            date ? (
+              <DayCell key={index} date={date} today={today} month={month} />
+            ) : (
+              <View key={index} style={styles.cell} />
+            ),
           )}
         </View>
       ))}

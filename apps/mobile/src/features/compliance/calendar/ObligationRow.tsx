@@ -17,7 +17,11 @@ export function ObligationRow({ obligation }: { obligation: Obligation }): React
     <Row
       title={name}
       subtitle={period}
-      trailing={<View><AppText variant="strong">{formatDay(dueDate)}</AppText></View>}
+      trailing={
+        <View>
+          <AppText variant="strong">{formatDay(dueDate)}</AppText>
+        </View>
+      }
       onPress={() => navigation.navigate('Obligation', { kind, periodStart })}
     >
       <ObligationStatusLine obligation={obligation} />

@@ -27,14 +27,18 @@ function DueDateSection({ obligation }: { obligation: Obligation }): ReactNode {
   const { period } = useObligationDescriber()(obligation);
   const { dueDate, nominalDate, extensionReason } = obligation;
   return (
-    <Section footnote={extensionReason ? t(`taxCalendar.extensions.${extensionReason}`) : undefined}>
+    <Section
+      footnote={extensionReason ? t(`taxCalendar.extensions.${extensionReason}`) : undefined}
+    >
       <AmountGroup>
         <AppText variant="secondary">{t('taxCalendar.dueDate')}</AppText>
         <AppText variant="figure">{formatDate(dueDate)}</AppText>
         <ObligationStatusLine obligation={obligation} />
       </AmountGroup>
       <Row title={t('taxCalendar.period')} value={period} />
-      {extensionReason && <Row title={t('taxCalendar.nominalDate')} value={formatWeekdayDate(nominalDate)} />}
+      {extensionReason && (
+        <Row title={t('taxCalendar.nominalDate')} value={formatWeekdayDate(nominalDate)} />
+      )}
     </Section>
   );
 }
@@ -85,7 +89,10 @@ export function ObligationScreen({ route, navigation }: ScreenProps<'Obligation'
             <DueDateSection obligation={data} />
             {data.filing && <FilingSection filing={data.filing} />}
             <Section title={t('taxCalendar.legalBasis')}>
-              <Row title={t(`taxCalendar.kinds.${kind}.description`)} subtitle={obligationRules[kind].legalBasis} />
+              <Row
+                title={t(`taxCalendar.kinds.${kind}.description`)}
+                subtitle={obligationRules[kind].legalBasis}
+              />
             </Section>
             {data.filing && <UndoFilingButton obligation={data} filing={data.filing} />}
           </ScrollContent>

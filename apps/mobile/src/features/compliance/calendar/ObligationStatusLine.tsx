@@ -30,12 +30,20 @@ export function ObligationStatusLine({ obligation }: { obligation: Obligation })
   function getText(): string {
     if (filing) return filing.fileKey ? formatDay(filing.filedDate) : t('taxCalendar.noReceipt');
     if (daysLeft < 0) return t('taxCalendar.daysLate', { count: -daysLeft });
-    return daysLeft === 0 ? t('taxCalendar.dueToday') : t('taxCalendar.daysLeft', { count: daysLeft });
+    return daysLeft === 0
+      ? t('taxCalendar.dueToday')
+      : t('taxCalendar.daysLeft', { count: daysLeft });
   }
 
   return (
     <ChipLine
-      chip={<StatusChip tone={isUrgent ? 'warning' : tone} icon={icon} label={t(`taxCalendar.statuses.${status}`)} />}
+      chip={
+        <StatusChip
+          tone={isUrgent ? 'warning' : tone}
+          icon={icon}
+          label={t(`taxCalendar.statuses.${status}`)}
+        />
+      }
       text={getText()}
     />
   );

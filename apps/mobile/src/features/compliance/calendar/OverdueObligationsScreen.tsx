@@ -14,7 +14,9 @@ export function OverdueObligationsScreen(): ReactNode {
         query={useOverdueObligations()}
         renderRow={(obligation) => <ObligationRow obligation={obligation} />}
         getGroup={({ dueDate }) => ({ key: dueDate.slice(0, 4), title: dueDate.slice(0, 4) })}
-        emptyState={<EmptyState icon="calendar-check-outline" title={t('taxCalendar.noneOverdue')} />}
+        emptyState={
+          <EmptyState icon="calendar-check-outline" title={t('taxCalendar.noneOverdue')} />
+        }
       />
     </Screen>
   );

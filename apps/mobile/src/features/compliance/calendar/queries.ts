@@ -27,7 +27,9 @@ export function useUpcomingObligations(): UseQueryResult<UpcomingObligations> {
     queryKey: [companyId, 'obligations', 'upcoming'],
     meta,
     queryFn: () =>
-      getData(api.GET('/companies/{companyId}/upcoming-obligations', { params: { path: { companyId } } })),
+      getData(
+        api.GET('/companies/{companyId}/upcoming-obligations', { params: { path: { companyId } } }),
+      ),
   });
 }
 
@@ -77,7 +79,9 @@ export function useCreateFiling(): UseMutationResult<Filing, Error, NewFiling> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
     mutationFn: (body) =>
-      getData(api.POST('/companies/{companyId}/tax-filings', { params: { path: { companyId } }, body })),
+      getData(
+        api.POST('/companies/{companyId}/tax-filings', { params: { path: { companyId } }, body }),
+      ),
   });
 }
 
@@ -86,7 +90,10 @@ export function useUpdateFiling(id: string): UseMutationResult<Filing, Error, Fi
   return useMutation({
     mutationFn: (body) =>
       getData(
-        api.PATCH('/companies/{companyId}/tax-filings/{id}', { params: { path: { companyId, id } }, body }),
+        api.PATCH('/companies/{companyId}/tax-filings/{id}', {
+          params: { path: { companyId, id } },
+          body,
+        }),
       ),
   });
 }
@@ -95,6 +102,10 @@ export function useDeleteFiling(): UseMutationResult<unknown, Error, string> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
     mutationFn: (id) =>
-      getData(api.DELETE('/companies/{companyId}/tax-filings/{id}', { params: { path: { companyId, id } } })),
+      getData(
+        api.DELETE('/companies/{companyId}/tax-filings/{id}', {
+          params: { path: { companyId, id } },
+        }),
+      ),
   });
 }

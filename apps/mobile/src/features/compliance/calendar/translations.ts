@@ -17,6 +17,8 @@ export const en = {
   noneInMonthHint: 'The settings say when the calendar starts and which obligations it has.',
   setIsnDueDay: "Set your state's payroll tax day",
   setIsnDueDayHint: 'Until then it is the 10th, the earliest of any state.',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   weekdayInitials: 'MTWTFSS',
   statuses: { pending: 'Pending', overdue: 'Overdue', filed: 'Filed' },
   dueToday: 'Due today',
@@ -31,9 +33,11 @@ export const en = {
   dueDate: 'Due date',
   nominalDate: 'Nominal date',
   extensions: {
-    nonBusinessDay: 'The nominal date is not a business day, so the deadline moves to the next one.',
+    nonBusinessDay:
+      'The nominal date is not a business day, so the deadline moves to the next one.',
     friday: 'A payment that falls due on a Friday moves to the next business day.',
-    sixthDigit: "The sixth digit of the company's RFC adds business days (decree of December 26, 2013, art. 5.1).",
+    sixthDigit:
+      "The sixth digit of the company's RFC adds business days (decree of December 26, 2013, art. 5.1).",
   },
   legalBasis: 'Legal basis',
   errors: {
@@ -61,6 +65,8 @@ export const es: typeof en = {
   noneInMonthHint: 'En los ajustes eliges cuándo empieza el calendario y qué obligaciones tiene.',
   setIsnDueDay: 'Indica cuándo vence el ISN de tu estado',
   setIsnDueDayHint: 'Por ahora es el día 10, el más temprano del país.',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
   weekdayInitials: 'LMMJVSD',
   statuses: { pending: 'Pendiente', overdue: 'Vencida', filed: 'Presentada' },
   dueToday: 'Vence hoy',
@@ -75,9 +81,11 @@ export const es: typeof en = {
   dueDate: 'Fecha límite',
   nominalDate: 'Fecha nominal',
   extensions: {
-    nonBusinessDay: 'La fecha nominal es inhábil, así que el plazo se prorroga al siguiente día hábil.',
+    nonBusinessDay:
+      'La fecha nominal es inhábil, así que el plazo se prorroga al siguiente día hábil.',
     friday: 'Un pago que vence en viernes se prorroga al siguiente día hábil.',
-    sixthDigit: 'El sexto dígito del RFC suma días hábiles (decreto del 26 de diciembre de 2013, art. 5.1).',
+    sixthDigit:
+      'El sexto dígito del RFC suma días hábiles (decreto del 26 de diciembre de 2013, art. 5.1).',
   },
   legalBasis: 'Fundamento legal',
   errors: {
@@ -85,7 +93,8 @@ export const es: typeof en = {
     FILED_IN_FUTURE: 'Esa fecha todavía no llega.',
     FILED_BEFORE_PERIOD: 'Esa fecha es anterior al inicio del periodo.',
     CALENDAR_START_TOO_EARLY: 'Elige una fecha de {{year}} en adelante.',
-    CALENDAR_START_TOO_LATE: 'Elige el {{date}}, cuando se agregó la empresa, o una fecha anterior.',
+    CALENDAR_START_TOO_LATE:
+      'Elige el {{date}}, cuando se agregó la empresa, o una fecha anterior.',
     INVALID_EMPLOYER_RATE: 'Escribe un porcentaje de 0 a {{maximum}}, como 2.5.',
   },
 };

@@ -1,4 +1,7 @@
-import { filingFieldsSchema, type FilingFields } from '@workforce/domain/compliance/calendar/schemas';
+import {
+  filingFieldsSchema,
+  type FilingFields,
+} from '@workforce/domain/compliance/calendar/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNewRecordId } from '../../../../device/hooks';
@@ -23,7 +26,10 @@ export function FilingFormScreen({ route }: ScreenProps<'FilingForm'>): ReactNod
   const newId = useNewRecordId();
   const createFiling = useCreateFiling();
   const updateFiling = useUpdateFiling(filing?.id ?? newId);
-  const form = useZodForm(filingFieldsSchema, filing ?? { filedDate: today, amount: null, reference: null });
+  const form = useZodForm(
+    filingFieldsSchema,
+    filing ?? { filedDate: today, amount: null, reference: null },
+  );
 
   function saveFiling(fields: FilingFields): Promise<unknown> {
     return filing
@@ -32,15 +38,33 @@ export function FilingFormScreen({ route }: ScreenProps<'FilingForm'>): ReactNod
   }
 
   return (
-    <FormScreen title={name} subtitle={period} form={form} isReadOnly={!canWrite} onSubmit={saveFiling}>
+    <FormScreen
+      title={name}
+      subtitle={period}
+      form={form}
+      isReadOnly={!canWrite}
+      onSubmit={saveFiling}
+    >
       <Section>
-        <DateField form={form} name="filedDate" label={t('taxCalendar.filing.date')} maximumDate={today} />
+        <DateField
+          form={form}
+          name="filedDate"
+          label={t('taxCalendar.filing.date')}
+          maximumDate={today}
+        />
       </Section>
       <Section
         title={t('taxCalendar.filing.optional')}
         footnote={filing ? undefined : t('taxCalendar.filing.formHint')}
       >
-        <TextField form={form} name="amount" kind="decimal" unit="MXN" isNullable label={t('taxCalendar.filing.amount')} />
+        <TextField
+          form={form}
+          name="amount"
+          kind="decimal"
+          unit="MXN"
+          isNullable
+          label={t('taxCalendar.filing.amount')}
+        />
         <TextField
           form={form}
           name="reference"

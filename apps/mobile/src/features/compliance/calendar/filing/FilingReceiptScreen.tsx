@@ -20,7 +20,11 @@ function ReceiptActions({ record, title }: { record: FileRecord; title: string }
   return (
     <>
       {record.fileKey && (
-        <ShareButton title={title} extension={getFileExtension(record.fileKey)} fetchDownloadUrl={fetchDownloadUrl} />
+        <ShareButton
+          title={title}
+          extension={getFileExtension(record.fileKey)}
+          fetchDownloadUrl={fetchDownloadUrl}
+        />
       )}
       <UploadButton variant="text" record={record} title={title} isDisabled={!canWrite} />
     </>
@@ -33,7 +37,9 @@ export function FilingReceiptScreen({ route }: ScreenProps<'FilingReceipt'>): Re
   const query = useObligation(route.params);
   const obligation = getVisibleData(query);
   const record = obligation?.filing && ({ ...obligation.filing, entity: 'taxFilings' } as const);
-  const subtitle = obligation ? t('taxCalendar.nameWithPeriod', describeObligation(obligation)) : '';
+  const subtitle = obligation
+    ? t('taxCalendar.nameWithPeriod', describeObligation(obligation))
+    : '';
 
   return (
     <Screen
@@ -43,7 +49,11 @@ export function FilingReceiptScreen({ route }: ScreenProps<'FilingReceipt'>): Re
     >
       <QueryView query={query}>
         {() =>
-          record ? <RecordFileView record={record} /> : <EmptyState icon="file-alert-outline" message={t('common.errors.NOT_FOUND')} />
+          record ? (
+            <RecordFileView record={record} />
+          ) : (
+            <EmptyState icon="file-alert-outline" message={t('common.errors.NOT_FOUND')} />
+          )
         }
       </QueryView>
     </Screen>

@@ -6,14 +6,16 @@ export const en = {
   amount: 'Amount paid',
   reference: 'Reference',
   referenceHint: 'The operation number or payment reference.',
-  formHint: 'This only records the filing; nothing is sent to the authority. You attach the receipt next.',
+  formHint:
+    'This only records the filing; nothing is sent to the authority. You attach the receipt next.',
   author: 'Recorded by',
   receipt: 'Receipt',
   attachReceipt: 'Attach receipt',
   undo: 'Undo filing',
   undoTitle: 'Undo this filing?',
   undoMessage: '{{name}}, {{period}}, will no longer show as filed.',
-  undoWithReceiptMessage: '{{name}}, {{period}}, will no longer show as filed, and its receipt will be deleted.',
+  undoWithReceiptMessage:
+    '{{name}}, {{period}}, will no longer show as filed, and its receipt will be deleted.',
 };
 
 export const es: typeof en = {
@@ -31,5 +33,6 @@ export const es: typeof en = {
   undo: 'Deshacer registro',
   undoTitle: '¿Deshacer este registro?',
   undoMessage: '{{name}}, {{period}}, dejará de aparecer como presentada.',
-  undoWithReceiptMessage: '{{name}}, {{period}}, dejará de aparecer como presentada y se eliminará su acuse.',
+  undoWithReceiptMessage:
+    '{{name}}, {{period}}, dejará de aparecer como presentada y se eliminará su acuse.',
 };

@@ -1,4 +1,7 @@
-import { calendarSettingsSchema, type CalendarSettings } from '@workforce/domain/compliance/calendar/settings';
+import {
+  calendarSettingsSchema,
+  type CalendarSettings,
+} from '@workforce/domain/compliance/calendar/settings';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../../ui/form/DateField';

@@ -16,7 +16,10 @@ export function HolidayFields({ form }: SettingsFieldsProps): ReactNode {
 
   return (
     <>
-      <Section title={t('taxCalendar.settings.addedHolidays')} footnote={t('taxCalendar.settings.addedHolidaysFootnote')}>
+      <Section
+        title={t('taxCalendar.settings.addedHolidays')}
+        footnote={t('taxCalendar.settings.addedHolidaysFootnote')}
+      >
         {field.value.map((date) => (
           <Row
             key={date}

@@ -1,6 +1,9 @@
 import { addDays } from '@workforce/domain/calendar';
 import { obligationRules } from '@workforce/domain/compliance/calendar/obligationRules';
-import { obligationKinds, type ObligationKind } from '@workforce/domain/compliance/calendar/schemas';
+import {
+  obligationKinds,
+  type ObligationKind,
+} from '@workforce/domain/compliance/calendar/schemas';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +24,8 @@ export function ObligationFields({ form }: SettingsFieldsProps): ReactNode {
   const { control } = form;
   const { field: disabledKinds } = useController({ control, name: 'disabledKinds' });
   const { field: repseStartDate, formState } = useController({ control, name: 'repseStartDate' });
-  const suggestedDate = formState.defaultValues?.repseStartDate ?? addDays(today, -REPSE_LOOKBACK_DAY_COUNT);
+  const suggestedDate =
+    formState.defaultValues?.repseStartDate ?? addDays(today, -REPSE_LOOKBACK_DAY_COUNT);
 
   function setIsEnabled(kind: ObligationKind, isEnabled: boolean): void {
     const otherKinds = disabledKinds.value.filter((disabledKind) => disabledKind !== kind);
@@ -29,7 +33,10 @@ export function ObligationFields({ form }: SettingsFieldsProps): ReactNode {
   }
 
   return (
-    <Section title={t('taxCalendar.settings.obligations')} footnote={t('taxCalendar.settings.obligationsFootnote')}>
+    <Section
+      title={t('taxCalendar.settings.obligations')}
+      footnote={t('taxCalendar.settings.obligationsFootnote')}
+    >
       {generalKinds.map((kind) => (
         <SwitchRow
           key={kind}
@@ -45,7 +52,11 @@ export function ObligationFields({ form }: SettingsFieldsProps): ReactNode {
         onChange={(isProvider) => repseStartDate.onChange(isProvider ? suggestedDate : null)}
       />
       {repseStartDate.value !== null && (
-        <DateField form={form} name="repseStartDate" label={t('taxCalendar.settings.repseStartDate')} />
+        <DateField
+          form={form}
+          name="repseStartDate"
+          label={t('taxCalendar.settings.repseStartDate')}
+        />
       )}
     </Section>
   );

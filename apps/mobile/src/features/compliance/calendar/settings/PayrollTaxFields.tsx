@@ -1,4 +1,8 @@
-import { DEFAULT_WORK_RISK_PERCENT, getIsnDueDay, getIsnPercent } from '@workforce/domain/compliance/calendar/settings';
+import {
+  getIsnDueDay,
+  getIsnPercent,
+  getWorkRiskPercent,
+} from '@workforce/domain/compliance/calendar/settings';
 import { stateCodes, states } from '@workforce/domain/compliance/calendar/states';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,7 +26,12 @@ export function PayrollTaxFields({ form }: SettingsFieldsProps): ReactNode {
   return (
     <>
       <Section title={t('taxCalendar.kinds.isn.name')}>
-        <SelectField form={form} name="state" label={t('taxCalendar.settings.state')} options={stateOptions} />
+        <SelectField
+          form={form}
+          name="state"
+          label={t('taxCalendar.settings.state')}
+          options={stateOptions}
+        />
         <TextField
           form={form}
           name="isnDueDay"
@@ -38,12 +47,15 @@ export function PayrollTaxFields({ form }: SettingsFieldsProps): ReactNode {
           hint={describeDefault(`${getIsnPercent({ state, isnPercent: null })}%`)}
         />
       </Section>
-      <Section title={t('taxCalendar.kinds.workRiskPremium.name')} footnote={t('taxCalendar.settings.workRiskFootnote')}>
+      <Section
+        title={t('taxCalendar.kinds.workRiskPremium.name')}
+        footnote={t('taxCalendar.settings.workRiskFootnote')}
+      >
         <TextField
           {...percentProps}
           name="workRiskPercent"
           label={t('taxCalendar.settings.workRiskPercent')}
-          hint={describeDefault(`${DEFAULT_WORK_RISK_PERCENT}%`)}
+          hint={describeDefault(`${getWorkRiskPercent({ workRiskPercent: null })}%`)}
         />
       </Section>
     </>

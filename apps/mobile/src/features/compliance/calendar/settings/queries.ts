@@ -24,9 +24,14 @@ export function useCalendarSettings(): UseQueryResult<CalendarSettings> {
   });
 }
 
-export function useUpdateCalendarSettings(): UseMutationResult<CalendarSettings, Error, CalendarSettingsChanges> {
+export function useUpdateCalendarSettings(): UseMutationResult<
+  CalendarSettings,
+  Error,
+  CalendarSettingsChanges
+> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
-    mutationFn: (body) => getData(api.PATCH(SETTINGS_PATH, { params: { path: { companyId } }, body })),
+    mutationFn: (body) =>
+      getData(api.PATCH(SETTINGS_PATH, { params: { path: { companyId } }, body })),
   });
 }
