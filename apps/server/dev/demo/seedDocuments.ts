@@ -1,22 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import { addDays, type LocalDate } from '@workforce/domain/calendar';
 import {
   requiredDocumentTypes,
   type RequiredDocumentType,
 } from '@workforce/domain/employees/documents/schemas';
 import { newEmployeeSchema, type EmployeeProfile } from '@workforce/domain/employees/schemas';
-import { mimeTypesByExtension, type UploadTarget } from '@workforce/domain/files/schemas';
-import PDFDocument from 'pdfkit';
-import type { CompanyContext } from '../../src/database/context';
 import { getToday } from '../../src/features/companies/repository';
 import { createContract } from '../../src/features/employees/contracts/service';
 import { createDocument } from '../../src/features/employees/documents/service';
 import { getEmployeeProfile } from '../../src/features/employees/repository';
 import { createEmployee } from '../../src/features/employees/service';
-import { updateRecordFile } from '../../src/features/files/repository';
-import { saveFile } from '../../src/features/files/service';
-import type { Services } from '../../src/services';
+import { attachPdf, renderDemoPdf, type SeedContext } from './demoPdf';
 
 /** The last days of the fixed contracts, in days from today. */
 const CONTRACT_END_OFFSETS = [-2, 5, 12, 26, 45];
@@ -30,29 +23,6 @@ const titlesByType: Record<RequiredDocumentType, string> = {
   signedContract: 'Contrato individual de trabajo',
 };
 
-interface SeedContext extends CompanyContext {
-  services: Services;
-}
-
-function renderDemoPdf(type: RequiredDocumentType, employee: EmployeeProfile): Promise<Buffer> {
-  const document = new PDFDocument({ size: 'LETTER' });
-  document.fontSize(26).text(titlesByType[type]).moveDown();
-  document.fontSize(18).text(employee.name).moveDown();
-  document.fontSize(14).text('Documento de demostración, sin validez oficial.').end();
-  return buffer(document);
-}
-
-async function attachPdf(
-  context: SeedContext,
-  record: Pick<UploadTarget, 'entity' | 'id'>,
-  content: Buffer,
-): Promise<void> {
-  const target = { ...record, companyId: context.companyId };
-  const file = { ...target, id: randomUUID(), extension: 'pdf' } as const;
-  const fileKey = await saveFile(context.services, file, content);
-  await updateRecordFile(context, target, { fileKey, mime: mimeTypesByExtension.pdf });
-}
-
 async function addDocuments(
   context: SeedContext,
   employee: EmployeeProfile,
@@ -60,7 +30,11 @@ async function addDocuments(
 ): Promise<void> {
   for (const type of requiredDocumentTypes.slice(0, documentCount)) {
     const { id } = await createDocument(context, employee.id, { type });
-    await attachPdf(context, { entity: 'documents', id }, await renderDemoPdf(type, employee));
+    await attachPdf(
+      context,
+      { entity: 'documents', id },
+      await renderDemoPdf(titlesByType[type], employee.name),
+    );
   }
 }
 
@@ -72,7 +46,7 @@ async function addContract(
   const kind = end ? 'fixed' : 'indefinite';
   const start = end ? addDays(end, 1 - FIXED_TERM_DAY_COUNT) : employee.hireDate;
   const { id } = await createContract(context, employee.id, { kind, start, end });
-  const content = await renderDemoPdf('signedContract', employee);
+  const content = await renderDemoPdf(titlesByType.signedContract, employee.name);
   await attachPdf(context, { entity: 'contracts', id }, content);
 }
 

@@ -2,6 +2,7 @@ import { addDays } from '@workforce/domain/calendar';
 import type { CompanyContext } from '../../src/database/context';
 import { getToday } from '../../src/features/companies/repository';
 import type { Services } from '../../src/services';
+import { seedFilings } from './seedFilings';
 import { DEMO_USD_RATE, seedInvoices, seedOtherDocuments, type DemoLedger } from './seedInvoices';
 import { seedBankAccounts, seedInvoicePayments, seedPayrollPayments } from './seedTreasury';
 
@@ -24,4 +25,5 @@ export async function seedFinances(
   await seedInvoicePayments(context, ledger, accountIds, invoices);
   await seedPayrollPayments(context, ledger, accountIds);
   await seedOtherDocuments(context, ledger, invoices);
+  await seedFilings(context);
 }

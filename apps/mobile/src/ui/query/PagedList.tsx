@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -10,7 +11,8 @@ import { getVisibleData, QueryView } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> {
-  query: PagedQuery<Item>;
+  /** Or a query whose one response has every item. */
+  query: PagedQuery<Item> | UseQueryResult<Item[]>;
   /** Rows are recycled, so a row must keep no state of its own. */
   renderRow: (item: Item) => ReactNode;
   emptyState: ReactNode;
@@ -30,6 +32,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const { colors } = useAppTheme();
   const items = getVisibleData(query) ?? [];
+  const pagedQuery = 'hasNextPage' in query ? query : undefined;
 
   function renderGroupedRow(item: Item, index: number): ReactNode {
     const group = getGroup(item);
@@ -68,8 +71,10 @@ export function PagedList<Item extends { id: string }>({
           <QueryView query={query}>{() => emptyState}</QueryView>
         </View>
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      ListFooterComponent={pagedQuery && <NextPageStatus query={pagedQuery} />}
+      onEndReached={() =>
+        pagedQuery?.hasNextPage && pagedQuery.fetchNextPage({ cancelRefetch: false })
+      }
       onEndReachedThreshold={1}
       refreshControl={useRefreshControl(query.refetch)}
       // The default would keep a new first row scrolled out of view.
