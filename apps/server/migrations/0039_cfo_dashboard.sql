@@ -68,3 +68,50 @@ create function list_open_invoices(target_company_id uuid, as_of date) returns s
 language sql stable as $$
   select * from list_open_documents(target_company_id, as_of) where type = 'invoice'
 $$;
+
+create index on bank_transactions (bank_account_id, company_id, date) include (kind, amount);
+
+-- MXN for one unit of an account's currency. A rate applies from its date and never before that date
+-- arrives, and the oldest also covers the days before it. Null only if the company has no such rate.
+create function get_account_rate(target_company_id uuid, currency text, rate_date date) returns numeric
+language plpgsql stable as $$
+declare
+  today date;
+begin
+  if currency = 'MXN' then
+    return 1;
+  end if;
+
+  today := get_company_date(target_company_id);
+  return coalesce(get_usd_mxn_rate(target_company_id, least(rate_date, today)), (
+    select usd_mxn from exchange_rates
+    where company_id = target_company_id and date <= today
+    order by date
+    limit 1
+  ));
+end $$;
+
+-- Each account's balance at the end of `as_of`.
+create function list_account_balances(target_company_id uuid, as_of date) returns table (
+  id uuid, bank text, name text, clabe text, search_text text, currency text, balance numeric,
+  exchange_rate numeric, balance_mxn numeric
+)
+language sql stable as $$
+  select
+    id, bank, name, clabe, search_text, currency, balance - later_amount, rate,
+    round((balance - later_amount) * rate, 2)
+  from bank_accounts, get_account_rate(company_id, currency, as_of) as rate, lateral (
+    select coalesce(sum(amount), 0) as later_amount from bank_transactions
+    where (company_id, bank_account_id) = (target_company_id, bank_accounts.id) and date > as_of
+  ) as later_transactions
+  where company_id = target_company_id
+$$;
+
+-- Null for an opening balance and a transfer between own accounts. A reversing entry has the kind of
+-- its original, so the two cancel out within one flow.
+create function get_flow(kind text) returns text
+language sql immutable parallel safe
+return case
+  when kind = 'receipt' then 'inflow'
+  when kind in ('disbursement', 'withdrawal', 'fee') then 'outflow'
+end;

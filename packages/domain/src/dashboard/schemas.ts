@@ -14,5 +14,7 @@ export const dashboardCardSchema = z.object({
   payrollTotal: z.string().nullable(),
   /** In MXN. Null without `treasury` or `cfo`. */
   bankBalance: z.string().nullable(),
+  /** In the USD accounts, while the company has no rate to add them to `bankBalance`. */
+  unconvertedUsdBalance: z.string().nullable(),
 });
 export type DashboardCard = z.infer<typeof dashboardCardSchema>;

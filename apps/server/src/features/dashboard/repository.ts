@@ -13,10 +13,15 @@ const attendancePercentage = sql<number>`
   coalesce(round(100.0 * checked_in_count / nullif(started_shift_count, 0), 1), 0)::float8
 `;
 
-// A company has no bank accounts to add up: the schema has no treasury tables.
-const bankBalance = sql<string | null>`
-  case when id = any (get_permitted_company_ids('{treasury,cfo}', 'read')) then 0.00 end
-`;
+// With every recorded transaction, as the accounts show their balances.
+const bankBalances = sql<Pick<DashboardCard, 'bankBalance' | 'unconvertedUsdBalance'>>`lateral (
+  select
+    case when companies.id = any ((select get_permitted_company_ids('{treasury,cfo}', 'read'))::uuid[])
+      then coalesce(sum(balance_mxn), 0.00)
+    end as bank_balance,
+    sum(balance) filter (where exchange_rate is null) as unconverted_usd_balance
+  from list_account_balances(companies.id, 'infinity')
+)`;
 
 /** One card for each company where the user has `dashboard`. */
 export function listDashboardCards(
@@ -24,14 +29,17 @@ export function listDashboardCards(
   pageQuery: PageQuery,
 ): Promise<Page<DashboardCard>> {
   const query = context.db
-    .selectFrom(['companies', sql<Figures>`get_dashboard_figures(companies.id)`.as('figures')])
-    .selectAll('figures')
+    .selectFrom([
+      'companies',
+      sql<Figures>`get_dashboard_figures(companies.id)`.as('figures'),
+      bankBalances.as('bankBalances'),
+    ])
+    .selectAll(['figures', 'bankBalances'])
     .select([
       'companyId',
       'name as companyName',
       'searchText',
       attendancePercentage.as('attendancePercentage'),
-      bankBalance.as('bankBalance'),
     ]);
   return fetchPage(query, pageQuery, ['searchText', 'companyId']);
 }
