@@ -30,14 +30,10 @@ it('acceptance check 1: a new company is in the picker, and its dashboard shows 
 
   expect(await screen.findByText('No data yet')).toBeVisible();
   expect(screen.getByText('0%')).toBeVisible();
-  for (const figure of [
-    'Active employees: 0',
-    'Open alerts: 0',
-    'Current payroll: $0.00',
-    'Bank balance: $0.00',
-  ]) {
+  for (const figure of ['Active employees: 0', 'Open alerts: 0', 'Current payroll: $0.00']) {
     expect(screen.getByLabelText(figure)).toBeVisible();
   }
+  expect(screen.getByRole('button', { name: 'Bank balance' })).toHaveTextContent(/\$0\.00/);
 });
 
 it('acceptance check 2: the biometric prompt appears before any data when the app reopens', async () => {

@@ -2,13 +2,14 @@
 import { z } from 'zod';
 import { dateSchema } from '../calendar';
 import { directionSchema, invoiceFilterSchema, invoiceSummarySchema } from '../invoices/schemas';
-import { pageQuerySchema } from '../pagination';
+import { pageQuerySchema, type PageQuery } from '../pagination';
 import { bankAccountSchema } from '../treasury/accountSchemas';
 import { transactionSummarySchema } from '../treasury/transactionSchemas';
 import { agingBucketSchema } from './aging';
 import { dashboardScopeSchema } from './schemas';
 
 const amountBasisSchema = z.enum(['open', 'invoiced']);
+export const amountBases = amountBasisSchema.options;
 export type AmountBasis = z.infer<typeof amountBasisSchema>;
 
 /** Each document is in one. Only `counted` makes up the totals, the aging and the rankings. */
@@ -69,6 +70,7 @@ export const flowQuerySchema = accountQuerySchema.extend({
   flow: flowSchema.optional(),
 });
 export type FlowQuery = z.infer<typeof flowQuerySchema>;
+export type FlowFilter = Omit<FlowQuery, keyof PageQuery>;
 
 export const figureTransactionSchema = transactionSummarySchema
   .pick({ kind: true, date: true, counterpartyName: true, description: true })

@@ -35,6 +35,8 @@ export const rateQuoteSchema = z.object({
 });
 export type RateQuote = z.infer<typeof rateQuoteSchema>;
 
+export const currentRateSchema = z.object({ quote: rateQuoteSchema.nullable() });
+
 /** Whether `usdMxn` differs from `previousUsdMxn` by so much that it may be a typo. */
 export function isUnusualRateChange(previousUsdMxn: string, usdMxn: string): boolean {
   return Decimal.div(usdMxn, previousUsdMxn).minus(1).abs().greaterThan(MAX_USUAL_CHANGE_RATIO);

@@ -4,8 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
-import { AppText } from '../../ui/AppText';
-import { Row } from '../../ui/layout/Row';
+import { AmountRow } from './AmountRow';
 import { ChartSlider } from './chart/ChartSlider';
 import { useDisplayCurrency } from './displayCurrency';
 
@@ -59,17 +58,14 @@ export function BalanceChart<Point extends BalancePoint>({
 
   return (
     <View>
-      <Row
+      <AmountRow
         title={formatWeekdayDate(point.date)}
-        trailing={
-          <AppText variant="strong" tone={point.amount.startsWith('-') ? 'critical' : undefined}>
-            {formatAmount(point.amount)}
-          </AppText>
-        }
+        formattedAmount={formatAmount(point.amount)}
+        amountTone={point.amount.startsWith('-') ? 'critical' : undefined}
         onPress={onSelect && (() => onSelect(point))}
       >
         {renderDetail?.(point)}
-      </Row>
+      </AmountRow>
       <ChartSlider
         dates={points.map(({ date }) => date)}
         values={values}

@@ -15,13 +15,14 @@ export function CompanyProvider({ children }: { children: ReactNode }): ReactNod
   const selectedCompany = companies?.find((company) => company.id === selectedId);
   const selection = useMemo<CompanySelection>(
     () => ({
+      companies: companies ?? [],
       selectedCompany,
       selectCompany(companyId) {
         setSelectedId(companyId);
         void storage.setItem('selectedCompanyId', companyId);
       },
     }),
-    [selectedCompany, storage],
+    [companies, selectedCompany, storage],
   );
 
   const isSelectionLoaded = selectedId !== undefined && !isRestoringCache;

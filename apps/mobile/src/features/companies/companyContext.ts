@@ -6,6 +6,8 @@ import { useRequiredContext } from '../../useRequiredContext';
 import { useSession } from '../auth/session/sessionContext';
 
 export interface CompanySelection {
+  /** Empty until they load. Unlike `useCompanies`, reading them starts no request. */
+  companies: Company[];
   /** Undefined until the user picks one, and again if they lose access to it. */
   selectedCompany: Company | undefined;
   selectCompany(companyId: string): void;

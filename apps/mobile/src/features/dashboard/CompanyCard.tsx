@@ -37,7 +37,7 @@ export function CompanyCard({ card, isSelected, onPress }: CompanyCardProps): Re
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatMoney, formatNumber } = useFormatter();
-  const { companyName, activeHeadcount, openAlertCount, payrollTotal, bankBalance } = card;
+  const { companyName, activeHeadcount, openAlertCount, payrollTotal } = card;
 
   return (
     <TouchableRipple role="radio" aria-checked={isSelected} onPress={onPress}>
@@ -65,9 +65,6 @@ export function CompanyCard({ card, isSelected, onPress }: CompanyCardProps): Re
           />
           {payrollTotal !== null && (
             <SmallFigure label={t('dashboard.payrollTotal')} value={formatMoney(payrollTotal)} />
-          )}
-          {bankBalance !== null && (
-            <SmallFigure label={t('dashboard.bankBalance')} value={formatMoney(bankBalance)} />
           )}
         </View>
       </View>

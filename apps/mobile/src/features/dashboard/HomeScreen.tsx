@@ -4,6 +4,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { EmptyState } from '../../ui/query/EmptyState';
 import { PagedList } from '../../ui/query/PagedList';
 import { useCompanySelection } from '../companies/companyContext';
+import { BankBalanceRow } from './BankBalanceRow';
 import { CompanyCard } from './CompanyCard';
 import { NextStepRow } from './NextStepRow';
 import { useDashboardCards } from './queries';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactNode {
                 isSelected={isSelected}
                 onPress={() => selectCompany(card.companyId)}
               />
+              <BankBalanceRow card={card} />
               {isSelected && <NextStepRow card={card} />}
             </>
           );

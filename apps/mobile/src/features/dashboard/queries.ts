@@ -20,6 +20,8 @@ export function useDashboardCards(): PagedQuery<DashboardCard & { id: string }> 
         'attendance_adjustments',
         'alerts',
         'payroll_periods',
+        'bank_accounts',
+        'exchange_rates',
       ],
     },
     async fetchPage(cursor) {

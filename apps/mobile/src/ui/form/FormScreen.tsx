@@ -19,7 +19,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   /** Disables the submit button, for a user whose level is `read`. */
   isReadOnly?: boolean;
   /** For a write that cannot be undone. It is asked once the values are valid. */
-  getConfirmation?: (values: Output) => Confirmation;
+  getConfirmation?: (values: Output) => Confirmation | undefined;
   /** When it resolves, the screen closes, unless `onSubmit` has navigated elsewhere. */
   onSubmit: (values: Output) => Promise<unknown>;
   children: ReactNode;
@@ -42,7 +42,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
 
   const submitForm = useSubmit(form, async (values) => {
-    if (getConfirmation && !(await requestConfirmation(getConfirmation(values)))) return;
+    const confirmation = getConfirmation?.(values);
+    if (confirmation && !(await requestConfirmation(confirmation))) return;
     await onSubmit(values);
     if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
   });

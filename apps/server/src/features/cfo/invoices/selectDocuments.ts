@@ -29,8 +29,8 @@ export function selectDocuments(context: ScopeContext, basis: AmountBasis): RawB
   const isIntercompany = companies.length > 1 ? sql`counterparty_key = any (${rfcs})` : sql`false`;
   return sql`
     select document.*, case
-      when ${isIntercompany} then 'intercompany'
       when exchange_rate is null then 'missingRate'
+      when ${isIntercompany} then 'intercompany'
       when is_unapplied then 'unappliedCredit'
       else 'counted'
     end as category

@@ -1,8 +1,8 @@
 import {
+  currentRateSchema,
   datedRateSchema,
   newRateSchema,
   rateQuerySchema,
-  rateQuoteSchema,
 } from '@workforce/domain/cfo/rates';
 import { invoiceReadRule } from '@workforce/domain/invoices/schemas';
 import { createPageSchema } from '@workforce/domain/pagination';
@@ -27,8 +27,8 @@ export function registerRateRoutes(api: Api): void {
 
   api.get('/companies/:companyId/exchange-rates/current', {
     config: { access: invoiceReadRule },
-    schema: { params: companyParamsSchema, response: { 200: rateQuoteSchema.nullable() } },
-    handler: ({ context }) => findCurrentQuote(context),
+    schema: { params: companyParamsSchema, response: { 200: currentRateSchema } },
+    handler: async ({ context }) => ({ quote: await findCurrentQuote(context) }),
   });
 
   api.post('/companies/:companyId/exchange-rates', {
