@@ -44,6 +44,7 @@ export const entityEventRules = {
   invoice_events: invoiceReadRule,
   invoice_settlements: invoiceReadRule,
   invoice_relations: invoiceReadRule,
+  expected_invoice_files: invoiceReadRule,
   invoice_imports: { invoices: 'write' },
   bank_accounts: treasuryReadRule,
   bank_transactions: treasuryReadRule,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { mimeTypesByExtension, type UploadTarget } from '@workforce/domain/files/schemas';
+import { mimeTypesByExtension } from '@workforce/domain/files/schemas';
 import PDFDocument from 'pdfkit';
 import type { CompanyContext } from '../../src/database/context';
-import { updateRecordFile } from '../../src/features/files/repository';
+import { replaceScan, type ScanTable } from '../../src/features/files/repository';
 import { saveFile } from '../../src/features/files/service';
 import type { Services } from '../../src/services';
 
@@ -21,11 +21,11 @@ export function renderDemoPdf(title: string, subject: string): Promise<Buffer> {
 
 export async function attachPdf(
   context: SeedContext,
-  record: Pick<UploadTarget, 'entity' | 'id'>,
+  record: { entity: ScanTable; id: string },
   content: Buffer,
 ): Promise<void> {
   const target = { ...record, companyId: context.companyId };
   const file = { ...target, id: randomUUID(), extension: 'pdf' } as const;
   const fileKey = await saveFile(context.services, file, content);
-  await updateRecordFile(context, target, { fileKey, mime: mimeTypesByExtension.pdf });
+  await replaceScan(context, record.entity, record.id, { fileKey, mime: mimeTypesByExtension.pdf });
 }

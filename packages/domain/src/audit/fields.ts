@@ -240,6 +240,7 @@ export const auditedEntities = {
   invoice_events: { nameFields: [], fields: {} },
   invoice_settlements: { nameFields: [], fields: {} },
   invoice_relations: { nameFields: [], fields: {} },
+  expected_invoice_files: { nameFields: [], fields: {} },
   invoice_imports: { nameFields: [], fields: {} },
   bank_accounts: { nameFields: [], fields: {} },
   bank_transactions: { nameFields: [], fields: {} },

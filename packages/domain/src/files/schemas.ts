@@ -14,15 +14,15 @@ export const mimeTypesByExtension: Record<FileExtension, string> = {
   png: 'image/png',
 };
 
-/** The tables whose records hold an uploaded file. */
-export const uploadEntities = ['documents', 'contracts', 'taxFilings'] as const;
+/** The kinds of uploaded file. A record holds at most one of each kind. */
+export const uploadEntities = [
+  'documents',
+  'contracts',
+  'taxFilings',
+  'invoiceXml',
+  'invoicePdf',
+] as const;
 export type UploadEntity = (typeof uploadEntities)[number];
-
-export const acceptedExtensionsByEntity: Record<UploadEntity, FileExtension[]> = {
-  documents: ['pdf', 'jpg', 'png'],
-  contracts: ['pdf', 'jpg', 'png'],
-  taxFilings: ['pdf', 'jpg', 'png'],
-};
 
 /** Identifies the record that a file belongs to. */
 export interface UploadTarget {

@@ -89,6 +89,11 @@ export const en: EntityTranslations = {
     singular: 'a relation between invoices',
     plural: 'relations between invoices',
   },
+  expected_invoice_files: {
+    name: 'Invoice attachments',
+    singular: 'an invoice attachment',
+    plural: 'invoice attachments',
+  },
   invoice_imports: {
     name: 'Invoice imports',
     singular: 'an invoice import',
@@ -209,6 +214,11 @@ export const es: EntityTranslations = {
     name: 'Facturas relacionadas',
     singular: 'una relación entre facturas',
     plural: 'relaciones entre facturas',
+  },
+  expected_invoice_files: {
+    name: 'Adjuntos de facturas',
+    singular: 'un adjunto de factura',
+    plural: 'adjuntos de facturas',
   },
   invoice_imports: {
     name: 'Importaciones de facturas',

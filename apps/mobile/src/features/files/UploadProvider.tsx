@@ -4,7 +4,7 @@ import { isTransientError } from '../../api/client';
 import { invalidateQueries, isAffectedByChange } from '../../api/queryClient';
 import { useDevice } from '../../device/device';
 import type { LocalFile } from '../../device/localFiles';
-import { locationsByEntity, type FileRecord } from './fileRecord';
+import { formatUploadId, locationsByEntity, type FileRecord } from './fileRecord';
 import { useUploadFile } from './queries';
 import { UploadContext, type Upload, type Uploads } from './uploadContext';
 
@@ -13,10 +13,10 @@ export function UploadProvider({ children }: { children: ReactNode }): ReactNode
   const { localFiles } = useDevice();
   const queryClient = useQueryClient();
   const { mutateAsync: sendFile } = useUploadFile();
-  const [uploadsByRecordId, setUploadsByRecordId] = useState<Uploads['uploadsByRecordId']>({});
+  const [uploadsById, setUploadsById] = useState<Uploads['uploadsById']>({});
 
-  function setUpload(recordId: string, upload: Upload | undefined): void {
-    setUploadsByRecordId((uploads) => ({ ...uploads, [recordId]: upload }));
+  function setUpload(record: FileRecord, upload: Upload | undefined): void {
+    setUploadsById((uploads) => ({ ...uploads, [formatUploadId(record)]: upload }));
   }
 
   async function uploadFile(companyId: string, record: FileRecord, file: LocalFile): Promise<void> {
@@ -24,19 +24,19 @@ export function UploadProvider({ children }: { children: ReactNode }): ReactNode
     const upload: Upload = { status: 'uploading', file, replacedKey: record.fileKey, progress: 0 };
 
     function discardUpload(): void {
-      setUpload(record.id, undefined);
+      setUpload(record, undefined);
       localFiles.deleteFile(file.uri);
     }
 
-    setUpload(record.id, upload);
+    setUpload(record, upload);
     try {
       await sendFile({
         target,
         file,
-        onProgress: (progress) => setUpload(record.id, { ...upload, progress }),
+        onProgress: (progress) => setUpload(record, { ...upload, progress }),
       });
     } catch (error) {
-      if (isTransientError(error)) setUpload(record.id, { ...upload, status: 'failed' });
+      if (isTransientError(error)) setUpload(record, { ...upload, status: 'failed' });
       else discardUpload();
       throw error;
     }
@@ -46,5 +46,5 @@ export function UploadProvider({ children }: { children: ReactNode }): ReactNode
     discardUpload();
   }
 
-  return <UploadContext value={{ uploadsByRecordId, uploadFile }}>{children}</UploadContext>;
+  return <UploadContext value={{ uploadsById, uploadFile }}>{children}</UploadContext>;
 }

@@ -6,7 +6,7 @@ import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useFeedback } from '../../ui/feedback/feedbackContext';
 import { useRequiredContext } from '../../useRequiredContext';
 import { useCompany } from '../companies/companyContext';
-import type { FileRecord } from './fileRecord';
+import { formatUploadId, type FileRecord } from './fileRecord';
 
 export interface Upload {
   status: 'uploading' | 'failed';
@@ -18,7 +18,7 @@ export interface Upload {
 }
 
 export interface Uploads {
-  uploadsByRecordId: Record<string, Upload | undefined>;
+  uploadsById: Record<string, Upload | undefined>;
   uploadFile(companyId: string, record: FileRecord, file: LocalFile): Promise<void>;
 }
 
@@ -30,10 +30,10 @@ function useUploads(): Uploads {
 
 /** This phone's unfinished upload. A failed one is obsolete once the record has another file. */
 export function useUpload(record: FileRecord | undefined): Upload | undefined {
-  const { uploadsByRecordId } = useUploads();
+  const { uploadsById } = useUploads();
   if (!record) return undefined;
 
-  const upload = uploadsByRecordId[record.id];
+  const upload = uploadsById[formatUploadId(record)];
   return upload?.status === 'failed' && upload.replacedKey !== record.fileKey ? undefined : upload;
 }
 

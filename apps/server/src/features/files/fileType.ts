@@ -6,7 +6,7 @@ import { splitHeader } from './splitHeader';
 /** The sample size that file-type recommends. */
 const SAMPLE_BYTES = 4100;
 
-interface DetectedFile {
+export interface DetectedFile {
   extension: FileExtension;
   /** From the first byte. */
   content: AsyncIterable<Buffer>;

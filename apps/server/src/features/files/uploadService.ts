@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { BusinessRuleError, ProblemError } from '@workforce/domain/errors';
 import {
-  acceptedExtensionsByEntity,
   mimeTypesByExtension,
   type FileFields,
   type SignedUrl,
@@ -9,10 +8,10 @@ import {
 } from '@workforce/domain/files/schemas';
 import type { Caller, CompanyContext } from '../../database/context';
 import type { Services } from '../../services';
-import { detectFileType } from './fileType';
-import { getRecordFileKey, lockRecordFileKey, updateRecordFile } from './repository';
+import { getRecordFileKey, keyColumnsByEntity } from './repository';
 import { formatFileKey } from './service';
 import { createSignedUrl, verifyUrlSignature } from './signedUrls';
+import { readersByEntity } from './uploadReaders';
 
 interface UploadClaims extends Caller {
   /** The record's `fileKey` when the URL was issued. Empty if it had none. */
@@ -50,23 +49,28 @@ export async function receiveUpload(
     formatUploadPath(target),
     signature,
   );
-  const { extension, content } = await detectFileType(
-    body,
-    acceptedExtensionsByEntity[target.entity],
-  );
-  const fileKey = formatFileKey({ ...target, id: randomUUID(), extension });
+  const { companyId, entity, id } = target;
+  const { extension, content, replaceFileKey } = await readersByEntity[entity](body, id);
+  const { table } = keyColumnsByEntity[entity];
+  const fileKey = formatFileKey({ companyId, entity: table, id: randomUUID(), extension });
   await services.fileStore.writeFile(fileKey, content);
 
   try {
-    const scope = { userId, sessionId, companyId: target.companyId };
-    return await services.transactions.runAsMember(scope, async (context) => {
-      const currentKey = (await lockRecordFileKey(context, target)) ?? '';
-      if (currentKey !== replacedKey) {
-        const detail = `the fileKey of record ${target.id} changed after the upload URL was issued`;
-        throw new BusinessRuleError('STALE_UPLOAD_URL', detail);
-      }
-      return updateRecordFile(context, target, { fileKey, mime: mimeTypesByExtension[extension] });
-    });
+    return await services.transactions.runAsMember(
+      { userId, sessionId, companyId },
+      async (context) => {
+        const previousKey = (await replaceFileKey(context, fileKey)) ?? '';
+        if (previousKey !== replacedKey) {
+          const detail = `the fileKey of record ${id} changed after the upload URL was issued`;
+          throw new BusinessRuleError('STALE_UPLOAD_URL', detail);
+        }
+        return {
+          fileKey,
+          mime: mimeTypesByExtension[extension],
+          uploadedAt: context.now.toISOString(),
+        };
+      },
+    );
   } catch (error) {
     // After any other error, such as a lost connection, the transaction may have committed.
     if (error instanceof ProblemError) await services.fileStore.deleteFile(fileKey);

@@ -1,5 +1,6 @@
 import type { ChecklistItem } from '@workforce/domain/employees/onboarding/schemas';
 import type { EmployeeProfile } from '@workforce/domain/employees/schemas';
+import type { FileFields } from '@workforce/domain/files/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -20,7 +21,7 @@ interface ChecklistRowProps {
   item: ChecklistItem;
 }
 
-function listRecords({ documents, contracts }: ChecklistItem): FileRecord[] {
+function listRecords({ documents, contracts }: ChecklistItem): (FileRecord & FileFields)[] {
   return [
     ...documents.map((document) => ({ ...document, entity: 'documents' as const })),
     ...contracts.map((contract) => ({ ...contract, entity: 'contracts' as const })),
