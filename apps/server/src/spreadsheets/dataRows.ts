@@ -1,5 +1,5 @@
 import type { Cell } from '@workforce/domain/spreadsheets/cells';
-import type { TableRow } from '@workforce/domain/spreadsheets/table';
+import type { ColumnNames, TableRow } from '@workforce/domain/spreadsheets/table';
 import type { Header } from './header';
 import type { SheetRow } from './readSheets';
 
@@ -29,12 +29,20 @@ export function isDataRow(
 export function mapDataRow<Field extends string>(
   row: SheetRow,
   header: Header<Field>,
+  columns: Record<Field, ColumnNames>,
 ): TableRow<Field> {
   const cells: TableRow<Field>['cells'] = {};
+  let hasExtraCells = row.cells.slice(header.row.cells.length).some((cell) => cell !== '');
   for (const [field, [index = 0]] of header.indexesByField) {
-    const cell = row.cells[index] ?? '';
+    let cell = row.cells[index] ?? '';
+    if (columns[field].takesRestOfRow && index === Math.max(...header.knownIndexes)) {
+      cell = row.cells
+        .slice(index)
+        .filter((laterCell) => laterCell !== '')
+        .join(' ');
+      hasExtraCells = false;
+    }
     if (cell !== '') cells[field] = cell;
   }
-  const hasExtraCells = row.cells.slice(header.row.cells.length).some((cell) => cell !== '');
   return { rowNumber: row.rowNumber, cells, hasExtraCells };
 }

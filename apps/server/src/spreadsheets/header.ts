@@ -24,6 +24,11 @@ function getColumnKey(name: string): string {
   );
 }
 
+/** A file that was saved with the wrong encoding has U+FFFD in place of each accented letter. */
+function listColumnKeys(name: string): string[] {
+  return [name, name.replace(/[áéíóúñ]/gi, '\ufffd')].map(getColumnKey);
+}
+
 function findIndexes(cellKeys: string[], nameKeys: string[]): number[] {
   return cellKeys.flatMap((key, index) => (nameKeys.includes(key) ? [index] : []));
 }
@@ -39,7 +44,10 @@ export function findHeader<Field extends string>(
       [field, field.toLowerCase(), es, en, ...aliases],
       ...fallbacks.map((name) => [name]),
     ];
-    return { field: field as Field, keyGroups: nameGroups.map((group) => group.map(getColumnKey)) };
+    return {
+      field: field as Field,
+      keyGroups: nameGroups.map((group) => group.flatMap(listColumnKeys)),
+    };
   });
 
   const candidates = sheet.rows.slice(0, MAX_HEADER_ROW_INDEX).map((row) => {

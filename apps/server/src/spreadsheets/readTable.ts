@@ -1,13 +1,12 @@
-import { ValidationError, type ErrorParameters } from '@workforce/domain/errors';
-import type { ColumnNames, Table } from '@workforce/domain/spreadsheets/table';
+import {
+  createFileError,
+  type ColumnNames,
+  type Table,
+} from '@workforce/domain/spreadsheets/table';
 import { mapInBatches } from './batches';
 import { isDataRow, mapDataRow } from './dataRows';
 import { findHeader, type Header } from './header';
 import { readSheets, type Sheet } from './readSheets';
-
-function createFileError(code: string, detail: string, parameters?: ErrorParameters): Error {
-  return new ValidationError({ file: { code, detail, parameters } });
-}
 
 /** The sheet whose header names the most `columns`. */
 function selectSheet<Field extends string>(
@@ -64,8 +63,9 @@ export async function readTable<Field extends string>(
   const dataRows = sheet.rows.filter((row) => isDataRow(row, header));
   return {
     headerRowNumber: header.row.rowNumber,
+    titleRows: sheet.rows.slice(0, sheet.rows.indexOf(header.row)).map(({ cells }) => cells),
     columnNames: getColumnNames(header),
-    rows: await mapInBatches(dataRows, (row) => mapDataRow(row, header)),
+    rows: await mapInBatches(dataRows, (row) => mapDataRow(row, header, columns)),
     ignoredColumns: header.row.cells
       .filter((cell, index) => cell !== '' && !header.knownIndexes.includes(index))
       .map(String),

@@ -1,7 +1,10 @@
 import { Decimal, serializeMoney } from '../money';
 import type { Cell, CellResult } from './cells';
 
-const CURRENCY_PATTERN = /^(mx\$|\$|mxn)|(\$|mxn|m\.? ?n\.?|pesos)$/gi;
+/** The capture group is a minus sign before the symbol, as in `-$450.50`. */
+const CURRENCY_PATTERN = /^(-?) ?(?:mx\$|\$|mxn) ?|(?:\$|mxn|m\.? ?n\.?|pesos)$/gi;
+/** The accounting notations `(450.50)` and `450.50-`, and the minus sign U+2212. */
+const NEGATIVE_PATTERN = /^\$? ?\((.+)\)$|^(.+)-$|^−(.+)$/;
 const MAX_NUMBER_LENGTH = 40;
 /** The precision of a spreadsheet. Further digits are binary floating-point noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -12,7 +15,7 @@ const DECIMAL_COMMA_PATTERN = /^-?(\d+|[1-9]\d{0,2}([. ]\d{3})+)(,\d+)?(e[+-]?\d
 const AMBIGUOUS_PATTERN = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
 
 function removeCurrency(cell: Cell): string {
-  return String(cell).replace(CURRENCY_PATTERN, '').trim();
+  return String(cell).replace(NEGATIVE_PATTERN, '-$1$2$3').replace(CURRENCY_PATTERN, '$1').trim();
 }
 
 /** Whether a cell such as `380,50` shows that its file writes decimals after a comma. */

@@ -1,4 +1,9 @@
-import type { ErrorDescription, FieldErrors } from '../errors';
+import {
+  ValidationError,
+  type ErrorDescription,
+  type ErrorParameters,
+  type FieldErrors,
+} from '../errors';
 import type { Language } from '../language';
 import type { Cell } from './cells';
 
@@ -10,6 +15,11 @@ export interface Labels extends Record<Language, string> {
 export interface ColumnNames extends Labels {
   /** Vague names, such as `No.`. The first that is present counts, if no other name is. */
   fallbacks?: string[];
+  /**
+   * Free text that may hold unquoted separators. If no other known column follows, its cell is
+   * joined with all the cells after it.
+   */
+  takesRestOfRow?: boolean;
 }
 
 export interface TableRow<Field extends string> {
@@ -23,6 +33,8 @@ export interface TableRow<Field extends string> {
 
 export interface Table<Field extends string> {
   headerRowNumber: number;
+  /** The rows above the header. */
+  titleRows: Cell[][];
   /** The file's own name for each column that it has. */
   columnNames: Partial<Record<Field, string>>;
   rows: TableRow<Field>[];
@@ -45,4 +57,9 @@ export function listFieldIssues<Field extends string>(
     rowNumber,
     field: field as Field,
   }));
+}
+
+/** An error of the whole file. */
+export function createFileError(code: string, detail: string, parameters?: ErrorParameters): Error {
+  return new ValidationError({ file: { code, detail, parameters } });
 }

@@ -111,13 +111,23 @@ export const en: EntityTranslations = {
     singular: 'an invoice to a disbursement',
     plural: 'invoices to a disbursement',
   },
+  statement_imports: {
+    name: 'Bank statements',
+    singular: 'a bank statement',
+    plural: 'bank statements',
+  },
   statement_lines: {
     name: 'Statement lines',
     singular: 'a statement line',
     plural: 'statement lines',
   },
-  listed_taxpayers: {
+  taxpayer_lists: {
     name: '69-B list',
+    singular: 'the 69-B list',
+    plural: '69-B lists',
+  },
+  listed_taxpayers: {
+    name: '69-B taxpayers',
     singular: 'a taxpayer of the 69-B list',
     plural: 'taxpayers of the 69-B list',
   },
@@ -241,13 +251,23 @@ export const es: EntityTranslations = {
     singular: 'una factura a un pago',
     plural: 'facturas a un pago',
   },
+  statement_imports: {
+    name: 'Estados de cuenta',
+    singular: 'un estado de cuenta',
+    plural: 'estados de cuenta',
+  },
   statement_lines: {
     name: 'Líneas de estado de cuenta',
     singular: 'una línea de estado de cuenta',
     plural: 'líneas de estado de cuenta',
   },
-  listed_taxpayers: {
+  taxpayer_lists: {
     name: 'Lista 69-B',
+    singular: 'la lista 69-B',
+    plural: 'listas 69-B',
+  },
+  listed_taxpayers: {
+    name: 'Contribuyentes 69-B',
     singular: 'un contribuyente de la lista 69-B',
     plural: 'contribuyentes de la lista 69-B',
   },

@@ -1,0 +1,71 @@
+import type { Suggestion } from '../matchSchemas';
+import { createCounterpartyIndex, type CounterpartyIndex } from './counterpartyIndex';
+import { getDayNumber } from './dates';
+import { createDisbursementRules } from './disbursementRules';
+import { createFeeRule } from './feeRule';
+import { createInvoiceRules } from './invoiceRules';
+import { listNumbers } from './lineText';
+import { suggestTransactions } from './transactionMatches';
+import { createAccountNumberRule, createOppositeLineRule } from './transferRules';
+import type { AnalyzedLine, MatchingInput, MatchingRule } from './types';
+
+function analyzeLines(
+  { lines, accounts }: MatchingInput,
+  counterparties: CounterpartyIndex,
+): AnalyzedLine[] {
+  const currenciesByAccountId = new Map(accounts.map(({ id, currency }) => [id, currency]));
+  return lines.map((line) => {
+    const text = `${line.description} ${line.details ?? ''}`;
+    return {
+      ...line,
+      currency: currenciesByAccountId.get(line.bankAccountId),
+      dayNumber: getDayNumber(line.date),
+      counterpartyKeys: counterparties.findKeys(text),
+      numbers: listNumbers(text),
+    };
+  });
+}
+
+/**
+ * The best suggestion for each line that has one, by line id. Each rule runs over all the lines
+ * before the next, weaker one, so a target goes to the line that fits it best, and to no other.
+ */
+export function suggestMatches(input: MatchingInput): Map<string, Suggestion> {
+  const { accounts, transactions, disbursements, invoices } = input;
+  const counterparties = createCounterpartyIndex(invoices, [
+    ...transactions.flatMap(({ counterpartyName }) => counterpartyName ?? []),
+    ...disbursements.map(({ payee }) => payee),
+  ]);
+  const lines = analyzeLines(input, counterparties);
+  const { suggestions, unpairedTransactions } = suggestTransactions(
+    lines,
+    transactions,
+    counterparties,
+  );
+
+  function applyRule(rule: MatchingRule): void {
+    for (const line of lines) {
+      const suggestion = !suggestions.has(line.id) && rule(line);
+      if (suggestion) suggestions.set(line.id, suggestion);
+    }
+  }
+
+  function mayBeTransfer({ id }: AnalyzedLine): boolean {
+    return (suggestions.get(id)?.match.kind ?? 'transfer') === 'transfer';
+  }
+
+  const disbursementRules = createDisbursementRules(disbursements, counterparties);
+  const invoiceRules = createInvoiceRules(invoices);
+  applyRule(createAccountNumberRule(accounts));
+  applyRule(disbursementRules.byPayee);
+  applyRule(disbursementRules.byAmount);
+  applyRule(invoiceRules.byFolio);
+  applyRule(invoiceRules.byFolioSum);
+  applyRule(invoiceRules.byCounterparty);
+  applyRule(invoiceRules.byCounterpartySum);
+  applyRule(createFeeRule(unpairedTransactions));
+  applyRule(invoiceRules.byFolioInPart);
+  applyRule(createOppositeLineRule(accounts, lines.filter(mayBeTransfer)));
+  applyRule(invoiceRules.byAmount);
+  return suggestions;
+}
