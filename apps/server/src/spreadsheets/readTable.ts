@@ -12,6 +12,7 @@ import { readSheets, type Sheet } from './readSheets';
 function selectSheet<Field extends string>(
   sheets: Sheet[],
   columns: Record<Field, ColumnNames>,
+  missingHeaderCode: string,
 ): { sheet: Sheet; header: Header<Field> } {
   const candidates = sheets.flatMap((sheet) => {
     const header = findHeader(sheet, columns);
@@ -19,7 +20,7 @@ function selectSheet<Field extends string>(
   });
   if (sheets.length > 0 && candidates.length === 0) {
     const detail = `has no header row with two or more of the columns ${Object.keys(columns).join(', ')}`;
-    throw createFileError('HEADER_NOT_FOUND', detail);
+    throw createFileError(missingHeaderCode, detail);
   }
 
   const tables = candidates
@@ -57,9 +58,10 @@ function getColumnNames<Field extends string>(header: Header<Field>): Table<Fiel
 export async function readTable<Field extends string>(
   bytes: Buffer,
   columns: Record<Field, ColumnNames>,
+  missingHeaderCode = 'HEADER_NOT_FOUND',
 ): Promise<Table<Field>> {
   const sheets = await readSheets(bytes);
-  const { sheet, header } = selectSheet(sheets, columns);
+  const { sheet, header } = selectSheet(sheets, columns, missingHeaderCode);
   const dataRows = sheet.rows.filter((row) => isDataRow(row, header));
   return {
     headerRowNumber: header.row.rowNumber,

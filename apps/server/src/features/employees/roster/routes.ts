@@ -4,15 +4,11 @@ import {
   rosterImportSchema,
 } from '@workforce/domain/employees/roster/schemas';
 import { spreadsheetMimeTypes } from '@workforce/domain/spreadsheets/schemas';
-import { z } from 'zod';
 import { companyParamsSchema, type Api } from '../../../http/api';
 import { readUploadedFile } from '../../../http/requestBodies';
+import { uploadSchema } from '../../../http/uploadSchema';
 import { exportRoster } from './exportService';
 import { importRoster } from './importService';
-
-const uploadSchema = z.object({
-  file: z.instanceof(Buffer, { error: 'must be a multipart file' }).meta({ format: 'binary' }),
-});
 
 export function registerRosterRoutes(api: Api): void {
   api.post('/companies/:companyId/employee-imports', {

@@ -12,6 +12,10 @@ export function getDayNumber(date: LocalDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
+export function areNearDates(date: LocalDate, otherDate: LocalDate): boolean {
+  return Math.abs(getDayNumber(date) - getDayNumber(otherDate)) <= NEAR_DAY_COUNT;
+}
+
 /** 0, −1, 1, −2, 2 and so on, up to `dayCount`. */
 export function listDayOffsets(dayCount: number): number[] {
   return [0, ...Array.from({ length: dayCount }, (_, index) => [-index - 1, index + 1]).flat()];

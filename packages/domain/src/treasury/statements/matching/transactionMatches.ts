@@ -1,6 +1,6 @@
 import type { Suggestion } from '../matchSchemas';
 import { namesOtherCounterparty, type CounterpartyIndex } from './counterpartyIndex';
-import { getDayNumber, listDayOffsets, MAX_DAY_COUNT, NEAR_DAY_COUNT } from './dates';
+import { areNearDates, getDayNumber, listDayOffsets, MAX_DAY_COUNT, NEAR_DAY_COUNT } from './dates';
 import { createTargetIndex } from './targetIndex';
 import type { AnalyzedLine, UnmatchedTransaction } from './types';
 
@@ -88,7 +88,7 @@ export function suggestTransactions(
     { date, counterpartyName }: UnmatchedTransaction,
   ): boolean {
     const key = counterparties.getKey(counterpartyName ?? '');
-    if (Math.abs(line.dayNumber - getDayNumber(date)) > NEAR_DAY_COUNT) return false;
+    if (!areNearDates(line.date, date)) return false;
     if (line.counterpartyKeys.includes(key)) return true;
     if (counterpartyName && namesOtherCounterparty(line, key)) return false;
     return !NEAR_OFFSETS.some((dayOffset) => unpairedDayKeys.has(getDayKey(line, dayOffset)));

@@ -35,9 +35,9 @@ export interface PayableInvoice extends Pick<
 /** One company's pending lines, and everything that they may match. */
 export interface MatchingInput {
   accounts: OwnAccount[];
-  /** The oldest first. */
+  /** The oldest of each account first. */
   lines: PendingLine[];
-  /** The oldest first. */
+  /** The oldest of each account first. */
   transactions: UnmatchedTransaction[];
   disbursements: ApprovedDisbursement[];
   /** The earliest due first. */
