@@ -1,4 +1,12 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../ui/layout/Row';
+import { Section } from '../../../ui/layout/Section';
+import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
+import { UsdViewRateContext } from '../displayCurrency';
+import { ForecastSummary } from './ForecastSummary';
+import { useForecast } from './queries';
 
 interface ForecastCardProps {
   /** Without it, all companies where the user has `cfo`. */
@@ -6,7 +14,17 @@ interface ForecastCardProps {
   formatAmount: (mxnAmount: string) => string;
 }
 
-/** A `Section` with its own title and query. */
-export function ForecastCard(_props: ForecastCardProps): ReactNode {
-  return null;
+export function ForecastCard({ companyId, formatAmount }: ForecastCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const usdMxn = use(UsdViewRateContext);
+  const query = useForecast(companyId);
+  const hasBalance = getVisibleData(query)?.missingInputs.includes('bankAccount') === false;
+
+  return (
+    <Section title={t('forecast.question')}>
+      <QueryView query={query}>{(forecast) => <ForecastSummary forecast={forecast} formatAmount={formatAmount} />}</QueryView>
+      {hasBalance && <Row title={t('forecast.open')} onPress={() => navigation.navigate('Forecast', { companyId, usdMxn })} />}
+    </Section>
+  );
 }

@@ -1,0 +1,41 @@
+import type { Forecast } from '@workforce/domain/cfo/forecast/schemas';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { Row } from '../../../ui/layout/Row';
+import { ScrollContent } from '../../../ui/layout/ScrollContent';
+import { Section } from '../../../ui/layout/Section';
+import { Sheet } from '../../../ui/layout/Sheet';
+
+const topics = ['invoices', 'disbursements', 'payroll', 'taxes', 'excluded'] as const;
+
+export function AssumptionsRow({ forecast }: { forecast: Forecast }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('forecast.assumptions.title');
+
+  return (
+    <>
+      <Row title={title} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <ScrollContent>
+            <Section>
+              {topics.map((topic) => (
+                <Row key={topic} title={t(`forecast.assumptions.${topic}.title`)} subtitle={t(`forecast.assumptions.${topic}.text`)} />
+              ))}
+            </Section>
+            {forecast.payrollAssumptions.map((assumptions) => (
+              <Section key={assumptions.companyId} title={assumptions.companyName}>
+                <Row title={t('forecast.assumptions.repeatedPayroll')} value={formatDateRange(assumptions.start, assumptions.end)} />
+                <Row title={t('taxCalendar.kinds.workRiskPremium.name')} value={`${assumptions.workRiskPercent}%`} />
+                <Row title={t('taxCalendar.kinds.isn.name')} value={`${assumptions.isnPercent}%`} />
+              </Section>
+            ))}
+          </ScrollContent>
+        </Sheet>
+      )}
+    </>
+  );
+}

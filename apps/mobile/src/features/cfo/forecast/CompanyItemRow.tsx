@@ -1,0 +1,81 @@
+import { satisfiesAccessRule, type AccessRule } from '@workforce/domain/access';
+import type { CompanyItem } from '@workforce/domain/cfo/forecast/schemas';
+import { treasuryReadRule } from '@workforce/domain/treasury/accountSchemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useCompanies } from '../../companies/queries';
+import { useOpenInCompany } from '../../companies/useOpenInCompany';
+import { useObligationDescriber } from '../../compliance/calendar/useObligationDescriber';
+import { useDisplayCurrency } from '../displayCurrency';
+import { AmountRow } from './AmountRow';
+
+const accessRulesByKind: Record<CompanyItem['kind'], AccessRule> = {
+  disbursement: treasuryReadRule,
+  payroll: { payroll: 'read' },
+  obligation: { invoices: 'read' },
+};
+
+interface ItemDescription {
+  title: string;
+  subject: string;
+  note?: string;
+  openRecord: () => void;
+}
+
+function useItemDescription(item: CompanyItem): ItemDescription {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const describeObligation = useObligationDescriber();
+  const openInCompany = useOpenInCompany();
+  const { companyId } = item;
+
+  switch (item.kind) {
+    case 'disbursement':
+      return {
+        title: item.payee,
+        subject: t('forecast.items.disbursement'),
+        openRecord: () => openInCompany(companyId, 'Disbursement', { disbursementId: item.disbursementId }),
+      };
+    case 'payroll':
+      return {
+        title: t('forecast.items.payroll'),
+        subject: formatDateRange(item.start, item.end),
+        note: item.isRepeated ? t('forecast.items.estimate') : undefined,
+        openRecord: () => openInCompany(companyId, 'PayrollPeriod', { periodId: item.periodId }),
+      };
+    case 'obligation': {
+      const { kind, periodStart, status } = item.obligation;
+      const { name, period } = describeObligation(item.obligation);
+      return {
+        title: kind === 'federalTaxes' ? t('forecast.items.withheldIsr') : name,
+        subject: period,
+        note: t(status === 'overdue' ? 'forecast.items.notFiled' : 'forecast.items.estimate'),
+        openRecord: () => openInCompany(companyId, 'Obligation', { kind, periodStart }),
+      };
+    }
+  }
+}
+
+interface CompanyItemRowProps {
+  item: CompanyItem;
+  showsCompany: boolean;
+}
+
+export function CompanyItemRow({ item, showsCompany }: CompanyItemRowProps): ReactNode {
+  const { formatDay } = useFormatter();
+  const { formatAmount } = useDisplayCurrency();
+  const { title, subject, note, openRecord } = useItemDescription(item);
+  const company = useCompanies().data?.find(({ id }) => id === item.companyId);
+  const canOpen = company && satisfiesAccessRule(company, accessRulesByKind[item.kind]);
+
+  return (
+    <AmountRow
+      title={title}
+      subtitle={showsCompany ? `${subject} · ${item.companyName}` : subject}
+      detail={[formatDay(item.date), note].filter(Boolean).join(' · ')}
+      amountText={formatAmount(item.amount)}
+      onPress={canOpen ? openRecord : undefined}
+    />
+  );
+}
