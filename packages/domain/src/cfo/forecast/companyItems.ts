@@ -8,7 +8,7 @@ import { estimateObligation, payrollObligationKinds } from './payrollTaxes';
 import type { CompanyItem, InvoiceItem } from './schemas';
 
 /** What is open and unreserved of the invoices with one due date. */
-export interface InvoiceTotal {
+export interface DueDateTotal {
   direction: InvoiceDirection;
   dueDate: LocalDate;
   isIntercompany: boolean;
@@ -30,7 +30,7 @@ export interface CompanyInput {
   companyName: string;
   hasBankAccount: boolean;
   balance: string;
-  invoiceTotals: InvoiceTotal[];
+  invoiceTotals: DueDateTotal[];
   disbursements: ApprovedDisbursement[];
   unconvertedCount: number;
   periods: PeriodTotals[];
@@ -40,7 +40,7 @@ export interface CompanyInput {
 type CompanyOutflow = Pick<CompanyItem, 'id' | 'companyId' | 'companyName' | 'date' | 'amount'>;
 
 /** An overdue supplier invoice counts today, and an overdue customer invoice not at all. */
-export function listInvoiceItems(invoiceTotals: InvoiceTotal[], today: LocalDate): InvoiceItem[] {
+export function listInvoiceItems(invoiceTotals: DueDateTotal[], today: LocalDate): InvoiceItem[] {
   return invoiceTotals.flatMap(({ direction, dueDate, amount, invoiceCount }): InvoiceItem[] => {
     const item = { id: `${direction}/${dueDate}`, date: dueDate, amount, invoiceCount };
     if (direction === 'issued') return dueDate < today ? [] : [{ ...item, kind: 'receivables' }];

@@ -69,9 +69,13 @@ function sumOverdueReceivables(inputs: CompanyInput[], today: LocalDate): string
   return serializeMoney(sumValues(overdueTotals.map(({ amount }) => amount)));
 }
 
+export function getForecastRange(today: LocalDate): DateRange {
+  return { start: today, end: addDays(today, WEEK_COUNT * 7 - 1) };
+}
+
 /** The combined balance of the companies of `inputs`, for eight weeks that start today. */
 export function createForecast(inputs: CompanyInput[], today: LocalDate): Forecast {
-  const range = { start: today, end: addDays(today, WEEK_COUNT * 7 - 1) };
+  const range = getForecastRange(today);
   const companies = inputs.map((input) => forecastCompany(input, range));
   const items = companies.flatMap(({ externalItems }) => externalItems);
   const openingBalance = serializeMoney(sumValues(inputs.map(({ balance }) => balance)));

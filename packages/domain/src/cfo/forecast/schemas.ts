@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { dateSchema } from '../../calendar';
 import { obligationSchema } from '../../compliance/calendar/schemas';
+import { directionSchema } from '../../invoices/schemas';
 import { pageQuerySchema } from '../../pagination';
-import { idSchema } from '../../text';
+import { dashboardScopeSchema } from '../schemas';
 
-/** Without `companyId`, all companies where the user has `cfo`. */
-export const forecastQuerySchema = z.object({ companyId: idSchema.optional() });
+export const forecastQuerySchema = dashboardScopeSchema.pick({ companyId: true });
 
 const invoiceItemKindSchema = z.enum(['receivables', 'payables', 'overduePayables']);
 
@@ -94,7 +94,7 @@ export const forecastSchema = z.object({
 export type Forecast = z.infer<typeof forecastSchema>;
 
 export const forecastInvoiceFilterSchema = forecastQuerySchema.extend({
-  direction: z.enum(['issued', 'received']),
+  direction: directionSchema,
   dueFrom: dateSchema.optional(),
   dueThrough: dateSchema,
 });
@@ -102,15 +102,3 @@ export type ForecastInvoiceFilter = z.infer<typeof forecastInvoiceFilterSchema>;
 
 export const forecastInvoiceQuerySchema = forecastInvoiceFilterSchema.extend(pageQuerySchema.shape);
 export type ForecastInvoiceQuery = z.infer<typeof forecastInvoiceQuerySchema>;
-
-export const forecastInvoiceSchema = z.object({
-  id: z.string(),
-  companyId: z.string(),
-  counterpartyName: z.string(),
-  folio: z.string().nullable(),
-  uuid: z.string().nullable(),
-  dueDate: z.string(),
-  /** What is open and in no approved disbursement. Null without an exchange rate. */
-  amount: z.string().nullable(),
-});
-export type ForecastInvoice = z.infer<typeof forecastInvoiceSchema>;

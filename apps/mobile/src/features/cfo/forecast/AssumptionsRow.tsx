@@ -23,13 +23,23 @@ export function AssumptionsRow({ forecast }: { forecast: Forecast }): ReactNode 
           <ScrollContent>
             <Section>
               {topics.map((topic) => (
-                <Row key={topic} title={t(`forecast.assumptions.${topic}.title`)} subtitle={t(`forecast.assumptions.${topic}.text`)} />
+                <Row
+                  key={topic}
+                  title={t(`forecast.assumptions.${topic}.title`)}
+                  subtitle={t(`forecast.assumptions.${topic}.text`)}
+                />
               ))}
             </Section>
             {forecast.payrollAssumptions.map((assumptions) => (
               <Section key={assumptions.companyId} title={assumptions.companyName}>
-                <Row title={t('forecast.assumptions.repeatedPayroll')} value={formatDateRange(assumptions.start, assumptions.end)} />
-                <Row title={t('taxCalendar.kinds.workRiskPremium.name')} value={`${assumptions.workRiskPercent}%`} />
+                <Row
+                  title={t('forecast.assumptions.repeatedPayroll')}
+                  value={formatDateRange(assumptions.start, assumptions.end)}
+                />
+                <Row
+                  title={t('taxCalendar.kinds.workRiskPremium.name')}
+                  value={`${assumptions.workRiskPercent}%`}
+                />
                 <Row title={t('taxCalendar.kinds.isn.name')} value={`${assumptions.isnPercent}%`} />
               </Section>
             ))}

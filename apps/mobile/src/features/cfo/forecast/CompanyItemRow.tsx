@@ -3,12 +3,14 @@ import type { CompanyItem } from '@workforce/domain/cfo/forecast/schemas';
 import { treasuryReadRule } from '@workforce/domain/treasury/accountSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { useCompanies } from '../../companies/queries';
+import { AppText } from '../../../ui/AppText';
+import { useCompanySelection } from '../../companies/companyContext';
 import { useOpenInCompany } from '../../companies/useOpenInCompany';
 import { useObligationDescriber } from '../../compliance/calendar/useObligationDescriber';
+import { AmountRow } from '../AmountRow';
 import { useDisplayCurrency } from '../displayCurrency';
-import { AmountRow } from './AmountRow';
 
 const accessRulesByKind: Record<CompanyItem['kind'], AccessRule> = {
   disbursement: treasuryReadRule,
@@ -35,7 +37,8 @@ function useItemDescription(item: CompanyItem): ItemDescription {
       return {
         title: item.payee,
         subject: t('forecast.items.disbursement'),
-        openRecord: () => openInCompany(companyId, 'Disbursement', { disbursementId: item.disbursementId }),
+        openRecord: () =>
+          openInCompany(companyId, 'Disbursement', { disbursementId: item.disbursementId }),
       };
     case 'payroll':
       return {
@@ -63,19 +66,26 @@ interface CompanyItemRowProps {
 }
 
 export function CompanyItemRow({ item, showsCompany }: CompanyItemRowProps): ReactNode {
-  const { formatDay } = useFormatter();
+  const { formatWeekdayDate } = useFormatter();
   const { formatAmount } = useDisplayCurrency();
   const { title, subject, note, openRecord } = useItemDescription(item);
-  const company = useCompanies().data?.find(({ id }) => id === item.companyId);
+  const company = useCompanySelection().companies.find(({ id }) => id === item.companyId);
   const canOpen = company && satisfiesAccessRule(company, accessRulesByKind[item.kind]);
 
   return (
     <AmountRow
       title={title}
-      subtitle={showsCompany ? `${subject} · ${item.companyName}` : subject}
-      detail={[formatDay(item.date), note].filter(Boolean).join(' · ')}
-      amountText={formatAmount(item.amount)}
+      formattedAmount={formatAmount(item.amount)}
       onPress={canOpen ? openRecord : undefined}
-    />
+    >
+      <View>
+        <AppText variant="secondary">
+          {[formatWeekdayDate(item.date), note].filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText variant="caption">
+          {showsCompany ? `${subject} · ${item.companyName}` : subject}
+        </AppText>
+      </View>
+    </AmountRow>
   );
 }

@@ -17,14 +17,21 @@ interface ForecastCardProps {
 export function ForecastCard({ companyId, formatAmount }: ForecastCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const usdMxn = use(UsdViewRateContext);
+  const usdViewRate = use(UsdViewRateContext);
   const query = useForecast(companyId);
   const hasBalance = getVisibleData(query)?.missingInputs.includes('bankAccount') === false;
 
   return (
     <Section title={t('forecast.question')}>
-      <QueryView query={query}>{(forecast) => <ForecastSummary forecast={forecast} formatAmount={formatAmount} />}</QueryView>
-      {hasBalance && <Row title={t('forecast.open')} onPress={() => navigation.navigate('Forecast', { companyId, usdMxn })} />}
+      <QueryView query={query}>
+        {(forecast) => <ForecastSummary forecast={forecast} formatAmount={formatAmount} />}
+      </QueryView>
+      {hasBalance && (
+        <Row
+          title={t('forecast.open')}
+          onPress={() => navigation.navigate('Forecast', { companyId, usdViewRate })}
+        />
+      )}
     </Section>
   );
 }

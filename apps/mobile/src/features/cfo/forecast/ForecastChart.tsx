@@ -26,14 +26,19 @@ export function ForecastChart({ forecast }: { forecast: Forecast }): ReactNode {
         formatAmount={formatAmount}
         initialDate={(firstNegativeBalance ?? lowestBalance).date}
         renderDetail={({ date }) => (
-          <AppText variant="secondary">{t(paydays.includes(date) ? 'forecast.afterPayroll' : 'forecast.projectedBalance')}</AppText>
+          <AppText variant="secondary">
+            {t(paydays.includes(date) ? 'forecast.afterPayroll' : 'forecast.projectedBalance')}
+          </AppText>
         )}
       />
       <View aria-hidden style={styles.markers}>
         {balances.map(
           ({ date }, index) =>
             paydays.includes(date) && (
-              <View key={date} style={[styles.marker, { left: `${(100 * index) / (balances.length - 1)}%` }]}>
+              <View
+                key={date}
+                style={[styles.marker, { left: `${(100 * index) / (balances.length - 1)}%` }]}
+              >
                 {marker}
               </View>
             ),
@@ -48,7 +53,18 @@ export function ForecastChart({ forecast }: { forecast: Forecast }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  markers: { height: MARKER_SIZE, marginTop: -spacing.md, marginLeft: Y_LABEL_WIDTH, marginRight: spacing.lg },
+  markers: {
+    height: MARKER_SIZE,
+    marginTop: -spacing.md,
+    marginLeft: Y_LABEL_WIDTH,
+    marginRight: spacing.lg,
+  },
   marker: { position: 'absolute', marginLeft: -MARKER_SIZE / 2 },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -1,41 +1,45 @@
-import type { Forecast } from '@workforce/domain/cfo/forecast/schemas';
+import type { Forecast, ForecastWeek } from '@workforce/domain/cfo/forecast/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { AppText } from '../../../ui/AppText';
-import { Row } from '../../../ui/layout/Row';
-import { Screen } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/layout/Section';
 import { PagedList } from '../../../ui/query/PagedList';
 import { getVisibleData } from '../../../ui/query/QueryView';
-import { UsdViewRateContext, useDisplayCurrency } from '../displayCurrency';
+import { AmountRow } from '../AmountRow';
+import { useDisplayCurrency } from '../displayCurrency';
+import { FigureScreen } from '../lists/FigureScreen';
 import { AssumptionsRow } from './AssumptionsRow';
 import { CompanyItemRow } from './CompanyItemRow';
 import { ForecastChart } from './ForecastChart';
 import { ForecastSummary } from './ForecastSummary';
 import { InvoiceItemRow } from './InvoiceItemRow';
 import { useForecast, useForecastRows, type ForecastRow } from './queries';
-import { useScopeName } from './useScopeName';
+import { useOpenForecastInvoices } from './useOpenForecastInvoices';
 
-function BalanceRow({ title, amount }: { title: string; amount: string }): ReactNode {
+function ClosingBalanceRow({ week }: { week: ForecastWeek }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
   const { formatAmount } = useDisplayCurrency();
   return (
-    <Row
-      title={title}
-      trailing={
-        <View><AppText variant="strong" tone={amount.startsWith('-') ? 'critical' : undefined}>
-          {formatAmount(amount)}
-        </AppText></View>
-      }
+    <AmountRow
+      title={t('forecast.closingBalance', { date: formatDay(week.end) })}
+      formattedAmount={formatAmount(week.closingBalance)}
+      amountTone={week.closingBalance.startsWith('-') ? 'critical' : 'info'}
     />
   );
 }
 
-function ForecastHeader({ forecast }: { forecast: Forecast }): ReactNode {
+interface ForecastHeaderProps {
+  forecast: Forecast;
+  companyId: string | undefined;
+}
+
+function ForecastHeader({ forecast, companyId }: ForecastHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useDisplayCurrency();
+  const openInvoices = useOpenForecastInvoices(companyId);
   return (
     <>
       <Section>
@@ -43,12 +47,18 @@ function ForecastHeader({ forecast }: { forecast: Forecast }): ReactNode {
         <ForecastChart forecast={forecast} />
       </Section>
       <Section footnote={t('forecast.overdueRule')}>
-        <BalanceRow title={t('forecast.openingBalance')} amount={forecast.openingBalance} />
-        <Row
-          title={t('forecast.overdueReceivables')}
-          subtitle={t('forecast.notCounted')}
-          value={formatAmount(forecast.overdueReceivables)}
+        <AmountRow
+          title={t('forecast.openingBalance')}
+          formattedAmount={formatAmount(forecast.openingBalance)}
         />
+        <AmountRow
+          title={t('forecast.items.overdueReceivables')}
+          formattedAmount={formatAmount(forecast.overdueReceivables)}
+          amountTone="neutral"
+          onPress={() => openInvoices('overdueReceivables', forecast)}
+        >
+          <AppText variant="secondary">{t('forecast.notCounted')}</AppText>
+        </AmountRow>
         <AssumptionsRow forecast={forecast} />
       </Section>
     </>
@@ -56,28 +66,26 @@ function ForecastHeader({ forecast }: { forecast: Forecast }): ReactNode {
 }
 
 export function ForecastScreen({ route }: ScreenProps<'Forecast'>): ReactNode {
-  const { companyId, usdMxn } = route.params;
+  const { companyId, usdViewRate } = route.params;
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const forecast = getVisibleData(useForecast(companyId));
 
   function renderRow({ week, item }: ForecastRow): ReactNode {
-    if (!item) return <BalanceRow title={t('forecast.closingBalance')} amount={week.closingBalance} />;
+    if (!item) return <ClosingBalanceRow week={week} />;
     if ('companyId' in item) return <CompanyItemRow item={item} showsCompany={!companyId} />;
-    return <InvoiceItemRow item={item} week={week} view={route.params} />;
+    return <InvoiceItemRow item={item} week={week} companyId={companyId} />;
   }
 
   return (
-    <UsdViewRateContext value={usdMxn}>
-      <Screen title={t('forecast.question')} subtitle={useScopeName(companyId)}>
-        <PagedList
-          query={useForecastRows(companyId)}
-          header={forecast && <ForecastHeader forecast={forecast} />}
-          getGroup={({ week }) => ({ key: week.start, title: formatDateRange(week.start, week.end) })}
-          renderRow={renderRow}
-          emptyState={null}
-        />
-      </Screen>
-    </UsdViewRateContext>
+    <FigureScreen title={t('forecast.question')} scope={{ companyId }} usdViewRate={usdViewRate}>
+      <PagedList
+        query={useForecastRows(companyId)}
+        header={forecast && <ForecastHeader forecast={forecast} companyId={companyId} />}
+        getGroup={({ week }) => ({ key: week.start, title: formatDateRange(week.start, week.end) })}
+        renderRow={renderRow}
+        emptyState={null}
+      />
+    </FigureScreen>
   );
 }

@@ -15,11 +15,23 @@ interface ForecastSummaryProps {
   formatAmount: (mxnAmount: string) => string;
 }
 
-function useResultDescription({ forecast, formatAmount }: ForecastSummaryProps): StatusStyle & { title: string; detail: string } {
+function useResultDescription({
+  forecast,
+  formatAmount,
+}: ForecastSummaryProps): StatusStyle & { title: string; detail: string } {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const { missingInputs, firstNegativeBalance, lowestBalance, companyShortfalls, unconvertedCount } = forecast;
-  const lowest = t('forecast.lowest', { amount: formatAmount(lowestBalance.amount), date: formatDay(lowestBalance.date) });
+  const {
+    missingInputs,
+    firstNegativeBalance,
+    lowestBalance,
+    companyShortfalls,
+    unconvertedCount,
+  } = forecast;
+  const lowest = t('forecast.lowest', {
+    amount: formatAmount(lowestBalance.amount),
+    date: formatDay(lowestBalance.date),
+  });
 
   if (missingInputs.length > 0) {
     const detail = missingInputs.map((name) => t(`forecast.missing.${name}`)).join(' ');
@@ -40,7 +52,12 @@ function useResultDescription({ forecast, formatAmount }: ForecastSummaryProps):
   const qualified = { tone: 'warning', icon: 'alert-outline', detail: lowest } as const;
   if (unconvertedCount > 0) return { ...qualified, title: t('forecast.incomplete') };
   if (companyShortfalls.length > 0) return { ...qualified, title: t('forecast.yesAsGroup') };
-  return { tone: 'success', icon: 'check-circle-outline', title: t('forecast.yes', { date }), detail: lowest };
+  return {
+    tone: 'success',
+    icon: 'check-circle-outline',
+    title: t('forecast.yes', { date }),
+    detail: lowest,
+  };
 }
 
 /** Whether the balance stays at zero or more, and what qualifies that result. */
@@ -65,11 +82,18 @@ export function ForecastSummary(props: ForecastSummaryProps): ReactNode {
         <Notice
           key={companyId}
           tone="warning"
-          message={t('forecast.companyShortfall', { companyName, date: formatDay(date), amount: formatAmount(negateAmount(amount)) })}
+          message={t('forecast.companyShortfall', {
+            companyName,
+            date: formatDay(date),
+            amount: formatAmount(negateAmount(amount)),
+          })}
         />
       ))}
       {forecast.unconvertedCount > 0 && (
-        <Notice tone="warning" message={t('forecast.unconverted', { count: forecast.unconvertedCount })} />
+        <Notice
+          tone="warning"
+          message={t('forecast.unconverted', { count: forecast.unconvertedCount })}
+        />
       )}
     </View>
   );

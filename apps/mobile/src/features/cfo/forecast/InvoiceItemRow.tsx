@@ -1,41 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
-import { addDays } from '@workforce/domain/calendar';
 import type { ForecastWeek, InvoiceItem } from '@workforce/domain/cfo/forecast/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../i18n/useFormatter';
-import type { ScreenParams } from '../../../navigation/screenParams';
+import { AppText } from '../../../ui/AppText';
+import { AmountRow } from '../AmountRow';
 import { useDisplayCurrency } from '../displayCurrency';
-import { AmountRow } from './AmountRow';
+import { useOpenForecastInvoices } from './useOpenForecastInvoices';
 
 interface InvoiceItemRowProps {
   item: InvoiceItem;
   week: ForecastWeek;
-  view: ScreenParams['Forecast'];
+  companyId: string | undefined;
 }
 
-export function InvoiceItemRow({ item, week, view }: InvoiceItemRowProps): ReactNode {
+export function InvoiceItemRow({ item, week, companyId }: InvoiceItemRowProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatNumber } = useFormatter();
   const { formatAmount } = useDisplayCurrency();
-  const { kind, amount, invoiceCount } = item;
-  const title = t(`forecast.items.${kind}`);
-  const direction = kind === 'receivables' ? 'issued' : 'received';
-
-  function openInvoices(): void {
-    const dueDates =
-      kind === 'overduePayables' ? { dueThrough: addDays(week.start, -1) } : { dueFrom: week.start, dueThrough: week.end };
-    const filter = { companyId: view.companyId, direction, ...dueDates } as const;
-    navigation.navigate('ForecastInvoices', { title, filter, usdMxn: view.usdMxn });
-  }
-
+  const openInvoices = useOpenForecastInvoices(companyId);
+  const isInflow = item.kind === 'receivables';
   return (
     <AmountRow
-      title={title}
-      detail={t('forecast.items.invoiceCount', { count: invoiceCount, formattedCount: formatNumber(invoiceCount) })}
-      amountText={`${direction === 'issued' ? '+' : ''}${formatAmount(amount)}`}
-      onPress={openInvoices}
-    />
+      title={t(`forecast.items.${item.kind}`)}
+      formattedAmount={`${isInflow ? '+' : ''}${formatAmount(item.amount)}`}
+      amountTone={isInflow ? 'success' : undefined}
+      onPress={() => openInvoices(item.kind, week)}
+    >
+      <AppText variant="secondary">
+        {t('forecast.items.invoiceCount', { count: item.invoiceCount })}
+      </AppText>
+    </AmountRow>
   );
 }

@@ -3,7 +3,7 @@ export const en = {
   repeatedPayroll: 'Repeated payroll',
   invoices: {
     title: 'Invoices',
-    text: "Each open invoice counts on its due date, at its own exchange rate. Overdue supplier invoices count today, and overdue customer invoices do not count. The view of all companies leaves out invoices between them.",
+    text: 'Each open invoice counts on its due date, at its own exchange rate. Overdue supplier invoices count today, and overdue customer invoices do not count. The view of all companies leaves out invoices between them.',
   },
   disbursements: {
     title: 'Approved disbursements',

@@ -12,12 +12,20 @@ const today = getLocalDate(new Date(), DEFAULT_TIME_ZONE);
 const OVERDUE_IMSS = /IMSS contributions.*July 2026/;
 
 function formatDay(date) {
-  return new Date(date).toLocaleDateString('en-US', { day: 'numeric', month: 'short', timeZone: 'UTC' });
+  return new Date(date).toLocaleDateString('en-US', {
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
 }
 
 /** A balance of 100,000, and a payroll of one employee at 400 whose taxes are overdue. */
 async function createFundedCompany() {
-  const { company } = await createPayroll({ status: 'calculated', start: '2026-07-01', end: '2026-07-15' });
+  const { company } = await createPayroll({
+    status: 'calculated',
+    start: '2026-07-01',
+    end: '2026-07-15',
+  });
   await createBankAccount(company, { balance: '100000.00' });
   await setCalendarSettings(company, { startDate: '2026-08-15' });
   return company;
@@ -31,7 +39,9 @@ async function openFinance(company, client = company.owner) {
 it('says yes through the last of the 56 days', async () => {
   await openFinance(await createFundedCompany());
 
-  expect(await screen.findByText(`Yes, through ${formatDay(addDays(today, 55))}`)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(`Yes, through ${formatDay(addDays(today, 55))}`),
+  ).toBeOnTheScreen();
 });
 
 it('changes to no when a supplier invoice exceeds the balance', async () => {
@@ -47,7 +57,9 @@ it('changes to no when a supplier invoice exceeds the balance', async () => {
 it('names what is missing in a new company', async () => {
   await openFinance(await createTestCompany());
 
-  expect(await screen.findByText('Add a bank account in Treasury. Calculate a period in Payroll.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Add a bank account in Treasury. Calculate a period in Payroll.'),
+  ).toBeOnTheScreen();
 });
 
 it('does not say yes while an invoice has no exchange rate', async () => {

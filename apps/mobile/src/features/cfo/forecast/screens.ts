@@ -4,10 +4,13 @@ import { ForecastScreen } from './ForecastScreen';
 
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
-    /** With `usdMxn`, amounts show in USD. */
-    Forecast: { companyId?: string; usdMxn?: number };
-    ForecastInvoices: { title: string; filter: ForecastInvoiceFilter; usdMxn?: number };
+    /** With `usdViewRate`, amounts show in USD. */
+    Forecast: { companyId?: string; usdViewRate?: number };
+    ForecastInvoices: { title: string; filter: ForecastInvoiceFilter; usdViewRate?: number };
   }
 }
 
-export const forecastScreens = { Forecast: ForecastScreen, ForecastInvoices: ForecastInvoicesScreen };
+export const forecastScreens = {
+  Forecast: ForecastScreen,
+  ForecastInvoices: ForecastInvoicesScreen,
+};

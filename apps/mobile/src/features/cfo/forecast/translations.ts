@@ -13,7 +13,8 @@ export const en = {
   shortfall: 'That day you are {{amount}} short.',
   companyShortfall: 'On its own, {{companyName}} is {{amount}} short on {{date}}.',
   unconverted_one: '1 amount in a foreign currency is left out, because it has no exchange rate.',
-  unconverted_other: '{{count}} amounts in a foreign currency are left out, because they have no exchange rate.',
+  unconverted_other:
+    '{{count}} amounts in a foreign currency are left out, because they have no exchange rate.',
   missing: {
     bankAccount: 'Add a bank account in Treasury.',
     payroll: 'Calculate a period in Payroll.',
@@ -22,24 +23,22 @@ export const en = {
   afterPayroll: 'After payroll',
   projectedBalance: 'Projected balance',
   openingBalance: 'Bank balance now',
-  closingBalance: 'Closing balance',
+  closingBalance: 'Balance on {{date}}',
   notCounted: 'Not counted',
-  overdueRule: "To be prudent, overdue supplier invoices count today, and overdue customer invoices don't count.",
+  overdueRule:
+    "To be prudent, overdue supplier invoices count today, and overdue customer invoices don't count.",
   items: {
     receivables: 'Customer invoices',
     payables: 'Supplier invoices',
     overdueReceivables: 'Overdue customer invoices',
     overduePayables: 'Overdue supplier invoices',
     invoiceCount_one: '1 invoice',
-    invoiceCount_other: '{{formattedCount}} invoices',
+    invoiceCount_other: '{{count, number}} invoices',
     disbursement: 'Approved disbursement',
     payroll: 'Net payroll',
     withheldIsr: 'ISR withheld from wages',
     estimate: 'Estimate',
     notFiled: 'Overdue · Estimate',
-    dueDate: 'Due {{date}}',
-    noRate: 'No exchange rate',
-    noInvoices: 'No open invoices',
   },
 };
 
@@ -56,7 +55,8 @@ export const es: typeof en = {
   shortfall: 'Ese día faltan {{amount}}.',
   companyShortfall: 'Por sí sola, a {{companyName}} le faltan {{amount}} el {{date}}.',
   unconverted_one: 'No se incluye 1 importe en moneda extranjera porque no tiene tipo de cambio.',
-  unconverted_other: 'No se incluyen {{count}} importes en moneda extranjera porque no tienen tipo de cambio.',
+  unconverted_other:
+    'No se incluyen {{count}} importes en moneda extranjera porque no tienen tipo de cambio.',
   missing: {
     bankAccount: 'Agrega una cuenta bancaria en Tesorería.',
     payroll: 'Calcula un periodo en Nómina.',
@@ -65,23 +65,21 @@ export const es: typeof en = {
   afterPayroll: 'Después de la nómina',
   projectedBalance: 'Saldo proyectado',
   openingBalance: 'Saldo en bancos hoy',
-  closingBalance: 'Saldo final',
+  closingBalance: 'Saldo al {{date}}',
   notCounted: 'No se cuentan',
-  overdueRule: 'Por prudencia, las facturas vencidas de proveedores cuentan hoy y las de clientes no cuentan.',
+  overdueRule:
+    'Por prudencia, las facturas vencidas de proveedores cuentan hoy y las de clientes no cuentan.',
   items: {
     receivables: 'Facturas de clientes',
     payables: 'Facturas de proveedores',
-    overdueReceivables: 'Facturas vencidas de clientes',
+    overdueReceivables: 'Vencidas de clientes',
     overduePayables: 'Vencidas de proveedores',
     invoiceCount_one: '1 factura',
-    invoiceCount_other: '{{formattedCount}} facturas',
+    invoiceCount_other: '{{count, number}} facturas',
     disbursement: 'Pago aprobado',
     payroll: 'Nómina neta',
     withheldIsr: 'ISR retenido por sueldos',
     estimate: 'Estimado',
     notFiled: 'Vencida · Estimado',
-    dueDate: 'Vence {{date}}',
-    noRate: 'Sin tipo de cambio',
-    noInvoices: 'No hay facturas con saldo',
   },
 };

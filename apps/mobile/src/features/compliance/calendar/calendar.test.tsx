@@ -5,7 +5,14 @@ import { createMember, createTestCompany } from '@workforce/server/test/factorie
 import { sampleFiles } from '@workforce/server/test/factories/files';
 import { setCalendarSettings } from '@workforce/server/test/factories/filings';
 import { choosePdf, fetchViewedPdf } from '../../../../test/files';
-import { fillField, openSection, pressButton, pressDialogButton, pressOption, pressText } from '../../../../test/interactions';
+import {
+  fillField,
+  openSection,
+  pressButton,
+  pressDialogButton,
+  pressOption,
+  pressText,
+} from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 
 const today = getLocalDate(new Date(), DEFAULT_TIME_ZONE);

@@ -38,7 +38,12 @@ it('lists an invoice between the companies only in the view of one', async () =>
 
 it('leaves out an approved disbursement for an invoice between the companies', async () => {
   const { debtor, bankAccount, invoice } = await createGroup('2000');
-  await createDisbursement(debtor, { bankAccount, invoices: [invoice], amount: '1160', status: 'approved' });
+  await createDisbursement(debtor, {
+    bankAccount,
+    invoices: [invoice],
+    amount: '1160',
+    status: 'approved',
+  });
 
   expect((await fetchForecast(debtor.owner)).lowestBalance.amount).toBe('7000.00');
 });
@@ -48,14 +53,19 @@ it('counts an invoice from a company that the user may not see', async () => {
 
   const forecast = await fetchForecast(await createMember(debtor, { cfo: 'read' }));
 
-  expect(forecast).toMatchObject({ openingBalance: '1000.00', lowestBalance: { amount: '-160.00' } });
+  expect(forecast).toMatchObject({
+    openingBalance: '1000.00',
+    lowestBalance: { amount: '-160.00' },
+  });
 });
 
 it('returns 403 without cfo, and 404 for a company of others', async () => {
   const { debtor, creditor } = await createGroup('1000');
   const client = createClient((await createMember(debtor, { treasury: 'approve' })).account);
 
-  const responses = await Promise.all([debtor, creditor].map(({ id }) => client.get(`/cash-forecast?companyId=${id}`)));
+  const responses = await Promise.all(
+    [debtor, creditor].map(({ id }) => client.get(`/cash-forecast?companyId=${id}`)),
+  );
 
   expect(responses.map(({ status }) => status)).toEqual([403, 404]);
 });
