@@ -56,6 +56,9 @@ export const entityEventRules = {
   listed_taxpayers: invoiceReadRule,
   compliance_settings: requireReadInAny('invoices', 'cfo'),
   tax_filings: requireReadInAny('invoices', 'cfo'),
+  vat_credits: requireReadInAny('invoices', 'cfo'),
+  vat_balances: requireReadInAny('invoices', 'cfo'),
+  diot_suppliers: { invoices: 'read' },
 } satisfies Record<string, AccessRule>;
 
 export type Entity = keyof typeof entityEventRules;

@@ -36,7 +36,8 @@ type ExecutePage<Row> = (
   ordering: Expression<unknown>,
 ) => Promise<Row[]>;
 
-async function readPage<Row>(
+/** For rows that a function other than one query produces. It returns up to `limit` + 1 of them. */
+export async function readPage<Row>(
   executePage: ExecutePage<Row>,
   { limit, cursor }: PageQuery,
   sortColumns: SortColumn<Row>[],

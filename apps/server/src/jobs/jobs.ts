@@ -1,5 +1,6 @@
 import { generateAlertsJob } from '../features/attendance/alerts/jobs';
 import { deleteExpiredCredentialsJob, sendAccountCodeJob } from '../features/auth/jobs';
+import { cacheVatBalancesJob } from '../features/compliance/vat/jobs';
 import { deleteFileJob } from '../features/files/jobs';
 import { applyScheduledChangesJob } from '../features/employees/employment/jobs';
 import { sendInvitationJob } from '../features/members/invitations/jobs';
@@ -7,6 +8,7 @@ import type { Job } from './job';
 
 export const jobs: Job[] = [
   applyScheduledChangesJob,
+  cacheVatBalancesJob,
   deleteExpiredCredentialsJob,
   deleteFileJob,
   generateAlertsJob,

@@ -252,6 +252,9 @@ export const auditedEntities = {
   listed_taxpayers: { nameFields: [], fields: {} },
   compliance_settings: { nameFields: [], fields: {} },
   tax_filings: { nameFields: [], fields: {} },
+  vat_credits: { nameFields: [], fields: {} },
+  vat_balances: { nameFields: [], fields: {} },
+  diot_suppliers: { nameFields: [], fields: {} },
 } as const satisfies Record<Entity, AuditedEntity>;
 
 /** The formats of a column that holds a record's id, with that record's table. `user` is one more. */

@@ -137,6 +137,9 @@ export const en: EntityTranslations = {
     plural: 'tax settings',
   },
   tax_filings: { name: 'Tax filings', singular: 'a tax filing', plural: 'tax filings' },
+  vat_credits: { name: 'VAT credits', singular: 'a VAT credit', plural: 'VAT credits' },
+  vat_balances: { name: 'VAT totals', singular: "a month's VAT total", plural: 'VAT totals' },
+  diot_suppliers: { name: 'DIOT suppliers', singular: 'a DIOT supplier', plural: 'DIOT suppliers' },
 };
 
 export const es: EntityTranslations = {
@@ -277,4 +280,19 @@ export const es: EntityTranslations = {
     plural: 'ajustes fiscales',
   },
   tax_filings: { name: 'Declaraciones', singular: 'una declaración', plural: 'declaraciones' },
+  vat_credits: {
+    name: 'Saldos a favor de IVA',
+    singular: 'un saldo a favor de IVA',
+    plural: 'saldos a favor de IVA',
+  },
+  vat_balances: {
+    name: 'Totales de IVA',
+    singular: 'el total de IVA de un mes',
+    plural: 'totales de IVA',
+  },
+  diot_suppliers: {
+    name: 'Proveedores de la DIOT',
+    singular: 'un proveedor de la DIOT',
+    plural: 'proveedores de la DIOT',
+  },
 };
