@@ -26,6 +26,7 @@ export function createCompanyInput({ companyId = 'A', calendarFields = {}, ...fi
     balance: '100000.00',
     invoiceTotals: [],
     disbursements: [],
+    transactions: [],
     unconvertedCount: 0,
     periods: [],
     calendar: createTaxCalendar(calendarFields),

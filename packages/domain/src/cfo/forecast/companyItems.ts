@@ -24,6 +24,14 @@ export interface ApprovedDisbursement {
   isIntercompany: boolean;
 }
 
+/** A bank transaction that is dated after today. Its `amount` is negative when money leaves. */
+export interface PostdatedTransaction {
+  id: string;
+  date: LocalDate;
+  name: string | null;
+  amount: string;
+}
+
 /** What the forecast reads of one company, in MXN. */
 export interface CompanyInput {
   companyId: string;
@@ -32,6 +40,7 @@ export interface CompanyInput {
   balance: string;
   invoiceTotals: DueDateTotal[];
   disbursements: ApprovedDisbursement[];
+  transactions: PostdatedTransaction[];
   unconvertedCount: number;
   periods: PeriodTotals[];
   calendar: TaxCalendar;
@@ -54,7 +63,7 @@ export function listInvoiceItems(invoiceTotals: DueDateTotal[], today: LocalDate
   });
 }
 
-/** Disbursements, net pay and payroll obligations. What is late counts on the first day of `range`. */
+/** Every item other than invoices. What is late counts on the first day of `range`. */
 export function listCompanyItems(
   input: CompanyInput,
   payrolls: Payroll[],
@@ -70,6 +79,12 @@ export function listCompanyItems(
   });
 
   const items: CompanyItem[] = [
+    ...input.transactions.map(({ id, date, name, amount }) => ({
+      ...createOutflow(`transaction/${id}`, date, negateAmount(amount)),
+      kind: 'transaction' as const,
+      transactionId: id,
+      name,
+    })),
     ...input.disbursements.map(({ id, payee, amount }) => ({
       ...createOutflow(id, range.start, amount),
       kind: 'disbursement' as const,

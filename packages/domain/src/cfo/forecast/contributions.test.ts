@@ -1,10 +1,13 @@
 import { expect, it } from 'vitest';
 import { Decimal } from '../../money';
-import { calculateDailyContributions } from './contributions';
+import { calculateDailyContributions, resolveContributionRates } from './contributions';
 import { getEmployerOldAgePercent } from './employerRates';
 
 function calculateForWage(dailyWage) {
-  return calculateDailyContributions(new Decimal(dailyWage), '2027-01-01', '0.5');
+  return calculateDailyContributions(
+    new Decimal(dailyWage),
+    resolveContributionRates('2027-01-01', '0.5'),
+  );
 }
 
 // A wage of 400 has an SBC of 400 × 1.0493 = 419.72, which is 3.58 times the UMA of 117.31.

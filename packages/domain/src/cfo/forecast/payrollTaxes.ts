@@ -9,7 +9,11 @@ import { Decimal, roundMoney, sumValues, ZERO } from '../../money';
 import { applyPercent } from '../../payroll/engine/arithmetic';
 import { AGUINALDO_DAYS } from '../../payroll/engine/sbc';
 import { getPeriodLength, type DateRange } from '../../payroll/frequency';
-import { calculateDailyContributions, type Contributions } from './contributions';
+import {
+  calculateDailyContributions,
+  resolveContributionRates,
+  type Contributions,
+} from './contributions';
 import type { Payroll } from './payrollSchedule';
 
 type Estimator = (period: DateRange, payrolls: Payroll[], settings: CalendarSettings) => Decimal;
@@ -43,14 +47,14 @@ function estimateContributions(
   payrolls: Payroll[],
   settings: CalendarSettings,
 ): Decimal {
+  const overlaps = listOverlaps(period, payrolls);
+  if (overlaps.length === 0) return ZERO;
+
+  const rates = resolveContributionRates(period.end, getWorkRiskPercent(settings));
   return sumValues(
-    listOverlaps(period, payrolls).map(({ payroll, start, end }) => {
+    overlaps.map(({ payroll, start, end }) => {
       const meanWage = getDailyGross(payroll).dividedBy(payroll.lineCount);
-      const dailyAmount = calculateDailyContributions(
-        meanWage,
-        start,
-        getWorkRiskPercent(settings),
-      )[name];
+      const dailyAmount = calculateDailyContributions(meanWage, rates)[name];
       return dailyAmount.times(payroll.lineCount * countDays(start, end));
     }),
   );

@@ -26,6 +26,13 @@ const companyItemSchema = z.discriminatedUnion('kind', [
   z.object({
     ...itemFields,
     ...companyFields,
+    kind: z.literal('transaction'),
+    transactionId: z.string(),
+    name: z.string().nullable(),
+  }),
+  z.object({
+    ...itemFields,
+    ...companyFields,
     kind: z.literal('disbursement'),
     disbursementId: z.string(),
     payee: z.string(),

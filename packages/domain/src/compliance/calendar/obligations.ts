@@ -43,7 +43,9 @@ function listCandidateKeys(range: DateRange, kinds: readonly ObligationKind[]): 
   const firstYear = parseLocalDate(range.start).year - 1;
   const yearCount = parseLocalDate(range.end).year - firstYear + 1;
   const years = Array.from({ length: yearCount }, (_, index) => firstYear + index);
-  return kinds.flatMap((kind) => years.flatMap((year) => listKeysOfYear(kind, year)));
+  return kinds
+    .flatMap((kind) => years.flatMap((year) => listKeysOfYear(kind, year)))
+    .filter(({ periodStart }) => periodStart <= range.end);
 }
 
 function createObligation(

@@ -13,6 +13,7 @@ import { AmountRow } from '../AmountRow';
 import { useDisplayCurrency } from '../displayCurrency';
 
 const accessRulesByKind: Record<CompanyItem['kind'], AccessRule> = {
+  transaction: treasuryReadRule,
   disbursement: treasuryReadRule,
   payroll: { payroll: 'read' },
   obligation: { invoices: 'read' },
@@ -33,6 +34,13 @@ function useItemDescription(item: CompanyItem): ItemDescription {
   const { companyId } = item;
 
   switch (item.kind) {
+    case 'transaction':
+      return {
+        title: item.name ?? t('forecast.items.transaction'),
+        subject: t('forecast.items.postdated'),
+        openRecord: () =>
+          openInCompany(companyId, 'BankTransaction', { transactionId: item.transactionId }),
+      };
     case 'disbursement':
       return {
         title: item.payee,

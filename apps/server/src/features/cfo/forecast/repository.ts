@@ -2,6 +2,7 @@ import type { LocalDate } from '@workforce/domain/calendar';
 import type {
   ApprovedDisbursement,
   DueDateTotal,
+  PostdatedTransaction,
 } from '@workforce/domain/cfo/forecast/companyItems';
 import type { PeriodTotals } from '@workforce/domain/cfo/forecast/payrollSchedule';
 import type { ForecastInvoiceQuery } from '@workforce/domain/cfo/forecast/schemas';
@@ -77,6 +78,27 @@ export function listApprovedDisbursements(
       join list_account_balances(${companyId}, ${context.asOf}) as account on account.id = bank_account_id
       where company_id = ${companyId} and status = 'approved'
       order by sequence_number
+    `,
+  );
+}
+
+/** Today's balance does not have them, though their invoices are settled. Reversed ones are left out. */
+export function listPostdatedTransactions(
+  context: ScopeContext,
+  companyId: string,
+): Promise<Convertible<PostdatedTransaction>[]> {
+  return listRows(
+    context,
+    sql`
+      select
+        coalesce(reversed_transaction_id, entry.id) as id, date,
+        min(coalesce(counterparty_name, description)) as name,
+        sum(round(amount * account.exchange_rate, 2)) as amount
+      from bank_transactions as entry
+      join list_account_balances(${companyId}, ${context.asOf}) as account on account.id = bank_account_id
+      where company_id = ${companyId} and date > ${context.asOf}
+      group by 1, 2
+      having sum(amount) <> 0
     `,
   );
 }

@@ -10,6 +10,7 @@ import {
   listBalances,
   listInvoiceTotals,
   listPeriodTotals,
+  listPostdatedTransactions,
 } from './repository';
 
 function isConverted<Row extends { amount: string | null }>(
@@ -30,6 +31,7 @@ async function readCompanyInput(context: ScopeContext, companyId: string): Promi
   const { end } = getForecastRange(context.asOf);
   const invoiceTotals = await listInvoiceTotals(context, companyId, end);
   const disbursements = await listApprovedDisbursements(context, companyId);
+  const transactions = await listPostdatedTransactions(context, companyId);
   return {
     companyId,
     companyName: company.name,
@@ -37,7 +39,13 @@ async function readCompanyInput(context: ScopeContext, companyId: string): Promi
     balance: serializeMoney(sumValues(balances.filter(isConverted).map(({ amount }) => amount))),
     invoiceTotals: invoiceTotals.filter(isConverted),
     disbursements: disbursements.filter(isConverted),
-    unconvertedCount: countUnconverted([...balances, ...invoiceTotals, ...disbursements]),
+    transactions: transactions.filter(isConverted),
+    unconvertedCount: countUnconverted([
+      ...balances,
+      ...invoiceTotals,
+      ...disbursements,
+      ...transactions,
+    ]),
     periods: await listPeriodTotals(context, companyId),
     calendar: await readTaxCalendar(context, company),
   };
