@@ -1,25 +1,14 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { LocalDate } from '@workforce/domain/calendar';
 import type { RosterExportQuery, RosterImport } from '@workforce/domain/employees/roster/schemas';
-import { SizeLimitError } from '@workforce/domain/errors';
-import { MAX_FILE_BYTES } from '@workforce/domain/files/schemas';
 import { getData } from '../../../api/client';
+import { createUploadForm } from '../../../api/uploadForm';
 import type { PickedFile } from '../../../device/device';
 import { useCompanyApi } from '../../companies/companyContext';
 
 export interface RosterUpload {
   file: PickedFile;
   wageValidFrom?: LocalDate;
-}
-
-function createUploadForm({ content }: PickedFile): FormData {
-  // The server would reject it too, but only after the upload.
-  if (content.size > MAX_FILE_BYTES) {
-    throw new SizeLimitError('TOO_LARGE', `file size ${content.size} exceeds ${MAX_FILE_BYTES}`);
-  }
-  const form = new FormData();
-  form.append('file', content);
-  return form;
 }
 
 /** A preview is a mutation too: a query would persist its wages, and upload the file on each refetch. */

@@ -65,7 +65,7 @@ export function listSavedLines(
 export async function insertImport(
   { db, companyId }: CompanyContext,
   bankAccountId: string,
-  lines: ParsedLine[],
+  lines: Omit<ParsedLine, 'rowNumber'>[],
 ): Promise<string | undefined> {
   const { rows } = await sql<{ id: string }>`
     with lines as (
