@@ -4,6 +4,8 @@ import { getToday } from '../../src/features/companies/repository';
 import type { Services } from '../../src/services';
 import { seedFilings } from './seedFilings';
 import { DEMO_USD_RATE, seedInvoices, seedOtherDocuments, type DemoLedger } from './seedInvoices';
+import { seedStatement } from './seedStatement';
+import { seedTaxpayerList } from './seedTaxpayerList';
 import { seedBankAccounts, seedInvoicePayments, seedPayrollPayments } from './seedTreasury';
 
 const LARGEST_HEADCOUNT = 42;
@@ -25,5 +27,7 @@ export async function seedFinances(
   await seedInvoicePayments(context, ledger, accountIds, invoices);
   await seedPayrollPayments(context, ledger, accountIds);
   await seedOtherDocuments(context, ledger, invoices);
+  await seedTaxpayerList(context, ledger, accountIds, invoices);
+  if (scale >= 1) await seedStatement(context, ledger, accountIds);
   await seedFilings(context);
 }
