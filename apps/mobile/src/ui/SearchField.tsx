@@ -9,14 +9,19 @@ const SEARCH_DELAY_MS = 250;
 
 interface SearchFieldProps {
   placeholder?: string;
+  initialText?: string;
   onSearch: (search: string) => void;
 }
 
 /** Holds the typed text itself, so that a keystroke does not re-render the list beside it. */
-export function SearchField({ placeholder, onSearch }: SearchFieldProps): ReactNode {
+export function SearchField({
+  placeholder,
+  initialText = '',
+  onSearch,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const scheduleSearch = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
 
   function handleChangeText(newText: string): void {

@@ -3,10 +3,9 @@ import type { Plant } from '@workforce/domain/projects/plantSchemas';
 import type { Project } from '@workforce/domain/projects/schemas';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FilterChipRow } from '../../ui/FilterChipRow';
 import { Toolbar } from '../../ui/layout/Toolbar';
 import { SearchField } from '../../ui/SearchField';
-import { spacing } from '../../ui/theme';
 import { PlantFilter } from '../projects/plants/PlantFilter';
 import { ProjectFilter } from '../projects/ProjectFilter';
 import { useProjects } from '../projects/queries';
@@ -53,13 +52,7 @@ export function EmployeeFilterBar({
         onSearch={(search) => onChange((filter) => ({ ...filter, search }))}
       />
       {!isSearchOnly && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.chipScroller}
-          contentContainerStyle={styles.chips}
-        >
+        <FilterChipRow>
           <EmployeeGroupFilter
             group={group}
             offersTerminated={offersTerminated}
@@ -82,14 +75,8 @@ export function EmployeeFilterBar({
               />
             </>
           )}
-        </ScrollView>
+        </FilterChipRow>
       )}
     </Toolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips' touch targets are taller than the chips, and already provide the vertical space.
-  chipScroller: { marginVertical: -spacing.xs, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import type { FileRecord } from './fileRecord';
 import { FileSourceSheet } from './picking/FileSourceSheet';
 import { useStartUpload, useUpload } from './uploadContext';
+import { hasSource } from './uploadSource';
 
 interface UploadButtonProps extends Pick<ButtonProps, 'variant' | 'isDisabled'> {
   record: FileRecord;
@@ -23,7 +24,7 @@ export function UploadButton({
   isDisabled,
 }: UploadButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { localFiles } = useDevice();
+  const device = useDevice();
   const upload = useUpload(record);
   const startUpload = useStartUpload();
   const [isPicking, setIsPicking] = useState(false);
@@ -35,7 +36,7 @@ export function UploadButton({
   }
 
   function handlePress(): void {
-    if (upload && localFiles.hasFile(upload.file.uri)) startUpload(record, upload.file);
+    if (upload && hasSource(device, upload.file)) startUpload(record, upload.file);
     else setIsPicking(true);
   }
 

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { isTransientError } from '../../api/client';
 import { invalidateQueries, isAffectedByChange } from '../../api/queryClient';
 import { useDevice } from '../../device/device';
-import type { LocalFile } from '../../device/localFiles';
 import { formatUploadId, locationsByEntity, type FileRecord } from './fileRecord';
 import { useUploadFile } from './queries';
 import { UploadContext, type Upload, type Uploads } from './uploadContext';
+import type { UploadSource } from './uploadSource';
 
 /** Runs uploads outside any screen, and keeps the file of a failed one for Retry. */
 export function UploadProvider({ children }: { children: ReactNode }): ReactNode {
@@ -19,13 +19,17 @@ export function UploadProvider({ children }: { children: ReactNode }): ReactNode
     setUploadsById((uploads) => ({ ...uploads, [formatUploadId(record)]: upload }));
   }
 
-  async function uploadFile(companyId: string, record: FileRecord, file: LocalFile): Promise<void> {
+  async function uploadFile(
+    companyId: string,
+    record: FileRecord,
+    file: UploadSource,
+  ): Promise<void> {
     const target = { companyId, entity: record.entity, id: record.id };
     const upload: Upload = { status: 'uploading', file, replacedKey: record.fileKey, progress: 0 };
 
     function discardUpload(): void {
       setUpload(record, undefined);
-      localFiles.deleteFile(file.uri);
+      if ('uri' in file) localFiles.deleteFile(file.uri);
     }
 
     setUpload(record, upload);

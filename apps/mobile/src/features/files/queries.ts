@@ -8,10 +8,10 @@ import type { SignedUrl, UploadTarget } from '@workforce/domain/files/schemas';
 import { useState } from 'react';
 import { getData, parseErrorResponse, shouldRetryRequest } from '../../api/client';
 import { useDevice } from '../../device/device';
-import type { LocalFile } from '../../device/localFiles';
 import { useSession } from '../auth/session/sessionContext';
 import { useCompany, useCompanyApi } from '../companies/companyContext';
 import { locationsByEntity, type FileRecord } from './fileRecord';
+import { sendSource, type UploadSource } from './uploadSource';
 
 /** A signed URL expires within minutes, so each viewer and each download requests its own. */
 export type FetchDownloadUrl = () => Promise<SignedUrl>;
@@ -40,14 +40,14 @@ export function useViewerUrl(fetchDownloadUrl: FetchDownloadUrl): UseQueryResult
 
 interface UploadRequest {
   target: UploadTarget;
-  file: LocalFile;
+  file: UploadSource;
   onProgress: (progress: number) => void;
 }
 
 /** Retries three times, each time with a new URL. */
 export function useUploadFile(): UseMutationResult<void, Error, UploadRequest> {
   const { api, serverUrl } = useSession();
-  const { localFiles } = useDevice();
+  const device = useDevice();
   return useMutation({
     retry: shouldRetryRequest,
     async mutationFn({ target: { companyId, entity, id }, file, onProgress }) {
@@ -56,7 +56,7 @@ export function useUploadFile(): UseMutationResult<void, Error, UploadRequest> {
           params: { path: { companyId, id } },
         }),
       );
-      const { status, body } = await localFiles.uploadFile(file, serverUrl + url, onProgress);
+      const { status, body } = await sendSource(device, file, serverUrl + url, onProgress);
       if (status !== 200) throw parseErrorResponse(status, JSON.parse(body));
     },
   });

@@ -1,3 +1,10 @@
+import * as counterparties from './counterparties/translations';
+import * as detail from './detail/translations';
+import * as errors from './errorTranslations';
+import * as form from './form/translations';
+import * as list from './list/translations';
+import * as markPaid from './markPaid/translations';
+
 export const en = {
   statuses: {
     draft: 'Draft',
@@ -13,6 +20,43 @@ export const en = {
   dueIn_one: 'Due tomorrow',
   dueIn_other: 'Due in {{count}} days',
   ofTotal: 'of {{total}}',
+  directions: { issued: 'Issued', received: 'Supplier' },
+  fields: {
+    counterpartyName: 'Name',
+    counterpartyRfc: 'RFC',
+    uuid: 'UUID',
+    folio: 'Folio',
+    description: 'Description',
+    issueDate: 'Issue date',
+    dueDate: 'Due date',
+    paymentMethod: 'Payment method',
+    currency: 'Currency',
+    exchangeRate: 'Exchange rate',
+    subtotal: 'Subtotal',
+    discount: 'Discount',
+    tax: 'Tax',
+    withheldVat: 'Withheld VAT',
+    withheldIsr: 'Withheld ISR',
+    localTax: 'Local taxes',
+    localWithheldTax: 'Withheld local taxes',
+    total: 'Total',
+  },
+  noValue: 'None',
+  relatedInvoices: 'Related invoices',
+  attachments: {
+    title: 'Files',
+    open: { xml: 'Share XML', pdf: 'View PDF' },
+    absent: { xml: 'No XML', pdf: 'No PDF' },
+    attach: 'Attach {{format}}',
+    replace: 'Replace {{format}}',
+    remove: 'Remove {{format}}',
+  },
+  counterparties: counterparties.en,
+  detail: detail.en,
+  form: form.en,
+  list: list.en,
+  markPaid: markPaid.en,
+  errors: errors.en,
 };
 
 export const es: typeof en = {
@@ -34,4 +78,41 @@ export const es: typeof en = {
   dueIn_one: 'Vence mañana',
   dueIn_other: 'Vence en {{count}} días',
   ofTotal: 'de {{total}}',
+  directions: { issued: 'Emitidas', received: 'De proveedores' },
+  fields: {
+    counterpartyName: 'Nombre o razón social',
+    counterpartyRfc: 'RFC',
+    uuid: 'Folio fiscal (UUID)',
+    folio: 'Serie y folio',
+    description: 'Concepto',
+    issueDate: 'Fecha de emisión',
+    dueDate: 'Vencimiento',
+    paymentMethod: 'Método de pago',
+    currency: 'Moneda',
+    exchangeRate: 'Tipo de cambio',
+    subtotal: 'Subtotal',
+    discount: 'Descuento',
+    tax: 'Impuestos trasladados',
+    withheldVat: 'IVA retenido',
+    withheldIsr: 'ISR retenido',
+    localTax: 'Impuestos locales',
+    localWithheldTax: 'Retenciones locales',
+    total: 'Total',
+  },
+  noValue: 'Sin dato',
+  relatedInvoices: 'Facturas relacionadas',
+  attachments: {
+    title: 'Archivos',
+    open: { xml: 'Compartir XML', pdf: 'Ver PDF' },
+    absent: { xml: 'Sin XML', pdf: 'Sin PDF' },
+    attach: 'Adjuntar {{format}}',
+    replace: 'Cambiar {{format}}',
+    remove: 'Quitar {{format}}',
+  },
+  counterparties: counterparties.es,
+  detail: detail.es,
+  form: form.es,
+  list: list.es,
+  markPaid: markPaid.es,
+  errors: errors.es,
 };

@@ -1,0 +1,41 @@
+export const en = {
+  newTitles: { invoice: 'New invoice', creditNote: 'New credit note' },
+  editTitles: {
+    invoice: 'Edit invoice',
+    creditNote: 'Edit credit note',
+    paymentComplement: 'Edit complement',
+  },
+  xmlHint: 'It fills in the form',
+  duplicate: '{{name}} is already saved.',
+  openDuplicate: 'Open it',
+  unstampedXml: 'This XML is not stamped, so you can still change its fields.',
+  lockedByPayments: 'Its amounts cannot change, because payments or credits depend on them.',
+  creditedInvoice: 'Once stamped, it reduces invoice {{folio}}, which has {{amount}} open.',
+  directions: { issued: 'To a customer', received: 'From a supplier' },
+  uuidHint: 'Without one, it is saved as a draft.',
+  stampedHint: 'Turn it off to keep a draft',
+  paymentMethods: { PUE: 'Paid at once', PPD: 'Paid later or in installments' },
+  amounts: 'Amounts',
+  extraTerms: 'Discount, withholdings, local taxes',
+};
+
+export const es: typeof en = {
+  newTitles: { invoice: 'Nueva factura', creditNote: 'Nueva nota de crédito' },
+  editTitles: {
+    invoice: 'Editar factura',
+    creditNote: 'Editar nota de crédito',
+    paymentComplement: 'Editar complemento',
+  },
+  xmlHint: 'Llena los datos por ti',
+  duplicate: '{{name}} ya está registrado.',
+  openDuplicate: 'Abrirlo',
+  unstampedXml: 'Este XML no está timbrado, así que aún puedes cambiar sus datos.',
+  lockedByPayments: 'Sus importes no pueden cambiar, porque tiene pagos o créditos aplicados.',
+  creditedInvoice: 'Una vez timbrada reduce la factura {{folio}}, con saldo de {{amount}}.',
+  directions: { issued: 'A un cliente', received: 'De un proveedor' },
+  uuidHint: 'Sin UUID se guarda como borrador.',
+  stampedHint: 'Desactívalo para dejarla en borrador',
+  paymentMethods: { PUE: 'Pago en una sola exhibición', PPD: 'Pago en parcialidades o diferido' },
+  amounts: 'Importes',
+  extraTerms: 'Descuento, retenciones, impuestos locales',
+};
