@@ -14,6 +14,7 @@ import { ListedSupplierNotice } from '../../compliance/listedTaxpayers/ListedSup
 import { AttachmentsSection } from '../attachments/AttachmentsSection';
 import { useExpectedFiles } from '../attachments/queries';
 import { invoiceStatusStyles } from '../InvoiceStatusChip';
+import { useInvoice } from '../queries';
 import { InvoiceActionButton } from './InvoiceActionButton';
 import { InvoiceDetails } from './InvoiceDetails';
 import { InvoiceOverview } from './InvoiceOverview';

@@ -2,9 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { XmlInvoiceOptions, XmlPreview } from '@workforce/domain/invoices/attachments/schemas';
 import type { Invoice } from '@workforce/domain/invoices/schemas';
 import { getData } from '../../../api/client';
+import { createUploadForm } from '../../../api/uploadForm';
 import type { PickedFile } from '../../../device/device';
 import { useCompanyApi } from '../../companies/companyContext';
-import { createUploadForm } from '../../employees/roster/queries';
 
 export function useParseXml(): UseMutationResult<XmlPreview, Error, PickedFile> {
   const { api, companyId } = useCompanyApi();

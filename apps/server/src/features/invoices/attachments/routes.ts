@@ -7,7 +7,6 @@ import {
   xmlPreviewSchema,
 } from '@workforce/domain/invoices/attachments/schemas';
 import { invoiceReadRule, invoiceSchema } from '@workforce/domain/invoices/schemas';
-import { z } from 'zod';
 import {
   companyParamsSchema,
   emptyResponseSchema,
@@ -15,15 +14,12 @@ import {
   type Api,
 } from '../../../http/api';
 import { readUploadedFile } from '../../../http/requestBodies';
+import { uploadSchema } from '../../../http/uploadSchema';
 import type { Services } from '../../../services';
 import { createRecordDownloadUrl } from '../../files/service';
 import { createUploadUrl } from '../../files/uploadService';
 import { deleteExpectedFile, insertExpectedFile, listExpectedFiles } from './repository';
 import { createInvoiceFromXml, previewXml } from './xmlService';
-
-const uploadSchema = z.object({
-  file: z.instanceof(Buffer, { error: 'must be a multipart file' }).meta({ format: 'binary' }),
-});
 
 const formatParamsSchema = recordParamsSchema.extend({ format: attachmentFormatSchema });
 
