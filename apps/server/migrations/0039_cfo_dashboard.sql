@@ -1,9 +1,14 @@
 -- The amounts behind the CFO dashboard. Each figure and the list that it opens read the same function.
 -- The functions are plain SQL so that PostgreSQL inlines them, and reads only the selected columns.
 
-create index on invoices (company_id, direction, due_date) include (
-  id, type, issue_date, counterparty_key, exchange_rate, open_amount
+create index on invoices (company_id, direction, counterparty_key) include (
+  id, type, issue_date, due_date, exchange_rate, open_amount
 ) where open_amount > 0;
+
+-- Most amounts are in MXN already, and comparing costs less than multiplying.
+create function convert_to_mxn(amount numeric, exchange_rate numeric) returns numeric
+language sql immutable parallel safe
+return case when exchange_rate = 1 then amount else round(amount * exchange_rate, 2) end;
 
 create function get_aging_bucket(days_past_due integer) returns text
 language sql immutable parallel safe
@@ -40,7 +45,7 @@ language sql stable as $$
   select
     id, type, direction, uuid, folio, counterparty_rfc, counterparty_name, counterparty_key,
     search_text, issue_date, due_date, currency, exchange_rate, total, amount,
-    round(amount * exchange_rate, 2), as_of - due_date, get_aging_bucket(as_of - due_date)
+    convert_to_mxn(amount, exchange_rate), as_of - due_date, get_aging_bucket(as_of - due_date)
   from (
     select invoices.*, open_amount::numeric as amount
     from invoices
@@ -99,7 +104,7 @@ create function list_account_balances(target_company_id uuid, as_of date) return
 language sql stable as $$
   select
     id, bank, name, clabe, search_text, currency, balance - later_amount, rate,
-    round((balance - later_amount) * rate, 2)
+    convert_to_mxn(balance - later_amount, rate)
   from bank_accounts, get_account_rate(company_id, currency, as_of) as rate, lateral (
     select coalesce(sum(amount), 0) as later_amount from bank_transactions
     where (company_id, bank_account_id) = (target_company_id, bank_accounts.id) and date > as_of

@@ -31,8 +31,8 @@ async function listDays(context: ScopeContext): Promise<DayRow[]> {
       from accounts, days, get_account_rate(company_id, currency, least(date, as_of)) as rate, lateral (
         select
           sum(amount) as change,
-          sum(round(amount * rate, 2)) filter (where get_flow(kind) = 'inflow') as inflow,
-          -sum(round(amount * rate, 2)) filter (where get_flow(kind) = 'outflow') as outflow
+          sum(convert_to_mxn(amount, rate)) filter (where get_flow(kind) = 'inflow') as inflow,
+          -sum(convert_to_mxn(amount, rate)) filter (where get_flow(kind) = 'outflow') as outflow
         from bank_transactions
         where (company_id, bank_account_id, date) = (accounts.company_id, accounts.id, days.date)
           and days.date <= as_of
@@ -43,7 +43,7 @@ async function listDays(context: ScopeContext): Promise<DayRow[]> {
     )
     select
       date, coalesce(sum(inflow), 0.00) as inflow, coalesce(sum(outflow), 0.00) as outflow,
-      coalesce(sum(round(balance * rate, 2)), 0.00) as balance,
+      coalesce(sum(convert_to_mxn(balance, rate)), 0.00) as balance,
       sum(balance) filter (where rate is null) as unconverted_usd_balance, count(id) as account_count
     from days left join account_days using (date)
     group by date

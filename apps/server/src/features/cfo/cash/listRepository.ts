@@ -33,7 +33,7 @@ export function listFigureTransactions(
   const transactions = sql<FigureTransaction & { sequenceNumber: number }>`(
     select
       company_id, entry.id, sequence_number, kind, date, counterparty_name, description, currency,
-      amount, ${rate} as exchange_rate, round(amount * ${rate}, 2) as amount_mxn
+      amount, ${rate} as exchange_rate, convert_to_mxn(amount, ${rate}) as amount_mxn
     from ${createScopeTable(context)}
     join bank_accounts as account using (company_id)
     join bank_transactions as entry using (company_id)

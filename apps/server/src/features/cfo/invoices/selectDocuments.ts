@@ -13,7 +13,7 @@ const sourcesByBasis = {
   `,
   invoiced: sql`
     select
-      *, ${signedTotal} as amount, round(${signedTotal} * exchange_rate, 2) as amount_mxn,
+      *, ${signedTotal} as amount, convert_to_mxn(${signedTotal}, exchange_rate) as amount_mxn,
       as_of - due_date as days_past_due, null::text as aging_bucket, false as is_unapplied
     from invoices
     where company_id = scope.company_id
