@@ -18,7 +18,7 @@ function SmallFigure({
   tone?: Tone;
 }): ReactNode {
   return (
-    <View aria-label={`${label}: ${value}`} style={styles.smallFigure}>
+    <View aria-label={`${label}: ${value}`}>
       <AppText variant="caption">{label}</AppText>
       <AppText variant="strong" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {value}
@@ -76,6 +76,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   titleRow: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
-  smallFigures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  smallFigure: { width: '50%', paddingRight: spacing.sm },
+  smallFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

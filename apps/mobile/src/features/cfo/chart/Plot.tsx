@@ -7,7 +7,7 @@ import { spacing, useAppTheme } from '../../../ui/theme';
 import { abbreviateNumber, type Axis } from './axis';
 
 export const PLOT_HEIGHT = 144;
-export const Y_LABEL_WIDTH = 56;
+export const Y_LABEL_WIDTH = 62;
 /** The space that LineChart leaves above its top rule. */
 export const PLOT_TOP = 10;
 export const AXIS_FONT_SIZE = 11;

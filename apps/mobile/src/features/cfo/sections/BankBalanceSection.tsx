@@ -6,6 +6,7 @@ import { Section } from '../../../ui/layout/Section';
 import { AmountRow } from '../AmountRow';
 import { UsdViewRateContext, useDisplayCurrency } from '../displayCurrency';
 import { UnconvertedUsdText } from '../UnconvertedUsdText';
+import { NetFlowText } from './NetFlowText';
 
 interface BankBalanceSectionProps {
   scope: DashboardScope;
@@ -27,6 +28,7 @@ export function BankBalanceSection({ scope, dashboard }: BankBalanceSectionProps
         amountTone={bankBalance.startsWith('-') ? 'critical' : undefined}
         onPress={() => navigation.navigate('FigureAccounts', { scope, usdViewRate })}
       >
+        <NetFlowText cashFlow={dashboard.cashFlow} />
         <UnconvertedUsdText amount={unconvertedUsdBalance} />
       </AmountRow>
     </Section>
