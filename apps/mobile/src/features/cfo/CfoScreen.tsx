@@ -13,6 +13,7 @@ import { spacing } from '../../ui/theme';
 import { useCompany } from '../companies/companyContext';
 import { AsOfFilter } from './AsOfFilter';
 import { UsdViewRateContext } from './displayCurrency';
+import { useForecast } from './forecast/queries';
 import { useCfoDashboard } from './queries';
 import { useRateQuote } from './rates/queries';
 import { RateLink } from './rates/RateLink';
@@ -31,6 +32,8 @@ function Dashboard({ companyId }: { companyId?: string }): ReactNode {
   const [currency, setCurrency] = useState<AccountCurrency>('MXN');
   const scope = { companyId, asOf };
   const dashboardQuery = useCfoDashboard(scope);
+  // Starts this request now. Its card mounts only once the dashboard has loaded.
+  useForecast(companyId);
   const { data: quote } = useRateQuote();
   const usdViewRate = currency === 'USD' ? quote?.usdMxn : undefined;
 

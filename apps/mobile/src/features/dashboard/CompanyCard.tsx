@@ -18,7 +18,7 @@ function SmallFigure({
   tone?: Tone;
 }): ReactNode {
   return (
-    <View aria-label={`${label}: ${value}`}>
+    <View aria-label={`${label}: ${value}`} style={styles.smallFigure}>
       <AppText variant="caption">{label}</AppText>
       <AppText variant="strong" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {value}
@@ -76,10 +76,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   titleRow: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
-  smallFigures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  smallFigures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  smallFigure: { flexGrow: 1 },
 });

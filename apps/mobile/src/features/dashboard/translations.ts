@@ -16,7 +16,7 @@ export const es: typeof en = {
   noStartedShifts: 'Ningún turno ha iniciado',
   noData: 'Aún no hay datos',
   activeHeadcount: 'Personal activo',
-  openAlerts: 'Alertas abiertas',
+  openAlerts: 'Alertas',
   payrollTotal: 'Nómina en curso',
   bankBalance: 'Saldo en bancos',
   addEmployees: 'Agrega a tu personal',

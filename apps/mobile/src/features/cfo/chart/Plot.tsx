@@ -42,6 +42,10 @@ export const Plot = memo(function Plot({ values, axis, width }: PlotProps): Reac
         spacing={width / Math.max(values.length - 1, 1)}
         initialSpacing={0}
         endSpacing={0}
+        // LineChart runs five animations on the JavaScript thread, even without `isAnimated`.
+        animationDuration={0}
+        // A larger label would be clipped to another number.
+        allowFontScaling={false}
         disableScroll
         hideDataPoints
         areaChart

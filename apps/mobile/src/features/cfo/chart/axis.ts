@@ -2,8 +2,7 @@
 
 const MAX_INTERVAL_COUNT = 4;
 const ROUND_FACTORS = [1, 2, 5, 10, 20];
-/** A smaller range is widened to this part of the largest value, so that its ticks stay short. */
-const MIN_RANGE_RATIO = 0.1;
+const MARGIN_RATIO = 0.05;
 
 export interface Axis {
   min: number;
@@ -12,14 +11,21 @@ export interface Axis {
   ticks: number[];
 }
 
-export function calculateAxis(values: number[]): Axis {
+/** A nearly flat line gets a margin on both sides, so that its ticks stay short. */
+function calculateBounds(values: number[]): [number, number] {
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const minRange = Math.max(highest, -lowest) * MIN_RANGE_RATIO;
-  const range = Math.max(highest - lowest, minRange, MAX_INTERVAL_COUNT);
-  const countIntervals = (step: number): number =>
-    Math.ceil((lowest + range) / step) - Math.floor(lowest / step);
+  const margin = Math.floor(Math.max(highest, -lowest) * MARGIN_RATIO);
+  if (margin < MAX_INTERVAL_COUNT)
+    return [Math.min(lowest, 0), Math.max(highest, MAX_INTERVAL_COUNT)];
+  return highest - lowest < 2 * margin ? [lowest - margin, highest + margin] : [lowest, highest];
+}
 
-  const magnitude = 10 ** Math.floor(Math.log10(range / MAX_INTERVAL_COUNT));
+export function calculateAxis(values: number[]): Axis {
+  const [lowest, highest] = calculateBounds(values);
+  const countIntervals = (step: number): number =>
+    Math.ceil(highest / step) - Math.floor(lowest / step);
+
+  const magnitude = 10 ** Math.floor(Math.log10((highest - lowest) / MAX_INTERVAL_COUNT));
   const roundSteps = ROUND_FACTORS.map((factor) => factor * magnitude);
   const step = Math.min(...roundSteps.filter((size) => countIntervals(size) <= MAX_INTERVAL_COUNT));
   const min = Math.floor(lowest / step) * step;
