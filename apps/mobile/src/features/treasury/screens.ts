@@ -2,7 +2,6 @@ import type { LocalDate } from '@workforce/domain/calendar';
 import type { InvoiceSummary } from '@workforce/domain/invoices/schemas';
 import type { BankAccount } from '@workforce/domain/treasury/accountSchemas';
 import type { Disbursement } from '@workforce/domain/treasury/disbursementSchemas';
-import type { BankTransaction } from '@workforce/domain/treasury/transactionSchemas';
 import { AccountFormScreen } from './accounts/AccountFormScreen';
 import { AccountScreen } from './accounts/AccountScreen';
 import { ApprovalsScreen } from './approvals/ApprovalsScreen';
@@ -31,7 +30,7 @@ declare module '../../navigation/screenParams' {
     PayDisbursement: { disbursement: Disbursement };
     ReceiptForm: { invoices?: InvoiceSummary[]; bankAccountId?: string };
     RejectDisbursement: { disbursement: Disbursement; isFromApprovals?: boolean };
-    ReverseTransaction: { transaction: BankTransaction };
+    ReverseTransaction: { operationId: string };
     TransferForm: { bankAccountId?: string };
   }
 }

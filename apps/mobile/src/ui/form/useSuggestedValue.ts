@@ -1,14 +1,14 @@
 import { useEffect, useRef } from 'react';
 import type { FieldPath, FieldValues, PathValue, UseFormReturn } from 'react-hook-form';
 
-/** Keeps a field at `suggestion`, until the user enters another value. */
+/** Fills a text field with each new `suggestion`, unless the field holds a value of the user's. */
 export function useSuggestedValue<Input extends FieldValues, Output, Name extends FieldPath<Input>>(
   form: UseFormReturn<Input, unknown, Output>,
   name: Name,
   suggestion: PathValue<Input, Name>,
 ): void {
   const { getValues, setValue, clearErrors } = form;
-  const appliedValueRef = useRef(getValues(name));
+  const appliedValueRef = useRef<unknown>('');
 
   useEffect(() => {
     const value = getValues(name);

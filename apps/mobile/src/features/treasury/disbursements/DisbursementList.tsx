@@ -28,7 +28,7 @@ export function DisbursementList(): ReactNode {
 
   return (
     <>
-      <FilterBar placeholder={t('common.search')} onSearch={setSearch}>
+      <FilterBar placeholder={t('treasury.disbursements.payee')} onSearch={setSearch}>
         <FilterChip
           label={t('treasury.disbursements.status')}
           valueLabel={status && t(`treasury.disbursements.statuses.${status}`)}

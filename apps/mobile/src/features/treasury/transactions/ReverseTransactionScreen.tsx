@@ -1,16 +1,18 @@
 import { serializeMoney, sumValues } from '@workforce/domain/money';
+import type { BankTransaction } from '@workforce/domain/treasury/transactionSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
+import { Screen } from '../../../ui/layout/Screen';
+import { QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { formatFolio } from '../../invoices/formatFolio';
 import { ReasonFormScreen } from '../forms/ReasonFormScreen';
-import { useReverseTransaction } from './queries';
+import { useReverseTransaction, useTransaction } from './queries';
 import { TransactionOverview } from './TransactionOverview';
 
-export function ReverseTransactionScreen({ route }: ScreenProps<'ReverseTransaction'>): ReactNode {
-  const { transaction } = route.params;
+function ReversalForm({ transaction }: { transaction: BankTransaction }): ReactNode {
   const { amount, currency, allocations, relatedTransactions } = transaction;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
@@ -30,7 +32,7 @@ export function ReverseTransactionScreen({ route }: ScreenProps<'ReverseTransact
         folio: formatFolio(firstInvoice),
         amount: formatMoney(reopenedAmount, firstInvoice.currency),
       }),
-    [transaction, ...relatedTransactions].some(({ disbursementId }) => disbursementId) &&
+    transaction.disbursementId &&
       t('treasury.transactions.reversal.disbursement'),
   ];
 
@@ -47,5 +49,17 @@ export function ReverseTransactionScreen({ route }: ScreenProps<'ReverseTransact
     >
       <TransactionOverview transaction={transaction} />
     </ReasonFormScreen>
+  );
+}
+
+/** Shows the operation's first transaction, which has its invoices, also when opened from its fee. */
+export function ReverseTransactionScreen({ route }: ScreenProps<'ReverseTransaction'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useTransaction(route.params.operationId);
+  if (query.data) return <ReversalForm transaction={query.data} />;
+  return (
+    <Screen title={t('treasury.transactions.reversal.title')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
   );
 }

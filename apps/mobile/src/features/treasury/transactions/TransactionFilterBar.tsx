@@ -6,6 +6,11 @@ import { AccountFilter } from '../accounts/AccountFilter';
 import { FilterBar } from '../FilterBar';
 import type { TransactionFilter } from './queries';
 
+/** The server searches `1160.00`, which a row shows as `$1,160.00`. */
+function removeAmountFormatting(search: string): string {
+  return search.replace(/\$|,(?=\d{3})/g, '');
+}
+
 interface TransactionFilterBarProps {
   filter: TransactionFilter;
   hasAccountFilter?: boolean;
@@ -20,7 +25,7 @@ export function TransactionFilterBar(props: TransactionFilterBarProps): ReactNod
   return (
     <FilterBar
       placeholder={t('treasury.transactions.search')}
-      onSearch={(search) => onChange({ ...filter, search })}
+      onSearch={(search) => onChange({ ...filter, search: removeAmountFormatting(search) })}
     >
       {hasAccountFilter && (
         <AccountFilter

@@ -54,7 +54,7 @@ export function TransactionScreen({
             isDestructive
             isDisabled={!canWrite}
             requiresConnection
-            onPress={() => navigation.navigate('ReverseTransaction', { transaction })}
+            onPress={() => navigation.navigate('ReverseTransaction', { operationId: transaction.operationId })}
           />
         )}
       </ScrollContent>
