@@ -22,9 +22,15 @@ export function TransactionRow({ transaction, accounts }: TransactionRowProps): 
   const navigation = useNavigation();
   const { id, kind, counterpartyName, description } = transaction;
   const account = accounts?.find((account) => account.id === transaction.bankAccountId);
+  // Without a counterparty, the title is the kind already.
+  const kindLabel = counterpartyName && t(`treasury.transactions.kinds.${kind}`);
+  const caption = account ? formatAccountName(account) : kindLabel;
+  const amount = <TransactionAmount variant="strong" transaction={transaction} />;
+
   return (
     <Row
       title={useTransactionTitle(transaction)}
+      trailing={!caption && amount}
       onPress={() =>
         navigation.dispatch(StackActions.push('BankTransaction', { transactionId: id }))
       }
@@ -34,13 +40,11 @@ export function TransactionRow({ transaction, accounts }: TransactionRowProps): 
           {description}
         </AppText>
       )}
-      <RowAmountLine amount={<TransactionAmount variant="strong" transaction={transaction} />}>
-        <AppText variant="secondary">
-          {account
-            ? formatAccountName(account)
-            : counterpartyName && t(`treasury.transactions.kinds.${kind}`)}
-        </AppText>
-      </RowAmountLine>
+      {caption && (
+        <RowAmountLine amount={amount}>
+          <AppText variant="secondary">{caption}</AppText>
+        </RowAmountLine>
+      )}
       <ReversalChip transaction={transaction} />
     </Row>
   );

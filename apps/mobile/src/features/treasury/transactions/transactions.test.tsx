@@ -123,7 +123,7 @@ describe('a transaction', () => {
 
     await submitForm('Reverse');
 
-    expect(await screen.findByText('Reversed')).toBeVisible();
+    expect(await screen.findByText(/^A reversing entry cancels this transaction/)).toBeVisible();
     expect(screen.queryByText('Reverse transaction')).not.toBeOnTheScreen();
     expect(await fetchInvoice(company, invoice)).toMatchObject({ openAmount: '1160.00' });
   });
