@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestCompany } from '@workforce/server/test/factories/companies';
 import { createBankAccount } from '@workforce/server/test/factories/treasury';
-import { openSection, pressButton, pressDialogButton, pressOption, pressText } from './interactions';
+import {
+  openSection,
+  pressButton,
+  pressDialogButton,
+  pressOption,
+  pressText,
+} from './interactions';
 import { renderSignedInApp } from './renderApp';
 
 /** The names that the factories give by default. */

@@ -2,7 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createSupplierInvoice } from '@workforce/server/test/factories/invoices';
 import { createDisbursement } from '@workforce/server/test/factories/treasury';
 import { pressButton } from '../interactions';
-import { ACCOUNT_NAME, createCompanyWithAccount, findRow, openDisbursement, pressAndConfirm, submitForm } from '../treasury';
+import {
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  findRow,
+  openDisbursement,
+  pressAndConfirm,
+  submitForm,
+} from '../treasury';
 
 it('acceptance check 10: refuses to approve a disbursement of 6000 from a balance of 5000', async () => {
   const { company, bankAccount } = await createCompanyWithAccount({ balance: '5000.00' });
@@ -11,7 +18,9 @@ it('acceptance check 10: refuses to approve a disbursement of 6000 from a balanc
 
   await pressAndConfirm('Approve');
 
-  expect(await screen.findByText('This needs $6,000.00, and the account has only $5,000.00 available.')).toBeVisible();
+  expect(
+    await screen.findByText('This needs $6,000.00, and the account has only $5,000.00 available.'),
+  ).toBeVisible();
   expect(screen.queryByText('Approved')).not.toBeOnTheScreen();
 });
 
@@ -21,7 +30,12 @@ it('acceptance check 12: marks both invoices paid and reduces the balance', asyn
     await createSupplierInvoice(company, { folio: 'F-1', total: '1160.00' }),
     await createSupplierInvoice(company, { folio: 'F-2', total: '2320.00' }),
   ];
-  await createDisbursement(company, { bankAccount, invoices, amount: '3480.00', status: 'approved' });
+  await createDisbursement(company, {
+    bankAccount,
+    invoices,
+    amount: '3480.00',
+    status: 'approved',
+  });
   await openDisbursement(company);
 
   await pressButton('Mark paid');

@@ -25,7 +25,12 @@ function createPaymentBody({ accounts, invoices }, action, direction) {
   const isSuitable = (invoice) => isOpenInvoice(invoice) && invoice.direction === direction;
   const account = selectRow(accounts, action, undefined, 2);
   const first = selectRow(invoices, action, isSuitable);
-  const second = selectRow(invoices, action, (invoice) => isSuitable(invoice) && invoice.currency === first.currency, 1);
+  const second = selectRow(
+    invoices,
+    action,
+    (invoice) => isSuitable(invoice) && invoice.currency === first.currency,
+    1,
+  );
   const allocations = [...new Set([first, second].filter(Boolean))].map((invoice) => ({
     invoiceId: invoice.id,
     amount: calculatePart(invoice.openAmount, action),
@@ -38,13 +43,17 @@ function createPaymentBody({ accounts, invoices }, action, direction) {
   return {
     bankAccountId: account.id,
     amount: serializeMoney(amount),
-    ...(statesAmounts ? { allocations } : { invoiceIds: allocations.map(({ invoiceId }) => invoiceId) }),
+    ...(statesAmounts
+      ? { allocations }
+      : { invoiceIds: allocations.map(({ invoiceId }) => invoiceId) }),
   };
 }
 
 function createDisbursementStep(name, statuses) {
   return ({ disbursements }, action) => {
-    const disbursement = selectRow(disbursements, action, ({ status }) => statuses.includes(status));
+    const disbursement = selectRow(disbursements, action, ({ status }) =>
+      statuses.includes(status),
+    );
     return disbursement && [`/disbursements/${disbursement.id}/${name}`];
   };
 }
@@ -57,9 +66,14 @@ function createInvoiceStep(name, isSuitable) {
 }
 
 function createComplementUpload({ invoices }, action, company) {
-  const invoice = selectRow(invoices, action, ({ type, currency }) => type === 'invoice' && currency === 'MXN');
+  const invoice = selectRow(
+    invoices,
+    action,
+    ({ type, currency }) => type === 'invoice' && currency === 'MXN',
+  );
   const counterparty = { rfc: invoice.counterpartyRfc, name: invoice.counterpartyName };
-  const [issuer, receiver] = invoice.direction === 'issued' ? [company, counterparty] : [counterparty, company];
+  const [issuer, receiver] =
+    invoice.direction === 'issued' ? [company, counterparty] : [counterparty, company];
   const { date, folio } = action;
   const payments = [{ uuid: invoice.uuid, date, amount: calculatePart(invoice.total, action) }];
   const body = new FormData();
@@ -70,7 +84,10 @@ function createComplementUpload({ invoices }, action, company) {
 
 /** Each gives a path and the fields particular to it, or nothing if no row suits the action. */
 const requestBuilders = {
-  requestForInvoices: (ledger, action) => ['/disbursements', createPaymentBody(ledger, action, 'received')],
+  requestForInvoices: (ledger, action) => [
+    '/disbursements',
+    createPaymentBody(ledger, action, 'received'),
+  ],
   requestForPayroll: ({ accounts, periods: [period] }, action) => [
     '/disbursements',
     {
@@ -94,7 +111,11 @@ const requestBuilders = {
     return ['/transfers', { sourceAccountId: source.id, targetAccountId: target.id, amount }];
   },
   reverse({ transactions }, action) {
-    const transaction = selectRow(transactions, action, (row) => row.kind !== 'opening' && !row.reversedTransactionId);
+    const transaction = selectRow(
+      transactions,
+      action,
+      (row) => row.kind !== 'opening' && !row.reversedTransactionId,
+    );
     return transaction && [`/bank-transactions/${transaction.id}/reverse`];
   },
   markPaid: createInvoiceStep('mark-paid', ({ openAmount }) => openAmount !== '0.00'),
@@ -103,8 +124,21 @@ const requestBuilders = {
   creditNote({ invoices }, action) {
     const invoice = selectRow(invoices, action, ({ type }) => type === 'invoice');
     const { direction, counterpartyRfc, currency, uuid } = invoice;
-    const fields = { direction, counterpartyRfc, currency, total: calculatePart(invoice.total, action) };
-    return ['/invoices', createInvoiceFields({ ...fields, type: 'creditNote', relatedUuids: [uuid], exchangeRate: undefined })];
+    const fields = {
+      direction,
+      counterpartyRfc,
+      currency,
+      total: calculatePart(invoice.total, action),
+    };
+    return [
+      '/invoices',
+      createInvoiceFields({
+        ...fields,
+        type: 'creditNote',
+        relatedUuids: [uuid],
+        exchangeRate: undefined,
+      }),
+    ];
   },
   complement: createComplementUpload,
 };

@@ -7,10 +7,13 @@ import { createLedgerCompany, readLedger } from './ledger';
 const kindsWithOperation = ['pay', 'receipt', 'fee', 'transfer', 'reverse'];
 
 /** The actions of one batch run concurrently. */
-export const batchesArbitrary = fc.array(fc.array(actionArbitrary, { minLength: 1, maxLength: 4 }), {
-  maxLength: 40,
-  size: 'max',
-});
+export const batchesArbitrary = fc.array(
+  fc.array(actionArbitrary, { minLength: 1, maxLength: 4 }),
+  {
+    maxLength: 40,
+    size: 'max',
+  },
+);
 
 /** Returns whether the server accepted the action. */
 async function sendAction(company, ledger, action) {
@@ -55,4 +58,3 @@ export async function runBatches(batches) {
   }
   return acceptedKinds;
 }
-

@@ -16,7 +16,9 @@ function assertAtMost(amount, maximum, description) {
 function assertAccount({ transactions, disbursements }, { id: bankAccountId, balance }) {
   expect(balance, 'balance').toBe(sumColumn(filterRows(transactions, { bankAccountId })));
 
-  const approvedAmount = sumColumn(filterRows(disbursements, { bankAccountId, status: 'approved' }));
+  const approvedAmount = sumColumn(
+    filterRows(disbursements, { bankAccountId, status: 'approved' }),
+  );
   assertAtMost(approvedAmount, Decimal.max(0, balance), 'approvals exceed the balance');
 }
 
@@ -58,7 +60,9 @@ function assertDisbursement({ transactions, settlements, allocations }, { id, st
 
 function assertPeriod({ disbursements, transactions }, { id: payrollPeriodId, netTotal }) {
   const linkedDisbursements = filterRows(disbursements, { payrollPeriodId });
-  const payments = linkedDisbursements.flatMap(({ id }) => filterRows(transactions, { disbursementId: id }));
+  const payments = linkedDisbursements.flatMap(({ id }) =>
+    filterRows(transactions, { disbursementId: id }),
+  );
   const approvedAmount = sumColumn(filterRows(linkedDisbursements, { status: 'approved' }));
   assertAtMost(Decimal.sub(approvedAmount, sumColumn(payments)), netTotal, 'period is overpaid');
 }

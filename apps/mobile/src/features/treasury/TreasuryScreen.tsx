@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/layout/Screen';
 import { Toolbar } from '../../ui/layout/Toolbar';
@@ -17,6 +18,7 @@ export function TreasuryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canWrite = useHasAccess({ treasury: 'write' });
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [tab, setTab] = useState<(typeof tabs)[number]>('accounts');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -40,7 +42,7 @@ export function TreasuryScreen(): ReactNode {
       }
     >
       <Toolbar>
-        <PendingApprovalsRow />
+        {!isKeyboardVisible && <PendingApprovalsRow />}
         <SegmentedControl
           options={tabs.map((value) => ({ value, label: t(`treasury.${value}.title`) }))}
           value={tab}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
@@ -39,17 +39,20 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  // `isSubmitSuccessful` is also true after a cancelled confirmation.
+  const [isSaved, setIsSaved] = useState(false);
 
   const submitForm = useSubmit(form, async (values) => {
     const confirmation = getConfirmation?.(values);
     if (confirmation && !(await requestConfirmation(confirmation))) return;
     await onSubmit(values);
+    setIsSaved(true);
     if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
   });
 
   usePreventRemove(
-    isDirty && !isReadOnly && !isSubmitting && !isSubmitSuccessful,
+    isDirty && !isReadOnly && !isSubmitting && !isSaved,
     async ({ data }) => {
       const isConfirmed = await requestConfirmation({
         title: t('common.form.discardTitle'),

@@ -1,8 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createMember, createTestCompany } from '@workforce/server/test/factories/companies';
-import { createBankAccount, createDisbursement, fetchBankAccount } from '@workforce/server/test/factories/treasury';
+import {
+  createBankAccount,
+  createDisbursement,
+  fetchBankAccount,
+} from '@workforce/server/test/factories/treasury';
 import { fillField, pressButton, pressOption, pressText } from '../../../../test/interactions';
-import { ACCOUNT_NAME, createCompanyWithAccount, createUsdAccount, findRow, openTreasury } from '../../../../test/treasury';
+import {
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  createUsdAccount,
+  findRow,
+  openTreasury,
+} from '../../../../test/treasury';
 
 async function openFirstAccountForm() {
   await openTreasury(await createTestCompany());

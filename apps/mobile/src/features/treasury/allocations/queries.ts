@@ -10,7 +10,13 @@ export function useOpenInvoices(
   search: string,
 ): PagedQuery<InvoiceSummary> {
   const { api, companyId } = useCompanyApi();
-  const query = { type: 'invoice', isOpen: 'true', direction, search, limit: MAX_PAGE_SIZE } as const;
+  const query = {
+    type: 'invoice',
+    isOpen: 'true',
+    direction,
+    search,
+    limit: MAX_PAGE_SIZE,
+  } as const;
   return usePagedQuery({
     queryKey: [companyId, 'payableInvoices', query],
     meta: { entities: ['invoices'] },

@@ -1,8 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createMember } from '@workforce/server/test/factories/companies';
+import { createSupplierInvoice } from '@workforce/server/test/factories/invoices';
+import { uploadTaxpayerList } from '@workforce/server/test/factories/taxpayerLists';
 import { createDisbursement, fetchBankAccount } from '@workforce/server/test/factories/treasury';
 import { fillField, pressButton, pressText } from '../../../../test/interactions';
-import { ACCOUNT_NAME, createCompanyWithAccount, findRow, openTreasury, submitForm } from '../../../../test/treasury';
+import {
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  findRow,
+  openTreasury,
+  submitForm,
+  SUPPLIER_NAME,
+} from '../../../../test/treasury';
 
 /** One owner's two companies, each with one request. */
 async function createRequests() {
@@ -11,8 +20,16 @@ async function createRequests() {
     { balance: '5000.00' },
     { owner: first.company.owner, name: 'Plásticos del Bajío' },
   );
-  await createDisbursement(first.company, { bankAccount: first.bankAccount, amount: '100.00', payee: 'Telmex' });
-  await createDisbursement(second.company, { bankAccount: second.bankAccount, amount: '3000.00', payee: 'CFE' });
+  await createDisbursement(first.company, {
+    bankAccount: first.bankAccount,
+    amount: '100.00',
+    payee: 'Telmex',
+  });
+  await createDisbursement(second.company, {
+    bankAccount: second.bankAccount,
+    amount: '3000.00',
+    payee: 'CFE',
+  });
   return { first, second };
 }
 
@@ -71,4 +88,38 @@ it('counts a new request without a refresh', async () => {
   await createDisbursement(company, { bankAccount, amount: '100.00' });
 
   expect(await screen.findByText('1 request to approve')).toBeVisible();
+});
+
+describe('a supplier on the 69-B list', () => {
+  async function openApprovalsWithListedSupplier() {
+    const { company, bankAccount } = await createCompanyWithAccount();
+    const invoices = [await createSupplierInvoice(company), await createSupplierInvoice(company)];
+    await createDisbursement(company, { bankAccount, invoices, amount: '2320.00' });
+    await uploadTaxpayerList(company, [[invoices[0].counterpartyRfc, 'Definitivo']]);
+    await openTreasury(company);
+    await pressText('1 request to approve');
+  }
+
+  it('is marked in the list', async () => {
+    await openApprovalsWithListedSupplier();
+
+    expect(await findRow(SUPPLIER_NAME)).toHaveTextContent(/Supplier on the 69-B list/);
+  });
+
+  it('has one notice in the request', async () => {
+    await openApprovalsWithListedSupplier();
+
+    await pressText(SUPPLIER_NAME);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Herrería.*69-B/);
+  });
+
+  it('is named in the confirmation', async () => {
+    await openApprovalsWithListedSupplier();
+    await pressText(SUPPLIER_NAME);
+
+    await pressButton('Approve');
+
+    expect(await screen.findByTestId('confirmation')).toHaveTextContent(/69-B list as definitive/);
+  });
 });

@@ -3,7 +3,14 @@ import { createSupplierInvoice } from '@workforce/server/test/factories/invoices
 import { createPayroll } from '@workforce/server/test/factories/payroll';
 import { createBankAccount, createDisbursement } from '@workforce/server/test/factories/treasury';
 import { fillField, pressButton, pressOption } from '../../../../test/interactions';
-import { ACCOUNT_NAME, createCompanyWithAccount, findRow, openOperationForm, selectInvoices, SUPPLIER_NAME } from '../../../../test/treasury';
+import {
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  findRow,
+  openOperationForm,
+  selectInvoices,
+  SUPPLIER_NAME,
+} from '../../../../test/treasury';
 
 const usdInvoiceFields = { currency: 'USD', exchangeRate: '17.00', total: '1160.00' };
 
@@ -53,7 +60,9 @@ describe('with invoices', () => {
     await fillField('Amount', '1000');
     await pressButton('Request approval');
 
-    expect(await screen.findByText(/add up to \$2,320\.00, but the amount is \$1,000\.00/)).toBeVisible();
+    expect(
+      await screen.findByText(/add up to \$2,320\.00, but the amount is \$1,000\.00/),
+    ).toBeVisible();
   });
 
   it('warns when they belong to different suppliers', async () => {
@@ -106,7 +115,12 @@ describe('the sheet of open invoices', () => {
   it('does not offer an invoice that an approved disbursement pays', async () => {
     const { company, bankAccount } = await createCompanyWithAccount();
     const invoices = [await createSupplierInvoice(company, { total: '1160.00' })];
-    await createDisbursement(company, { bankAccount, invoices, amount: '1160', status: 'approved' });
+    await createDisbursement(company, {
+      bankAccount,
+      invoices,
+      amount: '1160',
+      status: 'approved',
+    });
     await openForm(company);
 
     await pressButton('Supplier invoices');

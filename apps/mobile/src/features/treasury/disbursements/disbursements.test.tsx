@@ -1,10 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createMember } from '@workforce/server/test/factories/companies';
 import { createSupplierInvoice } from '@workforce/server/test/factories/invoices';
-import { createDisbursement, fetchBankAccount, sendReversal } from '@workforce/server/test/factories/treasury';
+import {
+  createDisbursement,
+  fetchBankAccount,
+  sendReversal,
+} from '@workforce/server/test/factories/treasury';
 import { fillField, pressButton, pressOption } from '../../../../test/interactions';
 import {
-  createCompanyWithAccount, openDisbursement, openTreasury, pressAndConfirm, submitForm, SUPPLIER_NAME,
+  createCompanyWithAccount,
+  openDisbursement,
+  openTreasury,
+  pressAndConfirm,
+  submitForm,
+  SUPPLIER_NAME,
 } from '../../../../test/treasury';
 
 /** A disbursement of 3,000 from an account with 5,000. */
@@ -102,7 +111,9 @@ it('says what is left of an invoice that another approval reserves in part', asy
 
   await pressAndConfirm('Approve');
 
-  expect(await screen.findByText(/only \$160\.00 left to pay, less than \$1,160\.00/)).toBeVisible();
+  expect(
+    await screen.findByText(/only \$160\.00 left to pay, less than \$1,160\.00/),
+  ).toBeVisible();
 });
 
 it('shows the reason of a rejection', async () => {

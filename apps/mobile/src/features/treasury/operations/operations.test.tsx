@@ -1,9 +1,25 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_TIME_ZONE, getLocalDate } from '@workforce/domain/calendar';
-import { createBankAccount, createDisbursement, fetchBankAccount } from '@workforce/server/test/factories/treasury';
-import { fillField, pressButton, pressOption, pressText } from '../../../../test/interactions';
 import {
-  ACCOUNT_NAME, createCompanyWithAccount, createUsdAccount, openOperationForm, openTreasury, pressAndConfirm, submitForm,
+  createBankAccount,
+  createDisbursement,
+  fetchBankAccount,
+} from '@workforce/server/test/factories/treasury';
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+  pressOption,
+  pressText,
+} from '../../../../test/interactions';
+import {
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  createUsdAccount,
+  openOperationForm,
+  openTreasury,
+  pressAndConfirm,
+  submitForm,
 } from '../../../../test/treasury';
 import { DatePicker } from '../../../ui/form/DatePicker';
 
@@ -95,6 +111,16 @@ describe('a fee', () => {
     await pressAndConfirm('Record fee');
 
     expect(await screen.findByText(/would leave \$4,652\.00 .* need \$4,900\.00/)).toBeVisible();
+  });
+
+  it('asks before discarding its values, also after a cancelled confirmation', async () => {
+    await openFeeForm((await createCompanyWithAccount()).company);
+    await pressButton('Record fee');
+    await pressDialogButton('Cancel');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
   });
 
   it('offers no date after today', async () => {

@@ -4,7 +4,14 @@ import { createInvoice, fetchInvoice } from '@workforce/server/test/factories/in
 import { fetchBankAccount } from '@workforce/server/test/factories/treasury';
 import { fillField, pressButton, pressText } from '../../../../test/interactions';
 import { failRequests } from '../../../../test/network';
-import { ACCOUNT_NAME, createCompanyWithAccount, openOperationForm, pressAndConfirm, selectInvoices, submitForm } from '../../../../test/treasury';
+import {
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  openOperationForm,
+  pressAndConfirm,
+  selectInvoices,
+  submitForm,
+} from '../../../../test/treasury';
 
 const usdInvoiceFields = { currency: 'USD', exchangeRate: '17.00', total: '10000.00' };
 
@@ -12,11 +19,16 @@ const usdInvoiceFields = { currency: 'USD', exchangeRate: '17.00', total: '10000
 async function openReceiptForm(...invoiceFields) {
   const { company, bankAccount } = await createCompanyWithAccount({ balance: '0.00' });
   const invoices = await Promise.all(
-    invoiceFields.map((fields, index) => createInvoice(company, { folio: `A-${index}`, ...fields })),
+    invoiceFields.map((fields, index) =>
+      createInvoice(company, { folio: `A-${index}`, ...fields }),
+    ),
   );
   await openOperationForm(company, 'Record a receipt');
   await screen.findByText(ACCOUNT_NAME);
-  await selectInvoices('Customer invoices', invoices.map(({ folio }) => folio));
+  await selectInvoices(
+    'Customer invoices',
+    invoices.map(({ folio }) => folio),
+  );
   return { company, bankAccount, invoices };
 }
 

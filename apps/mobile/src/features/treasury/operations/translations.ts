@@ -46,7 +46,7 @@ export const es: typeof en = {
   finality: 'Después no se puede editar, solo revertir.',
   disbursement: {
     option: 'Solicitar un pago',
-    hint: 'Proveedores, nómina u otro concepto',
+    hint: 'Proveedores, nómina u otro',
     submit: 'Marcar como pagado',
     confirmTitle: '¿Marcar como pagado?',
   },

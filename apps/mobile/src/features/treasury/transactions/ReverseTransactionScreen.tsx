@@ -32,8 +32,7 @@ function ReversalForm({ transaction }: { transaction: BankTransaction }): ReactN
         folio: formatFolio(firstInvoice),
         amount: formatMoney(reopenedAmount, firstInvoice.currency),
       }),
-    transaction.disbursementId &&
-      t('treasury.transactions.reversal.disbursement'),
+    transaction.disbursementId && t('treasury.transactions.reversal.disbursement'),
   ];
 
   return (

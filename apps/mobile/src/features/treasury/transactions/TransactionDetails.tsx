@@ -31,7 +31,7 @@ export function TransactionDetails({
       <Row title={t('treasury.date')} value={formatDate(transaction.date)} />
       <Row
         title={t('treasury.accounts.account')}
-        value={account && formatAccountName(account)}
+        subtitle={account && formatAccountName(account)}
         onPress={() => navigation.navigate('BankAccount', { bankAccountId })}
       />
       {exchangeRate && <Row title={t('treasury.exchangeRate')} value={exchangeRate} />}

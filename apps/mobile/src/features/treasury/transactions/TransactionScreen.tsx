@@ -54,7 +54,9 @@ export function TransactionScreen({
             isDestructive
             isDisabled={!canWrite}
             requiresConnection
-            onPress={() => navigation.navigate('ReverseTransaction', { operationId: transaction.operationId })}
+            onPress={() =>
+              navigation.navigate('ReverseTransaction', { operationId: transaction.operationId })
+            }
           />
         )}
       </ScrollContent>

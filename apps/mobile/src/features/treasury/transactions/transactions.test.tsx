@@ -4,7 +4,14 @@ import { createInvoice, fetchInvoice } from '@workforce/server/test/factories/in
 import { createReceipt, sendReversal } from '@workforce/server/test/factories/treasury';
 import { fillField, pressButton, pressOption, pressText } from '../../../../test/interactions';
 import {
-  ACCOUNT_NAME, createCompanyWithAccount, createUsdAccount, CUSTOMER_NAME, findRow, openTreasury, submitForm, USD_ACCOUNT_NAME,
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  createUsdAccount,
+  CUSTOMER_NAME,
+  findRow,
+  openTreasury,
+  submitForm,
+  USD_ACCOUNT_NAME,
 } from '../../../../test/treasury';
 
 /** An account that opened in 2020, and today's receipt for one invoice, with a fee. */
