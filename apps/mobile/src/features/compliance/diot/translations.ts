@@ -1,5 +1,5 @@
 export const en = {
-  title: 'DIOT',
+  title: 'DIOT file',
   share: 'Share the DIOT file',
   totalsHint:
     'The file rounds each amount to pesos. Its creditable VAT includes what you withheld.',
@@ -33,7 +33,7 @@ export const en = {
 };
 
 export const es: typeof en = {
-  title: 'DIOT',
+  title: 'Archivo DIOT',
   share: 'Compartir archivo DIOT',
   totalsHint:
     'El archivo ajusta cada importe a pesos. Su IVA acreditable incluye el que retuviste.',
