@@ -28,6 +28,6 @@ export async function getComplianceSummary(context: CompanyContext): Promise<Com
   return {
     vatReturn: await getVatReturn(context, getMonthToFile('federalTaxes', filings, today)),
     diotMonth: getMonthToFile('diot', filings, today),
-    missingComplements: await countMissingComplements(context, today),
+    missingComplements: { issued: await countMissingComplements(context, 'issued', today), received: await countMissingComplements(context, 'received', today) },
   };
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getMonth } from '@workforce/domain/compliance/months';
 import { createTestCompany } from '@workforce/server/test/factories/companies';
 import { borderAmounts, createPaidSupplierInvoice, foreignSupplierFields } from '@workforce/server/test/factories/vat';
@@ -55,7 +55,7 @@ it("writes a foreign supplier's tax id and country once they are entered", async
   await pressText('Müller GmbH');
   await fillField('Tax ID', 'DE123456789');
   await pressButton(/^Country/);
-  await fillField('Search', 'germ');
+  fireEvent.changeText(await screen.findByPlaceholderText('Search'), 'germ');
   await pressText('Germany');
   await pressButton('Save');
 
