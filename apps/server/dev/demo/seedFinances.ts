@@ -7,6 +7,7 @@ import { DEMO_USD_RATE, seedInvoices, seedOtherDocuments, type DemoLedger } from
 import { seedStatement } from './seedStatement';
 import { seedTaxpayerList } from './seedTaxpayerList';
 import { seedBankAccounts, seedInvoicePayments, seedPayrollPayments } from './seedTreasury';
+import { seedVat } from './seedVat';
 
 const LARGEST_HEADCOUNT = 42;
 
@@ -29,5 +30,6 @@ export async function seedFinances(
   await seedOtherDocuments(context, ledger, invoices);
   await seedTaxpayerList(context, ledger, accountIds, invoices);
   if (scale >= 1) await seedStatement(context, ledger, accountIds);
+  await seedVat(context, ledger);
   await seedFilings(context);
 }

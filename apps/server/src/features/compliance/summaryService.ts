@@ -28,6 +28,9 @@ export async function getComplianceSummary(context: CompanyContext): Promise<Com
   return {
     vatReturn: await getVatReturn(context, getMonthToFile('federalTaxes', filings, today)),
     diotMonth: getMonthToFile('diot', filings, today),
-    missingComplements: { issued: await countMissingComplements(context, 'issued', today), received: await countMissingComplements(context, 'received', today) },
+    missingComplements: {
+      issued: await countMissingComplements(context, 'issued', today),
+      received: await countMissingComplements(context, 'received', today),
+    },
   };
 }

@@ -1,7 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getMonth } from '@workforce/domain/compliance/months';
 import { createTestCompany } from '@workforce/server/test/factories/companies';
-import { borderAmounts, createPaidSupplierInvoice, foreignSupplierFields } from '@workforce/server/test/factories/vat';
+import {
+  borderAmounts,
+  createPaidSupplierInvoice,
+  foreignSupplierFields,
+} from '@workforce/server/test/factories/vat';
 import { fillField, pressButton, pressOption, pressText } from '../../../../test/interactions';
 import { getPastMonthDate, openTaxes } from '../../../../test/taxes';
 
