@@ -5,7 +5,7 @@ import { lockLedger } from '../ledgerLock';
 import { updateInvoice } from '../repository';
 import type { ImportDocument } from './documents';
 import { createInvoiceIndex, type InvoiceIndex } from './invoiceIndex';
-import { insertDocuments, listCandidateInvoices } from './invoiceRepository';
+import { insertDocuments, listInvoicesByKeys } from './invoiceRepository';
 import { isWrite, planDocuments, type DocumentPlan } from './plans';
 
 /** Adds to `index` the saved invoices that `documents` can be, and that it lacks. */
@@ -14,7 +14,12 @@ export async function loadInvoiceIndex(
   documents: ImportDocument[],
   index = createInvoiceIndex(),
 ): Promise<InvoiceIndex> {
-  for (const invoice of await listCandidateInvoices(context, documents)) {
+  const invoices = await listInvoicesByKeys(context, {
+    uuids: documents.map(({ fields }) => fields.uuid),
+    contentHashes: documents.map(({ contentHash }) => contentHash),
+    folios: documents.map(({ fields }) => fields.folio),
+  });
+  for (const invoice of invoices) {
     if (!index.hasInvoice(invoice.id)) index.setInvoice(invoice);
   }
   return index;
