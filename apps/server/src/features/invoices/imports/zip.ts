@@ -1,4 +1,4 @@
-import { crc32 } from 'node:zlib';
+import { crc32, inflateRawSync } from 'node:zlib';
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
 import {
   MAX_UNPACKED_BYTES,
@@ -30,12 +30,19 @@ function rethrowAsFileError(error: Error): never {
   throw new InvoiceFileError('MALFORMED_ZIP', error.message);
 }
 
-/** yauzl stops at the first byte past the entry's declared size, but verifies no checksum. */
-async function readEntry(zipFile: yauzl.ZipFile, entry: yauzl.Entry): Promise<Buffer> {
+/** yauzl's own streams wait in the thread pool behind the file store, and verify no checksum. */
+async function readEntry(
+  zipFile: yauzl.ZipFile,
+  zipContent: Buffer,
+  entry: yauzl.Entry,
+): Promise<Buffer> {
   if (entry.isEncrypted()) throw new InvoiceFileError('ZIP_IS_ENCRYPTED', 'the entry is encrypted');
 
-  const stream = await zipFile.openReadStreamPromise(entry);
-  const content = Buffer.concat(await stream.toArray());
+  const { fileDataStart } = await zipFile.readLocalFileHeaderPromise(entry, { minimal: true });
+  const data = zipContent.subarray(fileDataStart, fileDataStart + entry.compressedSize);
+  const content = entry.isCompressed()
+    ? inflateRawSync(data, { maxOutputLength: entry.uncompressedSize || 1 })
+    : data;
   if (crc32(content) !== entry.crc32) throw new Error('the CRC-32 of the entry does not match');
   return content;
 }
@@ -58,7 +65,7 @@ async function readEntries(content: Buffer, earlierEntries: ZipEntry[]): Promise
     entries.push({
       name: yauzl.getFileNameLowLevel(generalPurposeBitFlag, fileNameRaw, extraFields, false),
       byteCount: entryByteCount,
-      readContent: () => readEntry(zipFile, entry).catch(rethrowAsFileError),
+      readContent: () => readEntry(zipFile, content, entry).catch(rethrowAsFileError),
     });
   }
   return entries;
