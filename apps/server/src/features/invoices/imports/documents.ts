@@ -5,8 +5,8 @@ import { mapCfdiToInvoice } from '@workforce/domain/invoices/cfdi/mapCfdiToInvoi
 import type { Cfdi, CfdiInvoice } from '@workforce/domain/invoices/cfdi/types';
 import type { FileResult } from '@workforce/domain/invoices/imports/schemas';
 import { formatFileKey } from '../../files/service';
-import { parseCfdi } from '../cfdi/parseCfdi';
-import { formatFileName, hasSignature, type SourceFile } from './sourceFiles';
+import { readCfdi } from '../cfdi/readCfdi';
+import { formatFileName, PDF_SIGNATURE, type SourceFile } from './sourceFiles';
 
 /** The files that are expected among invoices, and need no action. */
 const SKIP_CODES = ['CFDI_IS_PAYROLL', 'CFDI_IS_TRANSFER', 'PDF_WITHOUT_XML', 'NOT_AN_XML_FILE'];
@@ -54,7 +54,7 @@ async function readPdf(
 ): Promise<Pick<ImportDocument, 'pdf' | 'pdfError'>> {
   try {
     const content = await readLimitedContent(file);
-    if (!hasSignature(content, '%PDF-')) throw new Error('the content is not a PDF');
+    if (content.indexOf(PDF_SIGNATURE) !== 0) throw new Error('the content is not a PDF');
     return { pdf: { key, content } };
   } catch (error) {
     return { pdfError: new InvoiceFileError('PDF_NOT_ATTACHED', (error as Error).message) };
@@ -75,7 +75,7 @@ export async function readDocument(
   try {
     assertIsXml(file);
     const content = await readLimitedContent(file);
-    const cfdi = parseCfdi(content);
+    const cfdi = await readCfdi(content);
     return {
       // V8 keeps a file's whole text while any substring of it lives. A copy lets the text go.
       ...structuredClone(mapCfdiToInvoice(cfdi, company.rfc)),

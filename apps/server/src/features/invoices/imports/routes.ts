@@ -13,7 +13,7 @@ import type { Services } from '../../../services';
 import { getCompany } from '../../companies/repository';
 import type { ImportRun } from './batches';
 import { getImport, listImports } from './repository';
-import { importFiles, previewFiles } from './service';
+import { importUploads } from './service';
 import { withUploads } from './uploads';
 
 const access = { invoices: 'write' } as const;
@@ -49,7 +49,7 @@ export function registerInvoiceImportRoutes(api: Api, services: Services): void 
       withUploads(request, async (uploads) => {
         const { caller, params, query } = request;
         const run = await createImportRun(services, { ...caller, ...params }, query.id);
-        return query.dryRun ? previewFiles(run, uploads) : importFiles(run, uploads);
+        return importUploads(run, uploads, query);
       }),
   });
 

@@ -1,13 +1,14 @@
 import { BusinessRuleError } from '@workforce/domain/errors';
+import { MAX_ZIP_ENTRY_COUNT } from '@workforce/domain/invoices/imports/limits';
 import type { ImportReport, InvoiceImport } from '@workforce/domain/invoices/imports/schemas';
 import pMap from 'p-map';
 import type { CompanyContext } from '../../../database/context';
 import { importBatch, previewBatch, splitIntoBatches, type ImportRun } from './batches';
+import { createQuota, createSemaphore } from '../../../concurrency';
 import { createInvoiceIndex } from './invoiceIndex';
 import type { BatchResult } from './plans';
 import { createReport } from './report';
 import { getImport, startImport, updateImport } from './repository';
-import { createSemaphore } from './semaphore';
 import { formatFileName, listSourceFiles, type SourceFile } from './sourceFiles';
 import type { Upload } from './uploads';
 
@@ -17,15 +18,18 @@ const BATCH_CONCURRENCY = 3;
 /** Shared by all imports, which bounds their memory and their database connections. */
 const runBatchTask = createSemaphore(BATCH_CONCURRENCY);
 
-function getImportName(uploads: Upload[]): string {
-  return formatFileName(uploads[0]?.name ?? '');
-}
+/** An entry and its result stay in memory until their import ends. */
+const withEntryQuota = createQuota('concurrentImportEntries', 2 * MAX_ZIP_ENTRY_COUNT);
 
 /** What `importFiles` would report, without saving anything. */
-export async function previewFiles(run: ImportRun, uploads: Upload[]): Promise<InvoiceImport> {
+async function previewFiles(
+  run: ImportRun,
+  name: string,
+  files: SourceFile[],
+): Promise<InvoiceImport> {
   const index = createInvoiceIndex();
   const results: BatchResult[] = [];
-  for (const batch of splitIntoBatches(await listSourceFiles(uploads))) {
+  for (const batch of splitIntoBatches(files)) {
     const batchResults = await runBatchTask(() => previewBatch(run, batch, index));
     results.push(...batchResults.map(({ invoiceId, ...result }) => result));
   }
@@ -33,7 +37,7 @@ export async function previewFiles(run: ImportRun, uploads: Upload[]): Promise<I
   return run.runTransaction(async (context) => ({
     id: run.id,
     status: 'completed',
-    name: getImportName(uploads),
+    name,
     createdAt: context.now.toISOString(),
     fileCount: results.length,
     processedCount: results.length,
@@ -71,15 +75,30 @@ async function getCompletedImport(context: CompanyContext, id: string): Promise<
 }
 
 /** Continues if the client disconnects. A repeat with the same id returns the first result. */
-export async function importFiles(run: ImportRun, uploads: Upload[]): Promise<InvoiceImport> {
+async function importFiles(
+  run: ImportRun,
+  name: string,
+  files: SourceFile[],
+): Promise<InvoiceImport> {
   const { id, runTransaction } = run;
-  const files = await listSourceFiles(uploads);
   const isStarted = await runTransaction((context) =>
-    startImport(context, { id, name: getImportName(uploads), fileCount: files.length }),
+    startImport(context, { id, name, fileCount: files.length }),
   );
   if (isStarted) {
     const report = JSON.stringify(await importBatches(run, files));
     await runTransaction((context) => updateImport(context, id, { status: 'completed', report }));
   }
   return runTransaction((context) => getCompletedImport(context, id));
+}
+
+export function importUploads(
+  run: ImportRun,
+  uploads: Upload[],
+  { dryRun }: { dryRun: boolean },
+): Promise<InvoiceImport> {
+  const name = formatFileName(uploads[0]?.name ?? '');
+  return withEntryQuota(async (reserveEntries) => {
+    const files = await listSourceFiles(uploads, reserveEntries);
+    return dryRun ? previewFiles(run, name, files) : importFiles(run, name, files);
+  });
 }

@@ -1,4 +1,5 @@
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
+import type { ReserveQuota } from '../../../concurrency';
 import type { Upload } from './uploads';
 import { listZipEntries, type ZipEntry } from './zip';
 
@@ -15,8 +16,11 @@ export interface SourceFile extends ZipEntry {
   pdf?: SourceFile;
 }
 
-export function hasSignature(content: Buffer, signature: 'PK' | '%PDF-'): boolean {
-  return content.toString('latin1', 0, signature.length) === signature;
+export const PDF_SIGNATURE = Buffer.from('%PDF-');
+const ZIP_SIGNATURE = Buffer.from('PK');
+
+function hasSignature({ readBytes }: Upload, signature: Buffer): boolean {
+  return readBytes(0, signature.length).equals(signature);
 }
 
 export function formatFileName(name: string): string {
@@ -45,9 +49,10 @@ function pairPdfs(files: SourceFile[]): SourceFile[] {
   return files.filter((file) => !pairedPdfs.has(file));
 }
 
-function mapUploadToFile({ name, content }: Upload): SourceFile {
-  const extension = hasSignature(content, '%PDF-') ? 'pdf' : 'xml';
-  return { name, extension, byteCount: content.length, readContent: async () => content };
+function mapUploadToFile(upload: Upload): SourceFile {
+  const { name, byteCount, readBytes } = upload;
+  const extension = hasSignature(upload, PDF_SIGNATURE) ? 'pdf' : 'xml';
+  return { name, extension, byteCount, readContent: async () => readBytes(0, byteCount) };
 }
 
 function mapEntryToFile(entry: ZipEntry): SourceFile {
@@ -55,26 +60,26 @@ function mapEntryToFile(entry: ZipEntry): SourceFile {
 }
 
 /** The loose files, then those of each ZIP. A rejected ZIP is one file that cannot be read. */
-export async function listSourceFiles(uploads: Upload[]): Promise<SourceFile[]> {
-  const zipUploads = uploads.filter(({ content }) => hasSignature(content, 'PK'));
-  const looseUploads = uploads.filter(({ content }) => !hasSignature(content, 'PK'));
+export async function listSourceFiles(
+  uploads: Upload[],
+  reserveEntries: ReserveQuota,
+): Promise<SourceFile[]> {
+  const zipUploads = uploads.filter((upload) => hasSignature(upload, ZIP_SIGNATURE));
+  const looseUploads = uploads.filter((upload) => !hasSignature(upload, ZIP_SIGNATURE));
   const files = pairPdfs(looseUploads.map(mapUploadToFile));
 
   const allEntries: ZipEntry[] = [];
-  for (const { name, content } of zipUploads) {
+  for (const upload of zipUploads) {
     try {
-      const entries = await listZipEntries(content, allEntries);
+      const entries = await listZipEntries(upload, allEntries, reserveEntries);
       allEntries.push(...entries);
       const fileEntries = entries.filter((entry) => !IGNORED_ENTRY_PATTERN.test(entry.name));
+      if (fileEntries.length === 0) throw new InvoiceFileError('ZIP_IS_EMPTY', 'has no file');
       files.push(...pairPdfs(fileEntries.map(mapEntryToFile)));
     } catch (error) {
       if (!(error instanceof InvoiceFileError)) throw error;
-      files.push({
-        name,
-        extension: 'xml',
-        byteCount: 0,
-        readContent: () => Promise.reject(error),
-      });
+      const readContent = (): Promise<Buffer> => Promise.reject(error);
+      files.push({ name: upload.name, extension: 'xml', byteCount: 0, readContent });
     }
   }
   return files;

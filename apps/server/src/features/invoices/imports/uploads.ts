@@ -1,4 +1,5 @@
-import { RateLimitError, ProblemError, ValidationError } from '@workforce/domain/errors';
+import { unescape } from 'node:querystring';
+import { ValidationError } from '@workforce/domain/errors';
 import {
   assertUploadLimits,
   MAX_UPLOAD_BYTES,
@@ -6,10 +7,9 @@ import {
 } from '@workforce/domain/invoices/imports/limits';
 import type { FastifyRequest } from 'fastify';
 import { rejectMalformedUpload } from '../../../http/requestBodies';
+import { createQuota, type ReserveQuota } from '../../../concurrency';
+import { withTemporaryFile, type TemporaryFile } from './temporaryFile';
 
-/** Uploads stay in memory, so that no unencrypted file reaches the disk. This bounds their sum. */
-const MAX_BUFFERED_BYTES = 1.5 * MAX_UPLOAD_BYTES;
-const RETRY_AFTER_SECONDS = 15;
 const IDLE_TIMEOUT_MS = 60_000;
 
 /** Above the import's own limits, whose error names them. */
@@ -19,63 +19,73 @@ const multipartLimits = {
   parts: 10 * MAX_UPLOAD_COUNT,
 };
 
+const withDiskQuota = createQuota('concurrentImportBytes', 10 * MAX_UPLOAD_BYTES);
+
 export interface Upload {
   name: string;
-  content: Buffer;
+  byteCount: number;
+  /** Stops at the end of the upload. */
+  readBytes(start: number, end: number): Buffer;
 }
 
-let bufferedByteCount = 0;
+/** Yields the name of each file, and then its chunks. */
+async function* readParts(request: FastifyRequest): AsyncGenerator<string | Buffer> {
+  if (!request.isMultipart()) return;
+  const { socket } = request;
+  socket.setTimeout(IDLE_TIMEOUT_MS);
+  try {
+    for await (const part of request.files({ limits: multipartLimits })) {
+      // Expo's fetch percent-encodes a file name, as RFC 7578 allows.
+      yield unescape(part.filename || part.fieldname);
+      yield* part.file;
+    }
+  } catch (error) {
+    rejectMalformedUpload(error as Error);
+  } finally {
+    socket.setTimeout(0);
+    // Discards the rest of a rejected body: a phone reads the response only after sending it all.
+    request.raw.unpipe().resume();
+  }
+}
 
 async function readUploads(
   request: FastifyRequest,
-  reserveBytes: (byteCount: number) => void,
+  file: TemporaryFile,
+  reserveBytes: ReserveQuota,
 ): Promise<Upload[]> {
-  const uploads: Upload[] = [];
-  let byteCount = 0;
-  try {
-    for await (const part of request.files({ limits: multipartLimits })) {
-      assertUploadLimits(uploads.length + 1, byteCount);
-      const chunks: Buffer[] = [];
-      for await (const chunk of part.file) {
-        byteCount += chunk.length;
-        assertUploadLimits(uploads.length + 1, byteCount);
-        reserveBytes(chunk.length);
-        chunks.push(chunk);
-      }
-      uploads.push({ name: part.filename || 'file', content: Buffer.concat(chunks) });
+  const parts: { name: string; offset: number }[] = [];
+  let totalByteCount = 0;
+  for await (const item of readParts(request)) {
+    if (typeof item === 'string') {
+      parts.push({ name: item, offset: totalByteCount });
+    } else {
+      totalByteCount += item.length;
+      reserveBytes(item.length);
+      await file.appendBytes(item);
     }
-    return uploads;
-  } catch (error) {
-    // Discards the rest of the body: a phone reads the response only after sending it all.
-    request.raw.unpipe().resume();
-    if (error instanceof ProblemError) throw error;
-    return rejectMalformedUpload(error as Error);
+    assertUploadLimits(parts.length, totalByteCount);
   }
+  if (parts.length === 0) {
+    throw new ValidationError({ file: { code: 'REQUIRED', detail: 'must be a multipart file' } });
+  }
+
+  return parts.map(({ name, offset }, index) => {
+    const byteCount = (parts[index + 1]?.offset ?? totalByteCount) - offset;
+    const getOffset = (position: number): number => offset + Math.min(position, byteCount);
+    return {
+      name,
+      byteCount,
+      readBytes: (start, end) => file.readBytes(getOffset(start), getOffset(end)),
+    };
+  });
 }
 
 /** Runs `work` with the files of a multipart request, of which there is at least one. */
-export async function withUploads<Result>(
+export function withUploads<Result>(
   request: FastifyRequest,
   work: (uploads: Upload[]) => Promise<Result>,
 ): Promise<Result> {
-  let reservedByteCount = 0;
-  function reserveBytes(byteCount: number): void {
-    if (bufferedByteCount + byteCount > MAX_BUFFERED_BYTES) {
-      throw new RateLimitError('concurrentImports', RETRY_AFTER_SECONDS);
-    }
-    bufferedByteCount += byteCount;
-    reservedByteCount += byteCount;
-  }
-
-  try {
-    request.socket.setTimeout(IDLE_TIMEOUT_MS);
-    const uploads = request.isMultipart() ? await readUploads(request, reserveBytes) : [];
-    request.socket.setTimeout(0);
-    if (uploads.length === 0) {
-      throw new ValidationError({ file: { code: 'REQUIRED', detail: 'must be a multipart file' } });
-    }
-    return await work(uploads);
-  } finally {
-    bufferedByteCount -= reservedByteCount;
-  }
+  return withDiskQuota((reserveBytes) =>
+    withTemporaryFile(async (file) => work(await readUploads(request, file, reserveBytes))),
+  );
 }

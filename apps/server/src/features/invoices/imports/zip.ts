@@ -1,4 +1,4 @@
-import { crc32, inflateRawSync } from 'node:zlib';
+import { constants, crc32, inflateRawSync } from 'node:zlib';
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
 import {
   MAX_UNPACKED_BYTES,
@@ -6,6 +6,10 @@ import {
   MAX_ZIP_ENTRY_COUNT,
 } from '@workforce/domain/invoices/imports/limits';
 import yauzl from 'yauzl';
+import type { ReserveQuota } from '../../../concurrency';
+import type { Upload } from './uploads';
+
+const MAX_NAME_LENGTH = 500;
 
 export interface ZipEntry {
   name: string;
@@ -30,48 +34,85 @@ function rethrowAsFileError(error: Error): never {
   throw new InvoiceFileError('MALFORMED_ZIP', error.message);
 }
 
-/** yauzl's own streams wait in the thread pool behind the file store, and verify no checksum. */
-async function readEntry(
-  zipFile: yauzl.ZipFile,
-  zipContent: Buffer,
-  entry: yauzl.Entry,
-): Promise<Buffer> {
-  if (entry.isEncrypted()) throw new InvoiceFileError('ZIP_IS_ENCRYPTED', 'the entry is encrypted');
-
-  const { fileDataStart } = await zipFile.readLocalFileHeaderPromise(entry, { minimal: true });
-  const data = zipContent.subarray(fileDataStart, fileDataStart + entry.compressedSize);
-  const content = entry.isCompressed()
-    ? inflateRawSync(data, { maxOutputLength: entry.uncompressedSize || 1 })
-    : data;
-  if (crc32(content) !== entry.crc32) throw new Error('the CRC-32 of the entry does not match');
-  return content;
+function openZip({ byteCount, readBytes }: Upload): Promise<yauzl.ZipFile> {
+  class UploadReader extends yauzl.RandomAccessReader {
+    override read(
+      buffer: Buffer,
+      offset: number,
+      length: number,
+      position: number,
+      callback: (error: null, readByteCount: number) => void,
+    ): void {
+      setImmediate(callback, null, readBytes(position, position + length).copy(buffer, offset));
+    }
+  }
+  // Decoding also rejects a whole ZIP for one absolute name. No name is used as a path here.
+  const options = { decodeStrings: false, autoClose: false };
+  return yauzl.fromRandomAccessReaderPromise(new UploadReader(), byteCount, options);
 }
 
-async function readEntries(content: Buffer, earlierEntries: ZipEntry[]): Promise<ZipEntry[]> {
-  // Decoding also rejects a whole ZIP for one absolute name. No name is used as a path here.
-  const zipFile = await yauzl.fromBufferPromise(content, { decodeStrings: false });
-  const entryCount = earlierEntries.length + zipFile.entryCount;
-  let byteCount = earlierEntries.reduce((sum, entry) => sum + entry.byteCount, 0);
-  assertZipLimits(entryCount, byteCount);
+/** Keeps only the numbers of `entry`. yauzl's own streams are slower, and verify no checksum. */
+function createEntryReader(
+  upload: Upload,
+  zipFile: yauzl.ZipFile,
+  entry: yauzl.Entry,
+): ZipEntry['readContent'] {
+  const { relativeOffsetOfLocalHeader, compressedSize, uncompressedSize, crc32: checksum } = entry;
+  const isEncrypted = entry.isEncrypted();
+  const isCompressed = entry.isCompressed();
 
-  const entries: ZipEntry[] = [];
-  for await (const entry of zipFile.eachEntry()) {
-    // Entries can overlap, so the ZIP's size does not bound the sum of their compressed sizes.
-    const entryByteCount = Math.max(entry.uncompressedSize, entry.compressedSize);
-    byteCount += entryByteCount;
-    assertZipLimits(entryCount, byteCount);
+  async function readContent(): Promise<Buffer> {
+    if (isEncrypted) throw new InvoiceFileError('ZIP_IS_ENCRYPTED', 'the entry is encrypted');
 
-    const { generalPurposeBitFlag, fileNameRaw, extraFields } = entry;
-    entries.push({
-      name: yauzl.getFileNameLowLevel(generalPurposeBitFlag, fileNameRaw, extraFields, false),
-      byteCount: entryByteCount,
-      readContent: () => readEntry(zipFile, content, entry).catch(rethrowAsFileError),
-    });
+    const { fileDataStart } = await zipFile.readLocalFileHeaderPromise(
+      { relativeOffsetOfLocalHeader, compressedSize } as yauzl.Entry,
+      { minimal: true },
+    );
+    const data = upload.readBytes(fileDataStart, fileDataStart + compressedSize);
+    const chunkSize = uncompressedSize + constants.Z_MIN_CHUNK;
+    const content = isCompressed
+      ? inflateRawSync(data, { chunkSize, maxOutputLength: uncompressedSize || 1 })
+      : data;
+    if (crc32(content) !== checksum) throw new Error('the CRC-32 of the entry does not match');
+    return content;
   }
-  return entries;
+  return () => readContent().catch(rethrowAsFileError);
 }
 
 /** Unpacks nothing. The limits include `earlierEntries`, those of the import's other ZIP files. */
-export function listZipEntries(content: Buffer, earlierEntries: ZipEntry[]): Promise<ZipEntry[]> {
-  return readEntries(content, earlierEntries).catch(rethrowAsFileError);
+export async function listZipEntries(
+  upload: Upload,
+  earlierEntries: ZipEntry[],
+  reserveEntries: ReserveQuota,
+): Promise<ZipEntry[]> {
+  const zipFile = await openZip(upload).catch(rethrowAsFileError);
+  const entryCount = earlierEntries.length + zipFile.entryCount;
+  let totalByteCount = earlierEntries.reduce((sum, entry) => sum + entry.byteCount, 0);
+  assertZipLimits(entryCount, totalByteCount);
+  reserveEntries(zipFile.entryCount);
+
+  const entries: ZipEntry[] = [];
+  try {
+    for await (const entry of zipFile.eachEntry()) {
+      // Entries can overlap, so the ZIP's size does not bound the sum of their compressed sizes.
+      const byteCount = Math.max(entry.uncompressedSize, entry.compressedSize);
+      totalByteCount += byteCount;
+      assertZipLimits(entryCount, totalByteCount);
+
+      const { generalPurposeBitFlag, fileNameRaw, extraFields } = entry;
+      const name = yauzl.getFileNameLowLevel(
+        generalPurposeBitFlag,
+        fileNameRaw,
+        extraFields,
+        false,
+      );
+      if (name.length > MAX_NAME_LENGTH)
+        throw new Error(`a name exceeds ${MAX_NAME_LENGTH} characters`);
+      const readContent = createEntryReader(upload, zipFile, entry);
+      entries.push({ name: name.normalize(), byteCount, readContent });
+    }
+  } catch (error) {
+    rethrowAsFileError(error as Error);
+  }
+  return entries;
 }
