@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-async function pressElement(element) {
+export async function pressElement(element) {
   await act(async () => void fireEvent.press(element));
 }
 

@@ -6,7 +6,7 @@ import { getCalendarMonth, getUpcomingObligations, listOverdueObligations } from
 const DECEMBER_IMSS = { kind: 'imss', periodStart: '2026-12-01' };
 
 function listJanuaryKinds(fields) {
-  const { obligations } = getCalendarMonth(createTaxCalendar(fields), '2027-01-01');
+  const { obligations } = getCalendarMonth(createTaxCalendar(fields), '2027-01');
   return obligations.map(({ kind }) => kind);
 }
 

@@ -1,6 +1,6 @@
-import { addDays, listDates, type LocalDate } from '../../calendar';
+import { addDays, listDates } from '../../calendar';
 import type { Page, PageQuery } from '../../pagination';
-import { getMonthPart } from '../../payroll/payCalendar';
+import { getMonthEnd, getMonthStart, type Month } from '../months';
 import { isBusinessDay } from './businessDays';
 import { listObligations, listUnfiledObligations, type TaxCalendar } from './obligations';
 import type { CalendarMonth, Obligation, UpcomingObligations } from './schemas';
@@ -10,11 +10,11 @@ const PREVIEW_COUNT = 3;
 /** Long enough to hold the next of each annual obligation. */
 const UPCOMING_DAY_COUNT = 370;
 
-export function getCalendarMonth(calendar: TaxCalendar, dateInMonth: LocalDate): CalendarMonth {
-  const month = getMonthPart(dateInMonth, 30);
+export function getCalendarMonth(calendar: TaxCalendar, month: Month): CalendarMonth {
+  const range = { start: getMonthStart(month), end: getMonthEnd(month) };
   return {
-    obligations: listObligations(calendar, month),
-    nonBusinessDays: listDates(month.start, month.end).filter(
+    obligations: listObligations(calendar, range),
+    nonBusinessDays: listDates(range.start, range.end).filter(
       (date) => !isBusinessDay(date, calendar.taxpayer.addedHolidays),
     ),
   };

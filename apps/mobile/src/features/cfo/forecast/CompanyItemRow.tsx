@@ -21,7 +21,7 @@ const accessRulesByKind: Record<CompanyItem['kind'], AccessRule> = {
 
 interface ItemDescription {
   title: string;
-  subject: string;
+  period?: string;
   note?: string;
   openRecord: () => void;
 }
@@ -37,21 +37,21 @@ function useItemDescription(item: CompanyItem): ItemDescription {
     case 'transaction':
       return {
         title: item.name ?? t('forecast.items.transaction'),
-        subject: t('forecast.items.postdated'),
+        note: t('forecast.items.postdated'),
         openRecord: () =>
           openInCompany(companyId, 'BankTransaction', { transactionId: item.transactionId }),
       };
     case 'disbursement':
       return {
         title: item.payee,
-        subject: t('forecast.items.disbursement'),
+        note: t('forecast.items.disbursement'),
         openRecord: () =>
           openInCompany(companyId, 'Disbursement', { disbursementId: item.disbursementId }),
       };
     case 'payroll':
       return {
         title: t('forecast.items.payroll'),
-        subject: formatDateRange(item.start, item.end),
+        period: formatDateRange(item.start, item.end),
         note: item.isRepeated ? t('forecast.items.estimate') : undefined,
         openRecord: () => openInCompany(companyId, 'PayrollPeriod', { periodId: item.periodId }),
       };
@@ -60,7 +60,7 @@ function useItemDescription(item: CompanyItem): ItemDescription {
       const { name, period } = describeObligation(item.obligation);
       return {
         title: kind === 'federalTaxes' ? t('forecast.items.withheldIsr') : name,
-        subject: period,
+        period,
         note: t(status === 'overdue' ? 'forecast.items.notFiled' : 'forecast.items.estimate'),
         openRecord: () => openInCompany(companyId, 'Obligation', { kind, periodStart }),
       };
@@ -76,9 +76,10 @@ interface CompanyItemRowProps {
 export function CompanyItemRow({ item, showsCompany }: CompanyItemRowProps): ReactNode {
   const { formatWeekdayDate } = useFormatter();
   const { formatAmount } = useDisplayCurrency();
-  const { title, subject, note, openRecord } = useItemDescription(item);
+  const { title, period, note, openRecord } = useItemDescription(item);
   const company = useCompanySelection().companies.find(({ id }) => id === item.companyId);
   const canOpen = company && satisfiesAccessRule(company, accessRulesByKind[item.kind]);
+  const caption = [period, showsCompany && item.companyName].filter(Boolean).join(' · ');
 
   return (
     <AmountRow
@@ -90,9 +91,7 @@ export function CompanyItemRow({ item, showsCompany }: CompanyItemRowProps): Rea
         <AppText variant="secondary">
           {[formatWeekdayDate(item.date), note].filter(Boolean).join(' · ')}
         </AppText>
-        <AppText variant="caption">
-          {showsCompany ? `${subject} · ${item.companyName}` : subject}
-        </AppText>
+        {caption !== '' && <AppText variant="caption">{caption}</AppText>}
       </View>
     </AmountRow>
   );

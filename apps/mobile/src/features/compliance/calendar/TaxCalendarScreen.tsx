@@ -1,3 +1,4 @@
+import { getMonth, getMonthStart } from '@workforce/domain/compliance/months';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
@@ -5,19 +6,19 @@ import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
-import { MonthSelector } from '../../../ui/MonthSelector';
 import { EmptyState } from '../../../ui/query/EmptyState';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useToday } from '../../companies/useToday';
 import { MonthGrid } from './MonthGrid';
+import { MonthHeader } from './MonthHeader';
 import { ObligationRow } from './ObligationRow';
 import { OverdueCountRow } from './OverdueCountRow';
 import { useCalendarMonth, useUpcomingObligations } from './queries';
 
 export function TaxCalendarScreen({ navigation }: ScreenProps<'TaxCalendar'>): ReactNode {
   const { t } = useTranslation();
-  const [monthStart, setMonthStart] = useState(`${useToday().slice(0, 'YYYY-MM'.length)}-01`);
-  const query = useCalendarMonth(monthStart);
+  const [month, setMonth] = useState(getMonth(useToday()));
+  const query = useCalendarMonth(month);
   const overdueCount = getVisibleData(useUpcomingObligations())?.overdueCount ?? 0;
 
   return (
@@ -39,8 +40,8 @@ export function TaxCalendarScreen({ navigation }: ScreenProps<'TaxCalendar'>): R
         )}
         <Section>
           <>
-            <MonthSelector monthStart={monthStart} onChange={setMonthStart} />
-            <MonthGrid monthStart={monthStart} month={getVisibleData(query)} />
+            <MonthHeader month={month} onChange={setMonth} />
+            <MonthGrid monthStart={getMonthStart(month)} month={getVisibleData(query)} />
           </>
         </Section>
         <QueryView query={query}>

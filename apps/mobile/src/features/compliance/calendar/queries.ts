@@ -5,7 +5,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { LocalDate } from '@workforce/domain/calendar';
 import type {
   CalendarMonth,
   Filing,
@@ -15,6 +14,7 @@ import type {
   ObligationKey,
   UpcomingObligations,
 } from '@workforce/domain/compliance/calendar/schemas';
+import type { Month } from '@workforce/domain/compliance/months';
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi } from '../../companies/companyContext';
@@ -47,15 +47,15 @@ export function useOverdueObligations(): PagedQuery<Obligation> {
   });
 }
 
-export function useCalendarMonth(monthStart: LocalDate): UseQueryResult<CalendarMonth> {
+export function useCalendarMonth(month: Month): UseQueryResult<CalendarMonth> {
   const { api, companyId } = useCompanyApi();
   return useQuery({
-    queryKey: [companyId, 'obligations', { monthStart }],
+    queryKey: [companyId, 'obligations', { month }],
     meta,
     queryFn: () =>
       getData(
         api.GET('/companies/{companyId}/tax-calendar', {
-          params: { path: { companyId }, query: { date: monthStart } },
+          params: { path: { companyId }, query: { month } },
         }),
       ),
   });

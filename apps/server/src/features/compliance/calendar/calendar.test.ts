@@ -49,7 +49,7 @@ it("dates a month by the company's RFC and settings", async () => {
     disabledKinds: ['imss'],
   });
 
-  const { obligations } = await getBody(company.owner.get('/tax-calendar?date=2027-02-01'));
+  const { obligations } = await getBody(company.owner.get('/tax-calendar?month=2027-02'));
 
   expect(obligations).toMatchObject([
     { kind: 'diot', dueDate: '2027-02-03' },

@@ -1,4 +1,3 @@
-import { dateSchema } from '@workforce/domain/calendar';
 import {
   calendarMonthSchema,
   obligationKeySchema,
@@ -14,6 +13,7 @@ import {
   getUpcomingObligations,
   listOverdueObligations,
 } from '@workforce/domain/compliance/calendar/views';
+import { monthSchema } from '@workforce/domain/compliance/months';
 import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
 import { z } from 'zod';
 import { companyParamsSchema, type Api } from '../../../http/api';
@@ -29,13 +29,12 @@ export function registerCalendarRoutes(api: Api, services: Services): void {
   api.get('/companies/:companyId/tax-calendar', {
     config: { access: { invoices: 'read' } },
     schema: {
-      description: 'What falls due in the month that contains `date`.',
       params: companyParamsSchema,
-      querystring: z.object({ date: dateSchema }),
+      querystring: z.object({ month: monthSchema }),
       response: { 200: calendarMonthSchema },
     },
     handler: async ({ context, query }) =>
-      getCalendarMonth(await getTaxCalendar(context), query.date),
+      getCalendarMonth(await getTaxCalendar(context), query.month),
   });
 
   api.get('/companies/:companyId/upcoming-obligations', {
