@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { StatusChip } from '../../ui/StatusChip';
 import { spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import type { FileRecord } from './fileRecord';
-import { FileStatus } from './FileStatus';
 import { useUpload } from './uploadContext';
+import { UploadProgress } from './UploadProgress';
 
 /** Where the text of a `Row` with an icon starts. */
 const TEXT_INSET = 52;
@@ -16,19 +18,24 @@ interface FileStatusLineProps {
 
 /** Goes under a record's row, so that its button is not inside another. Empty for a stored file. */
 export function FileStatusLine({ record, action }: FileStatusLineProps): ReactNode {
+  const { t } = useTranslation();
   const upload = useUpload(record);
   if (record.fileKey && !upload) return null;
 
   if (upload?.status === 'uploading') {
     return (
       <View style={styles.progress}>
-        <FileStatus record={record} />
+        <UploadProgress progress={upload.progress} />
       </View>
     );
   }
   return (
     <View style={styles.failure}>
-      <FileStatus record={record} />
+      <StatusChip
+        tone="critical"
+        icon="alert-circle-outline"
+        label={t(record.fileKey ? 'files.notReplaced' : 'files.missing')}
+      />
       {action}
     </View>
   );

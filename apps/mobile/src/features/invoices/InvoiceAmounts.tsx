@@ -5,8 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { AmountGroup, AmountLine } from '../../ui/AmountLine';
 import { calculateWithheldIsr } from './calculateWithheldIsr';
 
+interface InvoiceAmountsProps {
+  invoice: InvoiceFields;
+  /** Lines under the total. */
+  children?: ReactNode;
+}
+
 /** The terms of the total, signed so that they add up. An extra term of zero is left out. */
-export function InvoiceAmounts({ invoice }: { invoice: InvoiceFields }): ReactNode {
+export function InvoiceAmounts({ invoice, children }: InvoiceAmountsProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = invoice;
   const terms = [
@@ -38,6 +44,7 @@ export function InvoiceAmounts({ invoice }: { invoice: InvoiceFields }): ReactNo
         amount={invoice.total}
         currency={currency}
       />
+      {children}
     </AmountGroup>
   );
 }

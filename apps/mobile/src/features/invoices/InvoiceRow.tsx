@@ -1,4 +1,5 @@
 import type { InvoiceSummary } from '@workforce/domain/invoices/schemas';
+import { negateAmount } from '@workforce/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +22,7 @@ export function InvoiceRow({ invoice, children, ...rowProps }: InvoiceRowProps):
   const { formatDate, formatMoney } = useFormatter();
   const { type, status, total, openAmount, currency } = invoice;
   const isPartlyPaid = type === 'invoice' && openAmount !== '0.00' && openAmount !== total;
+  const signedTotal = type === 'creditNote' ? negateAmount(total) : total;
 
   return (
     <Row {...rowProps} title={invoice.counterpartyName}>
@@ -32,7 +34,7 @@ export function InvoiceRow({ invoice, children, ...rowProps }: InvoiceRowProps):
           <MoneyText
             variant="strong"
             tone={status === 'cancelled' ? 'neutral' : undefined}
-            amount={isPartlyPaid ? openAmount : total}
+            amount={isPartlyPaid ? openAmount : signedTotal}
             currency={currency}
             style={[styles.amount, status === 'cancelled' && styles.cancelled]}
           />

@@ -5,8 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Row } from '../../../ui/layout/Row';
 import { spacing } from '../../../ui/theme';
 import { usePendingPress } from '../../../ui/usePendingPress';
-import { FileStatus } from '../../files/FileStatus';
+import { FileStatusLine } from '../../files/FileStatusLine';
 import { useFetchDownloadUrl } from '../../files/queries';
+import { useUpload } from '../../files/uploadContext';
 import { useShareFile } from '../../files/viewing/useShareFile';
 import { AttachButton, type AttachmentProps } from './AttachButton';
 import { formatAttachmentTitle, getAttachmentRecord } from './attachmentRecord';
@@ -19,6 +20,7 @@ export function AttachmentRow(props: AttachmentProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const record = getAttachmentRecord(invoice, format);
+  const upload = useUpload(record);
   const shareFile = useShareFile({
     title: formatAttachmentTitle(invoice),
     extension: format,
@@ -28,19 +30,26 @@ export function AttachmentRow(props: AttachmentProps): ReactNode {
     format === 'xml' ? shareFile : () => navigation.navigate('InvoicePdf', { invoice }),
   );
 
+  const row = (
+    <Row
+      icon={attachmentIcons[format]}
+      tone={record.fileKey ? 'info' : 'neutral'}
+      title={t(`invoices.attachments.${record.fileKey ? 'open' : 'absent'}.${format}`)}
+      trailing={isPending && <ActivityIndicator />}
+      onPress={record.fileKey ? handlePress : undefined}
+    />
+  );
+  if (upload || (isExpected && !record.fileKey)) {
+    return (
+      <>
+        {row}
+        <FileStatusLine record={record} action={<AttachButton {...props} />} />
+      </>
+    );
+  }
   return (
     <View style={styles.line}>
-      <View style={styles.row}>
-        <Row
-          icon={attachmentIcons[format]}
-          tone={record.fileKey ? 'info' : 'neutral'}
-          title={t(`invoices.attachments.${record.fileKey ? 'open' : 'absent'}.${format}`)}
-          trailing={isPending && <ActivityIndicator />}
-          onPress={record.fileKey ? handlePress : undefined}
-        >
-          {isExpected && <FileStatus record={record} />}
-        </Row>
-      </View>
+      <View style={styles.row}>{row}</View>
       <AttachButton {...props} />
     </View>
   );

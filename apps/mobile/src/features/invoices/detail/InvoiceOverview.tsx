@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Invoice } from '@workforce/domain/invoices/schemas';
+import { negateAmount } from '@workforce/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { AmountGroup } from '../../../ui/AmountLine';
+import { AmountGroup, AmountLine } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
@@ -26,7 +27,8 @@ function getFigureName({
 
 /** The main figure is what is open or, if nothing is, the total. */
 export function InvoiceOverview({ invoice }: { invoice: Invoice }): ReactNode {
-  const { direction, counterpartyKey, currency, openAmount, reservedAmount } = invoice;
+  const { direction, counterpartyKey, currency, openAmount, settledAmount, reservedAmount } =
+    invoice;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
@@ -61,7 +63,18 @@ export function InvoiceOverview({ invoice }: { invoice: Invoice }): ReactNode {
           </AppText>
         )}
       </AmountGroup>
-      {hasAmounts && <InvoiceAmounts invoice={invoice} />}
+      {hasAmounts && (
+        <InvoiceAmounts invoice={invoice}>
+          {figureName !== 'total' && settledAmount !== '0.00' && (
+            <AmountLine
+              variant="secondary"
+              label={t(`invoices.detail.${invoice.type === 'invoice' ? 'settled' : 'applied'}`)}
+              amount={negateAmount(settledAmount)}
+              currency={currency}
+            />
+          )}
+        </InvoiceAmounts>
+      )}
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestCompany } from '@workforce/server/test/factories/companies';
 import {
   createCreditNote,
@@ -130,6 +130,6 @@ it("applies a credit note's remainder to another invoice", async () => {
   expect(await screen.findByText('Apply $232.00?')).toBeOnTheScreen();
   await pressDialogButton('Apply');
 
-  await screen.findByRole('button', { name: /Invoice.*A-2/ });
+  await waitFor(() => expect(screen.queryByText('Left to apply')).toBeNull());
   expect((await fetchInvoice(company, secondInvoice)).openAmount).toBe('928.00');
 });

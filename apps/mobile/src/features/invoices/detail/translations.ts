@@ -7,6 +7,8 @@ export const en = {
     total: 'Total',
   },
   reserved: '{{amount}} is approved for payment.',
+  settled: 'Paid or credited',
+  applied: 'Applied',
   details: 'Details',
   actions: {
     recordReceipt: 'Record receipt',
@@ -68,6 +70,8 @@ export const es: typeof en = {
     total: 'Total',
   },
   reserved: 'Tiene {{amount}} aprobados para pago.',
+  settled: 'Abonos',
+  applied: 'Aplicado',
   details: 'Datos',
   actions: {
     recordReceipt: 'Registrar cobro',

@@ -42,6 +42,17 @@ describe('new invoice', () => {
     expect(screen.getByLabelText('Total')).toHaveDisplayValue('2080.00');
   });
 
+  it('shows a wrong total together with the errors of other fields', async () => {
+    await openFilledForm();
+    await fillField('RFC', 'XIA');
+
+    await fillField('Total', '1200');
+    await pressButton('Save');
+
+    expect(await screen.findByText('An RFC has 12 or 13 characters.')).toBeVisible();
+    expect(screen.getByText('The amounts add up to $1,160.00.')).toBeVisible();
+  });
+
   it('saves an invoice with a UUID as stamped', async () => {
     const company = await openFilledForm();
 

@@ -61,7 +61,7 @@ export type InvoiceFormValues = z.output<typeof fieldsSchema>;
 
 function findFormErrors(values: InvoiceFormValues): FieldErrors {
   const { currency, dueDate, issueDate } = values;
-  const errors = findInvoiceErrors({ ...sumWithheldTax(values), exchangeRate: null });
+  const errors: FieldErrors = {};
   if (currency !== 'MXN' && !values.exchangeRate && !values.isFromStampedXml) {
     errors.exchangeRate = { code: 'REQUIRED', detail: `is required when currency is ${currency}` };
   }
@@ -71,7 +71,14 @@ function findFormErrors(values: InvoiceFormValues): FieldErrors {
   return errors;
 }
 
-export const invoiceFormSchema = fieldsSchema.check(createFieldCheck(findFormErrors));
+const amountsSchema = formTermsSchema
+  .extend({ total: moneySchema, currency: z.string() })
+  .check(createFieldCheck((amounts) => findInvoiceErrors(sumWithheldTax(amounts))));
+
+/** The amounts are checked on their own, so a wrong total shows even while another field is empty. */
+export const invoiceFormSchema = fieldsSchema
+  .check(createFieldCheck(findFormErrors))
+  .and(amountsSchema);
 
 /** The props of each group of the form's fields. */
 export interface FieldGroupProps {

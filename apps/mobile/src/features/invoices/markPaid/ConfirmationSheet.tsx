@@ -7,7 +7,6 @@ import { Button } from '../../../ui/Button';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { Sheet } from '../../../ui/layout/Sheet';
-import { Toolbar } from '../../../ui/layout/Toolbar';
 import { MoneyText } from '../../../ui/MoneyText';
 import { Notice } from '../../../ui/Notice';
 
@@ -48,15 +47,13 @@ export function ConfirmationSheet(props: ConfirmationSheetProps): ReactNode {
           />
         )}
         <Section footnote={t('invoices.markPaid.vatHint')}>{children}</Section>
-      </ScrollContent>
-      <Toolbar>
         <Button
           label={t('invoices.markPaid.confirm')}
           isDisabled={totals.length === 0}
           requiresConnection
           onPress={onConfirm}
         />
-      </Toolbar>
+      </ScrollContent>
     </Sheet>
   );
 }
