@@ -50,7 +50,7 @@ export const es: typeof en = {
   open: 'Próximas ocho semanas',
   yes: 'Sí, al menos hasta el {{date}}',
   yesAsGroup: 'Solo como grupo',
-  no: 'No: el saldo se agota el {{date}}',
+  no: 'No: se agota el {{date}}',
   unknown: 'Faltan datos',
   incomplete: 'Faltan tipos de cambio',
   lowest: 'Saldo más bajo: {{amount}}, el {{date}}.',
