@@ -8,7 +8,7 @@ import type {
 import type { InvoiceDirection } from '@workforce/domain/invoices/schemas';
 import { serializeMoney, sumValues } from '@workforce/domain/money';
 import { sql } from 'kysely';
-import type { ScopeContext } from '../scope';
+import { createScopeTable, type ScopeContext } from '../scope';
 import { selectDocuments } from './selectDocuments';
 
 const RANKING_SIZE = 5;
@@ -76,9 +76,8 @@ export async function getInvoiceFigures(
       group by direction, category, grouping sets (aging_bucket, counterparty_key)
     )
     select *, (
-      select min(counterparty_name) from invoices
-      where company_id = any (${context.companies.map(({ id }) => id)})
-        and (direction, issue_date) = (subtotals.direction, last_issue_date)
+      select min(counterparty_name) from ${createScopeTable(context)} join invoices using (company_id)
+      where (direction, issue_date) = (subtotals.direction, last_issue_date)
         and counterparty_key = subtotals.counterparty_key
         and subtotals.counterparty_key is not null
     ) as name
