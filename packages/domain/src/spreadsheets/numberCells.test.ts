@@ -14,6 +14,13 @@ it.each([
   expect(parseAmountCell(cell, false)).toEqual({ value: '1250.5' });
 });
 
+it.each(['-$1,250.50', '$-1,250.50', '($1,250.50)', '$ (1,250.50)', '1,250.50-', '−1250.50'])(
+  'reads %j as -1250.5',
+  (cell) => {
+    expect(parseAmountCell(cell, false)).toEqual({ value: '-1250.5' });
+  },
+);
+
 it('reads the comma of 1,250 as a thousands separator', () => {
   expect(parseAmountCell('$1,250', false)).toEqual({ value: '1250' });
 });

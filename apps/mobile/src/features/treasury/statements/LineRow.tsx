@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '../../../ui/AppText';
 import { ChipLine } from '../../../ui/ChipLine';
-import { spacing } from '../../../ui/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../../ui/theme';
 import type { LineProps } from './line/lineProps';
 import { LineAmount } from './LineAmount';
 import { LineStatusChip } from './LineStatusChip';
@@ -61,7 +61,7 @@ export function LineRow({ line, currency }: LineProps): ReactNode {
 const styles = StyleSheet.create({
   row: {
     gap: spacing.xs,
-    minHeight: 48,
+    minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

@@ -26,7 +26,9 @@ export function SuggestionPanel({
       <View accessible style={styles.texts}>
         <CertaintyChip isSure={suggestion.isSure} />
         <AppText numberOfLines={2}>{title}</AppText>
-        <AppText variant="caption">{subtitle}</AppText>
+        <AppText variant="caption" numberOfLines={3}>
+          {subtitle}
+        </AppText>
       </View>
       <Button
         variant="tonal"

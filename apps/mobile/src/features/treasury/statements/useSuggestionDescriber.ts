@@ -32,7 +32,7 @@ export function useSuggestionDescriber({
           : t('statements.effects.payment', {
               count: match.allocations.length,
               folios: folios.join(', '),
-            }).replace(/:? $/, '');
+            }).trim();
       default:
         return t(`statements.effects.${match.kind}`);
     }

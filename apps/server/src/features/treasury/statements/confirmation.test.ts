@@ -186,6 +186,15 @@ describe('open invoices', () => {
     expect(await fetchBalance()).toBe('11160.00');
   });
 
+  it('are no sure match after one of the same amount was marked paid', async () => {
+    await getBody(sendInvoiceAction(company.owner, await createInvoice(company), 'mark-paid'));
+    await createInvoice(company);
+
+    const [line] = await importLines(company, bankAccount, [[DATE, '1160.00', 'XIA190128J61']]);
+
+    expect(line.suggestion).toMatchObject({ match: { kind: 'payment' }, isSure: false });
+  });
+
   it('can be in another currency, at a stated rate', async () => {
     const invoice = await createInvoice(company, { total: '116.00', currency: 'USD' });
     const [line] = await importLines(company, bankAccount, [[DATE, '1800.00']]);

@@ -90,6 +90,14 @@ it("keeps a name with unquoted commas in the details of Santander's line", async
   ]);
 });
 
+it("reports an empty amount in Santander's layout", async () => {
+  const file = createSantanderFile([{ ...lines[0], amount: '' }]);
+
+  expect((await readStatement(file, TODAY)).report.errors).toMatchObject([
+    { column: 'Importe', code: 'REQUIRED' },
+  ]);
+});
+
 it('infers from the running balance that one day is newest first', async () => {
   const statement = await readRows([
     HEADER,

@@ -1,9 +1,10 @@
 // Suggestions are never stored, so they always follow the present invoices and transactions.
+import { setImmediate } from 'node:timers/promises';
 import { addDays } from '@workforce/domain/calendar';
 import { negateAmount } from '@workforce/domain/money';
 import { mapPage, type Page } from '@workforce/domain/pagination';
 import { sumLines } from '@workforce/domain/treasury/statements/lineAmounts';
-import { MAX_DAY_COUNT } from '@workforce/domain/treasury/statements/matching/dates';
+import { getDayNumber, MAX_DAY_COUNT } from '@workforce/domain/treasury/statements/matching/dates';
 import { describeDisbursement } from '@workforce/domain/treasury/statements/matching/disbursementRules';
 import { suggestMatches } from '@workforce/domain/treasury/statements/matching/suggestMatches';
 import { describeTransaction } from '@workforce/domain/treasury/statements/matching/transactionMatches';
@@ -23,9 +24,12 @@ import {
   listOwnAccounts,
   listPayableInvoices,
   listUnmatchedTransactions,
+  listUnrecordedAmounts,
 } from './targetRepository';
 
 const MAX_SURE_MATCH_COUNT = 1000;
+/** Mark paid may date a settlement this long before the bank's line. */
+const MAX_SETTLEMENT_DAY_COUNT = 90;
 
 /** `lines` are one account's, the oldest first. */
 async function listTransactionsNear(
@@ -52,12 +56,18 @@ async function loadMatchingInput(context: CompanyContext): Promise<MatchingInput
     linesByAccount.push(lines);
     transactionsByAccount.push(await listTransactionsNear(context, lines));
   }
+
+  const lines = linesByAccount
+    .flat()
+    .sort((first, second) => getDayNumber(first.date) - getDayNumber(second.date));
+  const startDate = lines[0] && addDays(lines[0].date, -MAX_SETTLEMENT_DAY_COUNT);
   return {
     accounts,
-    lines: linesByAccount.flat(),
+    lines,
     transactions: transactionsByAccount.flat(),
     disbursements: await listApprovedDisbursements(context),
-    invoices: await listPayableInvoices(context),
+    invoices: startDate ? await listPayableInvoices(context) : [],
+    unrecordedAmounts: startDate ? await listUnrecordedAmounts(context, startDate) : [],
   };
 }
 
@@ -69,7 +79,7 @@ export async function listLinesWithSuggestions(
   const page = await listLines(context, await getBankAccount(context, bankAccountId), query);
   if (query.status !== 'pending' || page.items.length === 0) return page;
 
-  const suggestions = suggestMatches(await loadMatchingInput(context));
+  const suggestions = await suggestMatches(await loadMatchingInput(context), setImmediate);
   return mapPage(page, (line) => ({ ...line, suggestion: suggestions.get(line.id) }));
 }
 
@@ -79,7 +89,7 @@ export async function listSureMatches(
 ): Promise<SureMatches> {
   await getBankAccount(context, bankAccountId);
   const input = await loadMatchingInput(context);
-  const suggestions = suggestMatches(input);
+  const suggestions = await suggestMatches(input, setImmediate);
 
   const items = input.lines
     .filter((line) => line.bankAccountId === bankAccountId)

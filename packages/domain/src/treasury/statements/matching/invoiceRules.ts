@@ -1,12 +1,11 @@
-import { Decimal, serializeMoney } from '../../../money';
-import { getUnsignedAmount, isCharge } from '../lineAmounts';
+import { Decimal } from '../../../money';
+import { getUnsignedAmount } from '../lineAmounts';
 import type { Suggestion } from '../matchSchemas';
 import { namesOtherCounterparty } from './counterpartyIndex';
-import { getDayNumber, NEAR_DAY_COUNT } from './dates';
+import { createInvoicePool, type InvoiceFinder } from './invoicePool';
 import { findInvoicesWithSum } from './invoiceSums';
 import { listNumbers } from './lineText';
-import { createTargetIndex } from './targetIndex';
-import type { AnalyzedLine, MatchingRule, PayableInvoice } from './types';
+import type { AnalyzedLine, MatchingInput, MatchingRule, PayableInvoice } from './types';
 
 /** A sum is searched among this many of a counterparty's invoices, the earliest due first. */
 const MAX_SUMMED_INVOICE_COUNT = 50;
@@ -14,27 +13,16 @@ const MAX_SUMMED_INVOICE_COUNT = 50;
 type RuleName =
   'byFolio' | 'byFolioSum' | 'byCounterparty' | 'byCounterpartySum' | 'byFolioInPart' | 'byAmount';
 
-type InvoiceFinder = (line: AnalyzedLine, keys: string[], maxCount?: number) => PayableInvoice[];
-
 function getFolioNumber({ folio }: PayableInvoice): string | undefined {
   return listNumbers(folio ?? '').at(-1);
 }
 
-/** Open invoices in the account's currency: issued ones for a deposit, and suppliers' for a charge. */
-export function createInvoiceRules(invoices: PayableInvoice[]): Record<RuleName, MatchingRule> {
-  const takenInvoices = new Set<PayableInvoice>();
-
-  function createFinder(getKey: (invoice: PayableInvoice) => string): InvoiceFinder {
-    const findInvoices = createTargetIndex(
-      invoices,
-      takenInvoices,
-      (invoice) => `${invoice.direction} ${invoice.currency} ${getKey(invoice)}`,
-    );
-    return (line, keys, maxCount = 2) => {
-      const direction = isCharge(line) ? 'received' : 'issued';
-      return keys.flatMap((key) => findInvoices(`${direction} ${line.currency} ${key}`, maxCount));
-    };
-  }
+export function createInvoiceRules({
+  invoices,
+  unrecordedAmounts,
+}: MatchingInput): Record<RuleName, MatchingRule> {
+  const { createFinder, takeInvoices } = createInvoicePool(invoices);
+  const settledAmounts = new Set(unrecordedAmounts);
 
   const findByAmount = createFinder(({ payableAmount }) => payableAmount);
   const findByCounterparty = createFinder(({ counterpartyKey }) => counterpartyKey);
@@ -57,34 +45,6 @@ export function createInvoiceRules(invoices: PayableInvoice[]): Record<RuleName,
         1,
       ),
     );
-  }
-
-  /** `partialAmount` is what the line pays of its only invoice. */
-  function takeInvoices(
-    line: AnalyzedLine,
-    paidInvoices: PayableInvoice[] = [],
-    { isSure = false, partialAmount }: { isSure?: boolean; partialAmount?: string } = {},
-  ): Suggestion | undefined {
-    const [firstInvoice] = paidInvoices;
-    if (!firstInvoice) return undefined;
-
-    for (const invoice of paidInvoices) takenInvoices.add(invoice);
-    const allocations = paidInvoices.map(({ id, payableAmount }) => ({
-      invoiceId: id,
-      amount: partialAmount ?? payableAmount,
-    }));
-    // An earlier payment may be for the previous month's invoice of the same amount.
-    const followsIssue = paidInvoices.every(
-      ({ issueDate }) => line.dayNumber + NEAR_DAY_COUNT >= getDayNumber(issueDate),
-    );
-    return {
-      match: { kind: 'payment', allocations },
-      isSure: isSure && followsIssue,
-      name: firstInvoice.counterpartyName,
-      folios: paidInvoices.flatMap(({ folio }) => folio ?? []),
-      remainingAmount:
-        partialAmount && serializeMoney(Decimal.sub(firstInvoice.payableAmount, partialAmount)),
-    };
   }
 
   function takeExactInvoice(
@@ -117,8 +77,13 @@ export function createInvoiceRules(invoices: PayableInvoice[]): Record<RuleName,
 
     byFolioSum: (line) => takeSum(line, listCitedInvoices(line), true),
 
-    byCounterparty: (line) =>
-      takeExactInvoice(line, findByAmountAndCounterparty, line.counterpartyKeys),
+    byCounterparty(line) {
+      const suggestion = takeExactInvoice(line, findByAmountAndCounterparty, line.counterpartyKeys);
+      // The line may be the payment of an invoice that is already settled.
+      return suggestion && settledAmounts.has(getUnsignedAmount(line))
+        ? { ...suggestion, isSure: false }
+        : suggestion;
+    },
 
     byCounterpartySum(line) {
       const groups = line.counterpartyKeys.map((key) =>

@@ -46,7 +46,7 @@ const defaultsByList = {
 };
 
 /** The suggestion of each line. A record's id is its list's name and its index, such as `invoices0`. */
-function listSuggestions(fieldsByList) {
+async function listSuggestions({ unrecordedAmounts = [], ...fieldsByList }) {
   const entries = Object.entries(defaultsByList).map(([name, defaults]) => [
     name,
     (fieldsByList[name] ?? []).map((fields, index) => ({
@@ -55,8 +55,8 @@ function listSuggestions(fieldsByList) {
       ...fields,
     })),
   ]);
-  const input = { accounts, ...Object.fromEntries(entries) };
-  const suggestions = suggestMatches(input);
+  const input = { accounts, unrecordedAmounts, ...Object.fromEntries(entries) };
+  const suggestions = await suggestMatches(input, async () => undefined);
   return input.lines.map(({ id }) => {
     const { match, ...suggestion } = suggestions.get(id) ?? {};
     const targetIds =
@@ -71,12 +71,14 @@ describe('recorded transactions', () => {
     ['2026-11-06', true],
     ['2026-11-25', false],
     ['2026-11-26', undefined],
-  ])('gives one dated %s the isSure %s', (date, isSure) => {
-    expect(listSuggestions({ lines: [{}], transactions: [{ date }] })[0]?.isSure).toBe(isSure);
+  ])('gives one dated %s the isSure %s', async (date, isSure) => {
+    expect((await listSuggestions({ lines: [{}], transactions: [{ date }] }))[0]?.isSure).toBe(
+      isSure,
+    );
   });
 
-  it('come before an open invoice of the same amount', () => {
-    const suggestions = listSuggestions({
+  it('come before an open invoice of the same amount', async () => {
+    const suggestions = await listSuggestions({
       lines: [{ description: 'XIA190128J61' }],
       transactions: [{}],
       invoices: [{}],
@@ -85,24 +87,24 @@ describe('recorded transactions', () => {
     expect(suggestions).toMatchObject([{ targetIds: ['transactions0'] }]);
   });
 
-  it('go to the line that names their counterparty, although another is nearer', () => {
+  it('go to the line that names their counterparty, although another is nearer', async () => {
     const lines = [{}, { date: '2026-11-12', description: 'SPEI ACME' }];
 
-    expect(listSuggestions({ lines, transactions: [acme] })).toMatchObject([
+    expect(await listSuggestions({ lines, transactions: [acme] })).toMatchObject([
       undefined,
       { isSure: true },
     ]);
   });
 
-  it('are unsure when two lines fit', () => {
-    expect(listSuggestions({ lines: [{}, {}], transactions: [{}] })).toMatchObject([
+  it('are unsure when two lines fit', async () => {
+    expect(await listSuggestions({ lines: [{}, {}], transactions: [{}] })).toMatchObject([
       { isSure: false },
       undefined,
     ]);
   });
 
-  it('are unsure when the line names another counterparty', () => {
-    const suggestions = listSuggestions({
+  it('are unsure when the line names another counterparty', async () => {
+    const suggestions = await listSuggestions({
       lines: [{ description: 'XIA190128J61' }],
       transactions: [acme],
       invoices: [{ payableAmount: '1.00' }],
@@ -117,8 +119,8 @@ describe('approved disbursements', () => {
     [{ description: 'SPEI ENVIADO ACME' }, true],
     [{ description: 'SPEI ENVIADO' }, false],
     [{ description: 'SPEI ENVIADO ACME', date: '2026-10-10' }, false],
-  ])('gives the charge %j the isSure %s', (line, isSure) => {
-    const suggestions = listSuggestions({
+  ])('gives the charge %j the isSure %s', async (line, isSure) => {
+    const suggestions = await listSuggestions({
       lines: [{ ...line, amount: '-1160.00' }],
       disbursements: [{}],
     });
@@ -133,8 +135,8 @@ describe('open invoices', () => {
     'SPEI XENON ARTICULOS INDUSTRIALES DEL NORESTE SA DE CV',
     'SPEI XENON ARTICULOS INDUSTRIALES DE',
     'PAGO FACT A001042',
-  ])('finds the one that %j names among those of its amount', (details) => {
-    const suggestions = listSuggestions({
+  ])('finds the one that %j names among those of its amount', async (details) => {
+    const suggestions = await listSuggestions({
       lines: [{ details }],
       invoices: [acme, { folio: 'A-1042' }],
     });
@@ -150,8 +152,8 @@ describe('open invoices', () => {
       { description: 'XIA190128J61' },
       [{ issueDate: '2026-12-01' }],
     ],
-  ])('is unsure of the first when %s', (_, line, invoices) => {
-    expect(listSuggestions({ lines: [line], invoices })).toMatchObject([
+  ])('is unsure of the first when %s', async (_, line, invoices) => {
+    expect(await listSuggestions({ lines: [line], invoices })).toMatchObject([
       { targetIds: ['invoices0'], isSure: false },
     ]);
   });
@@ -165,28 +167,41 @@ describe('open invoices', () => {
       { description: 'ACME 1042' },
       [{ folio: '1042' }, { ...acme, payableAmount: '1.00' }],
     ],
-  ])('suggests none when %s', (_, line, invoices) => {
-    expect(listSuggestions({ lines: [line], invoices })).toEqual([undefined]);
+  ])('suggests none when %s', async (_, line, invoices) => {
+    expect(await listSuggestions({ lines: [line], invoices })).toEqual([undefined]);
   });
 
   it.each([
     ['350.00', 'ACME', ['invoices0', 'invoices1'], false],
     ['500.00', 'ACME', ['invoices0', 'invoices2'], false],
     ['650.00', 'ACME F-101 Y F-102', ['invoices1', 'invoices2'], true],
-  ])('sums invoices of 100, 250 and 400 to %s for %j', (amount, description, targetIds, isSure) => {
-    const invoices = ['100.00', '250.00', '400.00'].map((payableAmount, index) => ({
-      ...acme,
-      payableAmount,
-      folio: `F-10${index}`,
-    }));
+  ])(
+    'sums invoices of 100, 250 and 400 to %s for %j',
+    async (amount, description, targetIds, isSure) => {
+      const invoices = ['100.00', '250.00', '400.00'].map((payableAmount, index) => ({
+        ...acme,
+        payableAmount,
+        folio: `F-10${index}`,
+      }));
 
-    expect(listSuggestions({ lines: [{ amount, description }], invoices })).toMatchObject([
-      { targetIds, isSure },
-    ]);
+      expect(await listSuggestions({ lines: [{ amount, description }], invoices })).toMatchObject([
+        { targetIds, isSure },
+      ]);
+    },
+  );
+
+  it('is unsure when an invoice of that amount was settled without a transaction', async () => {
+    const suggestions = await listSuggestions({
+      lines: [{ description: 'XIA190128J61' }],
+      invoices: [{}],
+      unrecordedAmounts: ['1160.00'],
+    });
+
+    expect(suggestions).toMatchObject([{ isSure: false }]);
   });
 
-  it('suggests a partial payment of the folio that the line names', () => {
-    const suggestions = listSuggestions({
+  it('suggests a partial payment of the folio that the line names', async () => {
+    const suggestions = await listSuggestions({
       lines: [{ amount: '160.00', description: 'ACME ANTICIPO 1042' }],
       invoices: [{ ...acme, folio: 'A-1042' }],
     });
@@ -205,12 +220,14 @@ describe('fees', () => {
     ['SPEI ENVIADO COMISIONES DE VENTA', false],
     ['COMISION FEDERAL DE ELECTRICIDAD', undefined],
     ['COMPRA AMAZON.COM', undefined],
-  ])('gives %j the isSure %s', (description, isSure) => {
-    expect(listSuggestions({ lines: [{ amount: '-5.00', description }] })[0]?.isSure).toBe(isSure);
+  ])('gives %j the isSure %s', async (description, isSure) => {
+    expect((await listSuggestions({ lines: [{ amount: '-5.00', description }] }))[0]?.isSure).toBe(
+      isSure,
+    );
   });
 
-  it('is unsure beside a recorded fee of another amount', () => {
-    const suggestions = listSuggestions({
+  it('is unsure beside a recorded fee of another amount', async () => {
+    const suggestions = await listSuggestions({
       lines: [{ amount: '-5.00', description: 'COMISION' }],
       transactions: [{ kind: 'fee', amount: '-5.80' }],
     });
@@ -220,8 +237,8 @@ describe('fees', () => {
 });
 
 describe('transfers', () => {
-  it("finds the other account by its number, beside the line's own CLABE", () => {
-    const suggestions = listSuggestions({
+  it("finds the other account by its number, beside the line's own CLABE", async () => {
+    const suggestions = await listSuggestions({
       lines: [{ details: '012580001234567897 DE LA CUENTA 0987654321' }],
     });
 
@@ -230,8 +247,8 @@ describe('transfers', () => {
     ]);
   });
 
-  it('pairs an opposite line with only one line', () => {
-    const suggestions = listSuggestions({
+  it('pairs an opposite line with only one line', async () => {
+    const suggestions = await listSuggestions({
       lines: [{}, {}, { bankAccountId: 'payroll', amount: '-1160.00' }],
     });
 
@@ -243,7 +260,7 @@ describe('transfers', () => {
   });
 });
 
-it('never suggests one target for two lines', () => {
+it('never suggests one target for two lines', async () => {
   const amount = fc.constantFrom('100.00', '200.00', '300.00');
   const signedAmount = fc.oneof(
     amount,
@@ -263,9 +280,9 @@ it('never suggests one target for two lines', () => {
     invoices: fc.array(fc.record({ payableAmount: amount, folio: fc.constantFrom('101', '102') })),
   });
 
-  fc.assert(
-    fc.property(input, (fieldsByList) => {
-      const targetIds = listSuggestions(fieldsByList).flatMap(
+  await fc.assert(
+    fc.asyncProperty(input, async (fieldsByList) => {
+      const targetIds = (await listSuggestions(fieldsByList)).flatMap(
         (suggestion) => suggestion?.targetIds ?? [],
       );
 

@@ -30,20 +30,25 @@ function analyzeLines(
  * The best suggestion for each line that has one, by line id. Each rule runs over all the lines
  * before the next, weaker one, so a target goes to the line that fits it best, and to no other.
  */
-export function suggestMatches(input: MatchingInput): Map<string, Suggestion> {
+export async function suggestMatches(
+  input: MatchingInput,
+  yieldToEventLoop: () => Promise<void>,
+): Promise<Map<string, Suggestion>> {
   const { accounts, transactions, disbursements, invoices } = input;
   const counterparties = createCounterpartyIndex(invoices, [
     ...transactions.flatMap(({ counterpartyName }) => counterpartyName ?? []),
     ...disbursements.map(({ payee }) => payee),
   ]);
   const lines = analyzeLines(input, counterparties);
+  await yieldToEventLoop();
   const { suggestions, unpairedTransactions } = suggestTransactions(
     lines,
     transactions,
     counterparties,
   );
 
-  function applyRule(rule: MatchingRule): void {
+  async function applyRule(rule: MatchingRule): Promise<void> {
+    await yieldToEventLoop();
     for (const line of lines) {
       const suggestion = !suggestions.has(line.id) && rule(line);
       if (suggestion) suggestions.set(line.id, suggestion);
@@ -55,17 +60,17 @@ export function suggestMatches(input: MatchingInput): Map<string, Suggestion> {
   }
 
   const disbursementRules = createDisbursementRules(disbursements, counterparties);
-  const invoiceRules = createInvoiceRules(invoices);
-  applyRule(createAccountNumberRule(accounts));
-  applyRule(disbursementRules.byPayee);
-  applyRule(disbursementRules.byAmount);
-  applyRule(invoiceRules.byFolio);
-  applyRule(invoiceRules.byFolioSum);
-  applyRule(invoiceRules.byCounterparty);
-  applyRule(invoiceRules.byCounterpartySum);
-  applyRule(createFeeRule(unpairedTransactions));
-  applyRule(invoiceRules.byFolioInPart);
-  applyRule(createOppositeLineRule(accounts, lines.filter(mayBeTransfer)));
-  applyRule(invoiceRules.byAmount);
+  const invoiceRules = createInvoiceRules(input);
+  await applyRule(createAccountNumberRule(accounts));
+  await applyRule(disbursementRules.byPayee);
+  await applyRule(disbursementRules.byAmount);
+  await applyRule(invoiceRules.byFolio);
+  await applyRule(invoiceRules.byFolioSum);
+  await applyRule(invoiceRules.byCounterparty);
+  await applyRule(invoiceRules.byCounterpartySum);
+  await applyRule(createFeeRule(unpairedTransactions));
+  await applyRule(invoiceRules.byFolioInPart);
+  await applyRule(createOppositeLineRule(accounts, lines.filter(mayBeTransfer)));
+  await applyRule(invoiceRules.byAmount);
   return suggestions;
 }

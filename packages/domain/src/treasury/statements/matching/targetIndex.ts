@@ -12,9 +12,10 @@ export function createTargetIndex<Target>(
   takenTargets: Set<Target>,
   getKey: (target: Target) => string,
 ): TargetIndex<Target> {
-  const stacksByKey = groupItems([...targets].reverse(), getKey);
+  let stacksByKey: Map<string, Target[]> | undefined;
 
   return (key, maxCount) => {
+    stacksByKey ??= groupItems([...targets].reverse(), getKey);
     const stack = stacksByKey.get(key) ?? [];
     const foundTargets: Target[] = [];
     while (foundTargets.length < maxCount && stack.length > 0) {

@@ -35,13 +35,15 @@ export interface PayableInvoice extends Pick<
 /** One company's pending lines, and everything that they may match. */
 export interface MatchingInput {
   accounts: OwnAccount[];
-  /** The oldest of each account first. */
+  /** The oldest first. */
   lines: PendingLine[];
   /** The oldest of each account first. */
   transactions: UnmatchedTransaction[];
   disbursements: ApprovedDisbursement[];
   /** The earliest due first. */
   invoices: PayableInvoice[];
+  /** Amounts that Mark paid or a payment complement has settled, with no bank transaction. */
+  unrecordedAmounts: string[];
 }
 
 export interface AnalyzedLine extends PendingLine {

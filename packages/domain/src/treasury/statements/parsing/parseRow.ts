@@ -64,6 +64,9 @@ export function parseStatementRow(
 
   const date = readCell('date', dateResult);
   const balance = readAmount('balance');
+  if (format.hasSignColumn && cells.amount === undefined) {
+    errors.push({ rowNumber, field: 'amount', code: 'REQUIRED', detail: 'is required' });
+  }
   if (!date || errors.length > 0) return { errors };
 
   const description = readText(cells.description);
