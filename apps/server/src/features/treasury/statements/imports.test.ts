@@ -99,6 +99,12 @@ it('saves a description that has control characters', async () => {
   expect(await fetchLines(company, bankAccount)).toMatchObject([{ description: 'PAGO UNO' }]);
 });
 
+it('does not take a note under the table for an account number', async () => {
+  const content = `${createSantanderFile(lines)}\nGenerado el 05/11/2026`;
+
+  expect(await importStatement(company, bankAccount, content)).toMatchObject({ newCount: 4 });
+});
+
 describe('a second statement', () => {
   it.each([
     ['is the same file', file, file],

@@ -2,7 +2,7 @@ import { Decimal } from '../../../money';
 import { isCharge } from '../lineAmounts';
 import { getDayNumber, listDayOffsets, NEAR_DAY_COUNT } from './dates';
 import { splitWords } from './lineText';
-import type { MatchingRule, UnmatchedTransaction } from './types';
+import type { MatchingRule, PendingLine, UnmatchedTransaction } from './types';
 
 /** A `Comisión Federal`, `Nacional` or `Estatal` is a utility. */
 const FEE_PATTERN =
@@ -13,6 +13,14 @@ const MAX_SURE_AMOUNT = 5000;
 
 const NEAR_OFFSETS = listDayOffsets(NEAR_DAY_COUNT);
 
+function normalizeDescription({ description }: PendingLine): string {
+  return splitWords(description).join(' ');
+}
+
+export function mayBeFee(line: PendingLine): boolean {
+  return isCharge(line) && FEE_PATTERN.test(normalizeDescription(line));
+}
+
 /** `unpairedTransactions` are the recorded ones that no line matches. */
 export function createFeeRule(unpairedTransactions: UnmatchedTransaction[]): MatchingRule {
   const recordedFeeKeys = new Set(
@@ -22,15 +30,14 @@ export function createFeeRule(unpairedTransactions: UnmatchedTransaction[]): Mat
   );
 
   return (line) => {
-    const text = isCharge(line) ? splitWords(line.description).join(' ') : '';
-    if (!FEE_PATTERN.test(text)) return undefined;
+    if (!mayBeFee(line)) return undefined;
 
     // A bank charges a fee and its VAT on two lines, and the user may have recorded their sum.
     const mayBeRecorded = NEAR_OFFSETS.some((dayOffset) =>
       recordedFeeKeys.has(`${line.bankAccountId} ${line.dayNumber + dayOffset}`),
     );
     const isSure =
-      SURE_FEE_PATTERN.test(text) &&
+      SURE_FEE_PATTERN.test(normalizeDescription(line)) &&
       Decimal.abs(line.amount).lessThanOrEqualTo(MAX_SURE_AMOUNT) &&
       !mayBeRecorded;
     return { match: { kind: 'fee' }, isSure };

@@ -247,6 +247,16 @@ describe('transfers', () => {
     ]);
   });
 
+  it('leaves the fee that names the other account a fee', async () => {
+    const line = {
+      amount: '-5.00',
+      description: 'COMISION SPEI',
+      details: 'CTA/CLABE: 072580009876543212',
+    };
+
+    expect(await listSuggestions({ lines: [line] })).toMatchObject([{ kind: 'fee' }]);
+  });
+
   it('pairs an opposite line with only one line', async () => {
     const suggestions = await listSuggestions({
       lines: [{}, {}, { bankAccountId: 'payroll', amount: '-1160.00' }],

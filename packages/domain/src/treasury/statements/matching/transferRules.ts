@@ -3,6 +3,7 @@ import { formatAccountName } from '../../accountName';
 import type { Suggestion } from '../matchSchemas';
 import { getAccountNumber, type OwnAccount } from '../parsing/statementAccount';
 import { listDayOffsets, NEAR_DAY_COUNT } from './dates';
+import { mayBeFee } from './feeRule';
 import { createTargetIndex } from './targetIndex';
 import type { AnalyzedLine, MatchingRule } from './types';
 
@@ -44,7 +45,8 @@ export function createAccountNumberRule(accounts: OwnAccount[]): MatchingRule {
     const otherAccount = line.numbers
       .map((number) => accountsByNumber.get(number))
       .find((account) => isOtherAccount(account, line));
-    return otherAccount && describeTransfer(otherAccount, true);
+    // The fee of a transfer repeats its details.
+    return otherAccount && !mayBeFee(line) ? describeTransfer(otherAccount, true) : undefined;
   };
 }
 

@@ -38,7 +38,11 @@ function listStatedValues(
       return match && (match[1] || cells[index + 1]);
     }),
   );
-  const values = new Set([...titleValues, ...table.rows.map(({ cells }) => cells[field])]);
+  // A note under the table has no date.
+  const values = new Set([
+    ...titleValues,
+    ...table.rows.map(({ cells }) => cells.date && cells[field]),
+  ]);
   return [...values].flatMap((value) => value || []);
 }
 

@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 async function pickStatement(content) {
-  const { device } = await openReconciliation();
+  const { device } = await openReconciliation(company);
   await pressText('Import statement');
   device.pickedFile.setValue({ name: 'movimientos.csv', content: new Blob([content]) });
   await pressButton('Choose file');
