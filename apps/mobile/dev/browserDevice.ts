@@ -10,11 +10,16 @@ const tabStore: KeyValueStore = {
   removeItem: async (key) => sessionStorage.removeItem(key),
 };
 
-const browserFiles: Pick<FileExchange, 'pickFile' | 'shareFile'> = {
+const browserFiles: Pick<FileExchange, 'pickFile' | 'pickFiles' | 'shareFile'> = {
   async pickFile(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
     const file = assets?.[0]?.file;
     return file && { name: file.name, content: file };
+  },
+
+  async pickFiles(mimeTypes) {
+    const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false, multiple: true });
+    return (assets ?? []).flatMap(({ name, file }) => (file ? { name, content: file } : []));
   },
 
   async shareFile({ name, mimeType, bytes }) {

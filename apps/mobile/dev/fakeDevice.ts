@@ -35,6 +35,8 @@ export interface FakeDevice extends Device {
   localFiles: FakeLocalFiles;
   /** What the camera and the pickers return. */
   pickedFile: WritableObservable<PickedFile | undefined>;
+  /** The result of a pick of several files. */
+  pickedFiles: WritableObservable<PickedFile[]>;
   sharedFiles: Parameters<FileExchange['shareFile']>[0][];
   sharedTexts: string[];
   /** The URLs that the app handed to the system. */
@@ -59,11 +61,13 @@ export function createFakeDevice(): FakeDevice {
   const displayedGeofence = createObservable<Geofence | undefined>(undefined);
   const openedLink = createObservable<string | undefined>(undefined);
   const pickedFile = createObservable<PickedFile | undefined>(undefined);
+  const pickedFiles = createObservable<PickedFile[]>([]);
   const sharedFiles: FakeDevice['sharedFiles'] = [];
   const sharedTexts: string[] = [];
   const openedUrls: string[] = [];
   const files: FileExchange = {
     pickFile: async () => pickedFile.getValue(),
+    pickFiles: async () => pickedFiles.getValue(),
     shareFile: async (file) => void sharedFiles.push(file),
     clearTemporaryFiles: () => void sharedFiles.splice(0),
   };
@@ -76,6 +80,7 @@ export function createFakeDevice(): FakeDevice {
     displayedGeofence,
     openedLink,
     pickedFile,
+    pickedFiles,
     sharedFiles,
     sharedTexts,
     openedUrls,

@@ -11,7 +11,8 @@ const CACHE_VERSION = '2';
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 // The default drops a query whose last refetch failed, although it still has data.
-function shouldPersistQuery({ state, queryKey }: Query): boolean {
+function shouldPersistQuery({ state, queryKey, meta }: Query): boolean {
+  if (meta?.isPersisted === false) return false;
   const isRecent = Date.now() - state.dataUpdatedAt < RETENTION_MS;
   return state.data !== undefined && (isRecent || queryKey[0] === ALL_COMPANIES);
 }

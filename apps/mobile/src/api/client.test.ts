@@ -1,9 +1,9 @@
 import { createObservable } from '../device/observable';
-import { createRequestSender, NetworkError } from './client';
+import { createRequestSender, createTimeoutHeaders, NetworkError } from './client';
 
-function sendRequest(response) {
+function sendRequest(response, headers = {}) {
   jest.spyOn(globalThis, 'fetch').mockImplementation(async () => response);
-  return createRequestSender(createObservable(true))(new Request('http://localhost/'));
+  return createRequestSender(createObservable(true))(new Request('http://localhost/', { headers }));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -18,6 +18,17 @@ it.each([
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(await pendingError).toBeInstanceOf(NetworkError);
+});
+
+it('waits for a request as long as its own timeout', async () => {
+  jest.useFakeTimers();
+  const response = new Response(null, { status: 204 });
+  const lateResponse = new Promise((resolve) => setTimeout(resolve, 599_000, response));
+  const pendingResponse = sendRequest(lateResponse, createTimeoutHeaders(600));
+
+  await jest.advanceTimersByTimeAsync(599_000);
+
+  expect(await pendingResponse).toBe(response);
 });
 
 it('fails when a file is shorter than its content-length', async () => {

@@ -48,13 +48,23 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
+/** Gives a request its own timeout. It is a header (RFC 7240), because `Request.clone` keeps those. */
+export function createTimeoutHeaders(timeoutSeconds: number): Record<string, string> {
+  return { prefer: `wait=${timeoutSeconds}` };
+}
+
+function getTimeoutMs({ method, headers }: Request): number {
+  const timeoutSeconds = /^wait=(\d+)$/.exec(headers.get('prefer') ?? '')?.[1];
+  if (timeoutSeconds) return 1000 * Number(timeoutSeconds);
+  return method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+}
+
 export function createRequestSender(isConnected: Observable<boolean>): SendRequest {
   return async (request) => {
     if (!isConnected.getValue()) throw new NetworkError('the device is offline');
 
     const controller = new AbortController();
-    const timeoutMs = request.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const timer = setTimeout(() => controller.abort(), getTimeoutMs(request));
     try {
       const { signal } = controller;
       return await Promise.race([fetchWholeResponse(request, signal), rejectOnAbort(signal)]);

@@ -5,8 +5,12 @@ import { shouldRetryRequest } from './client';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** The tables that the query reads. A change event for one of them refetches it. */
-    queryMeta: { entities: Entity[] };
+    queryMeta: {
+      /** The tables that the query reads. A change event for one of them refetches it. */
+      entities: Entity[];
+      /** False keeps a large response out of the cache that survives a restart. */
+      isPersisted?: boolean;
+    };
   }
 }
 

@@ -45,6 +45,8 @@ export interface PickedFile {
 export interface FileExchange {
   /** Resolves to undefined if the user cancels. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | undefined>;
+  /** Like `pickFile`, for several files. Resolves to none if the user cancels. */
+  pickFiles(mimeTypes: string[]): Promise<PickedFile[]>;
   shareFile(file: {
     name: string;
     mimeType: string;

@@ -1,6 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 import type { FileExchange } from '../device';
-import { pickDocument } from './pickDocument';
+import { pickDocument, pickDocuments } from './pickDocument';
 import {
   deleteTemporaryDirectories,
   getTemporaryFile,
@@ -14,6 +14,15 @@ export const files: FileExchange = {
   async pickFile(mimeTypes) {
     const document = await pickDocument(mimeTypes);
     return document && { name: document.name, content: document.file };
+  },
+
+  async pickFiles(mimeTypes) {
+    const documents = await pickDocuments(mimeTypes, { multiple: true });
+    // Expo's FormData ignores a given file name, and sends the copy's own, which is random.
+    return documents.map(({ name, file }) => ({
+      name,
+      content: Object.defineProperty(file, 'name', { value: name }),
+    }));
   },
 
   async shareFile({ name, mimeType, bytes }) {

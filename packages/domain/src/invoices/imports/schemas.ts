@@ -1,26 +1,28 @@
 import { z } from 'zod';
 import { errorDescriptionSchema } from '../../errors';
 import { idSchema } from '../../text';
-import { directionSchema, invoiceSummarySchema } from '../schemas';
+import { invoiceSummarySchema } from '../schemas';
 
 export const invoiceImportQuerySchema = z.object({
   id: idSchema.optional(),
   dryRun: z.stringbool().default(false),
 });
 
-/** `attached`: the file completed an invoice that was already saved. */
-export const fileStatusSchema = z.enum([
-  'imported',
-  'draft',
-  'attached',
-  'duplicate',
-  'skipped',
-  'rejected',
-]);
+const statusCountsSchema = z.object({
+  imported: z.number(),
+  draft: z.number(),
+  /** The file completed an invoice that was already saved. */
+  attached: z.number(),
+  duplicate: z.number(),
+  skipped: z.number(),
+  rejected: z.number(),
+});
+
+const fileStatusSchema = statusCountsSchema.keyof();
 export type FileStatus = z.infer<typeof fileStatusSchema>;
 
 /** `code` says why a file was skipped or rejected, or warns about one that was saved. */
-export const fileResultSchema = z.object({
+const fileResultSchema = z.object({
   /** In a ZIP, with its directories. */
   name: z.string(),
   status: fileStatusSchema,
@@ -44,10 +46,10 @@ export const fileResultSchema = z.object({
 });
 export type FileResult = z.infer<typeof fileResultSchema>;
 
-export const importReportSchema = z.object({
-  counts: z.record(fileStatusSchema, z.number()),
+const importReportSchema = z.object({
+  counts: statusCountsSchema,
   /** The new invoices that were open and past their due date when the import ended. */
-  overdueCounts: z.record(directionSchema, z.number()),
+  overdueCounts: z.object({ issued: z.number(), received: z.number() }),
   files: z.array(fileResultSchema),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

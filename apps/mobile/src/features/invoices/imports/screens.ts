@@ -1,7 +1,14 @@
+import { InvoiceImportScreen } from './InvoiceImportScreen';
+import { PastImportScreen } from './PastImportScreen';
+
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
     InvoiceImport: undefined;
+    PastInvoiceImport: { importId: string };
   }
 }
 
-export const invoiceImportScreens = {};
+export const invoiceImportScreens = {
+  InvoiceImport: InvoiceImportScreen,
+  PastInvoiceImport: PastImportScreen,
+};
