@@ -1,11 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MissingComplementCounts } from '@workforce/domain/compliance/complements/schemas';
-import { directionSchema } from '@workforce/domain/invoices/schemas';
+import { directionSchema, type InvoiceDirection } from '@workforce/domain/invoices/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
 import { StatusChip } from '../../../ui/StatusChip';
+
+function getUrgentDirection(counts: MissingComplementCounts): InvoiceDirection {
+  const directions = directionSchema.options;
+  return (
+    directions.find((direction) => counts[direction].overdueCount > 0) ??
+    directions.find((direction) => counts[direction].count > 0) ??
+    'issued'
+  );
+}
 
 function CountSummary({ counts }: { counts: MissingComplementCounts }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +41,7 @@ function CountSummary({ counts }: { counts: MissingComplementCounts }): ReactNod
 export function MissingComplementsRow({ counts }: { counts?: MissingComplementCounts }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const direction = counts?.issued.count === 0 && counts.received.count > 0 ? 'received' : 'issued';
+  const direction = counts ? getUrgentDirection(counts) : 'issued';
   return (
     <Row
       icon="file-clock-outline"
