@@ -27,7 +27,7 @@ function buildCategory(amounts: DiotAmounts, rate: VatRateName, ratio: Decimal):
   const paid = amounts[`${rate}Paid`] ?? ZERO;
   const exemptShare = amounts[`${rate}ExemptShare`] ?? ZERO;
   const excluded = amounts[`${rate}Excluded`] ?? ZERO;
-  // SAT derives the VAT from the rounded value, and rejects a credit above it.
+  // The layout caps the credit at the VAT of the rounded value.
   const maxCredit = roundToPesos(paid).times(vatRates[rate]);
   const credit = Decimal.min(amounts[`${rate}Creditable`] ?? ZERO, maxCredit);
   return {
