@@ -19,3 +19,7 @@ create policy manage_by_level on expected_invoice_files
   using (company_id = any ((select get_permitted_company_ids('{invoices}', 'write'))::uuid[]));
 grant select, insert, delete on expected_invoice_files to workforce_app;
 call enable_audit('expected_invoice_files');
+
+create index on invoices (counterparty_key, company_id, direction, issue_date, id);
+create index on invoices (company_id, direction, issue_date, id) where open_amount > 0;
+create index on invoices (company_id, direction, type, issue_date, id) where type <> 'invoice';

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Database } from './database';
 
 /** A selected column, optionally qualified by its table. */
-type SortColumn<Row> = (keyof Row & string) | `${string}.${keyof Row & string}`;
+export type SortColumn<Row> = (keyof Row & string) | `${string}.${keyof Row & string}`;
 
 const DATA_EXCEPTION_CLASS = '22';
 
@@ -16,7 +16,7 @@ class InvalidCursorError extends ValidationError {
   }
 }
 
-function encodeCursor<Row>(row: Row, sortColumns: SortColumn<Row>[]): string {
+export function encodeCursor<Row>(row: Row, sortColumns: SortColumn<Row>[]): string {
   const values = sortColumns.map((column) => String(row[column.split('.').pop() as keyof Row]));
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
@@ -36,13 +36,13 @@ type ExecutePage<Row> = (
   ordering: Expression<unknown>,
 ) => Promise<Row[]>;
 
-/** For rows that a function other than one query produces. It returns up to `limit` + 1 of them. */
-export async function readPage<Row>(
-  executePage: ExecutePage<Row>,
+/** Gives `executePage` the clauses that select up to `limit` + 1 rows after `cursor`. */
+export async function executeFromCursor<Result>(
+  executePage: (...clauses: Parameters<ExecutePage<unknown>>) => Promise<Result>,
   { limit, cursor }: PageQuery,
-  sortColumns: SortColumn<Row>[],
+  sortColumns: string[],
   direction: 'asc' | 'desc',
-): Promise<Page<Row>> {
+): Promise<Result> {
   const columns = sortColumns.map((column) => sql.ref(column));
   const operator = sql.raw(direction === 'asc' ? '>' : '<');
   const condition = cursor
@@ -53,11 +53,21 @@ export async function readPage<Row>(
   // statement would be planned anew each time.
   const ordering = sql`order by ${sql.join(sortKeys)} limit ${sql.lit(limit + 1)}`;
 
-  const rows = await executePage(condition, ordering).catch((error: unknown) => {
+  return executePage(condition, ordering).catch((error: unknown) => {
     const isDataException =
       error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS);
     throw cursor && isDataException ? new InvalidCursorError() : error;
   });
+}
+
+/** For rows that a function other than one query produces. It returns up to `limit` + 1 of them. */
+export async function readPage<Row>(
+  executePage: ExecutePage<Row>,
+  { limit, cursor }: PageQuery,
+  sortColumns: SortColumn<Row>[],
+  direction: 'asc' | 'desc',
+): Promise<Page<Row>> {
+  const rows = await executeFromCursor(executePage, { limit, cursor }, sortColumns, direction);
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   return {

@@ -2,6 +2,7 @@ import { ValidationError } from '@workforce/domain/errors';
 import { validateInput } from '@workforce/domain/validation';
 import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
 import { z } from 'zod';
+import { SerializedPage } from '../database/serializedPage';
 
 export const compileValidator: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
   const compiledSchema = z.compile(schema);
@@ -14,5 +15,6 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> = ({ schema }) =
 /** Parsing drops every field that the response schema does not name. */
 export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
   const compiledSchema = z.compile(schema);
-  return (result) => JSON.stringify(compiledSchema.parse(result));
+  return (result) =>
+    result instanceof SerializedPage ? result.json : JSON.stringify(compiledSchema.parse(result));
 };
