@@ -20,6 +20,11 @@ export function RemovalButton({ invoice }: { invoice: Invoice }): ReactNode {
   const cancelInvoice = useChangeInvoiceStatus('cancel');
   const total = useFormatter().formatMoney(invoice.total, invoice.currency);
 
+  async function deleteAndClose(): Promise<void> {
+    await deleteDraft.mutateAsync(id);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   if (invoice.status === 'draft') {
     return (
       <DestructiveButton
@@ -27,7 +32,7 @@ export function RemovalButton({ invoice }: { invoice: Invoice }): ReactNode {
         title={t('invoices.detail.deleteTitle')}
         message={t('invoices.detail.deleteMessage', { name })}
         isDisabled={!canWrite}
-        onConfirm={() => deleteDraft.mutateAsync(id, { onSuccess: () => navigation.goBack() })}
+        onConfirm={deleteAndClose}
       />
     );
   }
