@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { FileResult } from '@workforce/domain/invoices/imports/schemas';
-import pMap from 'p-map';
 import type { FileStore } from '../../../adapters/fileStore';
 import type { CompanyContext } from '../../../database/context';
+import { deleteFiles, storeFiles } from './documentFiles';
 import { isDocument, readDocument, type ImportDocument, type ImportingCompany } from './documents';
 import type { InvoiceIndex } from './invoiceIndex';
 import {
@@ -19,7 +19,6 @@ import type { SourceFile } from './sourceFiles';
 
 export const MAX_BATCH_FILE_COUNT = 250;
 const MAX_BATCH_BYTES = 4 * 1024 * 1024;
-const FILE_CONCURRENCY = 32;
 
 export interface ImportRun {
   id: string;
@@ -73,10 +72,6 @@ function listResults(items: (ImportDocument | FileResult)[], plans: DocumentPlan
   );
 }
 
-async function* streamContent(content: Buffer): AsyncGenerator<Buffer> {
-  yield content;
-}
-
 /** `index` carries the effects of the earlier batches, which are not saved. */
 export async function previewBatch(
   run: ImportRun,
@@ -96,7 +91,7 @@ export async function previewBatch(
 export async function importBatch(
   run: ImportRun,
   batch: Batch,
-  previousBatch: Promise<unknown>,
+  previousBatch: Promise<unknown> | undefined,
 ): Promise<BatchResult[]> {
   const { fileStore, runTransaction } = run;
   const items = await readBatch(run, batch);
@@ -108,14 +103,9 @@ export async function importBatch(
   const unsavedDocuments = firstPlans.filter(isWrite).map((plan) => plan.document);
   const files = unsavedDocuments.flatMap(({ xml, pdf }) => (pdf ? [xml, pdf] : [xml]));
 
-  const options = { concurrency: FILE_CONCURRENCY, stopOnError: false };
   let savedPlans: DocumentPlan[] = [];
   try {
-    await pMap(
-      files,
-      (file) => fileStore.writeFile(file.key, streamContent(file.content)),
-      options,
-    );
+    await storeFiles(fileStore, files);
     await previousBatch;
     // `savedPlans` is set before the commit, which may succeed although it reports an error.
     await runTransaction(async (context) => {
@@ -126,6 +116,6 @@ export async function importBatch(
   } finally {
     const usedKeys = new Set(savedPlans.flatMap(({ xmlKey, pdfKey }) => [xmlKey, pdfKey]));
     const unusedFiles = files.filter(({ key }) => !usedKeys.has(key));
-    await pMap(unusedFiles, ({ key }) => fileStore.deleteFile(key), options);
+    await deleteFiles(fileStore, unusedFiles);
   }
 }

@@ -6,6 +6,7 @@ import type { Cfdi, CfdiInvoice } from '@workforce/domain/invoices/cfdi/types';
 import type { FileResult } from '@workforce/domain/invoices/imports/schemas';
 import { formatFileKey } from '../../files/service';
 import { readCfdi } from '../cfdi/readCfdi';
+import type { DocumentFile } from './documentFiles';
 import { formatFileName, PDF_SIGNATURE, type SourceFile } from './sourceFiles';
 
 /** The files that are expected among invoices, and need no action. */
@@ -14,12 +15,6 @@ const SKIP_CODES = ['CFDI_IS_PAYROLL', 'CFDI_IS_TRANSFER', 'PDF_WITHOUT_XML', 'N
 export interface ImportingCompany {
   id: string;
   rfc: string;
-}
-
-export interface DocumentFile {
-  /** Where the store will hold it. */
-  key: string;
-  content: Buffer;
 }
 
 /** A valid CFDI of the company, not yet saved. */

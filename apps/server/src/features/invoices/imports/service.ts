@@ -3,7 +3,7 @@ import { MAX_ZIP_ENTRY_COUNT } from '@workforce/domain/invoices/imports/limits';
 import type { ImportReport, InvoiceImport } from '@workforce/domain/invoices/imports/schemas';
 import pMap from 'p-map';
 import type { CompanyContext } from '../../../database/context';
-import { importBatch, previewBatch, splitIntoBatches, type ImportRun } from './batches';
+import { importBatch, previewBatch, splitIntoBatches, type Batch, type ImportRun } from './batches';
 import { createQuota, createSemaphore } from '../../../concurrency';
 import { createInvoiceIndex } from './invoiceIndex';
 import type { BatchResult } from './plans';
@@ -46,24 +46,25 @@ async function previewFiles(
 }
 
 async function importBatches(run: ImportRun, files: SourceFile[]): Promise<ImportReport> {
-  let lastBatch = Promise.resolve<BatchResult[]>([]);
+  const startedBatches: Promise<BatchResult[]>[] = [];
+  function startBatch(batch: Batch): Promise<BatchResult[]> {
+    const previousBatch = startedBatches.at(-1);
+    const results = runBatchTask(() => importBatch(run, batch, previousBatch));
+    startedBatches.push(results);
+    return results;
+  }
+
   try {
-    const results = await pMap(
-      splitIntoBatches(files),
-      (batch) => {
-        const previousBatch = lastBatch;
-        lastBatch = runBatchTask(() => importBatch(run, batch, previousBatch));
-        return lastBatch;
-      },
-      { concurrency: BATCH_CONCURRENCY },
-    );
+    const results = await pMap(splitIntoBatches(files), startBatch, {
+      concurrency: BATCH_CONCURRENCY,
+    });
     return await run.runTransaction((context) => createReport(context, results.flat()));
   } catch (error) {
+    await Promise.allSettled(startedBatches);
     // If this update fails too, the import counts as interrupted once its progress is stale.
-    await Promise.allSettled([
-      lastBatch,
-      run.runTransaction((context) => updateImport(context, run.id, { status: 'interrupted' })),
-    ]);
+    await run
+      .runTransaction((context) => updateImport(context, run.id, { status: 'interrupted' }))
+      .catch(() => undefined);
     throw error;
   }
 }
