@@ -47,13 +47,14 @@ describe('with the fake source', () => {
     const getUsdMxn = jest.fn(createFakeRateSource().getUsdMxn);
     // A socket that never opens, because a connection refetches every query.
     const device = createTestDevice({ createWebSocket: () => ({ close: jest.fn() }) });
+    jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() - minutes * MINUTE_MS);
     await renderFinance(company.owner, company, {
       device,
       createRateSource: () => ({ getUsdMxn }),
     });
     await pressButton('Back');
 
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * MINUTE_MS);
+    Date.now.mockRestore();
     await pressText('Finance');
 
     expect(getUsdMxn).toHaveBeenCalledTimes(callCount);
