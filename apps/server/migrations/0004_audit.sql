@@ -58,7 +58,13 @@ return set_config(
 -- Frequent writes that an owner rarely looks for. Resolving an alert by hand is not one of them.
 create function is_routine_write(entity text, new_values jsonb default null) returns boolean
 language sql immutable
-return entity in ('check_ins', 'payroll_lines')
+return entity in (
+    'check_ins', 'payroll_lines', 'invoice_events', 'invoice_settlements', 'invoice_relations',
+    'invoice_imports', 'expected_invoice_files', 'disbursement_allocations', 'listed_taxpayers',
+    'vat_balances'
+  )
+  or entity in ('invoices', 'bank_accounts')
+    and (new_values - '{settled_amount,reserved_amount,open_amount,balance}'::text[] = '{}') is true
   or entity = 'alerts' and new_values ->> 'resolved_by' is null
   or entity = 'candidates' and (new_values - 'rank' = '{}') is true;
 

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 export interface Formatter {
   /** `$6,000.00`, from the API's `6000.00`. In a currency other than MXN, `USD 6,000.00`. */
   formatMoney(amount: string, currency?: string): string;
+  /** `6,000.00` */
+  formatAmount(amount: string): string;
   formatNumber(value: number | string): string;
   /** `Jan 15, 2027` */
   formatDate(date: LocalDate): string;
@@ -26,9 +28,13 @@ export interface Formatter {
 const moneyFormat = new Intl.NumberFormat('es-MX', { style: 'currency', currency: 'MXN' });
 const amountFormat = new Intl.NumberFormat('es-MX', { minimumFractionDigits: 2 });
 
+function formatAmount(amount: string): string {
+  return amountFormat.format(Number(amount));
+}
+
 function formatMoney(amount: string, currency = 'MXN'): string {
   if (currency === 'MXN') return moneyFormat.format(Number(amount));
-  return `${currency}\u00a0${amountFormat.format(Number(amount))}`;
+  return `${currency}\u00a0${formatAmount(amount)}`;
 }
 
 function createFormatter(locale: string): Formatter {
@@ -45,6 +51,7 @@ function createFormatter(locale: string): Formatter {
 
   return {
     formatMoney,
+    formatAmount,
     formatNumber: (value) => numberFormat.format(Number(value)),
     formatDate: (date) => dateFormat.format(new Date(date)),
     formatDay: (date) => dayFormat.format(new Date(date)),

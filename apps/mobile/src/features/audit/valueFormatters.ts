@@ -1,7 +1,11 @@
 import { modules, type AccessLevels } from '@workforce/domain/access';
 import type { ValueFormat } from '@workforce/domain/audit/fields';
 import type { AuditUser, AuditValues } from '@workforce/domain/audit/schemas';
+import type { ObligationKind } from '@workforce/domain/compliance/calendar/schemas';
+import { states, type StateCode } from '@workforce/domain/compliance/calendar/states';
+import { getMonthStart } from '@workforce/domain/compliance/months';
 import type { InfonavitCreditType } from '@workforce/domain/employees/infonavitCredit';
+import type { InvoiceDirection } from '@workforce/domain/invoices/schemas';
 import {
   isPercentParameter,
   type ExpiredParameter,
@@ -24,7 +28,7 @@ function createOptionFormatter(labels: Record<string, string>): ValueFormatter {
 
 export function createValueFormatters(
   t: TFunction,
-  { formatDate, formatDateTime, formatMoney, formatNumber }: Formatter,
+  { formatAmount, formatDate, formatDateTime, formatMoney, formatMonth, formatNumber }: Formatter,
   timeZone: string,
 ): Record<ValueFormat, ValueFormatter> {
   function formatAccessLevels(accessLevels: Partial<AccessLevels>): string {
@@ -50,41 +54,66 @@ export function createValueFormatters(
     return isPercentParameter(row.name as ParameterName) ? `${value}%` : formatMoney(value);
   }
 
+  function formatObligation(kind: ObligationKind): string {
+    return t(`taxCalendar.kinds.${kind}.name`);
+  }
+
   return {
+    // A row without a currency names the account or invoice that has it.
+    amount: (amount: string, { currency }) =>
+      typeof currency === 'string' ? formatMoney(amount, currency) : formatAmount(amount),
     boolean: (value: boolean) => t(value ? 'audit.yes' : 'audit.no'),
     coordinate: (value: string) => Number(value).toFixed(COORDINATE_DECIMAL_COUNT),
     date: formatDate,
+    dates: (dates: string[]) => dates.map(formatDate).join('; '),
     fileType: (mime: string) => t(mime === 'application/pdf' ? 'audit.pdf' : 'files.photo'),
     instant: (value: string) => formatDateTime(value, timeZone),
     meters: (value: string) => `${formatNumber(value)}\u00a0m`,
     money: (amount: string) => formatMoney(amount),
+    month: (month: string) => formatMonth(getMonthStart(month)),
     number: formatNumber,
+    percent: (value: string) => `${value}%`,
     phone: formatPhone,
+    rate: String,
     text: String,
     time: String,
     user: ({ name }: AuditUser) => name ?? t('audit.deletedAccount'),
 
     accessLevels: formatAccessLevels,
+    counterpartyRole: (direction: InvoiceDirection) =>
+      t(`invoices.counterparties.${direction}.singular`),
     expiredParameters: (parameters: ExpiredParameter[]) =>
       parameters.map(({ name }) => t(`payrollParameters.names.${name}`)).join(', '),
     infonavitCreditValue: formatCreditValue,
+    obligationKind: formatObligation,
+    obligationKinds: (kinds: ObligationKind[]) => kinds.map(formatObligation).join('; '),
     parameterValue: formatParameterValue,
+    state: (code: StateCode) => states[code].name,
 
     adjustmentType: createOptionFormatter(t('attendance.adjustments.types', allOptions)),
     alertStatus: createOptionFormatter(t('attendance.alerts.statuses', allOptions)),
     alertType: createOptionFormatter(t('attendance.alerts.types', allOptions)),
+    borderRegion: createOptionFormatter(t('compliance.diot.borderRegions', allOptions)),
     candidateStage: createOptionFormatter(t('recruitment.stages', allOptions)),
     checkInKind: createOptionFormatter(t('attendance.checkIns.kinds', allOptions)),
     contractKind: createOptionFormatter(t('contracts.kinds', allOptions)),
+    disbursementStatus: createOptionFormatter(t('treasury.disbursements.statuses', allOptions)),
     documentType: createOptionFormatter(t('documents.types', allOptions)),
     employeeStatus: createOptionFormatter(t('employees.statuses', allOptions)),
     infonavitCreditType: createOptionFormatter(t('employees.infonavit.types', allOptions)),
+    invoiceStatus: createOptionFormatter(t('invoices.statuses', allOptions)),
+    invoiceType: createOptionFormatter(t('invoices.types', allOptions)),
     level: createOptionFormatter(t('members.levels', allOptions)),
+    listedStatus: createOptionFormatter(t('listedTaxpayers.statuses', allOptions)),
     module: createOptionFormatter(t('members.modules', allOptions)),
+    operationType: createOptionFormatter(t('compliance.diot.operationTypes', allOptions)),
     parameterName: createOptionFormatter(t('payrollParameters.names', allOptions)),
     periodStatus: createOptionFormatter(t('payroll.periods.statuses', allOptions)),
+    settlementKind: createOptionFormatter(t('invoices.detail.settlementKinds', allOptions)),
+    statementLineStatus: createOptionFormatter(t('statements.statuses', allOptions)),
     terminationCause: createOptionFormatter(t('employment.causes', allOptions)),
     timeZone: (zone: string) => t(`common.timeZones.${zone}`, { defaultValue: zone }),
+    transactionKind: createOptionFormatter(t('treasury.transactions.kinds', allOptions)),
     wageZone: createOptionFormatter(t('projects.plants.wageZones', allOptions)),
   };
 }
