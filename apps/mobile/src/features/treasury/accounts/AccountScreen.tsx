@@ -11,6 +11,7 @@ import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { useExportAction } from '../../compliance/exports/useExportAction';
 import { OperationSheet } from '../operations/OperationSheet';
+import { useReconciliation } from '../statements/queries';
 import { StatementRow } from '../statements/StatementRow';
 import { useTransactions, type TransactionFilter } from '../transactions/queries';
 import { TransactionFilterBar } from '../transactions/TransactionFilterBar';
@@ -27,6 +28,8 @@ export function AccountScreen({ route, navigation }: ScreenProps<'BankAccount'>)
   const exportAction = useExportAction({ report: 'transactions', filter });
   const accountQuery = useBankAccount(bankAccountId);
   const transactionsQuery = useTransactions(filter);
+  // Starts the request of `StatementRow`, which renders only once the account has loaded.
+  useReconciliation(bankAccountId);
   const account = getVisibleData(accountQuery);
 
   if (!account) {
