@@ -4,11 +4,19 @@ import { createSupplierInvoice } from '@workforce/server/test/factories/invoices
 import { createDisbursement } from '@workforce/server/test/factories/treasury';
 import { renderFinance } from '../../../test/cfo';
 import { pressText } from '../../../test/interactions';
-import { ACCOUNT_NAME, createCompanyWithAccount, findRow, SUPPLIER_NAME } from '../../../test/treasury';
+import {
+  ACCOUNT_NAME,
+  createCompanyWithAccount,
+  findRow,
+  SUPPLIER_NAME,
+} from '../../../test/treasury';
 
 /** From the dashboard, as a member with only `cfo: read`. The account has paid one invoice. */
 async function openAccount() {
-  const { company, bankAccount } = await createCompanyWithAccount({ balance: '5000.00', openingDate: '2020-01-01' });
+  const { company, bankAccount } = await createCompanyWithAccount({
+    balance: '5000.00',
+    openingDate: '2020-01-01',
+  });
   const invoices = [await createSupplierInvoice(company, { folio: 'F-1', total: '1160.00' })];
   await createDisbursement(company, { bankAccount, invoices, amount: '1160.00', status: 'paid' });
   await renderFinance(await createMember(company, { cfo: 'read' }), company);

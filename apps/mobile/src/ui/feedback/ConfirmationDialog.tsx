@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -19,11 +19,15 @@ export function ConfirmationDialog({
   resolve,
 }: ConfirmationRequest): ReactNode {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   return (
     <Dialog visible testID="confirmation" onDismiss={() => resolve(false)}>
       <Dialog.Title>{title}</Dialog.Title>
       <Dialog.Content>
-        <AppText tone="neutral">{message}</AppText>
+        {/* A long message in large text must not push the buttons off the screen. */}
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: windowHeight * 0.45 }}>
+          <AppText tone="neutral">{message}</AppText>
+        </ScrollView>
         <View style={styles.buttons}>
           <Button
             label={confirmLabel}

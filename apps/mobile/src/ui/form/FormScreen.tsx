@@ -51,18 +51,15 @@ export function FormScreen<Input extends FieldValues, Output>({
     if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
   });
 
-  usePreventRemove(
-    isDirty && !isReadOnly && !isSubmitting && !isSaved,
-    async ({ data }) => {
-      const isConfirmed = await requestConfirmation({
-        title: t('common.form.discardTitle'),
-        message: t('common.form.discardMessage'),
-        confirmLabel: t('common.form.discard'),
-        isDestructive: true,
-      });
-      if (isConfirmed) navigation.dispatch(data.action);
-    },
-  );
+  usePreventRemove(isDirty && !isReadOnly && !isSubmitting && !isSaved, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('common.form.discardTitle'),
+      message: t('common.form.discardMessage'),
+      confirmLabel: t('common.form.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
 
   return (
     <Screen

@@ -15,6 +15,9 @@ export function useApprovalConfirmation(disbursement: Disbursement): Confirmatio
   const listedSuppliers = getListedSuppliers(disbursement);
 
   const paragraphs = [
+    ...listedSuppliers.map(({ status, supplierName }) =>
+      t(`treasury.disbursements.approval.listed.${status}`, { supplierName }),
+    ),
     t('treasury.disbursements.approval.payment', {
       companyName: useCompany().name,
       amount: formatMoney(amount, currency),
@@ -25,9 +28,6 @@ export function useApprovalConfirmation(disbursement: Disbursement): Confirmatio
         accountName: formatAccountName(account),
         availableBalance: formatMoney(account.availableBalance, currency),
       }),
-    ...listedSuppliers.map(({ status, supplierName }) =>
-      t(`treasury.disbursements.approval.listed.${status}`, { supplierName }),
-    ),
   ];
   return {
     title: t('treasury.disbursements.approval.title'),
