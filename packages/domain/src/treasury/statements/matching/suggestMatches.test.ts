@@ -1,77 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { suggestMatches } from './suggestMatches';
-
-const DATE = '2026-11-10';
-
-const accounts = [
-  { id: 'main', bank: 'BBVA', name: null, clabe: '012580001234567897', currency: 'MXN' },
-  { id: 'payroll', bank: 'Banorte', name: null, clabe: '072580009876543212', currency: 'MXN' },
-];
-const xenon = {
-  counterpartyKey: 'XIA190128J61',
-  counterpartyRfc: 'XIA190128J61',
-  counterpartyName: 'Xenón Artículos Industriales del Noreste, S.A. de C.V.',
-};
-const acme = {
-  counterpartyKey: 'ACM010101AA1',
-  counterpartyRfc: 'ACM010101AA1',
-  counterpartyName: 'Acme S. de R.L.',
-};
-
-const defaultsByList = {
-  lines: {
-    bankAccountId: 'main',
-    date: DATE,
-    amount: '1160.00',
-    description: 'SPEI',
-    details: null,
-  },
-  transactions: {
-    bankAccountId: 'main',
-    kind: 'receipt',
-    date: DATE,
-    amount: '1160.00',
-    counterpartyName: null,
-  },
-  disbursements: { bankAccountId: 'main', amount: '1160.00', payee: 'Acme', requestDate: DATE },
-  invoices: {
-    ...xenon,
-    direction: 'issued',
-    currency: 'MXN',
-    folio: null,
-    issueDate: '2026-10-01',
-    payableAmount: '1160.00',
-  },
-};
-
-/** The suggestion of each line. A record's id is its list's name and its index, such as `invoices0`. */
-async function listSuggestions({ unrecordedAmounts = [], ...fieldsByList }) {
-  const entries = Object.entries(defaultsByList).map(([name, defaults]) => [
-    name,
-    (fieldsByList[name] ?? []).map((fields, index) => ({
-      id: name + index,
-      ...defaults,
-      ...fields,
-    })),
-  ]);
-  const input = { accounts, unrecordedAmounts, ...Object.fromEntries(entries) };
-  const suggestions = await suggestMatches(input, async () => undefined);
-  return input.lines.map(({ id }) => {
-    const { match, ...suggestion } = suggestions.get(id) ?? {};
-    const targetIds =
-      match?.allocations?.map(({ invoiceId }) => invoiceId) ??
-      [match?.transactionId ?? match?.disbursementId].filter(Boolean);
-    return match && { ...suggestion, ...match, targetIds };
-  });
-}
+import { acme, listSuggestions } from '../../../../test/suggestions';
 
 describe('recorded transactions', () => {
   it.each([
     ['2026-11-06', true],
     ['2026-11-25', false],
     ['2026-11-26', undefined],
-  ])('gives one dated %s the isSure %s', async (date, isSure) => {
+  ])('gives one dated %s, for a line of 2026-11-10, the isSure %s', async (date, isSure) => {
     expect((await listSuggestions({ lines: [{}], transactions: [{ date }] }))[0]?.isSure).toBe(
       isSure,
     );
@@ -126,89 +62,6 @@ describe('approved disbursements', () => {
     });
 
     expect(suggestions).toMatchObject([{ targetIds: ['disbursements0'], isSure }]);
-  });
-});
-
-describe('open invoices', () => {
-  it.each([
-    'RFC: XIA 190128J61',
-    'SPEI XENON ARTICULOS INDUSTRIALES DEL NORESTE SA DE CV',
-    'SPEI XENON ARTICULOS INDUSTRIALES DE',
-    'PAGO FACT A001042',
-  ])('finds the one that %j names among those of its amount', async (details) => {
-    const suggestions = await listSuggestions({
-      lines: [{ details }],
-      invoices: [acme, { folio: 'A-1042' }],
-    });
-
-    expect(suggestions).toMatchObject([{ targetIds: ['invoices1'], isSure: true }]);
-  });
-
-  it.each([
-    ['only its amount fits', {}, [{}]],
-    ['the counterparty has two of that amount', { description: 'XIA190128J61' }, [{}, {}]],
-    [
-      'it was issued after the line',
-      { description: 'XIA190128J61' },
-      [{ issueDate: '2026-12-01' }],
-    ],
-  ])('is unsure of the first when %s', async (_, line, invoices) => {
-    expect(await listSuggestions({ lines: [line], invoices })).toMatchObject([
-      { targetIds: ['invoices0'], isSure: false },
-    ]);
-  });
-
-  it.each([
-    ['two counterparties have the amount', {}, [{}, acme]],
-    ['the direction differs', { amount: '-1160.00' }, [{}]],
-    ['the currency differs', {}, [{ currency: 'USD' }]],
-    [
-      'the line names another counterparty',
-      { description: 'ACME 1042' },
-      [{ folio: '1042' }, { ...acme, payableAmount: '1.00' }],
-    ],
-  ])('suggests none when %s', async (_, line, invoices) => {
-    expect(await listSuggestions({ lines: [line], invoices })).toEqual([undefined]);
-  });
-
-  it.each([
-    ['350.00', 'ACME', ['invoices0', 'invoices1'], false],
-    ['500.00', 'ACME', ['invoices0', 'invoices2'], false],
-    ['650.00', 'ACME F-101 Y F-102', ['invoices1', 'invoices2'], true],
-  ])(
-    'sums invoices of 100, 250 and 400 to %s for %j',
-    async (amount, description, targetIds, isSure) => {
-      const invoices = ['100.00', '250.00', '400.00'].map((payableAmount, index) => ({
-        ...acme,
-        payableAmount,
-        folio: `F-10${index}`,
-      }));
-
-      expect(await listSuggestions({ lines: [{ amount, description }], invoices })).toMatchObject([
-        { targetIds, isSure },
-      ]);
-    },
-  );
-
-  it('is unsure when an invoice of that amount was settled without a transaction', async () => {
-    const suggestions = await listSuggestions({
-      lines: [{ description: 'XIA190128J61' }],
-      invoices: [{}],
-      unrecordedAmounts: ['1160.00'],
-    });
-
-    expect(suggestions).toMatchObject([{ isSure: false }]);
-  });
-
-  it('suggests a partial payment of the folio that the line names', async () => {
-    const suggestions = await listSuggestions({
-      lines: [{ amount: '160.00', description: 'ACME ANTICIPO 1042' }],
-      invoices: [{ ...acme, folio: 'A-1042' }],
-    });
-
-    expect(suggestions).toMatchObject([
-      { allocations: [{ amount: '160.00' }], remainingAmount: '1000.00', isSure: false },
-    ]);
   });
 });
 
