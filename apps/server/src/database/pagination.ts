@@ -60,7 +60,7 @@ export async function executeFromCursor<Result>(
   });
 }
 
-/** For rows that a function other than one query produces. It returns up to `limit` + 1 of them. */
+/** Like `fetchPage`, for rows that code filters. `executePage` returns up to `limit` + 1 of them. */
 export async function readPage<Row>(
   executePage: ExecutePage<Row>,
   { limit, cursor }: PageQuery,
