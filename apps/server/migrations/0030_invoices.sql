@@ -101,11 +101,14 @@ grant select, insert, delete, update (
 ) on invoices to workforce_app;
 call enable_audit('invoices');
 
--- A final invoice only takes a file that it lacks. The depth exempts the triggers that keep its amounts.
+-- A final invoice only takes a file or a rate that it lacks. The depth exempts the triggers that keep
+-- its amounts.
 create trigger reject_final_update after update on invoices
   for each row when (
     old.status in ('paid', 'cancelled') and pg_trigger_depth() = 0 and (
-      to_jsonb(new) - '{xml_key,pdf_key}'::text[] <> to_jsonb(old) - '{xml_key,pdf_key}'::text[]
+      to_jsonb(new) - '{xml_key,pdf_key,exchange_rate}'::text[]
+        <> to_jsonb(old) - '{xml_key,pdf_key,exchange_rate}'::text[]
+      or old.exchange_rate <> coalesce(new.exchange_rate, 0)
       or old.xml_key <> coalesce(new.xml_key, '')
       or old.pdf_key <> coalesce(new.pdf_key, '')
     )

@@ -18,15 +18,18 @@ export interface TransactionOptions {
   reusesPlans?: boolean;
 }
 
-interface CompanyScope extends Caller, TransactionOptions {
-  companyId: string;
+interface UserScope extends Caller, TransactionOptions {
   isReadOnly?: boolean;
+}
+
+interface CompanyScope extends UserScope {
+  companyId: string;
 }
 
 /** Each method runs `work` in one transaction, and publishes its changes after the commit. */
 export interface Transactions {
   runAsSystem<Result>(work: Work<SystemContext, Result>): Promise<Result>;
-  runAsUser<Result>(caller: Caller, work: Work<UserContext, Result>): Promise<Result>;
+  runAsUser<Result>(scope: UserScope, work: Work<UserContext, Result>): Promise<Result>;
   runAsMember<Result>(scope: CompanyScope, work: Work<CompanyContext, Result>): Promise<Result>;
 }
 
@@ -105,8 +108,8 @@ export function createTransactions(
   return {
     runAsSystem: (work) => runTransaction({}, (context) => work(context)),
 
-    runAsUser: (caller, work) =>
-      runTransaction(caller, (context) => work({ ...context, userId: caller.userId })),
+    runAsUser: (scope, work) =>
+      runTransaction(scope, (context) => work({ ...context, userId: scope.userId })),
 
     runAsMember: (scope, work) =>
       runTransaction(scope, (context, { isOwner, grantedLevels, employeeId }) => {

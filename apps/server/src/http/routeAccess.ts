@@ -53,16 +53,17 @@ function protectRoute(api: Api, services: Services, route: RouteOptions): void {
 
   // A handler returns its result and never calls `reply.send`, so the response follows the commit.
   route.handler = async (request, reply) => {
+    const isReadOnly = request.method === 'GET';
+    const userScope = { ...request.caller, isolationLevel, reusesPlans, isReadOnly };
     if (access === 'user') {
-      return services.transactions.runAsUser(request.caller, (context) => {
+      return services.transactions.runAsUser(userScope, (context) => {
         request.userContext = context;
         return runHandler(request, reply);
       });
     }
 
     const { companyId } = parseInput(compiledParamsSchema, request.params);
-    const isReadOnly = request.method === 'GET';
-    const scope = { ...request.caller, companyId, isolationLevel, reusesPlans, isReadOnly };
+    const scope = { ...userScope, companyId };
     if (runsOwnTransactions) {
       await services.transactions.runAsMember(scope, async ({ member }) =>
         assertAccessRule(member, access),

@@ -16,8 +16,14 @@ export function hasPayments({ settledAmount, reservedAmount }: Invoice): boolean
   return !Decimal.add(settledAmount, reservedAmount).isZero();
 }
 
+/** Such an invoice is in no MXN figure, so it takes its rate even when it is otherwise locked. */
+export function lacksExchangeRate({ type, exchangeRate }: Invoice): boolean {
+  return exchangeRate === null && type !== 'paymentComplement';
+}
+
 /** The error code that a change to `field` gets, or undefined if the field is editable. */
 export function findFieldLock(invoice: Invoice, field: Field): string | undefined {
+  if (field === 'exchangeRate' && lacksExchangeRate(invoice)) return undefined;
   if (isFinalInvoice(invoice)) return 'RECORD_IS_FINAL';
   if (nonFiscalFields.includes(field)) return undefined;
   if (invoice.isFromStampedXml || invoice.type === 'paymentComplement') return 'FIELD_IS_FROM_XML';

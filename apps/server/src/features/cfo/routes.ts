@@ -25,7 +25,7 @@ import { getCfoDashboard, getInvoicedRankings } from './service';
 /** The dashboard spans companies, so `resolveScope` checks the `cfo` level. */
 export function registerCfoRoutes(api: Api): void {
   api.get('/cfo-dashboard', {
-    config: { access: 'user' },
+    config: { access: 'user', isolationLevel: 'repeatable read' },
     schema: { querystring: dashboardScopeSchema, response: { 200: cfoDashboardSchema } },
     handler: async ({ userContext, query }) =>
       getCfoDashboard(await resolveScope(userContext, query)),

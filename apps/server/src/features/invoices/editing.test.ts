@@ -126,3 +126,15 @@ it.each(['paid', 'cancelled'])(
     );
   },
 );
+
+it.each([
+  [null, 200],
+  ['17', 409],
+])(
+  'responds to a new rate for a paid USD invoice whose rate is %s with %i',
+  async (exchangeRate, status) => {
+    const invoice = await createInvoice(company, { status: 'paid', currency: 'USD', exchangeRate });
+
+    expect(await sendChanges(invoice, { exchangeRate: '18' })).toMatchObject({ status });
+  },
+);

@@ -1,3 +1,4 @@
+import { lacksExchangeRate } from '@workforce/domain/invoices/editing';
 import { isFinalInvoice } from '@workforce/domain/invoices/statuses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,7 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
       title={[t(`invoices.types.${invoice.type}`), invoice.folio].filter(Boolean).join(' ')}
       actions={
         hasModule &&
-        !isFinalInvoice(invoice) && (
+        (!isFinalInvoice(invoice) || lacksExchangeRate(invoice)) && (
           <IconButton
             icon="pencil-outline"
             label={t('common.edit')}

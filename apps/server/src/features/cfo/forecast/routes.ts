@@ -12,7 +12,7 @@ import { getForecast } from './service';
 
 export function registerForecastRoutes(api: Api): void {
   api.get('/cash-forecast', {
-    config: { access: 'user' },
+    config: { access: 'user', isolationLevel: 'repeatable read' },
     schema: { querystring: forecastQuerySchema, response: { 200: forecastSchema } },
     handler: async ({ userContext, query }) => getForecast(await resolveScope(userContext, query)),
   });
