@@ -76,6 +76,7 @@ it.each([
 it.each([
   ['ImpPagado', createComplement({}, { paidAmount: null }, {})],
   ['IdDocumento', createComplement({}, { uuid: 'A-101' })],
+  ['IdDocumento', createComplement({}, ...Array(1000).fill({}))],
   ['FechaPago', createComplement({ dateTime: '05/11/2026' }, {})],
   ['TipoCambioP / EquivalenciaDR', createComplement({}, { currency: 'USD', equivalence: '0' })],
   ['Pagos', { ...createComplement({}), payments: [] }],

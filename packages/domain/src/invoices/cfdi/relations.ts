@@ -8,6 +8,8 @@ import type { Cfdi, CfdiPaidDocument, CfdiPayment, InvoiceRelation } from './typ
 
 const SUBSTITUTION_RELATION_TYPE = '04';
 const RATE_DECIMAL_COUNT = 6;
+/** `NumParcialidad` has at most three digits. */
+const MAX_INSTALLMENT_COUNT = 999;
 
 const relatedUuidSchema = z.object({ uuid: cfdiUuidSchema });
 
@@ -17,7 +19,7 @@ const paymentRelationSchema = z.object({
   amount: moneySchema,
   currency: currencySchema,
   exchangeRate: exchangeRateSchema.nullable(),
-  installmentNumber: z.coerce.number().int().min(1).max(999).nullable(),
+  installmentNumber: z.coerce.number().int().min(1).max(MAX_INSTALLMENT_COUNT).nullable(),
 });
 
 const paymentAttributeNames = {
@@ -66,6 +68,17 @@ function mapPaidDocument(payment: CfdiPayment, document: CfdiPaidDocument): Invo
   return parseCfdiFields(paymentRelationSchema, relation, paymentAttributeNames);
 }
 
+function assertInstallmentCounts(payments: CfdiPayment[]): void {
+  const countsByUuid = new Map<string, number>();
+  for (const { uuid } of payments.flatMap(({ documents }) => documents)) {
+    const count = (countsByUuid.get(uuid) ?? 0) + 1;
+    if (count > MAX_INSTALLMENT_COUNT) {
+      throw new CfdiFieldError('IdDocumento', `repeats more than ${MAX_INSTALLMENT_COUNT} times`);
+    }
+    countsByUuid.set(uuid, count);
+  }
+}
+
 function listRelatedUuids(relations: Cfdi['relations']): string[] {
   const uuids = relations.map(
     (relation) => parseCfdiFields(relatedUuidSchema, relation, { uuid: 'CfdiRelacionado' }).uuid,
@@ -90,6 +103,7 @@ export function listInvoiceRelations({ type, relations, payments }: Cfdi): Invoi
   if (type !== 'P') return [];
 
   if (payments.length === 0) throw new CfdiFieldError('Pagos', 'is required in type P');
+  assertInstallmentCounts(payments);
   return payments.flatMap((payment) =>
     payment.documents.map((document) => mapPaidDocument(payment, document)),
   );

@@ -19,7 +19,7 @@ function OverdueSection({ overdueCounts }: Pick<InvoiceImport, 'overdueCounts'>)
   if (directions.length === 0) return null;
 
   return (
-    <Section footnote={t('invoiceImports.overdueHint')}>
+    <Section title={t('invoiceImports.overdueTitle')}>
       {directions.map((direction) => (
         <Row
           key={direction}

@@ -56,7 +56,7 @@ export const en = {
     received_one: '1 supplier invoice is overdue',
     received_other: '{{count, number}} supplier invoices are overdue',
   },
-  overdueHint: 'If they are already settled, mark them paid all at once.',
+  overdueTitle: 'Already settled? Mark them paid',
   openReplaced: 'Open the replaced CFDI',
   errors: errors.en,
 };
@@ -114,10 +114,10 @@ export const es: typeof en = {
   overdue: {
     issued_one: '1 factura emitida vencida',
     issued_other: '{{count, number}} facturas emitidas vencidas',
-    received_one: '1 factura de proveedor vencida',
-    received_other: '{{count, number}} de proveedores vencidas',
+    received_one: '1 factura recibida vencida',
+    received_other: '{{count, number}} facturas recibidas vencidas',
   },
-  overdueHint: 'Si ya se liquidaron, márcalas como pagadas de una vez.',
+  overdueTitle: '¿Ya se liquidaron? Márcalas como pagadas',
   openReplaced: 'Abrir el CFDI sustituido',
   errors: errors.es,
 };

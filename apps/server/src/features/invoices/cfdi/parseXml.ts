@@ -47,6 +47,7 @@ const xmlParser = new DOMParser({
 
 /** Returns the root element, or throws an `InvoiceFileError`. */
 export function parseXml(bytes: Buffer): Element {
+  if (bytes.length === 0) throw new InvoiceFileError('XML_IS_EMPTY', 'the file has 0 bytes');
   try {
     const text = decodeText(bytes).trim();
     assertXmlLimits(text);

@@ -57,7 +57,7 @@ it.each([
   ['XML_TOO_COMPLEX', '200,000 elements', addAddenda('<a/>'.repeat(200_000))],
   ['MALFORMED_XML', 'a truncated file', xml.slice(0, -20)],
   ['MALFORMED_XML', 'an unquoted attribute', xml.replace('Serie="A"', 'Serie=A')],
-  ['MALFORMED_XML', 'an empty file', ''],
+  ['XML_IS_EMPTY', 'an empty file', ''],
   ['MALFORMED_XML', 'an image', sampleFiles.png],
   ['NOT_A_CFDI', 'another root element', '<Acuse/>'],
   ['UNSUPPORTED_CFDI_VERSION', 'CFDI 3.2', generateCfdi({ version: '3.2' })],

@@ -11,7 +11,7 @@ const fieldOffsets = { flagsAndMethod: 8, checksum: 16, unpackedSize: 24 };
 
 /** A ZIP of two invoices, with one field of the first entry overwritten. */
 function createAlteredZip(field, value) {
-  const zip = createZip([generateCfdi(), generateCfdi()]);
+  const zip = createZip({ 'año.xml': generateCfdi(), 'mes.xml': generateCfdi() });
   const directoryOffset = zip.readUInt32LE(zip.length - 6);
   zip.writeUInt32LE(value, directoryOffset + fieldOffsets[field]);
   return zip;
@@ -38,6 +38,12 @@ it('imports the XML files in any directory, and names the other files', async ()
     { name: 'otra.pdf', status: 'skipped', code: 'PDF_WITHOUT_XML' },
     { name: 'febrero.zip', status: 'rejected', code: 'NESTED_ZIP' },
   ]);
+});
+
+it('reads a UTF-8 name that lacks its flag', async () => {
+  const zip = createAlteredZip('flagsAndMethod', 0x0008_0000);
+
+  expect(await importFile(await createTestCompany(), zip)).toMatchObject({ name: 'año.xml' });
 });
 
 it('imports loose files, a compressed ZIP and a stored ZIP together', async () => {
@@ -80,6 +86,7 @@ it('imports an XML whose PDF is not one, with a warning', async () => {
 
 it.each([
   ['is encrypted', 'flagsAndMethod', 0x0008_0001, 'ZIP_IS_ENCRYPTED'],
+  ['uses bzip2', 'flagsAndMethod', 0x000c_0000, 'UNSUPPORTED_ZIP_METHOD'],
   ['has a wrong checksum', 'checksum', 1, 'MALFORMED_ZIP'],
   ['understates its size', 'unpackedSize', 100, 'MALFORMED_ZIP'],
   ['exceeds 10 MB', 'unpackedSize', MAX_FILE_BYTES + 1, 'TOO_LARGE'],

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { constants, crc32, inflateRawSync } from 'node:zlib';
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
 import {
@@ -10,6 +11,7 @@ import type { ReserveQuota } from '../../../concurrency';
 import type { Upload } from './uploads';
 
 const MAX_NAME_LENGTH = 500;
+const UTF8_NAME_FLAG = 0x800;
 
 export interface ZipEntry {
   name: string;
@@ -51,6 +53,14 @@ function openZip({ byteCount, readBytes }: Upload): Promise<yauzl.ZipFile> {
   return yauzl.fromRandomAccessReaderPromise(new UploadReader(), byteCount, options);
 }
 
+function readEntryName({ fileNameRaw, extraFields }: yauzl.Entry): string {
+  // macOS and Info-ZIP write UTF-8 names without setting the flag.
+  const flags = isUtf8(fileNameRaw) ? UTF8_NAME_FLAG : 0;
+  const name = yauzl.getFileNameLowLevel(flags, fileNameRaw, extraFields, false);
+  if (name.length > MAX_NAME_LENGTH) throw new Error(`a name's length exceeds ${MAX_NAME_LENGTH}`);
+  return name.normalize();
+}
+
 /** Keeps only the numbers of `entry`. yauzl's own streams are slower, and verify no checksum. */
 function createEntryReader(
   upload: Upload,
@@ -60,9 +70,12 @@ function createEntryReader(
   const { relativeOffsetOfLocalHeader, compressedSize, uncompressedSize, crc32: checksum } = entry;
   const isEncrypted = entry.isEncrypted();
   const isCompressed = entry.isCompressed();
+  const isSupported = entry.canDecodeFileData();
 
   async function readContent(): Promise<Buffer> {
     if (isEncrypted) throw new InvoiceFileError('ZIP_IS_ENCRYPTED', 'the entry is encrypted');
+    if (!isSupported)
+      throw new InvoiceFileError('UNSUPPORTED_ZIP_METHOD', 'the method is not Deflate');
 
     const { fileDataStart } = await zipFile.readLocalFileHeaderPromise(
       { relativeOffsetOfLocalHeader, compressedSize } as yauzl.Entry,
@@ -99,17 +112,8 @@ export async function listZipEntries(
       totalByteCount += byteCount;
       assertZipLimits(entryCount, totalByteCount);
 
-      const { generalPurposeBitFlag, fileNameRaw, extraFields } = entry;
-      const name = yauzl.getFileNameLowLevel(
-        generalPurposeBitFlag,
-        fileNameRaw,
-        extraFields,
-        false,
-      );
-      if (name.length > MAX_NAME_LENGTH)
-        throw new Error(`a name exceeds ${MAX_NAME_LENGTH} characters`);
       const readContent = createEntryReader(upload, zipFile, entry);
-      entries.push({ name: name.normalize(), byteCount, readContent });
+      entries.push({ name: readEntryName(entry), byteCount, readContent });
     }
   } catch (error) {
     rethrowAsFileError(error as Error);
