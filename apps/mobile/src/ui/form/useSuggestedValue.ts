@@ -8,7 +8,8 @@ export function useSuggestedValue<Input extends FieldValues, Output, Name extend
   suggestion: PathValue<Input, Name>,
 ): void {
   const { getValues, setValue, clearErrors } = form;
-  const appliedValueRef = useRef<unknown>('');
+  // An initial value that equals the first suggestion follows the later ones.
+  const appliedValueRef = useRef<unknown>(suggestion);
 
   useEffect(() => {
     const value = getValues(name);

@@ -2,9 +2,6 @@ import { assertFileSize } from '@workforce/domain/files/schemas';
 import { useDevice, type PickedFile } from '../../../device/device';
 import type { LocalFile } from '../../../device/localFiles';
 
-/** Android reports either of the first two, and the last for a file that a mail app saved. */
-const XML_MIME_TYPES = ['application/xml', 'text/xml', 'application/octet-stream'];
-
 /** Each resolves to undefined if the user cancels, and rejects a file over the size limit. */
 interface AttachmentPicker {
   pickXml(): Promise<PickedFile | undefined>;
@@ -15,7 +12,8 @@ export function useAttachmentPicker(): AttachmentPicker {
   const { files, localFiles } = useDevice();
   return {
     async pickXml() {
-      const file = await files.pickFile(XML_MIME_TYPES);
+      // An XML has whichever MIME type the app that saved it chose.
+      const file = await files.pickFile(['*/*']);
       if (file) assertFileSize(file.content.size);
       return file;
     },
