@@ -11,15 +11,18 @@ create table invoice_settlements (
   date date not null,
   -- In the invoice's currency.
   amount numeric(14, 2) not null check (amount >= 0),
-  -- The part of a complement that is a recorded payment, or of a payment that has its complement.
+  -- The part of a complement that counts elsewhere, or of another row that has its complement.
   matched_amount numeric(14, 2) not null default 0,
-  -- The part that reduces the invoice. Sum this column, never `amount`.
+  -- The part that reduces the invoice. Sum this column, never `amount`. Of two rows for one payment,
+  -- the one with the more reliable date counts: `payment`, then `complement`, then `manual`.
   counted_amount numeric(14, 2) not null generated always as (
-    case when kind = 'complement' then amount - matched_amount else amount end
+    case when kind = 'payment' then amount else amount - matched_amount end
   ) stored,
   -- MXN for one unit of the invoice's currency when it was paid. Null if nobody stated it.
   exchange_rate numeric check (exchange_rate > 0),
+  -- Of a complement. The form is a key of SAT's catalog c_FormaPago.
   installment_number integer,
+  reported_payment_form text,
   transaction_id uuid,
   -- The credit note or payment complement.
   document_id uuid,
@@ -52,15 +55,16 @@ grant select, insert (company_id, invoice_id, kind, date, amount, exchange_rate,
   on invoice_settlements to workforce_app;
 call enable_audit('invoice_settlements');
 
--- Whether a complement reports a recorded payment. The tolerances allow for a long weekend and for
+-- Whether a complement reports a bank transaction. The tolerances allow for a long weekend and for
 -- rounding. A payment that is recorded after the complement must agree in both, because its author
 -- saw the open amount that the complement left.
 create function is_same_payment(complement invoice_settlements, payment invoice_settlements)
 returns boolean
 language sql immutable
-return (abs(payment.date - complement.date) <= 4)::integer
-  + (abs(payment.amount - complement.amount) <= 1)::integer
-  >= case when payment.sequence_number < complement.sequence_number then 1 else 2 end;
+return payment.kind = 'payment'
+  and (abs(payment.date - complement.date) <= 4)::integer
+    + (abs(payment.amount - complement.amount) <= 1)::integer
+    >= case when payment.sequence_number < complement.sequence_number then 1 else 2 end;
 
 -- Sets `matched_amount` on one invoice's settlements, so that no payment counts twice.
 create function match_complements(target_company_id uuid, target_invoice_id uuid) returns void
@@ -86,6 +90,8 @@ declare
   );
   excess_amount numeric := (select sum(amount) from unnest(unmatched_amounts) as amount)
     - (select total from invoices where (company_id, id) = (target_company_id, target_invoice_id));
+  -- What each complement counts in place of Mark paid.
+  replacing_amounts numeric[] := array_fill(0, array[cardinality(settlements)]);
   complement_index integer;
   payment_index integer;
   is_same boolean;
@@ -98,13 +104,15 @@ begin
       complement.ordinality, payment.ordinality,
       is_same_payment(settlements[complement.ordinality], settlements[payment.ordinality]) is true
     from unnest(settlements) with ordinality as complement, (
-      select ordinality, date, amount from unnest(settlements) with ordinality
+      select ordinality, kind, date, amount from unnest(settlements) with ordinality
       where kind in ('payment', 'manual')
       union all
-      select null, null, null
+      select null, null, null, null
     ) as payment
     where complement.kind = 'complement'
-    order by 3 desc, abs(payment.amount - complement.amount), abs(payment.date - complement.date), 1 desc, 2
+    order by
+      3 desc, payment.kind <> 'manual', abs(payment.amount - complement.amount),
+      abs(payment.date - complement.date), 1 desc, 2
   loop
     shared_amount := least(
       unmatched_amounts[complement_index], unmatched_amounts[payment_index],
@@ -115,13 +123,18 @@ begin
     if payment_index is not null then
       unmatched_amounts[payment_index] := unmatched_amounts[payment_index] - shared_amount;
     end if;
+    if (settlements[payment_index]).kind = 'manual' then
+      replacing_amounts[complement_index] := replacing_amounts[complement_index] + shared_amount;
+    end if;
   end loop;
 
   update invoice_settlements
-  set matched_amount = settlement.amount - unmatched_amounts[ordinality]
-  from unnest(settlements) with ordinality as settlement
-  where (invoice_settlements.company_id, invoice_settlements.id) = (settlement.company_id, settlement.id)
-    and settlement.matched_amount <> settlement.amount - unmatched_amounts[ordinality];
+  set matched_amount = new_amount
+  from (
+    select id, amount - unmatched_amounts[ordinality] - replacing_amounts[ordinality]
+    from unnest(settlements) with ordinality
+  ) as matches (settlement_id, new_amount)
+  where (company_id, id) = (target_company_id, settlement_id) and matched_amount <> new_amount;
 end $$;
 revoke execute on function match_complements from workforce_app;
 

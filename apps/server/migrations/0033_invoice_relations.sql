@@ -13,6 +13,7 @@ create table invoice_relations (
   currency text,
   exchange_rate numeric check (exchange_rate > 0),
   installment_number integer,
+  payment_form text,
   primary key (company_id, id),
   foreign key (company_id, document_id) references invoices on delete cascade,
   check (num_nulls(date, amount, currency) in (0, 3))
@@ -66,11 +67,12 @@ begin
   -- Under the relation's id, so that it applies once.
   if exists (select from unnest(relations) where amount is not null) then
     insert into invoice_settlements (
-      company_id, id, invoice_id, kind, date, amount, exchange_rate, installment_number, document_id
+      company_id, id, invoice_id, kind, date, amount, exchange_rate, installment_number,
+      reported_payment_form, document_id
     )
     select
       company_id, id, invoice_id, 'complement', date, amount, exchange_rate, installment_number,
-      document_id
+      payment_form, document_id
     from unnest(relations) as relation, find_related_invoice(relation)
     where document_type = 'paymentComplement' and amount is not null
     order by sequence_number

@@ -3,7 +3,7 @@ import { queryAsUser } from '../sql';
 
 /** A stamped payment complement for one payment of `invoice`, written without its XML. */
 export async function insertComplement(company, invoice, payment) {
-  const { date, amount, exchangeRate = '1', installmentNumber = 1 } = payment;
+  const { date, amount, exchangeRate = '1', installmentNumber = 1, paymentForm = '03' } = payment;
   const id = randomUUID();
   await queryAsUser(
     company.owner,
@@ -24,9 +24,20 @@ export async function insertComplement(company, invoice, payment) {
   await queryAsUser(
     company.owner,
     `insert into invoice_relations (
-      company_id, document_id, invoice_uuid, date, amount, currency, exchange_rate, installment_number
-    ) values ($1, $2, upper($3), $4, $5, $6, $7, $8)`,
-    [company.id, id, invoice.uuid, date, amount, invoice.currency, exchangeRate, installmentNumber],
+      company_id, document_id, invoice_uuid, date, amount, currency, exchange_rate, installment_number,
+      payment_form
+    ) values ($1, $2, upper($3), $4, $5, $6, $7, $8, $9)`,
+    [
+      company.id,
+      id,
+      invoice.uuid,
+      date,
+      amount,
+      invoice.currency,
+      exchangeRate,
+      installmentNumber,
+      paymentForm,
+    ],
   );
   return { id };
 }

@@ -73,6 +73,7 @@ export const financeEntities = {
       'matchedAmount',
       'countedAmount',
       'installmentNumber',
+      'reportedPaymentForm',
       'transactionId',
       'complementDirection',
     ],
@@ -86,7 +87,7 @@ export const financeEntities = {
       currency: 'text',
       date: 'date',
     },
-    hiddenFields: ['sequenceNumber', 'exchangeRate', 'installmentNumber'],
+    hiddenFields: ['sequenceNumber', 'exchangeRate', 'installmentNumber', 'paymentForm'],
   },
   expected_invoice_files: {
     nameFields: ['invoiceId'],

@@ -65,7 +65,8 @@ function mapPaidDocument(payment: CfdiPayment, document: CfdiPaidDocument): Invo
     exchangeRate: calculatePaymentRate(payment, document),
     installmentNumber: document.installmentNumber,
   };
-  return parseCfdiFields(paymentRelationSchema, relation, paymentAttributeNames);
+  const fields = parseCfdiFields(paymentRelationSchema, relation, paymentAttributeNames);
+  return { ...fields, paymentForm: payment.paymentForm };
 }
 
 function assertInstallmentCounts(payments: CfdiPayment[]): void {

@@ -35,6 +35,7 @@ export interface CfdiPaidDocument {
 
 export interface CfdiPayment {
   dateTime: string;
+  paymentForm: string | null;
   currency: string;
   exchangeRate: string | null;
   amount: string;
@@ -90,6 +91,7 @@ export interface InvoiceRelation {
   currency?: string;
   exchangeRate?: string | null;
   installmentNumber?: number | null;
+  paymentForm?: string | null;
 }
 
 export interface CfdiInvoice {

@@ -41,9 +41,10 @@ export function SettlementRow({ settlement, viewedType }: SettlementRowProps): R
     >
       {countedAmount !== amount && (
         <AppText variant="caption">
-          {countedAmount === '0.00'
-            ? t('invoices.detail.notCounted')
-            : t('invoices.detail.partlyCounted', { amount: formatMoney(countedAmount, currency) })}
+          {t(`invoices.detail.${countedAmount === '0.00' ? 'notCounted' : 'partlyCounted'}`, {
+            context: kind === 'manual' ? kind : undefined,
+            amount: formatMoney(countedAmount, currency),
+          })}
         </AppText>
       )}
     </Row>

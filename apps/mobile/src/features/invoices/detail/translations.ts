@@ -40,6 +40,8 @@ export const en = {
     complement: 'Payment complement',
   },
   notCounted: 'Documents a recorded payment. It does not count again.',
+  notCounted_manual: 'Its payment complements count instead.',
+  partlyCounted_manual: 'Only {{amount}} counts. Payment complements report the rest.',
   partlyCounted: 'Only {{amount}} counts. The rest was already recorded.',
   unapplied: 'Related, but not applied',
   unappliedHint:
@@ -103,6 +105,8 @@ export const es: typeof en = {
     complement: 'Complemento de pago',
   },
   notCounted: 'Ampara un pago ya registrado. No cuenta de nuevo.',
+  notCounted_manual: 'En su lugar cuentan sus complementos de pago.',
+  partlyCounted_manual: 'Solo cuentan {{amount}}. El resto consta en complementos de pago.',
   partlyCounted: 'Solo cuentan {{amount}}. El resto ya estaba registrado.',
   unapplied: 'Relacionadas sin aplicar',
   unappliedHint:

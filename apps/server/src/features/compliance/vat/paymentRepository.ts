@@ -66,7 +66,8 @@ const earlierSettlements = sql`case
 end`;
 
 const expenseFields = sql`json_build_object(
-  'total', total::text, 'cfdiUse', cfdi_use, 'paymentForm', payment_form
+  'total', total::text, 'cfdiUse', cfdi_use,
+  'paymentForm', coalesce(settlement.reported_payment_form, payment_form)
 )`;
 
 const refundedExpense = sql`(

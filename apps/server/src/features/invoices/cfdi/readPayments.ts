@@ -1,6 +1,13 @@
 import type { CfdiPaidDocument, CfdiPayment } from '@workforce/domain/invoices/cfdi/types';
 import type { Element } from '@xmldom/xmldom';
-import { findDecimal, getDecimal, getText, listChildren, listComplements } from './elements';
+import {
+  findDecimal,
+  findText,
+  getDecimal,
+  getText,
+  listChildren,
+  listComplements,
+} from './elements';
 
 /** Pagos 2.0 and 1.0. */
 const NAMESPACE_NAMES = ['Pagos20', 'Pagos'];
@@ -20,6 +27,7 @@ function readPaidDocument(element: Element): CfdiPaidDocument {
 function readPayment(element: Element): CfdiPayment {
   return {
     dateTime: getText(element, 'FechaPago'),
+    paymentForm: findText(element, 'FormaDePagoP'),
     currency: getText(element, 'MonedaP').toUpperCase(),
     exchangeRate: findDecimal(element, 'TipoCambioP'),
     amount: getDecimal(element, 'Monto'),

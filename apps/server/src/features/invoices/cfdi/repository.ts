@@ -10,12 +10,13 @@ export async function insertRelations(
   if (relations.length === 0) return;
   await sql`
     insert into invoice_relations (
-      company_id, document_id, invoice_uuid, date, amount, currency, exchange_rate, installment_number
+      company_id, document_id, invoice_uuid, date, amount, currency, exchange_rate, installment_number,
+      payment_form
     )
     select ${context.companyId}, relation.*
     from json_to_recordset(${JSON.stringify(relations)}) as relation (
       "documentId" uuid, "invoiceUuid" text, date date, amount numeric, currency text,
-      "exchangeRate" numeric, "installmentNumber" integer
+      "exchangeRate" numeric, "installmentNumber" integer, "paymentForm" text
     )
   `.execute(context.db);
 }

@@ -113,6 +113,23 @@ it('adds nothing to an invoice that was marked paid', async () => {
   });
 });
 
+it("counts on its own date in place of Mark paid's", async () => {
+  await sendInvoiceAction(company.owner, invoice, 'mark-paid');
+
+  await recordComplement('400', '2026-11-01');
+
+  expect((await fetchInvoice(company, invoice)).settlements).toMatchObject([
+    { kind: 'complement', date: '2026-11-01', countedAmount: '400.00' },
+    { kind: 'manual', date: '2027-01-12', countedAmount: '600.00' },
+  ]);
+});
+
+it('is not taken for the other half that is marked paid on the same day', async () => {
+  await recordComplement('500', '2027-01-12');
+
+  expect((await sendInvoiceAction(company.owner, invoice, 'mark-paid')).body.status).toBe('paid');
+});
+
 it('counts no more than the total', async () => {
   await recordComplement('1000.50', '2026-12-01');
 
