@@ -41,6 +41,8 @@ export type InvoiceFilter = z.infer<typeof invoiceFilterSchema>;
 export const invoiceQuerySchema = invoiceFilterSchema.extend({
   ...pageQuerySchema.shape,
   isOpen: z.stringbool().optional(),
+  /** The latest issue date first by default, or the earliest due date first. */
+  sort: z.enum(['issueDate', 'dueDate']).optional(),
 });
 export type InvoiceQuery = z.infer<typeof invoiceQuerySchema>;
 

@@ -196,4 +196,14 @@ describe('list', () => {
 
     expect(items.map(({ folio }) => folio)).toEqual(expectedFolios);
   });
+
+  it('pages from the earliest due date', async () => {
+    await createInvoice(company, { dueDate: '2026-12-01', issueDate: '2026-10-02' });
+    await createInvoice(company, { dueDate: '2026-11-01', issueDate: '2026-10-01' });
+    const { nextCursor } = await getBody(company.owner.get('/invoices?sort=dueDate&limit=1'));
+
+    const page = await getBody(company.owner.get(`/invoices?sort=dueDate&cursor=${nextCursor}`));
+
+    expect(page.items).toMatchObject([{ dueDate: '2026-12-01' }]);
+  });
 });

@@ -20,7 +20,6 @@ function matchIndexes({ type, search }: InvoiceQuery): Expression<boolean> {
   return type ? sql`type = ${sql.lit(type)}` : sql`true`;
 }
 
-/** The latest issue date first. */
 export function listInvoices(
   { db, companyId }: CompanyContext,
   query: InvoiceQuery,
@@ -35,7 +34,9 @@ export function listInvoices(
     from invoices
     where company_id = ${companyId} and ${matchInvoices(query)} and ${matchIndexes(query)}
   `;
-  return fetchSerializedPage(db, summaries, query, ['issueDate', 'id'], 'desc');
+  return query.sort === 'dueDate'
+    ? fetchSerializedPage(db, summaries, query, ['dueDate', 'id'], 'asc')
+    : fetchSerializedPage(db, summaries, query, ['issueDate', 'id'], 'desc');
 }
 
 export async function listInvoicesById(

@@ -1,10 +1,8 @@
 import type { InvoiceDirection, InvoiceSummary } from '@workforce/domain/invoices/schemas';
-import { MAX_PAGE_SIZE } from '@workforce/domain/pagination';
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi } from '../../companies/companyContext';
 
-/** The route pages from the latest issue date. Within a page, the earliest due comes first. */
 export function useOpenInvoices(
   direction: InvoiceDirection,
   search: string,
@@ -15,19 +13,16 @@ export function useOpenInvoices(
     isOpen: 'true',
     direction,
     search,
-    limit: MAX_PAGE_SIZE,
+    sort: 'dueDate',
   } as const;
   return usePagedQuery({
     queryKey: [companyId, 'payableInvoices', query],
     meta: { entities: ['invoices'] },
-    async fetchPage(cursor) {
-      const page = await getData(
+    fetchPage: (cursor) =>
+      getData(
         api.GET('/companies/{companyId}/invoices', {
           params: { path: { companyId }, query: { ...query, cursor } },
         }),
-      );
-      page.items.sort((first, second) => first.dueDate.localeCompare(second.dueDate));
-      return page;
-    },
+      ),
   });
 }
