@@ -27,6 +27,15 @@ export const en = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
   },
+  dates: {
+    label: 'Date',
+    any: 'Any date',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    last7Days: 'Last 7 days',
+    last30Days: 'Last 30 days',
+    custom: 'Choose dates',
+  },
   sections: {
     Home: 'Home',
     CheckIn: 'Check-in',
@@ -126,6 +135,15 @@ export const es: typeof en = {
     discard: 'Descartar',
     showPassword: 'Mostrar contraseña',
     hidePassword: 'Ocultar contraseña',
+  },
+  dates: {
+    label: 'Fecha',
+    any: 'Cualquier fecha',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    last7Days: 'Últimos 7 días',
+    last30Days: 'Últimos 30 días',
+    custom: 'Elegir fechas',
   },
   sections: {
     Home: 'Inicio',

@@ -4,6 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
+import { DateRangeFilter } from '../../ui/DateRangeFilter';
+import type { DateRange } from '../../ui/DateRangePicker';
 import { Screen } from '../../ui/layout/Screen';
 import { EmptyState } from '../../ui/query/EmptyState';
 import { PagedList } from '../../ui/query/PagedList';
@@ -12,8 +14,6 @@ import { spacing } from '../../ui/theme';
 import { useCompany } from '../companies/companyContext';
 import { useToday } from '../companies/useToday';
 import { EntryRow } from './EntryRow';
-import { DateRangeFilter } from './filters/DateRangeFilter';
-import type { DateRange } from './filters/DateRangePicker';
 import { EntityFilter, getEntityFilter, type EntityOption } from './filters/EntityFilter';
 import { UserFilter } from './filters/UserFilter';
 import { useAuditEntries } from './queries';
@@ -32,8 +32,8 @@ export function AuditLogScreen(): ReactNode {
   function getDayGroup({ at }: AuditEntry): { key: string; title: string } {
     const date = getLocalDate(new Date(at), timeZone);
     const titles = {
-      [today]: t('audit.dates.today'),
-      [addDays(today, -1)]: t('audit.dates.yesterday'),
+      [today]: t('common.dates.today'),
+      [addDays(today, -1)]: t('common.dates.yesterday'),
     };
     return { key: date, title: titles[date] ?? formatDate(date) };
   }
@@ -56,7 +56,7 @@ export function AuditLogScreen(): ReactNode {
       >
         <UserFilter user={user} onChange={setUser} />
         <EntityFilter option={entityOption} onChange={setEntityOption} />
-        <DateRangeFilter range={dateRange} onChange={setDateRange} />
+        <DateRangeFilter range={dateRange} today={useToday()} onChange={setDateRange} />
       </ScrollView>
       <PagedList
         // Another filter starts at the top, also when its pages are cached.

@@ -43,15 +43,6 @@ export const en = {
     },
     all: { name: 'Everything', description: 'With check-ins and automatic records.' },
   },
-  dates: {
-    label: 'Date',
-    any: 'Any date',
-    today: 'Today',
-    yesterday: 'Yesterday',
-    last7Days: 'Last 7 days',
-    last30Days: 'Last 30 days',
-    custom: 'Choose dates',
-  },
   entities: entities.en,
   // Only the fields that no other feature has a label for.
   fields: {
@@ -139,15 +130,6 @@ export const es: typeof en = {
       description: 'Sin checadas, alertas automáticas ni los importes que calcula la app.',
     },
     all: { name: 'Todo', description: 'Con checadas y registros automáticos.' },
-  },
-  dates: {
-    label: 'Fecha',
-    any: 'Cualquier fecha',
-    today: 'Hoy',
-    yesterday: 'Ayer',
-    last7Days: 'Últimos 7 días',
-    last30Days: 'Últimos 30 días',
-    custom: 'Elegir fechas',
   },
   entities: entities.es,
   fields: {

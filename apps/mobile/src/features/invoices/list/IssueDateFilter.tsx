@@ -4,10 +4,10 @@ import type { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { DateRangePicker } from '../../../ui/DateRangePicker';
 import { FilterChip } from '../../../ui/FilterChip';
 import { DatePicker } from '../../../ui/form/DatePicker';
 import { OptionSheet } from '../../../ui/form/OptionSheet';
-import { DateRangePicker } from '../../audit/filters/DateRangePicker';
 import { useToday } from '../../companies/useToday';
 
 type IssueDates = Pick<InvoiceFilter, 'issuedFrom' | 'issuedThrough'>;
@@ -44,7 +44,8 @@ export function IssueDateFilter({ dates, onChange }: IssueDateFilterProps): Reac
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [openPicker, setOpenPicker] = useState<'through' | 'range'>();
   const { issuedFrom, issuedThrough } = dates;
-  const datesByPreset = getDatesByPreset(useToday());
+  const today = useToday();
+  const datesByPreset = getDatesByPreset(today);
   const preset = presets.find(
     (name) =>
       datesByPreset[name].issuedFrom === issuedFrom &&
@@ -90,6 +91,7 @@ export function IssueDateFilter({ dates, onChange }: IssueDateFilterProps): Reac
       )}
       {openPicker === 'range' && (
         <DateRangePicker
+          maximumDate={today}
           onSelect={({ startDate, endDate }) =>
             onChange({ issuedFrom: startDate, issuedThrough: endDate })
           }

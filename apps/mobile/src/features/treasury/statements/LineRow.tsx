@@ -6,8 +6,8 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '../../../ui/AppText';
 import { ChipLine } from '../../../ui/ChipLine';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../ui/theme';
+import { TransactionAmount } from '../transactions/TransactionAmount';
 import type { LineProps } from './line/lineProps';
-import { LineAmount } from './LineAmount';
 import { LineStatusChip } from './LineStatusChip';
 import { SuggestionPanel } from './SuggestionPanel';
 
@@ -31,7 +31,7 @@ export function LineRow({ line, currency }: LineProps): ReactNode {
             <AppText numberOfLines={2} style={styles.description}>
               {line.description}
             </AppText>
-            <LineAmount line={line} currency={currency} />
+            <TransactionAmount transaction={{ amount: line.amount, currency }} variant="strong" />
           </View>
           {line.details && (
             <AppText variant="caption" numberOfLines={1}>

@@ -5,7 +5,9 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 
 interface TransactionAmountProps {
-  transaction: TransactionSummary;
+  transaction: { amount: string; currency: string } & Partial<
+    Pick<TransactionSummary, 'isReversed' | 'reversedTransactionId'>
+  >;
   variant: 'figure' | 'strong';
 }
 
@@ -21,11 +23,14 @@ export function TransactionAmount({ transaction, variant }: TransactionAmountPro
       tone={isReversed || reversedTransactionId ? 'neutral' : activeTone}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={isReversed && styles.reversed}
+      style={[styles.amount, isReversed && styles.reversed]}
     >
       {`${isCharge ? '−' : '+'}${formatMoney(amount.replace('-', ''), currency)}`}
     </AppText>
   );
 }
 
-const styles = StyleSheet.create({ reversed: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  amount: { flexShrink: 0 },
+  reversed: { textDecorationLine: 'line-through' },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateRangeFilter } from '../../audit/filters/DateRangeFilter';
+import { DateRangeFilter } from '../../../ui/DateRangeFilter';
 import { useToday } from '../../companies/useToday';
 import { AccountFilter } from '../accounts/AccountFilter';
 import { FilterBar } from '../FilterBar';
@@ -34,6 +34,7 @@ export function TransactionFilterBar(props: TransactionFilterBarProps): ReactNod
         />
       )}
       <DateRangeFilter
+        today={useToday()}
         range={startDate ? { startDate, endDate } : undefined}
         onChange={(range) => onChange({ ...filterWithoutDates, ...range })}
       />

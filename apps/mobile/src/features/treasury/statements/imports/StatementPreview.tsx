@@ -11,7 +11,7 @@ import { Notice } from '../../../../ui/Notice';
 import { ExpandableSection } from '../../../employees/roster/ExpandableSection';
 import { IssueSection } from '../../../employees/roster/IssueSection';
 import { RowAmountLine } from '../../RowAmountLine';
-import { LineAmount } from '../LineAmount';
+import { TransactionAmount } from '../../transactions/TransactionAmount';
 
 const SKIPPED_COUNT_NAMES = ['duplicateCount', 'beforeOpeningCount', 'zeroAmountCount'] as const;
 
@@ -86,7 +86,14 @@ export function StatementPreview({
       <ExpandableSection title={t('statements.imports.newLines')} totalCount={newCount}>
         {report.newLines.map((line) => (
           <Row key={line.rowNumber} title={line.description}>
-            <RowAmountLine amount={<LineAmount line={line} currency={currency} />}>
+            <RowAmountLine
+              amount={
+                <TransactionAmount
+                  transaction={{ amount: line.amount, currency }}
+                  variant="strong"
+                />
+              }
+            >
               <AppText variant="secondary">{formatDate(line.date)}</AppText>
             </RowAmountLine>
           </Row>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../../../i18n/useFormatter';
 import { AmountSummary } from '../../AmountSummary';
-import { LineAmount } from '../LineAmount';
+import { TransactionAmount } from '../../transactions/TransactionAmount';
 import { LineStatusChip } from '../LineStatusChip';
 import type { LineProps } from './lineProps';
 
@@ -11,7 +11,9 @@ export function LineSummary({ line, currency }: LineProps): ReactNode {
     <AmountSummary
       title={formatDate(line.date)}
       chip={<LineStatusChip status={line.status} />}
-      amount={<LineAmount variant="figure" line={line} currency={currency} />}
+      amount={
+        <TransactionAmount variant="figure" transaction={{ amount: line.amount, currency }} />
+      }
       description={[line.description, line.details].filter(Boolean).join('\n') || null}
     />
   );

@@ -1,10 +1,9 @@
 import { addDays, type LocalDate } from '@workforce/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../i18n/useFormatter';
-import { FilterChip } from '../../../ui/FilterChip';
-import { OptionSheet } from '../../../ui/form/OptionSheet';
-import { useToday } from '../../companies/useToday';
+import { useFormatter } from '../i18n/useFormatter';
+import { FilterChip } from './FilterChip';
+import { OptionSheet } from './form/OptionSheet';
 import { DateRangePicker, type DateRange } from './DateRangePicker';
 
 const presets = ['any', 'today', 'yesterday', 'last7Days', 'last30Days'] as const;
@@ -27,36 +26,37 @@ function isSameRange(first?: DateRange, second?: DateRange): boolean {
 
 interface DateRangeFilterProps {
   range: DateRange | undefined;
+  today: LocalDate;
   onChange: (range: DateRange | undefined) => void;
 }
 
-export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): ReactNode {
+export function DateRangeFilter({ range, today, onChange }: DateRangeFilterProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateRange } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const presetRanges = getPresetRanges(useToday());
+  const presetRanges = getPresetRanges(today);
   const preset = presets.find((name) => isSameRange(presetRanges[name], range));
   const options = [...presets, 'custom' as const].map((value) => ({
     value,
-    label: t(`audit.dates.${value}`),
+    label: t(`common.dates.${value}`),
   }));
 
   function formatRange({ startDate, endDate }: DateRange): string {
-    if (preset) return t(`audit.dates.${preset}`);
+    if (preset) return t(`common.dates.${preset}`);
     return startDate === endDate ? formatDate(startDate) : formatDateRange(startDate, endDate);
   }
 
   return (
     <>
       <FilterChip
-        label={t('audit.dates.label')}
+        label={t('common.dates.label')}
         valueLabel={range && formatRange(range)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <OptionSheet
-          title={t('audit.dates.label')}
+          title={t('common.dates.label')}
           options={options}
           value={preset ?? 'custom'}
           onSelect={(value) =>
@@ -66,7 +66,11 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
         />
       )}
       {isPickerOpen && (
-        <DateRangePicker onSelect={onChange} onClose={() => setIsPickerOpen(false)} />
+        <DateRangePicker
+          maximumDate={today}
+          onSelect={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

@@ -3,9 +3,8 @@ import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DatePickerModal, en, es, registerTranslation } from 'react-native-paper-dates';
-import { useLanguage } from '../../../i18n/useFormatter';
-import { useIsCovered } from '../../../ui/coveredContext';
-import { useToday } from '../../companies/useToday';
+import { useLanguage } from '../i18n/useFormatter';
+import { useIsCovered } from './coveredContext';
 
 registerTranslation('en', en);
 registerTranslation('es', es);
@@ -16,13 +15,17 @@ export interface DateRange {
 }
 
 interface DateRangePickerProps {
+  maximumDate: LocalDate;
   onSelect: (range: DateRange) => void;
   onClose: () => void;
 }
 
-export function DateRangePicker({ onSelect, onClose }: DateRangePickerProps): ReactNode {
+export function DateRangePicker({
+  maximumDate,
+  onSelect,
+  onClose,
+}: DateRangePickerProps): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
 
   // The picker's dates are in the phone's time zone. Without `endDate`, the range is one day.
   function selectRange({ startDate, endDate }: { startDate?: Date; endDate?: Date }): void {
@@ -40,13 +43,13 @@ export function DateRangePicker({ onSelect, onClose }: DateRangePickerProps): Re
       mode="range"
       visible={!useIsCovered()}
       locale={useLanguage()}
-      label={t('audit.dates.custom')}
+      label={t('common.dates.custom')}
       saveLabel={t('common.done')}
       startLabel={t('attendance.schedule.startDate')}
       endLabel={t('attendance.schedule.endDate')}
       startDate={undefined}
       endDate={undefined}
-      validRange={{ endDate: DateTime.fromISO(today).toJSDate() }}
+      validRange={{ endDate: DateTime.fromISO(maximumDate).toJSDate() }}
       startWeekOnMonday
       allowEditing={false}
       onConfirm={selectRange}
