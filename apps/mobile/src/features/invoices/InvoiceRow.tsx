@@ -11,6 +11,7 @@ import { spacing } from '../../ui/theme';
 import { DueText } from './DueText';
 import { formatFolio } from './formatFolio';
 import { InvoiceStatusChip } from './InvoiceStatusChip';
+import { ReferenceLine } from './ReferenceLine';
 
 interface InvoiceRowProps extends Pick<RowProps, 'selection' | 'onPress' | 'children'> {
   invoice: InvoiceSummary;
@@ -19,27 +20,24 @@ interface InvoiceRowProps extends Pick<RowProps, 'selection' | 'onPress' | 'chil
 /** Its amount is what is open of a partly paid invoice, and otherwise the total. */
 export function InvoiceRow({ invoice, children, ...rowProps }: InvoiceRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
   const { type, status, total, openAmount, currency } = invoice;
   const isPartlyPaid = type === 'invoice' && openAmount !== '0.00' && openAmount !== total;
   const signedTotal = type === 'creditNote' ? negateAmount(total) : total;
 
   return (
     <Row {...rowProps} title={invoice.counterpartyName}>
-      <View style={styles.line}>
-        <AppText variant="secondary" style={styles.reference}>
-          {[formatFolio(invoice), formatDate(invoice.issueDate)].filter(Boolean).join(' · ')}
-        </AppText>
+      <ReferenceLine folio={formatFolio(invoice)} date={invoice.issueDate}>
         {type !== 'paymentComplement' && (
           <MoneyText
             variant="strong"
             tone={status === 'cancelled' ? 'neutral' : undefined}
             amount={isPartlyPaid ? openAmount : signedTotal}
             currency={currency}
-            style={[styles.amount, status === 'cancelled' && styles.cancelled]}
+            style={status === 'cancelled' && styles.cancelled}
           />
         )}
-      </View>
+      </ReferenceLine>
       <View style={styles.line}>
         <InvoiceStatusChip status={status} />
         <DueText invoice={invoice} />
@@ -57,7 +55,6 @@ export function InvoiceRow({ invoice, children, ...rowProps }: InvoiceRowProps):
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  reference: { flexShrink: 1 },
   amount: { marginLeft: 'auto' },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -15,6 +15,7 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactNode {
       {currency !== 'MXN' && type !== 'paymentComplement' && (
         <FieldRow invoice={invoice} name="exchangeRate" />
       )}
+      {invoice.folio && <FieldRow invoice={invoice} name="folio" />}
       <FieldRow invoice={invoice} name="uuid" />
       {invoice.description && <FieldRow invoice={invoice} name="description" />}
     </Section>

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
+import { MoneyText } from '../../../ui/MoneyText';
 import { useHasAccess } from '../../companies/companyContext';
 import { formatFolio } from '../formatFolio';
+import { ReferenceLine } from '../ReferenceLine';
 
 interface SettlementRowProps {
   settlement: Settlement;
@@ -19,7 +21,7 @@ export function SettlementRow({ settlement, viewedType }: SettlementRowProps): R
   const { kind, amount, countedAmount, currency, transactionId, relatedInvoiceId } = settlement;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
   const canReadTreasury = useHasAccess(treasuryReadRule);
   const folio = formatFolio({ folio: settlement.relatedFolio, uuid: settlement.relatedUuid });
 
@@ -35,10 +37,15 @@ export function SettlementRow({ settlement, viewedType }: SettlementRowProps): R
           ? `invoices.detail.settlementKinds.${kind}`
           : 'invoices.types.invoice',
       )}
-      subtitle={[folio, formatDate(settlement.date)].filter(Boolean).join(' · ')}
-      value={formatMoney(amount, currency)}
       onPress={relatedInvoiceId || (transactionId && canReadTreasury) ? openRecord : undefined}
     >
+      <ReferenceLine folio={folio} date={settlement.date}>
+        <MoneyText
+          amount={amount}
+          currency={currency}
+          tone={countedAmount === '0.00' ? 'neutral' : undefined}
+        />
+      </ReferenceLine>
       {countedAmount !== amount && (
         <AppText variant="caption">
           {t(`invoices.detail.${countedAmount === '0.00' ? 'notCounted' : 'partlyCounted'}`, {
