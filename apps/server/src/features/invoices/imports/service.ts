@@ -19,7 +19,7 @@ const BATCH_CONCURRENCY = 3;
 const runBatchTask = createSemaphore(BATCH_CONCURRENCY);
 
 /** An entry and its result stay in memory until their import ends. */
-const withEntryQuota = createQuota('concurrentImportEntries', 2 * MAX_ZIP_ENTRY_COUNT);
+const withEntryQuota = createQuota('concurrentImportEntries', 1.25 * MAX_ZIP_ENTRY_COUNT);
 
 /** What `importFiles` would report, without saving anything. */
 async function previewFiles(
