@@ -56,7 +56,7 @@ export function AuditLogScreen(): ReactNode {
       >
         <UserFilter user={user} onChange={setUser} />
         <EntityFilter option={entityOption} onChange={setEntityOption} />
-        <DateRangeFilter range={dateRange} today={useToday()} onChange={setDateRange} />
+        <DateRangeFilter range={dateRange} today={today} onChange={setDateRange} />
       </ScrollView>
       <PagedList
         // Another filter starts at the top, also when its pages are cached.

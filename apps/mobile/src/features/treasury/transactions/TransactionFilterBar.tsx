@@ -34,7 +34,7 @@ export function TransactionFilterBar(props: TransactionFilterBarProps): ReactNod
         />
       )}
       <DateRangeFilter
-        today={useToday()}
+        today={today}
         range={startDate ? { startDate, endDate } : undefined}
         onChange={(range) => onChange({ ...filterWithoutDates, ...range })}
       />
