@@ -125,6 +125,7 @@ export function createFakeDevice(): FakeDevice {
     },
     openUrl: async (url) => void openedUrls.push(url),
     shareText: async (text) => void sharedTexts.push(text),
+    keepScreenOn: (work) => work(),
     generateUuid: () => crypto.randomUUID(),
     createWebSocket: (url) => new WebSocket(url),
     GeofenceMap: createFakeMap(displayedGeofence.setValue),

@@ -7,12 +7,13 @@ import { useAppStatus, useIsConnected } from '../device/hooks';
 import { ALL_COMPANIES, createQueryClient } from './queryClient';
 
 /** Change it when the shape of a response changes: a cache with another version is discarded. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '3';
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 // The default drops a query whose last refetch failed, although it still has data.
-function shouldPersistQuery({ state, queryKey, meta }: Query): boolean {
-  if (meta?.isPersisted === false) return false;
+function shouldPersistQuery({ state, queryKey, meta, gcTime }: Query): boolean {
+  // A restored query has the default `gcTime`, so one with 0 would outlive its screen.
+  if (meta?.isPersisted === false || gcTime === 0) return false;
   const isRecent = Date.now() - state.dataUpdatedAt < RETENTION_MS;
   return state.data !== undefined && (isRecent || queryKey[0] === ALL_COMPANIES);
 }

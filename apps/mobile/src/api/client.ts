@@ -7,6 +7,9 @@ const READ_TIMEOUT_MS = 15_000;
 const WRITE_TIMEOUT_MS = 60_000;
 const MAX_RETRY_COUNT = 3;
 
+/** The largest upload takes 7 minutes at 1 Mbit/s. */
+export const UPLOAD_TIMEOUT_SECONDS = 600;
+
 export type ApiClient = Client<paths>;
 export type SendRequest = (request: Request) => Promise<Response>;
 

@@ -89,6 +89,8 @@ export interface Device {
   openUrl(url: string): Promise<void>;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
+  /** For an upload, which stops when the screen turns off. */
+  keepScreenOn<Result>(work: () => Promise<Result>): Promise<Result>;
   /** From a cryptographically secure generator. */
   generateUuid(): string;
   createWebSocket(url: string): WebSocket;

@@ -6,8 +6,8 @@ type Screens = { [Name in keyof ScreenParams]?: ComponentType<ScreenProps<Name>>
 
 export const Stack = createNativeStackNavigator<StackParamList>();
 
-/** Each screen draws its own header. */
-export const stackScreenOptions = { headerShown: false };
+/** Each screen draws its own header. On iOS, a full-screen back swipe would take a chart's drag. */
+export const stackScreenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function renderScreens(screens: Screens): ReactNode {
   return Object.entries(screens).map(([name, component]) => (

@@ -9,6 +9,7 @@ import { createObservable, type Unsubscribe } from '../observable';
 import { authenticateUser } from './authentication';
 import { files } from './files';
 import { GeofenceMap } from './GeofenceMap';
+import { keepScreenOn } from './keepScreenOn';
 import { localFiles } from './localFiles';
 import { location } from './location';
 import { PdfViewer } from './PdfViewer';
@@ -69,6 +70,7 @@ export function createPhoneDevice(): Device {
     subscribeToLinks,
     openUrl: (url) => Linking.openURL(url),
     shareText: async (message) => void (await Share.share({ message })),
+    keepScreenOn,
     generateUuid: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
     GeofenceMap: canDrawMap ? GeofenceMap : undefined,

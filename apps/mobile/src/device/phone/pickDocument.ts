@@ -15,19 +15,20 @@ export async function pickDocuments(
   mimeTypes: string[],
   { multiple }: { multiple: boolean },
 ): Promise<PickedDocument[]> {
-  // iOS makes its own copy outside the cache, which the library would leave there.
-  const hasSystemCopy = Platform.OS === 'ios';
+  // The library's own copying blocks Android's UI thread, and leaves behind the copy that iOS makes.
   const { assets } = await getDocumentAsync({
     type: mimeTypes,
     multiple,
-    copyToCacheDirectory: !hasSystemCopy,
+    copyToCacheDirectory: false,
   });
 
-  const documents = (assets ?? []).map(({ name, uri }) => ({ name, file: new File(uri) }));
-  if (hasSystemCopy) {
-    for (const { file } of documents) {
-      await file.move(getTemporaryFile(randomUUID() + file.extension));
-    }
+  const documents: PickedDocument[] = [];
+  for (const { name, uri } of assets ?? []) {
+    const [extension = ''] = /\.\w+$/.exec(name) ?? [];
+    const file = getTemporaryFile(randomUUID() + extension);
+    if (Platform.OS === 'ios') await new File(uri).move(file);
+    else await new File(uri).copy(file);
+    documents.push({ name, file });
   }
   return documents;
 }

@@ -3,7 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 /** The directories of the cache that hold unencrypted copies: the app's, and each library's. */
 export const temporaryDirectoryNames = {
   app: 'temporary',
-  documentPicker: 'DocumentPicker',
   imageManipulator: 'ImageManipulator',
   imagePicker: 'ImagePicker',
 };

@@ -11,7 +11,7 @@ import type {
   TaxpayerListStatus,
 } from '@workforce/domain/compliance/listedTaxpayers/schemas';
 import type { Entity } from '@workforce/domain/entities';
-import { getData } from '../../../api/client';
+import { createTimeoutHeaders, getData, UPLOAD_TIMEOUT_SECONDS } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { createUploadForm } from '../../../api/uploadForm';
 import type { PickedFile } from '../../../device/device';
@@ -57,6 +57,7 @@ export function useUploadTaxpayerList(): UseMutationResult<
             path: { companyId },
             query: { acceptsShorterList: String(acceptsShorterList) },
           },
+          headers: createTimeoutHeaders(UPLOAD_TIMEOUT_SECONDS),
           body: { file },
           bodySerializer: () => createUploadForm(file),
         }),

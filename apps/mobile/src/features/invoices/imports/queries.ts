@@ -13,13 +13,12 @@ import type {
   InvoiceImport,
 } from '@workforce/domain/invoices/imports/schemas';
 import { useCallback } from 'react';
-import { createTimeoutHeaders, getData } from '../../../api/client';
+import { createTimeoutHeaders, getData, UPLOAD_TIMEOUT_SECONDS } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import type { PickedFile } from '../../../device/device';
+import { useDevice } from '../../../device/device';
 import { useCompanyApi } from '../../companies/companyContext';
 
-/** The largest upload takes 7 minutes at 1 Mbit/s. */
-const UPLOAD_TIMEOUT_SECONDS = 600;
 /** No change event tells that a server stopped during an import. */
 const PROGRESS_INTERVAL_MS = 1000;
 
@@ -52,16 +51,19 @@ export function useUploadInvoices(
   onError: (error: Error) => void,
 ): UseMutationResult<InvoiceImport, Error, ImportUpload> {
   const { api, companyId } = useCompanyApi();
+  const device = useDevice();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ id, files }) =>
-      getData(
-        api.POST('/companies/{companyId}/invoice-imports', {
-          params: { path: { companyId }, query: { id } },
-          headers: createTimeoutHeaders(UPLOAD_TIMEOUT_SECONDS),
-          body: { file: files },
-          bodySerializer: () => createUploadForm(files),
-        }),
+      device.keepScreenOn(() =>
+        getData(
+          api.POST('/companies/{companyId}/invoice-imports', {
+            params: { path: { companyId }, query: { id } },
+            headers: createTimeoutHeaders(UPLOAD_TIMEOUT_SECONDS),
+            body: { file: files },
+            bodySerializer: () => createUploadForm(files),
+          }),
+        ),
       ),
     onSuccess: (result) =>
       queryClient.setQueryData(getImportQueryKey(companyId, result.id), result),
