@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { LocalDate } from '@workforce/domain/calendar';
+import type { Company } from '@workforce/domain/companies/schemas';
 import type { AccountCurrency } from '@workforce/domain/treasury/accountSchemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +25,14 @@ const currencyOptions: Option<AccountCurrency>[] = [
   { value: 'USD', label: 'USD' },
 ];
 
-/** Without `companyId`, every company where the user has `cfo`. */
-function Dashboard({ companyId }: { companyId?: string }): ReactNode {
+interface DashboardProps {
+  /** Without it, every company where the user has `cfo`. */
+  companyId?: string;
+  /** Its rate table gives the USD view. */
+  rateCompany: Company;
+}
+
+function Dashboard({ companyId, rateCompany }: DashboardProps): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [asOf, setAsOf] = useState<LocalDate>();
@@ -34,7 +41,7 @@ function Dashboard({ companyId }: { companyId?: string }): ReactNode {
   const dashboardQuery = useCfoDashboard(scope);
   // Starts this request now. Its card mounts only once the dashboard has loaded.
   useForecast(companyId);
-  const { data: quote } = useRateQuote();
+  const { data: quote } = useRateQuote(rateCompany.id);
   const usdViewRate = currency === 'USD' ? quote?.usdMxn : undefined;
 
   return (
@@ -56,7 +63,7 @@ function Dashboard({ companyId }: { companyId?: string }): ReactNode {
       <ScrollContent onRefresh={() => invalidateQueries(queryClient)}>
         <View style={styles.settings}>
           <AsOfFilter asOf={asOf} onChange={setAsOf} />
-          <RateLink />
+          <RateLink company={rateCompany} />
         </View>
         <UsdViewRateContext value={usdViewRate}>
           <QueryView query={dashboardQuery}>
@@ -69,12 +76,14 @@ function Dashboard({ companyId }: { companyId?: string }): ReactNode {
 }
 
 export function CfoScreen(): ReactNode {
-  return <Dashboard companyId={useCompany().id} />;
+  const company = useCompany();
+  return <Dashboard companyId={company.id} rateCompany={company} />;
 }
 
 /** A screen of its own, because opening a record selects its company, which resets the tabs. */
 export function AllCompaniesCfoScreen(): ReactNode {
-  return <Dashboard />;
+  const [initialCompany] = useState(useCompany());
+  return <Dashboard rateCompany={initialCompany} />;
 }
 
 const styles = StyleSheet.create({

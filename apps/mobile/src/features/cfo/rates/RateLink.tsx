@@ -1,22 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
+import { satisfiesAccessRule } from '@workforce/domain/access';
+import type { Company } from '@workforce/domain/companies/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 import { TOUCH_TARGET_SIZE } from '../../../ui/theme';
-import { useCompany, useHasAccess } from '../../companies/companyContext';
+import { useOpenInCompany } from '../../companies/useOpenInCompany';
 import { formatRate } from './formatRate';
 import { useRateQuote } from './queries';
 
 /** The rate of the USD view, or why there is none. It opens the rate table. */
-export function RateLink(): ReactNode {
+export function RateLink({ company }: { company: Company }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openInCompany = useOpenInCompany();
   const { formatDateTime } = useFormatter();
-  const { timeZone } = useCompany();
-  const canWrite = useHasAccess({ cfo: 'write' });
-  const { data: quote, isLoading } = useRateQuote();
+  const { id: companyId, timeZone } = company;
+  const canWrite = satisfiesAccessRule(company, { cfo: 'write' });
+  const { data: quote, isLoading } = useRateQuote(companyId);
 
   function getCaption(): string {
     if (quote) return t('cfo.asOf.date', { date: formatDateTime(quote.asOf, timeZone) });
@@ -27,7 +28,7 @@ export function RateLink(): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate('Rates')}
+      onPress={() => openInCompany(companyId, 'Rates', undefined)}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
       <AppText variant="label" tone="info" style={styles.text}>

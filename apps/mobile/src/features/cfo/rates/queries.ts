@@ -16,8 +16,8 @@ import { RateSourceContext } from './rateSource';
 const QUOTE_CACHE_TIME_MS = 60 * 60 * 1000;
 
 /** While the source fails, `data` stays the cached quote, however old. */
-export function useRateQuote(): UseQueryResult<RateQuote | null> {
-  const { api, companyId } = useCompanyApi();
+export function useRateQuote(companyId: string): UseQueryResult<RateQuote | null> {
+  const { api } = useCompanyApi();
   const createRateSource = useRequiredContext(RateSourceContext, 'RateSourceContext');
   return useQuery({
     queryKey: [companyId, 'rateQuote'],

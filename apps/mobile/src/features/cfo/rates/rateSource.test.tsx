@@ -3,7 +3,7 @@ import { createRate } from '@workforce/server/test/factories/cfo';
 import { createTestCompany } from '@workforce/server/test/factories/companies';
 import { createInvoice } from '@workforce/server/test/factories/invoices';
 import { createFakeRateSource } from '../../../../dev/fakeRateSource';
-import { expectFigure, getInvoiceDates, renderFinance } from '../../../../test/cfo';
+import { expectFigure, getInvoiceDates, getPastDate, renderFinance } from '../../../../test/cfo';
 import {
   fillField,
   openSection,
@@ -107,4 +107,27 @@ describe('with the rate table', () => {
     expect(await screen.findByText('Not available right now')).toBeVisible();
     expect(screen.getByRole('radio', { name: 'Currency: USD' })).toBeDisabled();
   });
+});
+
+it("keeps the all-company view's rate after another company's invoice was opened", async () => {
+  const company = await createCompanyWithReceivable();
+  const otherCompany = await createTestCompany({
+    owner: company.owner,
+    name: 'Bajío',
+    rfc: 'IIA040805DZ4',
+  });
+  await createRate(company, { date: getPastDate(1), usdMxn: '20' });
+  await createInvoice(otherCompany, { ...getInvoiceDates(1), total: '295.00' });
+  await renderFinance(company.owner, company, { createRateSource: createTableRateSource });
+  await pressText('All companies');
+  await expectFigure('Receivables', '$2,000.00');
+  await pressOption('USD');
+
+  await pressText('Receivables');
+  await pressText('Bajío');
+  await screen.findByText('Timeline');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await expectFigure('Receivables', 'USD 100.00');
 });
