@@ -35,16 +35,3 @@ export async function dragCard(candidate, stage: string, finalState = State.END)
     ]);
   });
 }
-
-/** Delays the requests to matching URLs until the returned function is called. */
-export function holdRequests(urlPattern: RegExp) {
-  let releaseRequests;
-  const released = new Promise((resolve) => (releaseRequests = resolve));
-  const sendRequest = globalThis.fetch;
-  jest.spyOn(globalThis, 'fetch').mockImplementation(async (request, options) => {
-    // The factories pass a string, and are not delayed.
-    if (request.url && urlPattern.test(request.url)) await released;
-    return sendRequest(request, options);
-  });
-  return releaseRequests;
-}

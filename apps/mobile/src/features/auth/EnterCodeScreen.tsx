@@ -23,6 +23,8 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
 
   const submitForm = useSubmit(form, async ({ code }) => {
     const details = await inspectCode(code);
+    if (!navigation.isFocused()) return;
+
     if (details.purpose === 'activation') {
       navigation.replace(isSignedIn ? 'LinkEmployee' : 'Activation', { code, details });
     } else {

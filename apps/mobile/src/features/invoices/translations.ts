@@ -73,7 +73,7 @@ export const es: typeof en = {
     paymentComplement: 'Complemento de pago',
   },
   overdue_one: 'Venció ayer',
-  overdue_other: '{{count}} días vencida',
+  overdue_other: 'Venció hace {{count}} días',
   dueToday: 'Vence hoy',
   dueIn_one: 'Vence mañana',
   dueIn_other: 'Vence en {{count}} días',

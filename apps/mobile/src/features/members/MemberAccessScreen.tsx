@@ -40,7 +40,7 @@ export function MemberAccessScreen({ navigation, route }: ScreenProps<'MemberAcc
     if (!isConfirmed) return;
     form.reset();
     await removeMember.mutateAsync();
-    navigation.popTo('Members');
+    if (navigation.isFocused()) navigation.popTo('Members');
   }
 
   return (

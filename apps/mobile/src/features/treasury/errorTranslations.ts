@@ -1,4 +1,6 @@
 export const en = {
+  SAVED_BEFORE_EDIT:
+    'Your first attempt was saved, for {{amount}}. Your later changes were not. Check it in Treasury.',
   INSUFFICIENT_BALANCE:
     'This needs {{amount}}, and the account has only {{availableBalance}} available.',
   BALANCE_IS_RESERVED:
@@ -21,6 +23,8 @@ export const en = {
 };
 
 export const es: typeof en = {
+  SAVED_BEFORE_EDIT:
+    'Tu primer intento se guardó por {{amount}}. Tus cambios posteriores no. Revísalo en Tesorería.',
   INSUFFICIENT_BALANCE:
     'Se necesitan {{amount}} y la cuenta solo tiene {{availableBalance}} disponibles.',
   BALANCE_IS_RESERVED:

@@ -58,7 +58,7 @@ export function EmployeeFormScreen({ route, navigation }: ScreenProps<'EmployeeF
         dailyWage: values.dailyWage ?? '',
         status: isOnboarding ? 'onboarding' : 'active',
       });
-      navigation.replace('Employee', { employeeId: newEmployeeId });
+      if (navigation.isFocused()) navigation.replace('Employee', { employeeId: newEmployeeId });
     }
   }
 

@@ -87,7 +87,8 @@ export const es: typeof en = {
   },
   enterUuid: 'Captura su UUID o adjunta su XML timbrado.',
   stampTitle: '¿Marcar como timbrada?',
-  stampMessage: '{{total}} con {{name}} contarán en tus saldos y ya no se podrá eliminar.',
+  stampMessage:
+    '{{total}} con {{name}} contarán en tus saldos, y la factura ya no se podrá eliminar.',
   apply: 'Aplicar',
   applyTitle: '¿Aplicar {{amount}}?',
   applyMessage:

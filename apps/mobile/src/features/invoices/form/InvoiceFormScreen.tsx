@@ -46,7 +46,7 @@ export function InvoiceFormScreen({ route, navigation }: ScreenProps<'InvoiceFor
 
   async function submitValues(values: InvoiceFormValues): Promise<void> {
     const { id } = await saveInvoice(values);
-    if (!invoice) navigation.replace('Invoice', { invoiceId: id });
+    if (!invoice && navigation.isFocused()) navigation.replace('Invoice', { invoiceId: id });
   }
 
   const groupProps = { form, findLockSource };

@@ -36,7 +36,7 @@ export function PeriodFormScreen({ navigation }: ScreenProps<'PayrollPeriodForm'
 
   async function savePeriod(fields: NewPeriod): Promise<void> {
     await createPeriod.mutateAsync({ ...fields, id: periodId });
-    navigation.replace('PayrollPeriod', { periodId });
+    if (navigation.isFocused()) navigation.replace('PayrollPeriod', { periodId });
   }
 
   return (

@@ -16,6 +16,7 @@ import { getData } from '../../../api/client';
 import { fetchAllPages, usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import type { NamedRecord } from '../../../ui/query/RecordSheet';
 import { useCompanyApi } from '../../companies/companyContext';
+import { assertSavedAsSent } from '../assertSavedAsSent';
 
 const ACCOUNTS_PATH = '/companies/{companyId}/bank-accounts';
 const ACCOUNT_PATH = `${ACCOUNTS_PATH}/{id}`;
@@ -72,8 +73,12 @@ export function useBankAccount(id: string): UseQueryResult<BankAccount> {
 export function useCreateBankAccount(): UseMutationResult<BankAccount, Error, NewBankAccount> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
-    mutationFn: (body) =>
-      getData(api.POST(ACCOUNTS_PATH, { params: { path: { companyId } }, body })),
+    async mutationFn(body) {
+      const params = { path: { companyId } };
+      const account = await getData(api.POST(ACCOUNTS_PATH, { params, body }));
+      assertSavedAsSent({ ...account, amount: account.openingBalance }, { amount: body.balance });
+      return account;
+    },
   });
 }
 

@@ -65,7 +65,7 @@ export function DisbursementFormScreen(props: ScreenProps<'DisbursementForm'>): 
 
   async function sendRequest(fields: NewDisbursement): Promise<void> {
     await requestDisbursement.mutateAsync({ ...fields, id: disbursementId });
-    navigation.replace('Disbursement', { disbursementId });
+    if (navigation.isFocused()) navigation.replace('Disbursement', { disbursementId });
   }
 
   return (

@@ -16,7 +16,7 @@ export function RejectDisbursementScreen(props: ScreenProps<'RejectDisbursement'
 
   async function sendRejection(reason: string): Promise<void> {
     await rejectDisbursement.mutateAsync({ reason });
-    if (isFromApprovals) props.navigation.popTo('Approvals');
+    if (isFromApprovals && props.navigation.isFocused()) props.navigation.popTo('Approvals');
   }
 
   return (

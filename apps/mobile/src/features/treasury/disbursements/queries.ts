@@ -17,6 +17,7 @@ import type {
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi } from '../../companies/companyContext';
+import { assertSavedAsSent } from '../assertSavedAsSent';
 
 const DISBURSEMENTS_PATH = '/companies/{companyId}/disbursements';
 const DISBURSEMENT_PATH = `${DISBURSEMENTS_PATH}/{id}`;
@@ -83,9 +84,12 @@ function useDisbursementMutation<Variables>(
 
 export function useRequestDisbursement(): DisbursementMutation<NewDisbursement> {
   const { api, companyId } = useCompanyApi();
-  return useDisbursementMutation((body) =>
-    getData(api.POST(DISBURSEMENTS_PATH, { params: { path: { companyId } }, body })),
-  );
+  return useDisbursementMutation(async (body) => {
+    const params = { path: { companyId } };
+    const disbursement = await getData(api.POST(DISBURSEMENTS_PATH, { params, body }));
+    assertSavedAsSent(disbursement, body);
+    return disbursement;
+  });
 }
 
 export function useApproveDisbursement(id: string): DisbursementMutation<void> {

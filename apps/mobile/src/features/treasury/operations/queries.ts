@@ -6,27 +6,39 @@ import type {
 } from '@workforce/domain/treasury/transactionSchemas';
 import { getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
+import { assertSavedAsSent } from '../assertSavedAsSent';
 
-export function useRecordReceipt(): UseMutationResult<unknown, Error, NewReceipt> {
+export function useRecordReceipt(): UseMutationResult<void, Error, NewReceipt> {
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId } };
   return useMutation({
-    mutationFn: (body) => getData(api.POST('/companies/{companyId}/receipts', { params, body })),
+    async mutationFn(body) {
+      const receipt = await getData(api.POST('/companies/{companyId}/receipts', { params, body }));
+      assertSavedAsSent(receipt, body);
+    },
   });
 }
 
-export function useRecordTransfer(): UseMutationResult<unknown, Error, NewTransfer> {
+export function useRecordTransfer(): UseMutationResult<void, Error, NewTransfer> {
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId } };
   return useMutation({
-    mutationFn: (body) => getData(api.POST('/companies/{companyId}/transfers', { params, body })),
+    async mutationFn(body) {
+      const transfer = await getData(
+        api.POST('/companies/{companyId}/transfers', { params, body }),
+      );
+      assertSavedAsSent(transfer, { ...body, bankAccountId: body.sourceAccountId });
+    },
   });
 }
 
-export function useRecordFee(): UseMutationResult<unknown, Error, NewFee> {
+export function useRecordFee(): UseMutationResult<void, Error, NewFee> {
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId } };
   return useMutation({
-    mutationFn: (body) => getData(api.POST('/companies/{companyId}/fees', { params, body })),
+    async mutationFn(body) {
+      const fee = await getData(api.POST('/companies/{companyId}/fees', { params, body }));
+      assertSavedAsSent(fee, body);
+    },
   });
 }

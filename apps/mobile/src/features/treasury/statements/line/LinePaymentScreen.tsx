@@ -48,7 +48,7 @@ export function LinePaymentScreen({
       isReadOnly={!useHasAccess({ treasury: 'write' })}
       onSubmit={async (payment) => {
         await confirmLine.mutateAsync({ ...payment, kind: 'payment' });
-        navigation.popTo('Reconciliation', { bankAccountId });
+        if (navigation.isFocused()) navigation.popTo('Reconciliation', { bankAccountId });
       }}
     >
       <LineSummary line={line} currency={currency} />

@@ -49,7 +49,8 @@ export function LineTransferScreen({
       isReadOnly={!useHasAccess({ treasury: 'write' })}
       onSubmit={async (match) => {
         await confirmLine.mutateAsync(match);
-        navigation.popTo('Reconciliation', { bankAccountId: line.bankAccountId });
+        if (navigation.isFocused())
+          navigation.popTo('Reconciliation', { bankAccountId: line.bankAccountId });
       }}
     >
       <LineSummary line={line} currency={currency} />
