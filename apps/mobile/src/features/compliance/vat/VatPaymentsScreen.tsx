@@ -37,7 +37,8 @@ function VatPaymentRow({ payment }: { payment: VatPayment }): ReactNode {
   if (figureAmount === null) {
     return <PaymentRow payment={payment} amount={amount} currency={currency} />;
   }
-  const note = t(isRefund ? 'compliance.vat.ofRefund' : 'compliance.vat.ofPayment', {
+  const cashKey = isRefund ? 'ofRefund' : 'ofPayment';
+  const note = t(`compliance.vat.${amount === '0.00' ? 'ofCredit' : cashKey}`, {
     amount: formatMoney(amount, currency),
   });
   return (

@@ -20,6 +20,7 @@ export const en = {
   income: 'Collected, before VAT',
   ofPayment: 'Of a payment of {{amount}}',
   ofRefund: 'Of a refund of {{amount}}',
+  ofCredit: 'Adjustment for a credit note',
   noPayments: 'No payments',
   noPaymentsHint:
     'An invoice counts once it has a payment or a payment complement, or is marked paid.',
@@ -94,6 +95,7 @@ export const es: typeof en = {
   income: 'Cobrado, antes de IVA',
   ofPayment: 'De un pago de {{amount}}',
   ofRefund: 'De un reembolso de {{amount}}',
+  ofCredit: 'Ajuste por una nota de crédito',
   noPayments: 'Sin pagos',
   noPaymentsHint:
     'Una factura cuenta cuando tiene un pago o un complemento de pago, o se marca como pagada.',

@@ -60,10 +60,19 @@ const earlierSettlements = sql`case
     from invoice_settlements as earlier
     where (company_id, invoice_id) = (invoice.company_id, invoice.id)
       -- With a bare comparison, the planner may scan the company's index on date.
-      and ((date, sequence_number) < (settlement.date, settlement.sequence_number)) is true
+      and ((date, sequence_number) <= (settlement.date, settlement.sequence_number)) is true
+      and (id <> settlement.id or kind = 'creditNote')
     order by date, sequence_number
   ))
 end`;
+
+/** It counts as a payment of zero, with the VAT that the earlier payments and the note leave over. */
+const isClosingCredit = sql`invoice.status = 'paid' and (
+  select bool_or(kind <> 'creditNote')
+    and every((date, sequence_number) <= (settlement.date, settlement.sequence_number))
+  from invoice_settlements
+  where (company_id, invoice_id) = (invoice.company_id, invoice.id) and counted_amount > 0
+)`;
 
 const expenseFields = sql`json_build_object(
   'total', total::text, 'cfdiUse', cfdi_use,
@@ -87,8 +96,9 @@ export function streamCashSettlements(
 ): AsyncGenerator<SettlementRow> {
   const query = sql<SettlementRow>`
     select
-      settlement.id, sequence_number, date, counted_amount as amount, invoice_id, direction, uuid,
-      folio, counterparty_key, counterparty_rfc, counterparty_name, currency, total,
+      settlement.id, sequence_number, date, invoice_id, direction, uuid, folio, counterparty_key,
+      counterparty_rfc, counterparty_name, currency, total,
+      case when kind = 'creditNote' then 0.00 else counted_amount end as amount,
       type = 'creditNote' as is_refund,
       case when currency = 'MXN' then 1 else coalesce(settlement.exchange_rate, invoice.exchange_rate) end
         as exchange_rate,
@@ -103,7 +113,7 @@ export function streamCashSettlements(
     ) as invoice
     where ${matchCompany(context, 'settlement.companyId')}
       and date between ${getMonthStart(month)} and ${getMonthEnd(month)}
-      and kind <> 'creditNote'
+      and (kind <> 'creditNote' or ${isClosingCredit})
       and counted_amount > 0
       and ${direction ? sql`direction = ${direction}` : sql`true`}
       and ${counterpartyKey ? sql`counterparty_key = ${counterpartyKey}` : sql`true`}
