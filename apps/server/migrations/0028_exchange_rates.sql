@@ -29,3 +29,18 @@ return (
   order by date desc
   limit 1
 );
+
+-- For an invoice or payment that states no rate. A table's rate is used for at most a week.
+create function get_default_exchange_rate(target_company_id uuid, currency text, rate_date date)
+returns numeric
+language sql stable
+return case currency
+  when 'MXN' then 1
+  when 'USD' then (
+    select usd_mxn
+    from exchange_rates
+    where company_id = target_company_id and date between rate_date - 7 and rate_date
+    order by date desc
+    limit 1
+  )
+end;

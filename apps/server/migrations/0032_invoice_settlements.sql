@@ -22,7 +22,10 @@ create table invoice_settlements (
   exchange_rate numeric check (exchange_rate > 0),
   -- Of a complement. The form is a key of SAT's catalog c_FormaPago.
   installment_number integer,
+  previous_balance numeric(14, 2),
   reported_payment_form text,
+  -- Of a complement: an approved disbursement was waiting to be marked paid when it arrived.
+  is_expected boolean not null default false,
   transaction_id uuid,
   -- The credit note or payment complement.
   document_id uuid,
@@ -55,16 +58,59 @@ grant select, insert (company_id, invoice_id, kind, date, amount, exchange_rate,
   on invoice_settlements to workforce_app;
 call enable_audit('invoice_settlements');
 
--- Whether a complement reports a bank transaction. The tolerances allow for a long weekend and for
--- rounding. A payment that is recorded after the complement must agree in both, because its author
--- saw the open amount that the complement left.
-create function is_same_payment(complement invoice_settlements, payment invoice_settlements)
-returns boolean
+-- The tolerances allow for a long weekend, and for rounding.
+create function is_near_date(first_date date, second_date date) returns boolean
 language sql immutable
-return payment.kind = 'payment'
-  and (abs(payment.date - complement.date) <= 4)::integer
-    + (abs(payment.amount - complement.amount) <= 1)::integer
-    >= case when payment.sequence_number < complement.sequence_number then 1 else 2 end;
+return abs(first_date - second_date) <= 4;
+
+create function is_near_amount(first_amount numeric, second_amount numeric) returns boolean
+language sql immutable
+return abs(first_amount - second_amount) <= 1;
+
+-- Each complement with each recorded payment and, last, with none. The likeliest pairs come first.
+-- A payment that is recorded after its complement is never only `probable`, because its author saw
+-- the open amount that the complement left.
+create function list_settlement_pairs(settlements invoice_settlements[]) returns table (
+  complement_index integer, payment_index integer, is_manual boolean, likelihood text
+)
+language sql immutable as $$
+  select complement.ordinality, payment.ordinality, payment.kind = 'manual', likelihood
+  from unnest(settlements) with ordinality as complement, (
+    select ordinality, sequence_number, kind, date, amount from unnest(settlements) with ordinality
+    where kind in ('payment', 'manual')
+    union all
+    select null, null, null, null, null
+  ) as payment,
+  is_near_date(payment.date, complement.date) as has_near_date,
+  is_near_amount(payment.amount, complement.amount) as has_near_amount, lateral (
+    select case
+      when payment.kind = 'manual' then 'unlikely'
+      when has_near_date and has_near_amount then 'certain'
+      when (has_near_date or has_near_amount)
+        and (payment.sequence_number < complement.sequence_number or is_expected) then 'probable'
+      else 'unlikely'
+    end
+  ) as rating (likelihood)
+  where complement.kind = 'complement'
+  order by
+    array_position('{certain,probable,unlikely}', likelihood), payment.kind <> 'manual',
+    abs(payment.amount - complement.amount), abs(payment.date - complement.date), 1 desc, 2
+$$;
+
+-- Whether counting both rows would settle no more than the complement's own balances state.
+create function is_separate_installment(
+  settlements invoice_settlements[], unmatched_amounts numeric[], complement_index integer,
+  payment_index integer, invoice_total numeric
+) returns boolean
+language sql immutable as $$
+  select (
+    select sum(case when kind = 'complement' then unmatched_amount else amount end)
+    from unnest(settlements) with ordinality as settlement
+    join unnest(unmatched_amounts) with ordinality as amounts (unmatched_amount) using (ordinality)
+    where date <= complement.date or ordinality = payment_index
+  ) <= invoice_total - previous_balance + amount
+  from unnest(settlements[complement_index:complement_index]) as complement
+$$;
 
 -- Sets `matched_amount` on one invoice's settlements, so that no payment counts twice.
 create function match_complements(target_company_id uuid, target_invoice_id uuid) returns void
@@ -88,42 +134,40 @@ declare
     )
     order by sequence_number
   );
-  excess_amount numeric := (select sum(amount) from unnest(unmatched_amounts) as amount)
-    - (select total from invoices where (company_id, id) = (target_company_id, target_invoice_id));
+  invoice_total constant numeric := (
+    select total from invoices where (company_id, id) = (target_company_id, target_invoice_id)
+  );
+  excess_amount numeric := (select sum(amount) from unnest(unmatched_amounts) as amount) - invoice_total;
   -- What each complement counts in place of Mark paid.
   replacing_amounts numeric[] := array_fill(0, array[cardinality(settlements)]);
   complement_index integer;
   payment_index integer;
-  is_same boolean;
+  is_manual boolean;
+  likelihood text;
   shared_amount numeric;
 begin
-  -- The likeliest pairs come first. Any other pair matches only what would exceed the total, and
-  -- so, last, does a complement on its own.
-  for complement_index, payment_index, is_same in
-    select
-      complement.ordinality, payment.ordinality,
-      is_same_payment(settlements[complement.ordinality], settlements[payment.ordinality]) is true
-    from unnest(settlements) with ordinality as complement, (
-      select ordinality, kind, date, amount from unnest(settlements) with ordinality
-      where kind in ('payment', 'manual')
-      union all
-      select null, null, null, null
-    ) as payment
-    where complement.kind = 'complement'
-    order by
-      3 desc, payment.kind <> 'manual', abs(payment.amount - complement.amount),
-      abs(payment.date - complement.date), 1 desc, 2
+  for complement_index, payment_index, is_manual, likelihood in
+    select * from list_settlement_pairs(settlements)
   loop
-    shared_amount := least(
-      unmatched_amounts[complement_index], unmatched_amounts[payment_index],
-      case when not is_same then greatest(excess_amount, 0) end
-    );
+    shared_amount := least(unmatched_amounts[complement_index], unmatched_amounts[payment_index]);
+    continue when shared_amount = 0;
+
+    if likelihood = 'probable' and is_separate_installment(
+      settlements, unmatched_amounts, complement_index, payment_index, invoice_total
+    ) then
+      likelihood := 'unlikely';
+    end if;
+    -- An unlikely pair shares only what would exceed the invoice's total.
+    if likelihood = 'unlikely' then
+      shared_amount := least(shared_amount, greatest(excess_amount, 0));
+    end if;
+
     excess_amount := excess_amount - shared_amount;
     unmatched_amounts[complement_index] := unmatched_amounts[complement_index] - shared_amount;
     if payment_index is not null then
       unmatched_amounts[payment_index] := unmatched_amounts[payment_index] - shared_amount;
     end if;
-    if (settlements[payment_index]).kind = 'manual' then
+    if is_manual then
       replacing_amounts[complement_index] := replacing_amounts[complement_index] + shared_amount;
     end if;
   end loop;

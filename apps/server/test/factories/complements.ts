@@ -25,8 +25,8 @@ export async function insertComplement(company, invoice, payment) {
     company.owner,
     `insert into invoice_relations (
       company_id, document_id, invoice_uuid, date, amount, currency, exchange_rate, installment_number,
-      payment_form
-    ) values ($1, $2, upper($3), $4, $5, $6, $7, $8, $9)`,
+      payment_form, previous_balance
+    ) values ($1, $2, upper($3), $4, $5, $6, $7, $8, $9, $10)`,
     [
       company.id,
       id,
@@ -37,6 +37,7 @@ export async function insertComplement(company, invoice, payment) {
       exchangeRate,
       installmentNumber,
       paymentForm,
+      payment.previousBalance ?? null,
     ],
   );
   return { id };

@@ -36,10 +36,7 @@ function assertAmountIsPayable(invoice: LinkedInvoice, amount: string): void {
   }
 }
 
-export function assertAllocationsArePayable(
-  allocations: Allocation[],
-  invoices: LinkedInvoice[],
-): void {
+function assertAllocationsArePayable(allocations: Allocation[], invoices: LinkedInvoice[]): void {
   for (const invoice of invoices) {
     const [allocation, duplicate] = allocations.filter(({ invoiceId }) => invoiceId === invoice.id);
     if (!allocation || duplicate) {
@@ -51,7 +48,7 @@ export function assertAllocationsArePayable(
 }
 
 /** Undefined without invoices. */
-function findSharedCurrency(invoices: LinkedInvoice[]): string | undefined {
+export function findSharedCurrency(invoices: LinkedInvoice[]): string | undefined {
   const [currency, otherCurrency] = new Set(invoices.map((invoice) => invoice.currency));
   if (otherCurrency) {
     const detail = `the invoices of one payment must share a currency, not ${currency} and ${otherCurrency}`;

@@ -1,4 +1,5 @@
 export const en = {
+  BEFORE_ISSUE_DATE: 'Choose the issue date, {{issueDate}}, or a later one.',
   INVALID_UUID: 'A UUID has 36 characters, hyphens included.',
   UUID_REQUIRED: 'Only a draft may lack its UUID.',
   INVALID_CURRENCY: 'Enter a three-letter code, such as USD.',
@@ -19,6 +20,7 @@ export const en = {
 };
 
 export const es: typeof en = {
+  BEFORE_ISSUE_DATE: 'Elige la fecha de emisión, {{issueDate}}, o una posterior.',
   INVALID_UUID: 'El UUID tiene 36 caracteres, con guiones.',
   UUID_REQUIRED: 'Solo un borrador puede quedar sin UUID.',
   INVALID_CURRENCY: 'Escribe una clave de tres letras, como USD.',

@@ -20,6 +20,7 @@ const paymentRelationSchema = z.object({
   currency: currencySchema,
   exchangeRate: exchangeRateSchema.nullable(),
   installmentNumber: z.coerce.number().int().min(1).max(MAX_INSTALLMENT_COUNT).nullable(),
+  previousBalance: moneySchema.nullish(),
 });
 
 const paymentAttributeNames = {
@@ -29,6 +30,7 @@ const paymentAttributeNames = {
   currency: 'MonedaDR',
   exchangeRate: 'TipoCambioP / EquivalenciaDR',
   installmentNumber: 'NumParcialidad',
+  previousBalance: 'ImpSaldoAnt',
 };
 
 export function serializeRate(rate: DecimalValue): string {
@@ -64,6 +66,7 @@ function mapPaidDocument(payment: CfdiPayment, document: CfdiPaidDocument): Invo
     currency: document.currency,
     exchangeRate: calculatePaymentRate(payment, document),
     installmentNumber: document.installmentNumber,
+    previousBalance: document.previousBalance && serializeMoney(document.previousBalance),
   };
   const fields = parseCfdiFields(paymentRelationSchema, relation, paymentAttributeNames);
   return { ...fields, paymentForm: payment.paymentForm };

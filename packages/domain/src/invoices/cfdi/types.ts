@@ -91,6 +91,7 @@ export interface InvoiceRelation {
   currency?: string;
   exchangeRate?: string | null;
   installmentNumber?: number | null;
+  previousBalance?: string | null;
   paymentForm?: string | null;
 }
 

@@ -11,12 +11,13 @@ export async function insertRelations(
   await sql`
     insert into invoice_relations (
       company_id, document_id, invoice_uuid, date, amount, currency, exchange_rate, installment_number,
-      payment_form
+      previous_balance, payment_form
     )
     select ${context.companyId}, relation.*
     from json_to_recordset(${JSON.stringify(relations)}) as relation (
       "documentId" uuid, "invoiceUuid" text, date date, amount numeric, currency text,
-      "exchangeRate" numeric, "installmentNumber" integer, "paymentForm" text
+      "exchangeRate" numeric, "installmentNumber" integer, "previousBalance" numeric,
+      "paymentForm" text
     )
   `.execute(context.db);
 }

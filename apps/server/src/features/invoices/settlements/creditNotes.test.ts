@@ -124,3 +124,13 @@ it('blocks the cancellation of its invoice', async () => {
     body: { code: 'INVOICE_HAS_PAYMENTS' },
   });
 });
+
+it('applies when the credit note that it replaces is cancelled', async () => {
+  const invoice = await createInvoice(company, { total: '1160.00' });
+  const replacedNote = await createCreditNote(company, [invoice], { total: '1160.00' });
+  await createCreditNote(company, [invoice], { total: '580.00' });
+
+  await sendInvoiceAction(company.owner, replacedNote, 'cancel');
+
+  expect(await fetchOpenAmounts(invoice)).toEqual(['580.00']);
+});

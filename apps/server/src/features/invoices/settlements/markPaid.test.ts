@@ -131,3 +131,24 @@ it('changes nothing in a dry run', async () => {
 it('returns 422 when neither invoiceIds nor direction is given', async () => {
   expect(await company.owner.post('/invoices/mark-paid', {})).toMatchObject({ status: 422 });
 });
+
+it('returns 422 for a date before the issue date', async () => {
+  const invoice = await createInvoice(company, { issueDate: '2026-12-20' });
+
+  expect(
+    await sendInvoiceAction(company.owner, invoice, 'mark-paid', { date: '2026-12-19' }),
+  ).toMatchObject({
+    status: 422,
+    body: { errors: { date: { code: 'BEFORE_ISSUE_DATE' } } },
+  });
+});
+
+it('pays none of many before its issue date', async () => {
+  const invoice = await createInvoice(company, { issueDate: '2026-12-20' });
+
+  await markManyPaid({ direction: 'issued', date: '2026-06-30' });
+
+  expect((await fetchInvoice(company, invoice)).settlements).toMatchObject([
+    { date: '2026-12-20' },
+  ]);
+});

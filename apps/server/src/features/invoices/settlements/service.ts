@@ -1,5 +1,5 @@
 import type { LocalDate } from '@workforce/domain/calendar';
-import { BusinessRuleError } from '@workforce/domain/errors';
+import { BusinessRuleError, ValidationError } from '@workforce/domain/errors';
 import type { BulkMarkPaid, MarkPaidResult } from '@workforce/domain/invoices/markPaidSchemas';
 import type { Invoice } from '@workforce/domain/invoices/schemas';
 import { invoiceTransitions } from '@workforce/domain/invoices/statuses';
@@ -21,7 +21,7 @@ export async function markInvoicePaid(
   date?: LocalDate,
 ): Promise<Invoice> {
   await lockLedger(context);
-  const { type, status, reservedAmount } = await getInvoice(context, invoiceId);
+  const { type, status, issueDate, reservedAmount } = await getInvoice(context, invoiceId);
   assertTransition(invoiceTransitions, status, 'paid');
   if (type === 'paymentComplement') {
     throw new BusinessRuleError('INVALID_TRANSITION', 'a payment complement has nothing to pay');
@@ -29,6 +29,12 @@ export async function markInvoicePaid(
   if (reservedAmount !== '0.00') {
     const detail = `an approved disbursement reserves ${reservedAmount} of invoice ${invoiceId}`;
     throw new BusinessRuleError('INVOICE_IS_RESERVED', detail);
+  }
+  if (date && date < issueDate) {
+    const detail = `must not be before issueDate ${issueDate}`;
+    throw new ValidationError({
+      date: { code: 'BEFORE_ISSUE_DATE', detail, parameters: { issueDate } },
+    });
   }
 
   const paidDate = date ?? (await getToday(context));

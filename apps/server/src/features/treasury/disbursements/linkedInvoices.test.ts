@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createMember, createTestCompany } from '../../../../test/factories/companies';
+import { insertComplement } from '../../../../test/factories/complements';
 import {
   createCreditNote,
   createInvoice,
@@ -196,4 +197,35 @@ it('pays a USD invoice from an MXN account at the stated rate', async () => {
   });
 
   expect(allocations).toMatchObject([{ amount: '10000.00', currency: 'USD', status: 'paid' }]);
+});
+
+function approveAmount(amount) {
+  const allocations = [{ invoiceId: invoice.id, amount }];
+  return createDisbursement(company, { bankAccount, amount, allocations, status: 'approved' });
+}
+
+it.each(['1160.00', '580.00'])(
+  'counts %s once when its complement arrives between approval and Mark paid',
+  async (amount) => {
+    const disbursement = await approveAmount(amount);
+    await insertComplement(company, invoice, { amount, date: '2026-12-20' });
+
+    await sendDisbursementAction(company.owner, disbursement, 'pay');
+
+    expect((await fetchInvoice(company, invoice)).settlements).toMatchObject([
+      { kind: 'complement', countedAmount: '0.00' },
+      { kind: 'payment', countedAmount: amount },
+    ]);
+  },
+);
+
+it('does not let a complement from before the approval cover what a credit note took', async () => {
+  await insertComplement(company, invoice, { amount: '580', date: '2026-11-10' });
+  const disbursement = await approveAmount('580');
+  await createCreditNote(company, [invoice], { total: '116.00' });
+
+  expect(await sendDisbursementAction(company.owner, disbursement, 'pay')).toMatchObject({
+    status: 409,
+    body: { code: 'EXCEEDS_OPEN_AMOUNT' },
+  });
 });

@@ -27,7 +27,6 @@ interface Operation extends OperationFields {
 export interface RecordedOperation {
   id: string;
   date: LocalDate;
-  exchangeRate?: string | null;
 }
 
 async function appendTransactions(context: CompanyContext, rows: TransactionRow[]): Promise<void> {
@@ -56,7 +55,7 @@ export async function recordOperation(
     context,
     rows.filter(({ amount }) => amount !== '0.00'),
   );
-  return { id, date, exchangeRate };
+  return { id, date };
 }
 
 /** Adds the opposite of each transaction, on the same date. Returns the first one's id. */

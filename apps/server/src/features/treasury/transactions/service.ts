@@ -47,9 +47,6 @@ export async function recordPayment(
   const isReceipt = kind === 'receipt';
   const { id: bankAccountId, currency } = await getBankAccount(context, payment.bankAccountId);
   const invoices = await getLinkedInvoices(context, payment, isReceipt ? 'issued' : 'received');
-  const allocations = allocatePayment({ ...payment, currency }, invoices, {
-    allowsShortfall: true,
-  });
 
   const amount = isReceipt ? payment.amount : negateAmount(payment.amount);
   const counterpartyName = payment.counterpartyName ?? invoices[0]?.counterpartyName;
@@ -58,7 +55,10 @@ export async function recordPayment(
     kind,
     entries: [{ bankAccountId, amount, counterpartyName }],
   });
-  await settleInvoices(context, operation, invoices, allocations);
+  const recordedPayment = { ...payment, ...operation, currency };
+  await settleInvoices(context, recordedPayment, invoices, () =>
+    allocatePayment(recordedPayment, invoices, { allowsShortfall: true }),
+  );
   return getTransaction(context, operation.id);
 }
 
