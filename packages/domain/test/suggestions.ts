@@ -40,6 +40,7 @@ const defaultsByList = {
     folio: null,
     issueDate: '2026-10-01',
     payableAmount: '1160.00',
+    hasUnrecordedPayment: false,
   },
 };
 

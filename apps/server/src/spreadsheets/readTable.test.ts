@@ -118,6 +118,11 @@ it.each([
   ['rows without a header', '1,Muñoz,400', 'HEADER_NOT_FOUND'],
   ['two columns for one field', `${HEADER},Amount\n1,Muñoz,400,500`, 'DUPLICATE_COLUMN'],
   ['an unclosed quotation mark', CSV.replace('Muñoz', '"Muñoz'), 'UNBALANCED_QUOTE'],
+  [
+    'a stray quotation mark beside quoted cells',
+    `${CSV}3,"El" Sol,1\n4,"Ruiz",2`,
+    'UNBALANCED_QUOTE',
+  ],
   ['a PDF', '%PDF-1.7\n', 'UNREADABLE_SPREADSHEET'],
   ['an .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'UNSUPPORTED_WORKBOOK'],
 ])('rejects %s', async (_, content, code) => {

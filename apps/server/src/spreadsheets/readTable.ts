@@ -64,6 +64,7 @@ export async function readTable<Field extends string>(
   const { sheet, header } = selectSheet(sheets, columns, missingHeaderCode);
   const dataRows = sheet.rows.filter((row) => isDataRow(row, header));
   return {
+    isWorkbook: sheet.name !== '',
     headerRowNumber: header.row.rowNumber,
     titleRows: sheet.rows.slice(0, sheet.rows.indexOf(header.row)).map(({ cells }) => cells),
     columnNames: getColumnNames(header),

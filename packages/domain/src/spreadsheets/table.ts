@@ -32,6 +32,8 @@ export interface TableRow<Field extends string> {
 }
 
 export interface Table<Field extends string> {
+  /** False for a CSV file. */
+  isWorkbook: boolean;
   headerRowNumber: number;
   /** The rows above the header. */
   titleRows: Cell[][];

@@ -18,6 +18,8 @@ const bankNamesByCode: Record<string, string> = {
   '722': 'Mercado Pago',
 };
 
+export const bankNames = Object.values(bankNamesByCode);
+
 /** `clabe` may be incomplete. */
 export function findBankName(clabe: string): string | undefined {
   return bankNamesByCode[normalizeIdentifier(clabe).slice(0, 3)];

@@ -52,27 +52,27 @@ function generateRanges(lineCount: number) {
 }
 
 describe('overlapping slices of one statement, in any order', () => {
-  it('give each line once when they start with a day, end anywhere and differ in layout', () => {
-    const scenario = generateStatement([100, -100, 250]).chain((lines) =>
-      fc.tuple(fc.constant(lines), generateRanges(lines.length), fc.infiniteStream(fc.boolean())),
-    );
+  it.each([{ description: 'OTRO' }, { balance: null }])(
+    'give each line once when they start with a day, end anywhere and some have %j',
+    (otherLayout) => {
+      const scenario = generateStatement([100, -100, 250]).chain((lines) =>
+        fc.tuple(fc.constant(lines), generateRanges(lines.length), fc.infiniteStream(fc.boolean())),
+      );
 
-    fc.assert(
-      fc.property(scenario, ([lines, ranges, choices]) => {
-        const files = ranges.map(([start, end]) => {
-          const dayStart = lines.findIndex(({ date }) => date === lines[start].date);
-          const layout = {
-            ...(choices.next().value && { description: 'OTRO' }),
-            ...(choices.next().value && { balance: null }),
-          };
-          return lines.slice(dayStart, end).map((line) => ({ ...line, ...layout }));
-        });
+      fc.assert(
+        fc.property(scenario, ([lines, ranges, choices]) => {
+          const files = ranges.map(([start, end]) => {
+            const dayStart = lines.findIndex(({ date }) => date === lines[start].date);
+            const layout = choices.next().value ? otherLayout : {};
+            return lines.slice(dayStart, end).map((line) => ({ ...line, ...layout }));
+          });
 
-        expect(listSortedKeys(importFiles(files))).toEqual(listSortedKeys(lines));
-      }),
-      { numRuns: 500 },
-    );
-  });
+          expect(listSortedKeys(importFiles(files))).toEqual(listSortedKeys(lines));
+        }),
+        { numRuns: 500 },
+      );
+    },
+  );
 
   it('give each line once when they start anywhere and each line has its own reference', () => {
     const scenario = generateStatement([100, 250]).chain((lines) =>
@@ -156,3 +156,18 @@ it('recognizes a line by its movement number when another layout dates it differ
 
   expect(findNewLines([line], [savedLine])).toEqual([]);
 });
+
+it.each([
+  [null, null],
+  ['2000.00', null],
+  [null, '2000.00'],
+])(
+  'adds a line with another description when the balances are %s and %s',
+  (savedBalance, balance) => {
+    const [line] = createLines([[10, 1000]]);
+    const savedLine = { ...line, balance: savedBalance, description: 'SPEI ACEROS' };
+    const newLine = { ...line, balance, description: 'SPEI MARIA RUIZ' };
+
+    expect(findNewLines([newLine], [savedLine])).toEqual([newLine]);
+  },
+);

@@ -47,6 +47,10 @@ function findExtendedDates(
   );
 }
 
+function getDescriptionKey({ date, description }: LineIdentity): string {
+  return `${date} ${description}`;
+}
+
 /** The lines of a file that no earlier import has saved, in their order. */
 export function findNewLines<Line extends LineIdentity>(
   fileLines: Line[],
@@ -79,16 +83,10 @@ export function findNewLines<Line extends LineIdentity>(
   pairLines(({ date, balance }) => balance && `${date} ${balance}`);
 
   const extendedDates = findExtendedDates(savedLines, fileLines, newLines);
-  pairLines(({ date, description }) => (extendedDates.has(date) ? null : `${date} ${description}`));
+  pairLines((line) => (extendedDates.has(line.date) ? null : getDescriptionKey(line)));
 
-  // Where either line has no balance, nothing but the date and amount can be compared.
-  pairLines(
-    ({ date, balance }) => (balance ? null : date),
-    ({ date }) => date,
-  );
-  pairLines(
-    ({ date }) => date,
-    ({ date, balance }) => (balance ? null : date),
-  );
+  // On an extended date too, the description decides where either line has no balance.
+  pairLines((line) => (line.balance ? null : getDescriptionKey(line)), getDescriptionKey);
+  pairLines(getDescriptionKey, (line) => (line.balance ? null : getDescriptionKey(line)));
   return [...newLines];
 }

@@ -7,7 +7,8 @@ export const en = {
   STATEMENT_IN_OTHER_CURRENCY:
     'This statement is in {{fileCurrency}}, and {{accountName}} is in {{accountCurrency}}.',
   FUTURE_STATEMENT_DATE: 'This date is in the future.',
-  SWAPPED_DATE: 'Excel swapped the day and the month. Import the bank’s file without opening it.',
+  SWAPPED_DATE:
+    'Excel seems to have swapped the day and the month. Import the bank’s file without opening it.',
   DEPOSIT_AND_CHARGE: 'It has both a deposit and a charge.',
   BALANCE_GAP: 'This balance does not follow from the one before it. A row may be missing.',
   IMPORT_HAS_MATCHES: 'Some of its lines are matched. Undo those first.',
@@ -15,6 +16,7 @@ export const en = {
   LINE_BEFORE_OPENING:
     'This line is before {{openingDate}}, so the opening balance already includes it.',
   MATCH_AMOUNT_DIFFERS: 'The amount or the account differs from the statement’s.',
+  MATCH_NOT_SURE: 'The suggestion has changed. Review the line.',
   TRANSACTION_NOT_MATCHABLE: 'That transaction is reversed, or matched with another line.',
 };
 
@@ -28,7 +30,8 @@ export const es: typeof en = {
   STATEMENT_IN_OTHER_CURRENCY:
     'Este estado de cuenta está en {{fileCurrency}} y {{accountName}} está en {{accountCurrency}}.',
   FUTURE_STATEMENT_DATE: 'Esta fecha es futura.',
-  SWAPPED_DATE: 'Excel intercambió el día y el mes. Importa el archivo del banco sin abrirlo.',
+  SWAPPED_DATE:
+    'Parece que Excel intercambió el día y el mes. Importa el archivo del banco sin abrirlo.',
   DEPOSIT_AND_CHARGE: 'Tiene un depósito y un cargo a la vez.',
   BALANCE_GAP: 'Este saldo no cuadra con el anterior. Puede faltar una fila.',
   IMPORT_HAS_MATCHES: 'Tiene movimientos conciliados. Deshazlos primero.',
@@ -36,5 +39,6 @@ export const es: typeof en = {
   LINE_BEFORE_OPENING:
     'Este movimiento es anterior al {{openingDate}} y ya está en el saldo inicial.',
   MATCH_AMOUNT_DIFFERS: 'El importe o la cuenta no coinciden con el estado de cuenta.',
+  MATCH_NOT_SURE: 'La sugerencia cambió. Revisa el movimiento.',
   TRANSACTION_NOT_MATCHABLE: 'Ese movimiento se revirtió o ya se concilió con otro.',
 };

@@ -50,7 +50,7 @@ it('asks before it pays a disbursement', async () => {
 it('confirms all sure matches after naming their totals', async () => {
   await createOpenInvoice(company);
   await importLines(company, bankAccount, [
-    [DATE, '1160.00', 'PAGO A1001'],
+    [DATE, '1160.00', 'XIA190128J61 A1001'],
     [DATE, '-5.00', 'COMISION SPEI'],
     [DATE, '77.00'],
   ]);

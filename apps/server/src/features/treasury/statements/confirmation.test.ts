@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getBody } from '../../../../test/client';
 import { createTestCompany } from '../../../../test/factories/companies';
+import { insertComplement } from '../../../../test/factories/complements';
 import {
   createInvoice,
   createSupplierInvoice,
@@ -50,6 +51,22 @@ describe('a recorded transaction', () => {
       transaction: { id: receipt.id },
     });
     expect(await fetchBalance()).toBe('10500.00');
+  });
+
+  it('is suggested at any date, in place of a second payment of its invoice', async () => {
+    const invoice = await createInvoice(company, { total: '1160.00', folio: 'A-501' });
+    const receipt = await createReceipt(company, {
+      bankAccount,
+      amount: '580.00',
+      date: '2027-01-08',
+      invoices: [invoice],
+    });
+
+    const [line] = await importLines(company, bankAccount, [
+      ['2026-12-10', '580.00', 'XIA190128J61 FACT 501'],
+    ]);
+
+    expect(line.suggestion).toMatchObject({ match: { transactionId: receipt.id }, isSure: false });
   });
 
   it('is suggested on one page only', async () => {
@@ -195,6 +212,18 @@ describe('open invoices', () => {
     expect(line.suggestion).toMatchObject({ match: { kind: 'payment' }, isSure: false });
   });
 
+  it('are no sure match if a payment complement already reports a payment', async () => {
+    const invoice = await createInvoice(company, { total: '1160.00', folio: 'A-501' });
+    await insertComplement(company, invoice, { date: '2026-11-10', amount: '580.00' });
+
+    const [line] = await importLines(company, bankAccount, [
+      ['2026-11-17', '580.00', 'XIA190128J61 FACT 501'],
+    ]);
+
+    expect(line.suggestion).toMatchObject({ match: { kind: 'payment' }, isSure: false });
+    expect(await fetchInvoice(company, invoice)).toMatchObject({ openAmount: '580.00' });
+  });
+
   it('can be in another currency, at a stated rate', async () => {
     const invoice = await createInvoice(company, { total: '116.00', currency: 'USD' });
     const [line] = await importLines(company, bankAccount, [[DATE, '1800.00']]);
@@ -239,7 +268,7 @@ describe('all sure suggestions', () => {
     await createInvoice(company, { total: '1160.00', folio: 'A-1001' });
     await createInvoice(company, { total: '580.00' });
     await importLines(company, bankAccount, [
-      [DATE, '1160.00', 'PAGO A1001'],
+      [DATE, '1160.00', 'XIA190128J61 PAGO A1001'],
       [DATE, '580.00'],
       [DATE, '-5.00', 'COMISION SPEI'],
     ]);
@@ -251,11 +280,23 @@ describe('all sure suggestions', () => {
     expect(await fetchLines(company, bankAccount)).toMatchObject([{ amount: '580.00' }]);
   });
 
+  it('do not record a fee that was recorded by hand after they were fetched', async () => {
+    const [line] = await importLines(company, bankAccount, [[DATE, '-50.00', 'COMISION']]);
+    const sureMatches = await fetchSureMatches();
+    const fee = await getBody(
+      company.owner.post('/fees', { bankAccountId: bankAccount.id, amount: '50.00', date: DATE }),
+    );
+
+    expect((await confirmAll(sureMatches)).failures).toMatchObject([{ code: 'MATCH_NOT_SURE' }]);
+    expect((await confirmLine(company, line)).transaction.id).toBe(fee.id);
+    expect(await fetchBalance()).toBe('9950.00');
+  });
+
   it('leave no trace of the lines that fail, and confirm the others', async () => {
     const invoice = await createInvoice(company, { total: '1160.00', folio: 'A-1001' });
     await createDisbursement(company, { bankAccount, amount: '9990.00', status: 'approved' });
     await importLines(company, bankAccount, [
-      [DATE, '1160.00', 'PAGO A1001'],
+      [DATE, '1160.00', 'XIA190128J61 PAGO A1001'],
       [DATE, '-350.00', 'COMISION ANUAL'],
       [DATE, '-5.00', 'COMISION SPEI'],
     ]);
@@ -266,7 +307,7 @@ describe('all sure suggestions', () => {
 
     expect(result).toMatchObject({
       confirmedCount: 1,
-      failures: [{ code: 'INVOICE_NOT_PAYABLE' }, { code: 'BALANCE_IS_RESERVED' }],
+      failures: [{ code: 'MATCH_NOT_SURE' }, { code: 'BALANCE_IS_RESERVED' }],
     });
     expect(await fetchBalance()).toBe('9995.00');
   });

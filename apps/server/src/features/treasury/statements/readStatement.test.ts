@@ -170,6 +170,40 @@ it('reports the dates that Excel read month first', async () => {
   ]);
 });
 
+it.each([
+  [['2026-03-11', '2026-05-11'], 'SWAPPED_DATE'],
+  [['2026-03-11'], 'SWAPPED_DATE'],
+  [['2027-05-01'], 'SWAPPED_DATE'],
+  [['2026-11-03', '2026-11-05'], undefined],
+  [['2026-03-10', '2026-03-11'], undefined],
+  [['2026-11-03'], undefined],
+  [['2027-01-05'], undefined],
+])('gives a workbook with only the date cells %j the error %s', async (dates, code) => {
+  const rows = dates.map((date) => [new Date(date), 'A', 50]);
+  const workbook = await createWorkbook({ Hoja1: [HEADER.split(','), ...rows] });
+
+  expect((await readStatement(workbook, TODAY)).report.errors[0]?.code).toBe(code);
+});
+
+it('reads year-first dates in a CSV file as they are written', async () => {
+  expect((await readRows([HEADER, '2026-03-11,A,50.00'])).lines).toMatchObject([
+    { date: '2026-03-11' },
+  ]);
+});
+
+it.each(['BBVA', 'Santander'])(
+  'keeps the quotation marks in an unquoted cell of %s',
+  async (layout) => {
+    const file = fileCreatorsByLayout[layout](
+      lines.map((line) => ({ ...line, description: '"EL SOL" SA' })),
+    );
+
+    expect((await readStatement(file, TODAY)).lines).toMatchObject(
+      lines.map(({ amount }) => ({ amount, description: '"EL SOL" SA' })),
+    );
+  },
+);
+
 it('names a column that the file lacks', async () => {
   await expect(readRows(['Fecha,Descripción,Depósitos', '03/11/2026,A,50.00'])).rejects.toThrow(
     'has no column Retiros',

@@ -5,13 +5,11 @@ import {
   statementColumns,
   type StatementField,
 } from '@workforce/domain/treasury/statements/parsing/columns';
-import {
-  detectStatementFormat,
-  findSwappedDates,
-} from '@workforce/domain/treasury/statements/parsing/format';
+import { detectStatementFormat } from '@workforce/domain/treasury/statements/parsing/format';
 import type { ParsedLine } from '@workforce/domain/treasury/statements/parsing/parsedLine';
 import { parseStatementRow } from '@workforce/domain/treasury/statements/parsing/parseRow';
 import { orderLines } from '@workforce/domain/treasury/statements/parsing/runningBalance';
+import { findSwappedDates } from '@workforce/domain/treasury/statements/parsing/swappedDates';
 import { mapInBatches } from '../../../spreadsheets/batches';
 import { createImportReport } from '../../../spreadsheets/importReport';
 import { readTable } from '../../../spreadsheets/readTable';
@@ -28,7 +26,10 @@ export async function readStatement(bytes: Buffer, today: LocalDate): Promise<St
   const format = detectStatementFormat(table, today);
   const rows = await mapInBatches(table.rows, (row) => parseStatementRow(row, format));
 
-  const errors = [...findSwappedDates(table), ...rows.flatMap((row) => row.errors)];
+  const errors = [
+    ...findSwappedDates(table, format.latestDate),
+    ...rows.flatMap((row) => row.errors),
+  ];
   const { lines, warnings } = orderLines(
     errors.length > 0 ? [] : rows.flatMap((row) => row.line ?? []),
   );

@@ -53,6 +53,39 @@ it('records one transfer when both lines are confirmed as transfers at once', as
   expect(await fetchBalances()).toEqual(['7000.00', '3000.00']);
 });
 
+it('records one transfer for two lines that are six days apart', async () => {
+  const [sourceLine] = await importLines(company, source, [[DATE, '-3000.00', target.clabe]]);
+  const [targetLine] = await importLines(company, target, [
+    ['2026-11-09', '3000.00', source.clabe],
+  ]);
+
+  await confirmLine(company, sourceLine);
+  await confirmLine(company, targetLine);
+
+  expect(await fetchBalances()).toEqual(['7000.00', '3000.00']);
+});
+
+it.each([
+  ['-3000.00', '7000.00'],
+  ['3000.00', '13000.00'],
+])(
+  "changes only this account for %s before the other's opening date",
+  async (amount, expectedBalance) => {
+    const laterAccount = await createBankAccount(company, {
+      balance: '500.00',
+      clabe: '014580001111111119',
+      openingDate: '2026-12-01',
+    });
+    const [line] = await importLines(company, source, [[DATE, amount, laterAccount.clabe]]);
+
+    await Promise.all([confirmLine(company, line), confirmLine(company, line)]);
+    expect(await fetchBalances([source, laterAccount])).toEqual([expectedBalance, '500.00']);
+
+    await getBody(sendLineAction(company.owner, line, 'undo'));
+    expect(await fetchBalances([source, laterAccount])).toEqual(['10000.00', '500.00']);
+  },
+);
+
 it('records two identical transfers of one day', async () => {
   const entry = [DATE, '-3000.00', `SPEI ENVIADO ${target.clabe}`];
 

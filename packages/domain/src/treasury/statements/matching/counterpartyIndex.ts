@@ -1,3 +1,4 @@
+import { bankNames } from '../../banks';
 import { splitWords } from './lineText';
 import type { PayableInvoice } from './types';
 
@@ -8,6 +9,11 @@ const MAX_ALIAS_LENGTH = 60;
 
 /** `S.A. de C.V.`, `S. de R.L.`, `SAPI`, `S.C.` and the like, after `splitWords`. */
 const LEGAL_FORM_PATTERN = / (s ?a( ?p ?i| ?b| ?s)?|s de r ?l( mi)?|s ?c|a ?c)( (de )?c ?v)?$/;
+
+/** A line names the bank that carries a payment, so only its RFC identifies a bank as counterparty. */
+const BANK_ALIAS_PATTERN = new RegExp(
+  `^(${['Banco', 'Banca', ...bankNames].map(createAlias).join('|')})`,
+);
 
 export interface CounterpartyIndex {
   /** The key of the counterparty that a transaction or disbursement names. */
@@ -47,11 +53,15 @@ export function createCounterpartyIndex(
     }
   }
 
+  function addNameAlias(alias: string, key: string): void {
+    if (!BANK_ALIAS_PATTERN.test(alias)) addAlias(alias, key);
+  }
+
   const distinctInvoices = new Map(
     invoices.map((invoice) => [invoice.counterpartyKey + invoice.counterpartyName, invoice]),
   );
   for (const { counterpartyKey, counterpartyName, counterpartyRfc } of distinctInvoices.values()) {
-    addAlias(createAlias(counterpartyName), counterpartyKey);
+    addNameAlias(createAlias(counterpartyName), counterpartyKey);
     // The key differs for SAT's generic RFCs, which identify nobody.
     if (counterpartyKey === counterpartyRfc)
       addAlias(createAlias(counterpartyRfc), counterpartyKey);
@@ -62,7 +72,7 @@ export function createCounterpartyIndex(
     const alias = createAlias(name);
     const key = keysByAlias.get(alias) ?? alias;
     keysByName.set(name, key);
-    addAlias(alias, key);
+    addNameAlias(alias, key);
   }
 
   const prefixes = new Set(
@@ -92,4 +102,11 @@ export function namesOtherCounterparty(
   key: string,
 ): boolean {
   return counterpartyKeys.length > 0 && !counterpartyKeys.includes(key);
+}
+
+export function namesOnlyCounterparty(
+  { counterpartyKeys }: { counterpartyKeys: string[] },
+  key: string,
+): boolean {
+  return counterpartyKeys.length === 1 && counterpartyKeys[0] === key;
 }

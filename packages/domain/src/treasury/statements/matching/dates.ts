@@ -2,7 +2,7 @@ import type { LocalDate } from '../../../calendar';
 
 /** A long weekend. Only a transaction this near to a line can be a sure match. */
 export const NEAR_DAY_COUNT = 4;
-/** A transaction that is further from a line is not suggested. */
+/** Up to this distance the nearest transaction is suggested, and beyond it the oldest. */
 export const MAX_DAY_COUNT = 15;
 
 const MILLISECONDS_PER_DAY = 86_400_000;

@@ -4,21 +4,29 @@ import { getDayNumber, listDayOffsets, NEAR_DAY_COUNT } from './dates';
 import { splitWords } from './lineText';
 import type { MatchingRule, PendingLine, UnmatchedTransaction } from './types';
 
-/** A `Comisión Federal`, `Nacional` or `Estatal` is a utility. */
 const FEE_PATTERN =
-  /\bcomision(es)?\b(?! (federal|fed|nacional|estatal|municipal|del? agua)\b)|^(iva (de |por )?)?(com|comis|serv banca internet|anualidad|membresia|manejo de cuenta)\b/;
-/** Elsewhere in a description, the word may be a salesperson's commission. */
-const SURE_FEE_PATTERN = /^((iva|i v a) (de |por )?)?(comision|com|serv banca internet)\b/;
+  /\bcomision(es)?\b|^(iva (de |por )?)?(com|comis|serv banca internet|anualidad|membresia|manejo de cuenta)\b/;
+const UTILITY_PATTERN = /\bcom(is|ision)? (federal|fed|nacional|estatal|municipal|del? agua)\b/;
+/** With any other word, the line may be a salesperson's commission or a purchase at `COM MEXICANA`. */
+const SURE_FEE_WORDS = new Set(
+  splitWords(`
+    comision comisiones com comis iva i.v.a. anualidad membresia anual mensual de del por en
+    spei tef transferencia transferencias orden pago cheque cheques manejo administracion cuenta
+    serv servicio banca bca internet linea ref referencia numerica autorizacion
+  `),
+);
 const MAX_SURE_AMOUNT = 5000;
 
 const NEAR_OFFSETS = listDayOffsets(NEAR_DAY_COUNT);
 
-function normalizeDescription({ description }: PendingLine): string {
-  return splitWords(description).join(' ');
+function hasOnlyFeeWords({ description }: PendingLine): boolean {
+  return splitWords(description).every((word) => SURE_FEE_WORDS.has(word) || /^\d+$/.test(word));
 }
 
 export function mayBeFee(line: PendingLine): boolean {
-  return isCharge(line) && FEE_PATTERN.test(normalizeDescription(line));
+  if (!isCharge(line)) return false;
+  const text = splitWords(line.description).join(' ');
+  return FEE_PATTERN.test(text) && !UTILITY_PATTERN.test(text);
 }
 
 /** `unpairedTransactions` are the recorded ones that no line matches. */
@@ -37,7 +45,7 @@ export function createFeeRule(unpairedTransactions: UnmatchedTransaction[]): Mat
       recordedFeeKeys.has(`${line.bankAccountId} ${line.dayNumber + dayOffset}`),
     );
     const isSure =
-      SURE_FEE_PATTERN.test(normalizeDescription(line)) &&
+      hasOnlyFeeWords(line) &&
       Decimal.abs(line.amount).lessThanOrEqualTo(MAX_SURE_AMOUNT) &&
       !mayBeRecorded;
     return { match: { kind: 'fee' }, isSure };

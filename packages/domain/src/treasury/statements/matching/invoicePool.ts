@@ -1,7 +1,9 @@
 import { Decimal, serializeMoney } from '../../../money';
 import { isCharge } from '../lineAmounts';
 import type { Suggestion } from '../matchSchemas';
+import { namesOnlyCounterparty } from './counterpartyIndex';
 import { getDayNumber, NEAR_DAY_COUNT } from './dates';
+import { citesOtherFolio } from './lineText';
 import { createTargetIndex } from './targetIndex';
 import type { AnalyzedLine, PayableInvoice } from './types';
 
@@ -27,6 +29,15 @@ interface InvoicePool {
     paidInvoices?: PayableInvoice[],
     options?: TakeOptions,
   ): Suggestion | undefined;
+}
+
+function canBeSure(line: AnalyzedLine, invoice: PayableInvoice): boolean {
+  return (
+    namesOnlyCounterparty(line, invoice.counterpartyKey) &&
+    !invoice.hasUnrecordedPayment &&
+    // An earlier payment may be for the previous month's invoice of the same amount.
+    line.dayNumber + NEAR_DAY_COUNT >= getDayNumber(invoice.issueDate)
+  );
 }
 
 export function createInvoicePool(invoices: PayableInvoice[]): InvoicePool {
@@ -57,15 +68,15 @@ export function createInvoicePool(invoices: PayableInvoice[]): InvoicePool {
       invoiceId: id,
       amount: partialAmount ?? payableAmount,
     }));
-    // An earlier payment may be for the previous month's invoice of the same amount.
-    const followsIssue = paidInvoices.every(
-      ({ issueDate }) => line.dayNumber + NEAR_DAY_COUNT >= getDayNumber(issueDate),
-    );
+    const folios = paidInvoices.flatMap(({ folio }) => folio ?? []);
     return {
       match: { kind: 'payment', allocations },
-      isSure: isSure && followsIssue,
+      isSure:
+        isSure &&
+        paidInvoices.every((invoice) => canBeSure(line, invoice)) &&
+        !citesOtherFolio(line.text, folios),
       name: firstInvoice.counterpartyName,
-      folios: paidInvoices.flatMap(({ folio }) => folio ?? []),
+      folios,
       remainingAmount:
         partialAmount && serializeMoney(Decimal.sub(firstInvoice.payableAmount, partialAmount)),
     };

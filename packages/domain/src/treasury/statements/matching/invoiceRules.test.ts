@@ -5,7 +5,7 @@ it.each([
   'RFC: XIA 190128J61',
   'SPEI XENON ARTICULOS INDUSTRIALES DEL NORESTE SA DE CV',
   'SPEI XENON ARTICULOS INDUSTRIALES DE',
-  'PAGO FACT A001042',
+  'XIA190128J61 PAGO FACT A001042 REF 0031126',
 ])('finds the one that %j names among those of its amount', async (details) => {
   const suggestions = await listSuggestions({
     lines: [{ details }],
@@ -76,4 +76,44 @@ it('suggests a partial payment of the folio that the line names', async () => {
   expect(suggestions).toMatchObject([
     { allocations: [{ amount: '160.00' }], remainingAmount: '1000.00', isSure: false },
   ]);
+});
+
+it.each([
+  ['ACME FACT 501 502', 'A-503'],
+  ['ACME 501', 'A-503'],
+  ['ACME FACT 502 503', 'A-503'],
+  ['ACME FACTURA A-999', 'A-1000'],
+  ['ACME A12', 'A-11'],
+  ['ACME FACT 501', null],
+])('is unsure that %j pays the folio %s', async (description, folio) => {
+  const suggestions = await listSuggestions({
+    lines: [{ description }],
+    invoices: [{ ...acme, folio }],
+  });
+
+  expect(suggestions).toMatchObject([{ isSure: false }]);
+});
+
+it('prefers part of the cited invoice to another of the exact amount', async () => {
+  const suggestions = await listSuggestions({
+    lines: [{ description: 'ACME ABONO FACTURA 501' }],
+    invoices: [
+      { ...acme, folio: 'A-501', payableAmount: '2320.00' },
+      { ...acme, folio: 'A-502' },
+    ],
+  });
+
+  expect(suggestions).toMatchObject([
+    { folios: ['A-501'], remainingAmount: '1160.00', isSure: false },
+  ]);
+});
+
+it.each([
+  ['JUAN LOPEZ RENTA NOV 2026', { folio: 'A-2026' }],
+  ['SPEI RECIBIDO BCO:0127 AZTECA MARIA RUIZ', { folio: 'A-127' }],
+  ['SPEI BBVA MEXICO BENEF JUAN LOPEZ', { counterpartyName: 'BBVA México, S.A.' }],
+])('is unsure of the coincidence of %j with %j', async (description, invoice) => {
+  const suggestions = await listSuggestions({ lines: [{ description }], invoices: [invoice] });
+
+  expect(suggestions).toMatchObject([{ isSure: false }]);
 });

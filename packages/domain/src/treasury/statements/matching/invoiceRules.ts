@@ -2,6 +2,7 @@ import { Decimal } from '../../../money';
 import { getUnsignedAmount } from '../lineAmounts';
 import type { Suggestion } from '../matchSchemas';
 import { namesOtherCounterparty } from './counterpartyIndex';
+import { mayBeFee } from './feeRule';
 import { createInvoicePool, type InvoiceFinder } from './invoicePool';
 import { findInvoicesWithSum } from './invoiceSums';
 import { listNumbers } from './lineText';
@@ -93,6 +94,8 @@ export function createInvoiceRules({
     },
 
     byFolioInPart(line) {
+      // The fee of a payment repeats its details.
+      if (mayBeFee(line)) return undefined;
       const partialAmount = getUnsignedAmount(line);
       const largerInvoices = listCitedInvoices(line)
         .flat()

@@ -6,7 +6,7 @@ describe('recorded transactions', () => {
   it.each([
     ['2026-11-06', true],
     ['2026-11-25', false],
-    ['2026-11-26', undefined],
+    ['2027-06-30', false],
   ])('gives one dated %s, for a line of 2026-11-10, the isSure %s', async (date, isSure) => {
     expect((await listSuggestions({ lines: [{}], transactions: [{ date }] }))[0]?.isSure).toBe(
       isSure,
@@ -29,6 +29,19 @@ describe('recorded transactions', () => {
     expect(await listSuggestions({ lines, transactions: [acme] })).toMatchObject([
       undefined,
       { isSure: true },
+    ]);
+  });
+
+  it('leave no other line of their amount sure to record one', async () => {
+    const suggestions = await listSuggestions({
+      lines: [{}, { description: 'XIA190128J61' }],
+      transactions: [{ date: '2027-01-08' }],
+      invoices: [{}],
+    });
+
+    expect(suggestions).toMatchObject([
+      { kind: 'transaction', isSure: false },
+      { kind: 'payment', isSure: false },
     ]);
   });
 
@@ -72,6 +85,10 @@ describe('fees', () => {
     ['I.V.A. COMISIÓN', true],
     ['SPEI ENVIADO COMISIONES DE VENTA', false],
     ['COMISION FEDERAL DE ELECTRICIDAD', undefined],
+    ['COM FED ELECTRICIDAD', undefined],
+    ['COMISION VENTAS OCT JUAN PEREZ', false],
+    ['COM MEXICANA SUC 12', false],
+    ['COMISIÓN Referencia Numérica: 0000123 Autorización: 00045', true],
     ['COMPRA AMAZON.COM', undefined],
   ])('gives %j the isSure %s', async (description, isSure) => {
     expect((await listSuggestions({ lines: [{ amount: '-5.00', description }] }))[0]?.isSure).toBe(

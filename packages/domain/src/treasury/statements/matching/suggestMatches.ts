@@ -5,7 +5,7 @@ import { createDisbursementRules } from './disbursementRules';
 import { createFeeRule } from './feeRule';
 import { createInvoiceRules } from './invoiceRules';
 import { listNumbers } from './lineText';
-import { suggestTransactions } from './transactionMatches';
+import { getAmountKey, suggestTransactions } from './transactionMatches';
 import { createAccountNumberRule, createOppositeLineRule } from './transferRules';
 import type { AnalyzedLine, MatchingInput, MatchingRule } from './types';
 
@@ -18,6 +18,7 @@ function analyzeLines(
     const text = `${line.description} ${line.details ?? ''}`;
     return {
       ...line,
+      text,
       currency: currenciesByAccountId.get(line.bankAccountId),
       dayNumber: getDayNumber(line.date),
       counterpartyKeys: counterparties.findKeys(text),
@@ -46,12 +47,16 @@ export async function suggestMatches(
     transactions,
     counterparties,
   );
+  const recordedAmountKeys = new Set(transactions.map(getAmountKey));
 
   async function applyRule(rule: MatchingRule): Promise<void> {
     await yieldToEventLoop();
     for (const line of lines) {
       const suggestion = !suggestions.has(line.id) && rule(line);
-      if (suggestion) suggestions.set(line.id, suggestion);
+      if (!suggestion) continue;
+      // A transaction that is suggested for another line may belong to this one.
+      const isSure = suggestion.isSure && !recordedAmountKeys.has(getAmountKey(line));
+      suggestions.set(line.id, { ...suggestion, isSure });
     }
   }
 
@@ -66,10 +71,10 @@ export async function suggestMatches(
   await applyRule(disbursementRules.byAmount);
   await applyRule(invoiceRules.byFolio);
   await applyRule(invoiceRules.byFolioSum);
+  await applyRule(invoiceRules.byFolioInPart);
   await applyRule(invoiceRules.byCounterparty);
   await applyRule(invoiceRules.byCounterpartySum);
   await applyRule(createFeeRule(unpairedTransactions));
-  await applyRule(invoiceRules.byFolioInPart);
   await applyRule(createOppositeLineRule(accounts, lines.filter(mayBeTransfer)));
   await applyRule(invoiceRules.byAmount);
   return suggestions;

@@ -9,7 +9,7 @@ const FAR_OFFSETS = listDayOffsets(MAX_DAY_COUNT).slice(NEAR_OFFSETS.length);
 
 type Entry = Pick<UnmatchedTransaction, 'bankAccountId' | 'amount' | 'date'>;
 
-function getAmountKey({ bankAccountId, amount }: Entry): string {
+export function getAmountKey({ bankAccountId, amount }: Entry): string {
   return `${amount} ${bankAccountId}`;
 }
 
@@ -35,6 +35,7 @@ function pairTransactions(
 ): Map<AnalyzedLine, UnmatchedTransaction> {
   const pairs = new Map<AnalyzedLine, UnmatchedTransaction>();
   const takenTransactions = new Set<UnmatchedTransaction>();
+  const findByAmount = createTargetIndex(transactions, takenTransactions, getAmountKey);
   const findByDay = createTargetIndex(transactions, takenTransactions, getDayKey);
   const findByCounterparty = createTargetIndex(
     transactions,
@@ -63,6 +64,7 @@ function pairTransactions(
     );
     pairLines(dayOffsets, (dayKey) => findByDay(dayKey, 1));
   }
+  pairLines([0], (_, line) => findByAmount(getAmountKey(line), 1));
   return pairs;
 }
 

@@ -30,6 +30,8 @@ export interface PayableInvoice extends Pick<
   counterpartyKey: string;
   /** What is open and not reserved. */
   payableAmount: string;
+  /** A payment complement has reduced it, with no bank transaction. */
+  hasUnrecordedPayment: boolean;
 }
 
 /** One company's pending lines, and everything that they may match. */
@@ -47,6 +49,8 @@ export interface MatchingInput {
 }
 
 export interface AnalyzedLine extends PendingLine {
+  /** The description and the details. */
+  text: string;
   currency: string | undefined;
   dayNumber: number;
   /** The counterparties whose name or RFC is in its text. */

@@ -1,6 +1,6 @@
 import { addDays, type LocalDate } from '../../../calendar';
 import { hasDecimalComma } from '../../../spreadsheets/numberCells';
-import { createFileError, type FieldIssue, type Table } from '../../../spreadsheets/table';
+import { createFileError, type Table } from '../../../spreadsheets/table';
 import { parseSignedAmount } from './cellParsers';
 import { statementColumns, type StatementField } from './columns';
 import type { StatementFormat } from './parseRow';
@@ -37,26 +37,4 @@ export function detectStatementFormat(
     hasNegativeCharges: !hasPositiveCharge,
     latestDate: addDays(today, MAX_FUTURE_DAY_COUNT),
   };
-}
-
-/**
- * Excel with United States settings reads `03/11/2026` as March 11, and leaves `13/11/2026` as
- * text. A workbook then has date cells for exactly the days up to 12.
- */
-export function findSwappedDates({ rows }: Table<StatementField>): FieldIssue<StatementField>[] {
-  function filterRows(pattern: RegExp): typeof rows {
-    return rows.filter(({ cells }) => pattern.test(String(cells.date)));
-  }
-
-  const hasLateDayAsText = filterRows(/^(1[3-9]|[23]\d)[/-]\d\d?[/-]/).length > 0;
-  const hasCounterexample =
-    filterRows(/^(0?\d|1[0-2])[/-]|^\d{4}-\d\d-(1[3-9]|[23]\d)$/).length > 0;
-  if (!hasLateDayAsText || hasCounterexample) return [];
-
-  return filterRows(/^\d{4}-\d\d-\d\d$/).map(({ rowNumber }) => ({
-    rowNumber,
-    field: 'date',
-    code: 'SWAPPED_DATE',
-    detail: 'was read month first by the spreadsheet that saved the file',
-  }));
 }

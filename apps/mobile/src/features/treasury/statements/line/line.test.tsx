@@ -70,6 +70,7 @@ it('becomes a transfer to an account in dollars', async () => {
     bank: 'Santander',
     clabe: '014580001111111119',
     currency: 'USD',
+    openingDate: DATE,
     balance: '0.00',
   });
   await openLine('-1705.00');
