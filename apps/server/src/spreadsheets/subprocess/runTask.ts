@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { RateLimitError, SizeLimitError } from '@workforce/domain/errors';
+import pLimit from 'p-limit';
 
 const MAX_HEAP_MB = 256;
 const TIMEOUT_MS = 20_000;
@@ -24,8 +25,7 @@ class SpreadsheetSizeError extends SizeLimitError {
   }
 }
 
-let previousTask = Promise.resolve();
-let pendingTaskCount = 0;
+const runExclusively = pLimit(1);
 
 function startTask<Result>(name: TaskName, input: object): Promise<Result> {
   const child = fork(new URL(`${name}.ts`, import.meta.url), {
@@ -62,16 +62,11 @@ export async function runLazyTask<Result>(
   name: TaskName,
   loadInput: () => Promise<object>,
 ): Promise<Result> {
-  if (pendingTaskCount >= MAX_PENDING_TASK_COUNT) {
+  if (runExclusively.activeCount + runExclusively.pendingCount >= MAX_PENDING_TASK_COUNT) {
     throw new RateLimitError('concurrentSpreadsheets', RETRY_AFTER_SECONDS);
   }
 
-  pendingTaskCount++;
-  const task = previousTask
-    .then(async () => startTask<Result>(name, await loadInput()))
-    .finally(() => pendingTaskCount--);
-  previousTask = Promise.allSettled([task]).then(() => undefined);
-  return task;
+  return runExclusively(async () => startTask<Result>(name, await loadInput()));
 }
 
 export function runTask<Result>(name: TaskName, input: object): Promise<Result> {

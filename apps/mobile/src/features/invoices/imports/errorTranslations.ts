@@ -8,7 +8,8 @@ export const en = {
   IMPORT_TOO_LARGE:
     'Choose at most {{maxFileCount, number}} files and {{maxMegabytes}} MB at a time. A ZIP counts as one file.',
   INVALID_CFDI_FIELD: 'The XML’s {{field}} is missing or not valid.',
-  MALFORMED_XML: 'It is not an XML file, or it is incomplete. Download it again.',
+  MALFORMED_XML:
+    'It is not valid XML: it may be incomplete, or have a broken Addenda. SAT’s copy has no Addenda.',
   MALFORMED_ZIP: 'The ZIP is damaged or incomplete. Download or compress it again.',
   NESTED_ZIP: 'It is a ZIP inside another. Extract it and import it on its own.',
   NOT_A_CFDI: 'This XML is not an invoice (CFDI).',
@@ -38,7 +39,8 @@ export const es: typeof en = {
   IMPORT_TOO_LARGE:
     'Elige hasta {{maxFileCount, number}} archivos y {{maxMegabytes}} MB a la vez. Un ZIP cuenta como un archivo.',
   INVALID_CFDI_FIELD: 'El campo {{field}} del XML falta o no es válido.',
-  MALFORMED_XML: 'No es un archivo XML o está incompleto. Descárgalo de nuevo.',
+  MALFORMED_XML:
+    'No es un XML válido: puede estar incompleto o traer una addenda dañada. La copia del SAT no trae addenda.',
   MALFORMED_ZIP: 'El ZIP está dañado o incompleto. Descárgalo o comprímelo de nuevo.',
   NESTED_ZIP: 'Es un ZIP dentro de otro. Extráelo e impórtalo por separado.',
   NOT_A_CFDI: 'Este XML no es una factura (CFDI).',

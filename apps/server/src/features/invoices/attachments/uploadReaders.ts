@@ -13,7 +13,7 @@ import { getCompany } from '../../companies/repository';
 import { detectFileType } from '../../files/fileType';
 import type { UploadReader } from '../../files/acceptedUpload';
 import { applyCfdi } from '../cfdi/applyCfdi';
-import { parseCfdi } from '../cfdi/parseCfdi';
+import { readCfdi } from '../cfdi/readCfdi';
 import { lockLedger } from '../ledgerLock';
 import { getInvoice, updateInvoice } from '../repository';
 
@@ -43,7 +43,7 @@ export const readInvoicePdf: UploadReader = async (body, invoiceId) => ({
 /** The parser decides what is XML, because a file without a declaration has no signature. */
 export const readInvoiceXml: UploadReader = async (body, invoiceId) => {
   const bytes = await buffer(body);
-  const cfdi = parseCfdi(bytes);
+  const cfdi = await readCfdi(bytes);
   return {
     extension: 'xml',
     content: Readable.from(bytes),

@@ -3,14 +3,15 @@ import { addDays } from '@workforce/domain/calendar';
 import type { XmlInvoiceOptions, XmlPreview } from '@workforce/domain/invoices/attachments/schemas';
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
 import { mapCfdiToInvoice } from '@workforce/domain/invoices/cfdi/mapCfdiToInvoice';
-import type { CfdiInvoiceFields } from '@workforce/domain/invoices/cfdi/types';
+import type { Cfdi, CfdiInvoiceFields } from '@workforce/domain/invoices/cfdi/types';
 import { DEFAULT_PAYMENT_TERM_DAYS } from '@workforce/domain/invoices/counterparties/schemas';
 import type { Invoice } from '@workforce/domain/invoices/schemas';
 import type { CompanyContext } from '../../../database/context';
 import type { Services } from '../../../services';
 import { getCompany } from '../../companies/repository';
 import { formatFileKey, saveFile } from '../../files/service';
-import { parseCfdi } from '../cfdi/parseCfdi';
+import { hashContent } from '../cfdi/hashContent';
+import { readCfdi } from '../cfdi/readCfdi';
 import { findInvoiceCounterparty } from '../counterparties/repository';
 import { findDefaultExchangeRate } from '../defaultExchangeRate';
 import { listInvoicesByUuid } from '../imports/invoiceRepository';
@@ -21,9 +22,9 @@ import { insertCreditRelations } from '../settlements/repository';
 type XmlInvoice = CfdiInvoiceFields & Pick<XmlPreview, 'type' | 'dueDate' | 'relatedUuids'>;
 
 /** The company's records supply the due date, and a name or a rate that the XML omits. */
-async function readXmlInvoice(context: CompanyContext, content: Buffer): Promise<XmlInvoice> {
+async function readXmlInvoice(context: CompanyContext, cfdi: Cfdi): Promise<XmlInvoice> {
   const company = await getCompany(context, context.companyId);
-  const { fields, relations } = mapCfdiToInvoice(parseCfdi(content), company.rfc);
+  const { fields, relations } = mapCfdiToInvoice(cfdi, company.rfc);
   const { type, counterpartyRfc, counterpartyName, issueDate, currency, exchangeRate } = fields;
   if (type === 'paymentComplement') {
     throw new InvoiceFileError('CFDI_IS_COMPLEMENT', 'TipoDeComprobante is P; use invoice-imports');
@@ -42,7 +43,7 @@ async function readXmlInvoice(context: CompanyContext, content: Buffer): Promise
 }
 
 export async function previewXml(context: CompanyContext, content: Buffer): Promise<XmlPreview> {
-  const xmlInvoice = await readXmlInvoice(context, content);
+  const xmlInvoice = await readXmlInvoice(context, await readCfdi(content));
   const [existingInvoice] = await listInvoicesByUuid(context, [xmlInvoice.uuid]);
   return { ...xmlInvoice, existingInvoiceId: existingInvoice?.id ?? null };
 }
@@ -54,11 +55,12 @@ export async function createInvoiceFromXml(
   content: Buffer,
   { id = randomUUID(), ...options }: XmlInvoiceOptions,
 ): Promise<Invoice> {
+  const cfdi = await readCfdi(content);
   await lockLedger(context);
   const existingInvoice = await findInvoice(context, id);
   if (existingInvoice) return existingInvoice;
 
-  const { relatedUuids, ...fields } = { ...(await readXmlInvoice(context, content)), ...options };
+  const { relatedUuids, ...fields } = { ...(await readXmlInvoice(context, cfdi)), ...options };
   const { companyId } = context;
   const file = { companyId, entity: 'invoices', id: randomUUID(), extension: 'xml' } as const;
   await insertInvoice(context, {
@@ -66,6 +68,7 @@ export async function createInvoiceFromXml(
     id,
     status: fields.uuid ? fields.status : 'draft',
     description: fields.description || null,
+    contentHash: hashContent(cfdi),
     xmlKey: formatFileKey(file),
   });
   await insertCreditRelations(context, id, relatedUuids);

@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import type { ErrorDescription } from '@workforce/domain/errors';
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
 import type { Cfdi } from '@workforce/domain/invoices/cfdi/types';
-import { createSemaphore } from '../../../concurrency';
+import pLimit from 'p-limit';
 import { parseCfdi } from './parseCfdi';
 
 /** An invoice of about 300 lines. */
@@ -13,7 +13,7 @@ const IDLE_TIMEOUT_MS = 2000;
 
 type ParserResponse = { cfdi: Cfdi; error?: undefined } | { error: ErrorDescription };
 
-const runExclusively = createSemaphore(1);
+const runExclusively = pLimit(1);
 let parserProcess: ChildProcess | undefined;
 let stopTimer: NodeJS.Timeout | undefined;
 

@@ -1,10 +1,11 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { MAX_FILE_BYTES } from '@workforce/domain/files/schemas';
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
 import { mapCfdiToInvoice } from '@workforce/domain/invoices/cfdi/mapCfdiToInvoice';
-import type { Cfdi, CfdiInvoice } from '@workforce/domain/invoices/cfdi/types';
+import type { CfdiInvoice } from '@workforce/domain/invoices/cfdi/types';
 import type { FileResult } from '@workforce/domain/invoices/imports/schemas';
 import { formatFileKey } from '../../files/service';
+import { hashContent } from '../cfdi/hashContent';
 import { readCfdi } from '../cfdi/readCfdi';
 import type { DocumentFile } from './documentFiles';
 import { formatFileName, PDF_SIGNATURE, type SourceFile } from './sourceFiles';
@@ -54,10 +55,6 @@ async function readPdf(
   } catch (error) {
     return { pdfError: new InvoiceFileError('PDF_NOT_ATTACHED', (error as Error).message) };
   }
-}
-
-function hashContent(cfdi: Cfdi): string {
-  return hash('sha256', JSON.stringify({ ...cfdi, uuid: null }), 'base64url');
 }
 
 /** Returns the file's result instead, if it is not a valid CFDI of `company`. */

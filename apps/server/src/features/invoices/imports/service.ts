@@ -1,10 +1,11 @@
 import { BusinessRuleError } from '@workforce/domain/errors';
 import { MAX_ZIP_ENTRY_COUNT } from '@workforce/domain/invoices/imports/limits';
 import type { ImportReport, InvoiceImport } from '@workforce/domain/invoices/imports/schemas';
+import pLimit from 'p-limit';
 import pMap from 'p-map';
 import type { CompanyContext } from '../../../database/context';
 import { importBatch, previewBatch, splitIntoBatches, type Batch, type ImportRun } from './batches';
-import { createQuota, createSemaphore } from '../../../concurrency';
+import { createQuota } from '../../../quota';
 import { createInvoiceIndex } from './invoiceIndex';
 import type { BatchResult } from './plans';
 import { createReport } from './report';
@@ -16,7 +17,7 @@ import type { Upload } from './uploads';
 const BATCH_CONCURRENCY = 3;
 
 /** Shared by all imports, which bounds their memory and their database connections. */
-const runBatchTask = createSemaphore(BATCH_CONCURRENCY);
+const runBatchTask = pLimit(BATCH_CONCURRENCY);
 
 /** An entry and its result stay in memory until their import ends. */
 const withEntryQuota = createQuota('concurrentImportEntries', 1.25 * MAX_ZIP_ENTRY_COUNT);

@@ -1,5 +1,5 @@
 import { InvoiceFileError } from '@workforce/domain/invoices/cfdi/errors';
-import type { ReserveQuota } from '../../../concurrency';
+import type { ReserveQuota } from '../../../quota';
 import type { Upload } from './uploads';
 import { listZipEntries, type ZipEntry } from './zip';
 

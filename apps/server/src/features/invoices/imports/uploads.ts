@@ -7,7 +7,7 @@ import {
 } from '@workforce/domain/invoices/imports/limits';
 import type { FastifyRequest } from 'fastify';
 import { rejectMalformedUpload } from '../../../http/requestBodies';
-import { createQuota, type ReserveQuota } from '../../../concurrency';
+import { createQuota, type ReserveQuota } from '../../../quota';
 import { withTemporaryFile, type TemporaryFile } from './temporaryFile';
 
 const IDLE_TIMEOUT_MS = 60_000;

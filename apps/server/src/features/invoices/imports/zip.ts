@@ -7,7 +7,7 @@ import {
   MAX_ZIP_ENTRY_COUNT,
 } from '@workforce/domain/invoices/imports/limits';
 import yauzl from 'yauzl';
-import type { ReserveQuota } from '../../../concurrency';
+import type { ReserveQuota } from '../../../quota';
 import type { Upload } from './uploads';
 
 const MAX_NAME_LENGTH = 500;
