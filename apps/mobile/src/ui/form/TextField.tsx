@@ -6,6 +6,7 @@ import { TextInput } from 'react-native-paper';
 import { useAppTheme } from '../theme';
 import type { FieldProps } from './field';
 import { FieldMessage } from './FieldMessage';
+import { normalizeDecimal } from './normalizeDecimal';
 
 const keyboardProps = {
   text: { autoCapitalize: 'sentences' },
@@ -44,8 +45,7 @@ export interface TextFieldProps<Input extends FieldValues, Output> extends Field
 
 function parseText(text: string, kind: TextKind): string | number {
   if (kind === 'integer' && /^\d{1,9}$/.test(text)) return Number(text);
-  // The decimal keypad of some regions has a comma and no point.
-  return kind === 'decimal' ? text.replace(',', '.') : text;
+  return kind === 'decimal' ? normalizeDecimal(text) : text;
 }
 
 export function TextField<Input extends FieldValues, Output>(
