@@ -34,7 +34,8 @@ function formatAmount(amount: string): string {
 
 function formatMoney(amount: string, currency = 'MXN'): string {
   if (currency === 'MXN') return moneyFormat.format(Number(amount));
-  return `${currency}\u00a0${formatAmount(amount)}`;
+  const sign = amount.startsWith('-') ? '-' : '';
+  return `${sign}${currency}\u00a0${formatAmount(amount.slice(sign.length))}`;
 }
 
 function createFormatter(locale: string): Formatter {

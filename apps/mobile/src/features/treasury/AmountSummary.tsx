@@ -31,6 +31,6 @@ export function AmountSummary({ title, chip, amount, description }: AmountSummar
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: '60%' },
 });
