@@ -25,11 +25,10 @@ async function takeScreenshots(browser, previewUrl) {
   await saveScreenshot(owner, 'home');
   await owner.pressTab('Attendance');
   await saveScreenshot(owner, 'attendance');
-  await owner.pressTab('Payroll');
-  await owner.pressText('Calculated');
-  await saveScreenshot(owner, 'payroll');
-  await owner.pressButton('Back');
   await owner.pressTab('More');
+  await owner.pressText('Finance');
+  await saveScreenshot(owner, 'finance');
+  await owner.pressButton('Back');
   await owner.pressText('Recruitment');
   await saveScreenshot(owner, 'recruitment');
 
