@@ -2,8 +2,6 @@ import { RateLimitError } from '@workforce/domain/errors';
 
 const RETRY_AFTER_SECONDS = 15;
 
-type Task<Result> = () => Promise<Result>;
-
 /** Holds `amount` until the task ends, or throws a `RateLimitError`. */
 export type ReserveQuota = (amount: number) => void;
 
