@@ -39,7 +39,6 @@ const diotFiguresSchema = vatFiguresSchema.pick({
   nonCreditable: true,
   withheldFromSuppliers: true,
 });
-export type DiotFigures = z.infer<typeof diotFiguresSchema>;
 
 export const diotFigures = diotFiguresSchema.keyof().options;
 
