@@ -67,12 +67,16 @@ create function is_near_amount(first_amount numeric, second_amount numeric) retu
 language sql immutable
 return abs(first_amount - second_amount) <= 1;
 
+-- An invoice has room for only one such payment, so its date need not agree.
+create function is_over_half(amount numeric, invoice_total numeric) returns boolean
+language sql immutable
+return amount > invoice_total / 2 and not is_near_amount(amount, invoice_total / 2);
+
 -- Each complement with each recorded payment and, last, with none. The likeliest pairs come first.
 -- A payment that is recorded after its complement is never only `probable`, because its author saw
 -- the open amount that the complement left.
-create function list_settlement_pairs(settlements invoice_settlements[]) returns table (
-  complement_index integer, payment_index integer, is_manual boolean, likelihood text
-)
+create function list_settlement_pairs(settlements invoice_settlements[], invoice_total numeric)
+returns table (complement_index integer, payment_index integer, is_manual boolean, likelihood text)
 language sql immutable as $$
   select complement.ordinality, payment.ordinality, payment.kind = 'manual', likelihood
   from unnest(settlements) with ordinality as complement, (
@@ -85,7 +89,8 @@ language sql immutable as $$
   is_near_amount(payment.amount, complement.amount) as has_near_amount, lateral (
     select case
       when payment.kind = 'manual' then 'unlikely'
-      when has_near_date and has_near_amount then 'certain'
+      when has_near_amount and (has_near_date or is_over_half(complement.amount, invoice_total))
+        then 'certain'
       when (has_near_date or has_near_amount)
         and (payment.sequence_number < complement.sequence_number or is_expected) then 'probable'
       else 'unlikely'
@@ -147,7 +152,7 @@ declare
   shared_amount numeric;
 begin
   for complement_index, payment_index, is_manual, likelihood in
-    select * from list_settlement_pairs(settlements)
+    select * from list_settlement_pairs(settlements, invoice_total)
   loop
     shared_amount := least(unmatched_amounts[complement_index], unmatched_amounts[payment_index]);
     continue when shared_amount = 0;

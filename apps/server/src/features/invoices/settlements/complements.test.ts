@@ -110,6 +110,14 @@ it('pairs with a receipt of another date that its previous balance does not incl
   expect(await fetchOpenAmount()).toBe('700.00');
 });
 
+it('counts once a receipt of over half the total, whatever its date', async () => {
+  await recordComplement('700', '2026-11-01');
+
+  await recordReceipt('700', '2027-01-12');
+
+  expect(await fetchOpenAmount()).toBe('300.00');
+});
+
 it('counts a later installment of the same amount', async () => {
   await recordComplement('500', '2026-11-01');
 
