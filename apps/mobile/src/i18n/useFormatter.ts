@@ -16,7 +16,7 @@ export interface Formatter {
   formatMonth(date: LocalDate): string;
   /** `Fri, Jan 15` */
   formatWeekdayDate(date: LocalDate): string;
-  /** `Jan 1 – Jan 15, 2027` */
+  /** `Jan 1 – Jan 15, 2027`, or one date for a single day. */
   formatDateRange(start: LocalDate, end: LocalDate): string;
   /** `06:05`, on the wall clock of `timeZone` and not the phone's. */
   formatTime(instant: string, timeZone: string): string;
@@ -59,7 +59,9 @@ function createFormatter(locale: string): Formatter {
     formatMonth: (date) => monthFormat.format(new Date(date)),
     formatWeekdayDate: (date) => weekdayFormat.format(new Date(date)),
     formatDateRange: (start, end) =>
-      `${dayFormat.format(new Date(start))} – ${dateFormat.format(new Date(end))}`,
+      start === end
+        ? dateFormat.format(new Date(end))
+        : `${dayFormat.format(new Date(start))} – ${dateFormat.format(new Date(end))}`,
     formatTime: (instant, timeZone) => getLocalTime(new Date(instant), timeZone),
     formatDateTime(instant, timeZone) {
       const date = getLocalDate(new Date(instant), timeZone);

@@ -32,7 +32,7 @@ interface DateRangeFilterProps {
 
 export function DateRangeFilter({ range, today, onChange }: DateRangeFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDateRange } = useFormatter();
+  const { formatDateRange } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const presetRanges = getPresetRanges(today);
@@ -44,7 +44,7 @@ export function DateRangeFilter({ range, today, onChange }: DateRangeFilterProps
 
   function formatRange({ startDate, endDate }: DateRange): string {
     if (preset) return t(`common.dates.${preset}`);
-    return startDate === endDate ? formatDate(startDate) : formatDateRange(startDate, endDate);
+    return formatDateRange(startDate, endDate);
   }
 
   return (

@@ -33,7 +33,3 @@ export const employeeQuerySchema = pageQuerySchema.extend(employeeFilterSchema.s
 export type EmployeeQuery = z.infer<typeof employeeQuerySchema>;
 
 export const employeeIdListSchema = z.object({ ids: z.array(z.string()) });
-
-export function isFilterEmpty(filter: EmployeeFilter): boolean {
-  return !Object.values(filter).some(Boolean);
-}

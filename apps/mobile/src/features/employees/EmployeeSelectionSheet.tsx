@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { isFilterEmpty, type EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
+import type { EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
+import { isFilterEmpty } from '@workforce/domain/filters';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../ui/Button';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { isFilterEmpty, type EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
+import type { EmployeeFilter } from '@workforce/domain/employees/directorySchemas';
+import { isFilterEmpty } from '@workforce/domain/filters';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/IconButton';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isFilterEmpty } from '@workforce/domain/filters';
 import type { InvoiceDirection } from '@workforce/domain/invoices/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { PagedList } from '../../ui/query/PagedList';
 import { useHasAccess } from '../companies/companyContext';
 import { DirectionTabs } from './DirectionTabs';
 import { AddInvoiceSheet } from './list/AddInvoiceSheet';
-import { InvoiceFilterBar, isFilterEmpty } from './list/InvoiceFilterBar';
+import { InvoiceFilterBar } from './list/InvoiceFilterBar';
 import { InvoiceMenuSheet } from './list/InvoiceMenuSheet';
 import { NoInvoices } from './list/NoInvoices';
 import { StatusAndTypeFilters } from './list/StatusAndTypeFilters';

@@ -38,3 +38,9 @@ export function createScopeTable({ companies }: ScopeContext): RawBuilder<unknow
       as scope (company_id, as_of)
   `;
 }
+
+/** Whether an invoice's counterparty is one of several companies in the scope. */
+export function matchIntercompany({ companies }: ScopeContext): RawBuilder<boolean> {
+  const rfcs = companies.map(({ rfc }) => rfc);
+  return companies.length > 1 ? sql`counterparty_key = any (${rfcs})` : sql`false`;
+}

@@ -1,10 +1,8 @@
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
+import { decodeText } from '../../decodeText';
 import { assertLimit, assertSheetLimits } from './limits';
 import { serveTask } from './serveTask';
 
-const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 /** Empty lines too. */
 const MAX_LINE_COUNT = 100_000;
 /** A cell that starts with a quotation mark, unless it is text such as `"EL SOL" SA`. */
@@ -31,11 +29,7 @@ function parseText(text: string, options: Pick<Papa.ParseConfig, 'fastMode'> = {
 }
 
 function parseCsv(bytes: Buffer): ParsedCsv {
-  // The default `maxBytes` misses a first accent that comes late in a large file.
-  const text = iconv.decode(
-    bytes,
-    String(chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length }).encoding),
-  );
+  const text = decodeText(bytes);
   const result = parseText(text);
   if (!result.quoteError) return result;
 

@@ -11,7 +11,7 @@ import { AmountRow } from '../AmountRow';
 import { useDisplayCurrency } from '../displayCurrency';
 import { MissingRateNotice } from './MissingRateNotice';
 import { ShareBar } from './ShareBar';
-import { useOpenInvoices } from './useOpenInvoices';
+import { useOpenFigure } from './useOpenFigure';
 
 const bucketTones: Record<AgingBucket, Tone> = {
   notDue: 'info',
@@ -34,7 +34,7 @@ export function AgingSection({ scope, direction, figures }: AgingSectionProps): 
   const { t } = useTranslation();
   const { formatAmount } = useDisplayCurrency();
   const filter = { ...scope, direction, basis: 'open' as const };
-  const openInvoices = useOpenInvoices(filter);
+  const openInvoices = useOpenFigure(filter);
   const { total, aging } = figures;
   const title = t(`cfo.totals.open.${direction}`);
   const exclusions = excludedCategories.filter((category) => figures[category].invoiceCount > 0);

@@ -2,7 +2,7 @@ import type { FigureFilter } from '@workforce/domain/cfo/listSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui/Notice';
-import { useOpenInvoices } from './useOpenInvoices';
+import { useOpenFigure } from './useOpenFigure';
 
 interface MissingRateNoticeProps {
   count: number;
@@ -11,7 +11,7 @@ interface MissingRateNoticeProps {
 
 export function MissingRateNotice({ count, filter }: MissingRateNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const openInvoices = useOpenInvoices(filter);
+  const openInvoices = useOpenFigure(filter);
   if (count === 0) return null;
 
   return (

@@ -8,7 +8,7 @@ import { Section } from '../../../ui/layout/Section';
 import { AmountRow } from '../AmountRow';
 import { useDisplayCurrency } from '../displayCurrency';
 import { ShareBar } from './ShareBar';
-import { useOpenInvoices } from './useOpenInvoices';
+import { useOpenFigure } from './useOpenFigure';
 
 interface RankingSectionProps {
   filter: Omit<FigureFilter, 'category'>;
@@ -18,7 +18,7 @@ interface RankingSectionProps {
 export function RankingSection({ filter, ranking }: RankingSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useDisplayCurrency();
-  const openInvoices = useOpenInvoices(filter);
+  const openInvoices = useOpenFigure(filter);
   const { topCounterparties, total } = ranking;
   return (
     <Section title={t(`cfo.rankings.${filter.direction}`)}>

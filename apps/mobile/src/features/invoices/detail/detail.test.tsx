@@ -28,10 +28,16 @@ async function createPartlyPaidInvoice() {
   return { company, invoice };
 }
 
-it('shows what is open after a receipt, and opens that transaction', async () => {
+it('shows what is open after a receipt', async () => {
   const { company, invoice } = await createPartlyPaidInvoice();
   await openInvoice(company, invoice);
+
   expect(screen.getByText('$76,000.00')).toBeVisible();
+});
+
+it('opens the transaction of a payment', async () => {
+  const { company, invoice } = await createPartlyPaidInvoice();
+  await openInvoice(company, invoice);
 
   await pressText('Payment');
 

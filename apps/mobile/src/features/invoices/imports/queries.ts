@@ -36,7 +36,7 @@ function getImportQueryKey(companyId: string, importId: string): string[] {
   return [companyId, 'invoiceImport', importId];
 }
 
-function createUploadForm(files: PickedFile[]): FormData {
+function createImportForm(files: PickedFile[]): FormData {
   // The server would reject them too, but only after the upload.
   const byteCount = files.reduce((sum, { content }) => sum + content.size, 0);
   assertUploadLimits(files.length, byteCount);
@@ -61,7 +61,7 @@ export function useUploadInvoices(
             params: { path: { companyId }, query: { id } },
             headers: createTimeoutHeaders(UPLOAD_TIMEOUT_SECONDS),
             body: { file: files },
-            bodySerializer: () => createUploadForm(files),
+            bodySerializer: () => createImportForm(files),
           }),
         ),
       ),

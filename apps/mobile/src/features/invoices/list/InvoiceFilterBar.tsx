@@ -11,10 +11,6 @@ export interface FilterProps {
   onChange: (filter: InvoiceListFilter) => void;
 }
 
-export function isFilterEmpty(filter: InvoiceListFilter): boolean {
-  return !Object.values(filter).some(Boolean);
-}
-
 /** The search and the dates. `children` is more filter chips. */
 export function InvoiceFilterBar({
   filter,

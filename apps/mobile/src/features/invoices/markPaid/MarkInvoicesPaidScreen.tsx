@@ -1,3 +1,4 @@
+import { isFilterEmpty } from '@workforce/domain/filters';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
@@ -8,7 +9,7 @@ import { Section } from '../../../ui/layout/Section';
 import { EmptyState, NoResults } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
 import { InvoiceRow } from '../InvoiceRow';
-import { InvoiceFilterBar, isFilterEmpty } from '../list/InvoiceFilterBar';
+import { InvoiceFilterBar } from '../list/InvoiceFilterBar';
 import { useInvoices, type InvoiceListFilter } from '../queries';
 import { BulkMarkPaidSheet } from './BulkMarkPaidSheet';
 import { useMarkInvoicesPaid } from './queries';

@@ -10,19 +10,14 @@ import { figureInvoiceSchema, type FigureInvoice } from '@workforce/domain/cfo/l
 import type { Page } from '@workforce/domain/pagination';
 import { sql, type RawBuilder } from 'kysely';
 import { fetchPage } from '../../../database/pagination';
-import type { ScopeContext } from '../scope';
+import { matchIntercompany, type ScopeContext } from '../scope';
 
 /** `amount` is in MXN, and null for lack of an exchange rate. */
 type Convertible<Row> = Omit<Row, 'amount'> & { amount: string | null };
 
 // An approved disbursement counts in place of the amount that it reserves.
 const isUnreserved = sql`type = 'invoice' and open_amount > 0 and open_amount > reserved_amount`;
-const unreservedMxn = sql`round((open_amount - reserved_amount) * exchange_rate, 2)`;
-
-function matchIntercompany({ companies }: ScopeContext): RawBuilder<boolean> {
-  const rfcs = companies.length > 1 ? companies.map(({ rfc }) => rfc) : [];
-  return sql`counterparty_key = any (${rfcs})`;
-}
+const unreservedMxn = sql`convert_to_mxn(open_amount - reserved_amount, exchange_rate)`;
 
 async function listRows<Row>({ db }: ScopeContext, query: RawBuilder<Row>): Promise<Row[]> {
   return (await query.execute(db)).rows;
@@ -66,7 +61,7 @@ export function listApprovedDisbursements(
   return listRows(
     context,
     sql`
-      select disbursements.id, payee, round(amount * account.exchange_rate, 2) as amount, (
+      select disbursements.id, payee, convert_to_mxn(amount, account.exchange_rate) as amount, (
         select coalesce(bool_and((
           select ${matchIntercompany(context)} from invoices
           where (company_id, id) = (allocation.company_id, invoice_id)
@@ -93,7 +88,7 @@ export function listPostdatedTransactions(
       select
         coalesce(reversed_transaction_id, entry.id) as id, date,
         min(coalesce(counterparty_name, description)) as name,
-        sum(round(amount * account.exchange_rate, 2)) as amount
+        sum(convert_to_mxn(amount, account.exchange_rate)) as amount
       from bank_transactions as entry
       join list_account_balances(${companyId}, ${context.asOf}) as account on account.id = bank_account_id
       where company_id = ${companyId} and date > ${context.asOf}

@@ -1,6 +1,6 @@
 import type { AmountBasis } from '@workforce/domain/cfo/listSchemas';
 import { sql, type RawBuilder } from 'kysely';
-import { createScopeTable, type ScopeContext } from '../scope';
+import { createScopeTable, matchIntercompany, type ScopeContext } from '../scope';
 
 const signedTotal = sql`case when type = 'creditNote' then -total else total end`;
 
@@ -24,9 +24,7 @@ const sourcesByBasis = {
 
 /** The rows that both the figures and their lists read, each with its MXN amount and its category. */
 export function selectDocuments(context: ScopeContext, basis: AmountBasis): RawBuilder<unknown> {
-  const { companies } = context;
-  const rfcs = companies.map(({ rfc }) => rfc);
-  const isIntercompany = companies.length > 1 ? sql`counterparty_key = any (${rfcs})` : sql`false`;
+  const isIntercompany = matchIntercompany(context);
   return sql`
     select document.*, case
       when exchange_rate is null then 'missingRate'

@@ -1,13 +1,13 @@
 import type { Month } from '@workforce/domain/compliance/months';
-import { sql } from 'kysely';
 import type { Job } from '../../../jobs/job';
+import { lockLedger } from '../../invoices/ledgerLock';
 import { insertBalance, listCacheableMonths } from './balanceRepository';
 import type { LedgerContext } from './paymentRepository';
 import { calculateMonthTotals } from './totals';
 
 async function cacheBalance(context: LedgerContext, month: Month): Promise<void> {
   // Without the lock, a payment could commit between the calculation and the insert.
-  await sql`select lock_ledger(${context.companyId})`.execute(context.db);
+  await lockLedger(context);
   const { balance } = await calculateMonthTotals(context, month);
   await insertBalance(context, balance);
 }

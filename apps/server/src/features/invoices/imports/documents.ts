@@ -8,7 +8,7 @@ import { formatFileKey } from '../../files/service';
 import { hashContent } from '../cfdi/hashContent';
 import { readCfdi } from '../cfdi/readCfdi';
 import type { DocumentFile } from './documentFiles';
-import { formatFileName, PDF_SIGNATURE, type SourceFile } from './sourceFiles';
+import { sanitizeFileName, PDF_SIGNATURE, type SourceFile } from './sourceFiles';
 
 /** The files that are expected among invoices, and need no action. */
 const SKIP_CODES = ['CFDI_IS_PAYROLL', 'CFDI_IS_TRANSFER', 'PDF_WITHOUT_XML', 'NOT_AN_XML_FILE'];
@@ -62,7 +62,7 @@ export async function readDocument(
   file: SourceFile,
   company: ImportingCompany,
 ): Promise<ImportDocument | FileResult> {
-  const name = formatFileName(file.name);
+  const name = sanitizeFileName(file.name);
   const reference = { companyId: company.id, entity: 'invoices', id: randomUUID() };
   try {
     assertIsXml(file);

@@ -10,7 +10,7 @@ import { createInvoiceIndex } from './invoiceIndex';
 import type { BatchResult } from './plans';
 import { createReport } from './report';
 import { getImport, startImport, updateImport } from './repository';
-import { formatFileName, listSourceFiles, type SourceFile } from './sourceFiles';
+import { sanitizeFileName, listSourceFiles, type SourceFile } from './sourceFiles';
 import type { Upload } from './uploads';
 
 /** One batch is parsed while the store and the database write the two before it. */
@@ -98,7 +98,7 @@ export function importUploads(
   uploads: Upload[],
   { dryRun }: { dryRun: boolean },
 ): Promise<InvoiceImport> {
-  const name = formatFileName(uploads[0]?.name ?? '');
+  const name = sanitizeFileName(uploads[0]?.name ?? '');
   return withEntryQuota(async (reserveEntries) => {
     const files = await listSourceFiles(uploads, reserveEntries);
     return dryRun ? previewFiles(run, name, files) : importFiles(run, name, files);

@@ -23,7 +23,7 @@ function hasSignature({ readBytes }: Upload, signature: Buffer): boolean {
   return readBytes(0, signature.length).equals(signature);
 }
 
-export function formatFileName(name: string): string {
+export function sanitizeFileName(name: string): string {
   return name.slice(-MAX_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '');
 }
 

@@ -20,3 +20,5 @@ export function areNearDates(date: LocalDate, otherDate: LocalDate): boolean {
 export function listDayOffsets(dayCount: number): number[] {
   return [0, ...Array.from({ length: dayCount }, (_, index) => [-index - 1, index + 1]).flat()];
 }
+
+export const NEAR_OFFSETS = listDayOffsets(NEAR_DAY_COUNT);

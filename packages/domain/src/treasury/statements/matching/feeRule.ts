@@ -1,6 +1,6 @@
 import { Decimal } from '../../../money';
 import { isCharge } from '../lineAmounts';
-import { getDayNumber, listDayOffsets, NEAR_DAY_COUNT } from './dates';
+import { getDayNumber, NEAR_OFFSETS } from './dates';
 import { splitWords } from './lineText';
 import type { MatchingRule, PendingLine, UnmatchedTransaction } from './types';
 
@@ -16,8 +16,6 @@ const SURE_FEE_WORDS = new Set(
   `),
 );
 const MAX_SURE_AMOUNT = 5000;
-
-const NEAR_OFFSETS = listDayOffsets(NEAR_DAY_COUNT);
 
 function hasOnlyFeeWords({ description }: PendingLine): boolean {
   return splitWords(description).every((word) => SURE_FEE_WORDS.has(word) || /^\d+$/.test(word));

@@ -1,10 +1,9 @@
 import type { Suggestion } from '../matchSchemas';
 import { namesOtherCounterparty, type CounterpartyIndex } from './counterpartyIndex';
-import { areNearDates, getDayNumber, listDayOffsets, MAX_DAY_COUNT, NEAR_DAY_COUNT } from './dates';
+import { areNearDates, getDayNumber, listDayOffsets, MAX_DAY_COUNT, NEAR_OFFSETS } from './dates';
 import { createTargetIndex } from './targetIndex';
 import type { AnalyzedLine, UnmatchedTransaction } from './types';
 
-const NEAR_OFFSETS = listDayOffsets(NEAR_DAY_COUNT);
 const FAR_OFFSETS = listDayOffsets(MAX_DAY_COUNT).slice(NEAR_OFFSETS.length);
 
 type Entry = Pick<UnmatchedTransaction, 'bankAccountId' | 'amount' | 'date'>;

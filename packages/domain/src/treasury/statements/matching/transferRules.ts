@@ -2,7 +2,7 @@ import { negateAmount } from '../../../money';
 import { formatAccountName } from '../../accountName';
 import type { Suggestion } from '../matchSchemas';
 import { getAccountNumber, type OwnAccount } from '../parsing/statementAccount';
-import { listDayOffsets, NEAR_DAY_COUNT } from './dates';
+import { NEAR_OFFSETS } from './dates';
 import { mayBeFee } from './feeRule';
 import { createTargetIndex } from './targetIndex';
 import type { AnalyzedLine, MatchingRule } from './types';
@@ -10,8 +10,6 @@ import type { AnalyzedLine, MatchingRule } from './types';
 const TRANSFER_PATTERN = /traspaso|cuentas? propias?|entre cuentas/i;
 /** A shorter account number could be any reference. */
 const MIN_ACCOUNT_DIGIT_COUNT = 7;
-
-const NEAR_OFFSETS = listDayOffsets(NEAR_DAY_COUNT);
 
 function describeTransfer(otherAccount: OwnAccount, isSure: boolean): Suggestion {
   return {

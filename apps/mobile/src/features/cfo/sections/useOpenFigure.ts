@@ -4,7 +4,7 @@ import { use } from 'react';
 import { UsdViewRateContext } from '../displayCurrency';
 
 /** Returns a function that opens the invoices of `sectionFilter`, narrowed to those of one figure. */
-export function useOpenInvoices(
+export function useOpenFigure(
   sectionFilter: Omit<FigureFilter, 'category'>,
 ): (title: string, figureFilter?: Partial<FigureFilter>) => void {
   const navigation = useNavigation();

@@ -1,0 +1,3 @@
+export function isFilterEmpty(filter: object): boolean {
+  return !Object.values(filter).some(Boolean);
+}
