@@ -62,3 +62,8 @@ create table account_codes (
   check ((purpose in ('invitation', 'activation')) = (invitation_id is not null))
 );
 create index on account_codes (email);
+
+-- A record copies it, because only owners may read other users.
+create function get_current_user_name() returns text
+language sql stable
+return (select display_name from users where id = get_current_user_id());

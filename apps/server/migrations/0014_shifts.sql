@@ -18,6 +18,8 @@ create table shifts (
   date date not null,
   start_time time not null,
   end_time time not null,
+  -- Each is `{ start, minutes, isPaid }`.
+  breaks jsonb not null default '[]',
   -- `set_shift_instants` overwrites both defaults.
   starts_at timestamptz not null default 'epoch',
   ends_at timestamptz not null default 'epoch',
@@ -41,8 +43,8 @@ create policy update_by_level on shifts for update
   using (company_id = any ((select get_permitted_company_ids('{attendance}', 'write'))::uuid[]));
 create policy delete_by_level on shifts for delete
   using (company_id = any ((select get_permitted_company_ids('{attendance}', 'write'))::uuid[]));
-grant select, insert, update (plant_id, employee_id, date, start_time, end_time), delete on shifts
-  to workforce_app;
+grant select, insert, update (plant_id, employee_id, date, start_time, end_time, breaks), delete
+  on shifts to workforce_app;
 call enable_audit('shifts');
 
 -- The key of a company's advisory lock. Writers of shifts and adjustments take it exclusively, and

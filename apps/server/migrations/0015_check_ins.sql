@@ -13,19 +13,32 @@ create table check_ins (
   device_at timestamptz,
   is_clock_corrected boolean not null generated always as (device_at is not null) stored,
   received_at timestamptz not null default get_current_time(),
-  lat double precision not null,
-  lng double precision not null,
-  accuracy_m double precision not null,
-  distance_m integer not null,
+  source text not null default 'phone' check (source in ('phone', 'rollCall', 'timeClock')),
+  lat double precision,
+  lng double precision,
+  accuracy_m double precision,
+  distance_m integer,
   is_mocked boolean not null default false,
+  -- A mock location, a wrong clock, or an upload so late that the phone's time cannot be trusted.
+  is_flagged boolean not null generated always as (
+    is_mocked or device_at is not null or (source = 'phone' and received_at - at > '24 hours')
+  ) stored,
+  -- Who took the roll call or imported the file. Not a foreign key: the record outlives the account.
+  recorded_by uuid,
+  recorded_by_name text,
   primary key (company_id, id),
   foreign key (company_id, employee_id) references employees,
   foreign key (company_id, plant_id) references plants,
-  foreign key (company_id, shift_id) references shifts
+  foreign key (company_id, shift_id) references shifts,
+  check (num_nulls(lat, lng, accuracy_m, distance_m) = case source when 'phone' then 0 else 4 end),
+  check ((source = 'phone') = (recorded_by is null))
 );
 create index on check_ins (company_id, shift_id, at, kind);
 create index on check_ins (company_id, employee_id, at);
 create index on check_ins (company_id, at);
+create index on check_ins (company_id, at) where is_flagged;
+create index on check_ins (company_id, employee_id, at) where shift_id is null;
+create unique index on check_ins (company_id, employee_id, at) where source = 'timeClock';
 
 alter table check_ins enable row level security;
 create policy select_by_level_or_own on check_ins for select using (
@@ -33,14 +46,60 @@ create policy select_by_level_or_own on check_ins for select using (
   or (company_id, employee_id) in (select * from get_own_employees())
 );
 create policy insert_own on check_ins for insert
-  with check ((company_id, employee_id) in (select * from get_own_employees()));
+  with check ((company_id, employee_id) in (select * from get_own_employees()) and source = 'phone');
 grant select, insert on check_ins to workforce_app;
 call enable_audit('check_ins');
 
 create trigger reject_change before delete or truncate or update of
-  company_id, id, employee_id, plant_id, kind, at, device_at, received_at, lat, lng, accuracy_m,
-  distance_m, is_mocked
+  company_id, id, employee_id, plant_id, kind, at, device_at, received_at, source, lat, lng,
+  accuracy_m, distance_m, is_mocked, recorded_by, recorded_by_name
   on check_ins for each statement execute function reject_change();
+
+-- A supervisor's decision on a flagged check-in. The latest applies.
+create table check_in_reviews (
+  company_id uuid not null,
+  id uuid not null default gen_random_uuid(),
+  sequence_number bigint not null generated always as identity,
+  check_in_id uuid not null,
+  employee_id uuid not null,
+  is_accepted boolean not null,
+  reason text not null,
+  author_id uuid not null default get_current_user_id(),
+  author_name text not null default get_current_user_name(),
+  created_at timestamptz not null default get_current_time(),
+  primary key (company_id, id),
+  foreign key (company_id, check_in_id) references check_ins,
+  foreign key (company_id, employee_id) references employees
+);
+create index on check_in_reviews (company_id, check_in_id, sequence_number);
+
+alter table check_in_reviews enable row level security;
+create policy select_by_level_or_own on check_in_reviews for select using (
+  company_id = any ((select get_permitted_company_ids('{attendance,payroll}', 'read'))::uuid[])
+  or (company_id, employee_id) in (select * from get_own_employees())
+);
+create policy insert_by_level on check_in_reviews for insert with check (
+  company_id = any ((select get_permitted_company_ids('{attendance}', 'write'))::uuid[])
+  and author_id = (select get_current_user_id())
+);
+grant select, insert on check_in_reviews to workforce_app;
+call enable_audit('check_in_reviews');
+
+create trigger reject_change before update or delete or truncate on check_in_reviews
+  for each statement execute function reject_change();
+
+-- Until its review, a flagged check-in counts unless its location was a mock.
+create view reviewed_check_ins with (security_invoker) as
+select
+  *,
+  not is_flagged or coalesce((
+    select is_accepted from check_in_reviews
+    where company_id = check_ins.company_id and check_in_id = check_ins.id
+    order by sequence_number desc
+    limit 1
+  ), not is_mocked) as is_counted
+from check_ins;
+grant select on reviewed_check_ins to workforce_app;
 
 -- How long before its start, and after its end, a shift takes check-ins.
 create function get_early_check_in_limit() returns interval

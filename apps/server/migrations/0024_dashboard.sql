@@ -24,7 +24,7 @@ language sql stable security definer set search_path = public, pg_temp rows 1 as
     join shift_attendance as shift on (shift.company_id, shift.plant_id) = (plants.company_id, plants.id)
     where plants.company_id = target_company_id
       and shift.date between today.date - 1 and today.date
-      and starts_at <= (select get_current_time())
+      and starts_at <= (select get_current_time()) and shift.status <> 'leave'
       and (shift.date = today.date or ends_at > (select get_current_time()))
   ) as attendance (started_shift_count, checked_in_count)
   where id = target_company_id and id = any (get_permitted_company_ids('{dashboard}', 'read'))

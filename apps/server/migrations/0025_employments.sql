@@ -15,7 +15,7 @@ create table past_employments (
 
 alter table past_employments enable row level security;
 create policy select_by_level_or_own on past_employments for select using (
-  company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'read'))::uuid[])
+  company_id = any ((select get_permitted_company_ids('{employees,attendance,payroll}', 'read'))::uuid[])
   or (company_id, employee_id) in (select * from get_own_employees())
 );
 create policy manage_by_level on past_employments

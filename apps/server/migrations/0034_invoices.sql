@@ -6,11 +6,6 @@ create function lock_ledger(target_company_id uuid) returns void
 language sql
 return pg_advisory_xact_lock(hashtextextended('ledger ' || target_company_id, 0));
 
--- A record copies it, because only owners may read other users.
-create function get_current_user_name() returns text
-language sql stable
-return (select display_name from users where id = get_current_user_id());
-
 create table invoices (
   company_id uuid not null references companies,
   id uuid not null,

@@ -86,3 +86,19 @@ export function countDays(start: LocalDate, end: LocalDate): number {
 export function listDates(start: LocalDate, end: LocalDate): LocalDate[] {
   return Array.from({ length: countDays(start, end) }, (_, index) => addDays(start, index));
 }
+
+/** The Monday of the week of `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return serializeLocalDate(parseLocalDate(date).startOf('week'));
+}
+
+export const MINUTES_PER_DAY = 24 * 60;
+
+function getMinuteOfDay(time: string): number {
+  return 60 * Number(time.slice(0, 2)) + Number(time.slice(3, 5));
+}
+
+/** On the wall clock, from one `HH:mm` to the next time that it shows `end`. */
+export function countMinutesBetween(start: string, end: string): number {
+  return (getMinuteOfDay(end) - getMinuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}

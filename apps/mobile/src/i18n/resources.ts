@@ -1,5 +1,17 @@
+import * as approvals from '../features/attendance/approvals/translations';
 import * as checkIn from '../features/attendance/checkIn/translations';
+import * as corrections from '../features/attendance/corrections/translations';
+import * as attendanceDay from '../features/attendance/day/translations';
+import * as attendanceHistory from '../features/attendance/history/translations';
+import * as holidays from '../features/attendance/holidays/translations';
+import * as leaves from '../features/attendance/leaves/translations';
+import * as overtime from '../features/attendance/overtime/translations';
+import * as checkInReviews from '../features/attendance/reviews/translations';
+import * as schedules from '../features/attendance/schedules/translations';
+import * as timeClocks from '../features/attendance/timeClocks/translations';
+import * as timeRecords from '../features/attendance/timeRecords/translations';
 import * as attendance from '../features/attendance/translations';
+import * as week from '../features/attendance/week/translations';
 import * as audit from '../features/audit/translations';
 import * as auth from '../features/auth/translations';
 import * as forecast from '../features/cfo/forecast/translations';
@@ -19,6 +31,7 @@ import * as files from '../features/files/translations';
 import * as invoiceImports from '../features/invoices/imports/translations';
 import * as invoices from '../features/invoices/translations';
 import * as members from '../features/members/translations';
+import * as notifications from '../features/notifications/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
 import * as payroll from '../features/payroll/translations';
 import * as portal from '../features/portal/translations';
@@ -29,35 +42,48 @@ import * as treasury from '../features/treasury/translations';
 import * as common from './translations';
 
 const translationFiles = {
+  approvals,
   attendance,
+  attendanceDay,
+  attendanceHistory,
   audit,
   auth,
   cfo,
   checkIn,
+  checkInReviews,
   common,
   companies,
   compliance,
   contracts,
+  corrections,
   dashboard,
   documents,
   employees,
   employment,
   files,
   forecast,
+  holidays,
   invoiceImports,
   invoices,
+  leaves,
   listedTaxpayers,
   members,
+  notifications,
   onboarding,
+  overtime,
   payroll,
   payrollParameters,
   portal,
   projects,
   recruitment,
   roster,
+  schedules,
   statements,
   taxCalendar,
+  timeClocks,
+  timeRecords,
   treasury,
+  week,
 };
 
 type Translation = {

@@ -9,6 +9,8 @@ import { InvoicesScreen } from '../features/invoices/InvoicesScreen';
 import { PayrollScreen } from '../features/payroll/PayrollScreen';
 import { OwnAttendanceScreen } from '../features/portal/OwnAttendanceScreen';
 import { OwnDocumentsScreen } from '../features/portal/OwnDocumentsScreen';
+import { OwnLeavesScreen } from '../features/portal/OwnLeavesScreen';
+import { OwnShiftsScreen } from '../features/portal/OwnShiftsScreen';
 import { PayslipsScreen } from '../features/portal/PayslipsScreen';
 import { ProjectsScreen } from '../features/projects/ProjectsScreen';
 import { RecruitmentScreen } from '../features/recruitment/RecruitmentScreen';
@@ -27,8 +29,10 @@ export const sectionComponents: Record<SectionName, ComponentType> = {
   Compliance: ComplianceScreen,
   Recruitment: RecruitmentScreen,
   Projects: ProjectsScreen,
+  OwnShifts: OwnShiftsScreen,
   Payslips: PayslipsScreen,
   OwnAttendance: OwnAttendanceScreen,
+  OwnLeaves: OwnLeavesScreen,
   OwnDocuments: OwnDocumentsScreen,
 };
 

@@ -13,8 +13,10 @@ export type SectionName =
   | 'Compliance'
   | 'Recruitment'
   | 'Projects'
+  | 'OwnShifts'
   | 'Payslips'
   | 'OwnAttendance'
+  | 'OwnLeaves'
   | 'OwnDocuments';
 
 export type TabParamList = Record<SectionName | 'More', undefined>;

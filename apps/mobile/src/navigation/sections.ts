@@ -26,8 +26,10 @@ const sections: AppSection[] = [
   { name: 'Compliance', icon: 'calendar-check-outline', access: { invoices: 'read' } },
   { name: 'Recruitment', icon: 'account-search-outline', access: { recruit: 'read' } },
   { name: 'Projects', icon: 'factory', access: { projects: 'read' } },
+  { name: 'OwnShifts', icon: 'calendar-clock-outline', access: 'employee' },
   { name: 'Payslips', icon: 'receipt-text-outline', access: 'employee' },
   { name: 'OwnAttendance', icon: 'history', access: 'employee' },
+  { name: 'OwnLeaves', icon: 'calendar-remove-outline', access: 'employee' },
   { name: 'OwnDocuments', icon: 'folder-account-outline', access: 'employee' },
 ];
 

@@ -40,7 +40,7 @@ export async function seedCheckIns(
   services: Services,
   clock: FakeClock,
   { companyId, shifts, demoEmployeeShift }: CheckInSeed,
-): Promise<void> {
+): Promise<Map<string, Caller>> {
   const random = new Random(shifts.length);
   const callersByEmployeeId = new Map<string, Caller>();
 
@@ -66,4 +66,5 @@ export async function seedCheckIns(
       );
     }
   }
+  return callersByEmployeeId;
 }

@@ -9,10 +9,13 @@ import { createDemoAccount, seedStaff } from './demoAccounts';
 import { demoCompanies, demoEmails } from './demoGroup';
 import { seedCandidates } from './seedCandidates';
 import { seedCheckIns } from './seedCheckIns';
+import { seedCorrections } from './seedCorrections';
 import { seedDocuments, seedNewHire } from './seedDocuments';
 import { seedFinances } from './seedFinances';
 import { seedFormerEmployees } from './seedFormerEmployees';
+import { seedLeaves } from './seedLeaves';
 import { seedPayroll } from './seedPayroll';
+import { seedReviews } from './seedReviews';
 import { seedShifts } from './seedShifts';
 import { seedWorkforce } from './seedWorkforce';
 
@@ -34,13 +37,22 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
     const shifts = await runAsMember(scope, (context) => seedShifts(context, plants));
     const demoEmployeeShift =
       index === 0 ? shifts.find(({ endsAt }) => new Date(endsAt) > new Date()) : undefined;
-    await seedCheckIns(services, clock, { companyId, shifts, demoEmployeeShift });
+    const callersByEmployeeId = await seedCheckIns(services, clock, {
+      companyId,
+      shifts,
+      demoEmployeeShift,
+    });
 
     clock.setTime(undefined);
     await generateAlertsJob.run(services, undefined);
+    const demoEmployeeId = demoEmployeeShift?.employeeId;
+    const seed = { services, companyId, owner, plants, callersByEmployeeId, demoEmployeeId };
+    await seedLeaves(seed);
+    await seedCorrections(seed);
+    await seedReviews(seed);
     const employeeIds = plants.flatMap((plant) => plant.employeeIds);
     await runAsMember(scope, (context) =>
-      seedDocuments({ ...context, services }, employeeIds, demoEmployeeShift?.employeeId),
+      seedDocuments({ ...context, services }, employeeIds, demoEmployeeId),
     );
     await runAsMember(scope, (context) => seedFormerEmployees(context, company.name));
     if (index === 0) await runAsMember(scope, (context) => seedNewHire({ ...context, services }));

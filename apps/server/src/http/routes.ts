@@ -37,7 +37,7 @@ export function registerRoutes(api: Api, services: Services): void {
 
   api.get('/openapi.json', { config: { access: 'public' }, handler: async () => api.swagger() });
 
-  registerAttendanceRoutes(api);
+  registerAttendanceRoutes(api, services);
   registerAuditRoutes(api);
   registerAuthRoutes(api, services);
   registerCfoRoutes(api);

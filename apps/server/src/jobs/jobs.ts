@@ -1,9 +1,11 @@
 import { generateAlertsJob } from '../features/attendance/alerts/jobs';
+import { scheduleJobs } from '../features/attendance/schedules/jobs';
 import { deleteExpiredCredentialsJob, sendAccountCodeJob } from '../features/auth/jobs';
 import { cacheVatBalancesJob } from '../features/compliance/vat/jobs';
 import { deleteFileJob } from '../features/files/jobs';
 import { applyScheduledChangesJob } from '../features/employees/employment/jobs';
 import { sendInvitationJob } from '../features/members/invitations/jobs';
+import { notificationJobs } from '../features/notifications/jobs';
 import type { Job } from './job';
 
 export const jobs: Job[] = [
@@ -12,6 +14,8 @@ export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteFileJob,
   generateAlertsJob,
+  ...notificationJobs,
+  ...scheduleJobs,
   sendAccountCodeJob,
   sendInvitationJob,
 ];

@@ -31,16 +31,12 @@ export const newAdjustmentSchema = z
   );
 export type NewAdjustment = z.infer<typeof newAdjustmentSchema>;
 
-export const checkInAcceptanceSchema = z.object({ reason: reasonSchema });
-export type CheckInAcceptance = z.infer<typeof checkInAcceptanceSchema>;
-
 export const adjustmentSchema = z.object({
   id: z.string(),
   shiftId: z.string(),
-  type: z.enum([...adjustmentTypes, 'checkInAccepted']),
+  type: z.enum(adjustmentTypes),
   checkInAt: z.string().nullable(),
   checkOutAt: z.string().nullable(),
-  checkInId: z.string().nullable(),
   reason: z.string(),
   authorName: z.string(),
   createdAt: z.string(),

@@ -38,10 +38,14 @@ export const checkInSchema = z.object({
   /** What the phone's clock read, if `isClockCorrected`. */
   deviceAt: z.string().nullable(),
   receivedAt: z.string(),
-  lat: z.number(),
-  lng: z.number(),
-  accuracyM: z.number(),
-  distanceM: z.number(),
+  source: z.enum(['phone', 'rollCall', 'timeClock']),
+  /** Who took the roll call or imported the file. */
+  recordedByName: z.string().nullable(),
+  /** The position is null unless `source` is `phone`. */
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  distanceM: z.number().nullable(),
   isClockCorrected: z.boolean(),
   isMocked: z.boolean(),
 });
@@ -50,7 +54,9 @@ export type CheckIn = z.infer<typeof checkInSchema>;
 export const listedCheckInSchema = checkInSchema.extend({
   plantName: z.string(),
   timeZone: z.string(),
-  /** False for a mock location that no supervisor has accepted. */
+  /** A mock location, a wrong clock, or an upload over 24 hours later. */
+  isFlagged: z.boolean(),
+  /** False once a supervisor rejects it, and for a mock location until one accepts it. */
   isCounted: z.boolean(),
 });
 export type ListedCheckIn = z.infer<typeof listedCheckInSchema>;

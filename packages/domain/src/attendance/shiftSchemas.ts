@@ -4,6 +4,7 @@ import { pageQuerySchema, searchQuerySchema } from '../pagination';
 import { plantSchema } from '../projects/plantSchemas';
 import { idSchema } from '../text';
 import { describeIssue } from '../validation';
+import { breakListSchema, breakSchema, breaksCheck } from './breaks';
 
 const MAX_SCHEDULE_DAY_COUNT = 92;
 const MAX_SCHEDULE_EMPLOYEE_COUNT = 10_000;
@@ -15,6 +16,7 @@ export const shiftStatuses = [
   'late',
   'present',
   'excused',
+  'leave',
   'scheduled',
 ] as const;
 export type ShiftStatus = (typeof shiftStatuses)[number];
@@ -23,7 +25,12 @@ export type ShiftStatus = (typeof shiftStatuses)[number];
 export const allWeekdays = [1, 2, 3, 4, 5, 6, 7];
 
 /** An `end` before `start` is on the next day. */
-const shiftTimesSchema = z.object({ plantId: idSchema, start: timeSchema, end: timeSchema });
+const shiftTimesSchema = z.object({
+  plantId: idSchema,
+  start: timeSchema,
+  end: timeSchema,
+  breaks: breakListSchema.optional(),
+});
 const shiftFieldsSchema = shiftTimesSchema.extend({ employeeId: idSchema, date: dateSchema });
 
 const durationCheck = z.refine<{ start?: string; end?: string }>(
@@ -33,10 +40,10 @@ const durationCheck = z.refine<{ start?: string; end?: string }>(
 
 export const newShiftSchema = shiftFieldsSchema
   .extend({ id: idSchema.optional() })
-  .check(durationCheck);
+  .check(durationCheck, breaksCheck);
 export type NewShift = z.infer<typeof newShiftSchema>;
 
-export const shiftChangesSchema = shiftFieldsSchema.partial().check(durationCheck);
+export const shiftChangesSchema = shiftFieldsSchema.partial().check(durationCheck, breaksCheck);
 export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
 
 /** One shift for each employee on each of `weekdays` from `startDate` through `endDate`. */
@@ -47,7 +54,7 @@ export const scheduleSchema = shiftTimesSchema
     endDate: dateSchema,
     weekdays: z.array(z.number().int().min(1).max(7)).min(1).max(7).default(allWeekdays),
   })
-  .check(durationCheck)
+  .check(durationCheck, breaksCheck)
   .refine(
     ({ startDate, endDate }) => startDate <= endDate,
     describeIssue('SCHEDULE_ENDS_BEFORE_START', 'is before startDate', { path: ['endDate'] }),
@@ -95,6 +102,7 @@ export const shiftSchema = z.object({
   date: z.string(),
   start: z.string(),
   end: z.string(),
+  breaks: z.array(breakSchema),
   startsAt: z.string(),
   endsAt: z.string(),
   status: z.enum(shiftStatuses),

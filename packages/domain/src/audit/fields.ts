@@ -1,4 +1,5 @@
 import type { Entity } from '../entities';
+import { attendanceEntities } from './attendanceEntities';
 import { financeEntities } from './financeEntities';
 import { workforceEntities } from './workforceEntities';
 
@@ -14,6 +15,7 @@ interface AuditedEntity {
 /** Every column of every audited table. A test compares this with the database's catalog. */
 export const auditedEntities = {
   ...workforceEntities,
+  ...attendanceEntities,
   ...financeEntities,
 } as const satisfies Record<Entity, AuditedEntity>;
 

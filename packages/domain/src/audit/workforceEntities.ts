@@ -1,4 +1,4 @@
-/** The part of `auditedEntities` for accounts, employees, attendance and payroll. */
+/** The part of `auditedEntities` for accounts, employees and payroll. */
 export const workforceEntities = {
   companies: {
     nameFields: ['name'],
@@ -124,60 +124,6 @@ export const workforceEntities = {
       employeeId: 'employee',
     },
     hiddenFields: ['stageChangedAt', 'rank'],
-  },
-  shifts: {
-    nameFields: ['employeeId', 'date'],
-    fields: {
-      employeeId: 'employee',
-      date: 'date',
-      startTime: 'time',
-      endTime: 'time',
-      plantId: 'plant',
-    },
-    hiddenFields: ['startsAt', 'endsAt'],
-  },
-  check_ins: {
-    nameFields: ['employeeId'],
-    fields: {
-      employeeId: 'employee',
-      kind: 'checkInKind',
-      at: 'instant',
-      plantId: 'plant',
-      shiftId: 'shift',
-      deviceAt: 'instant',
-      distanceM: 'meters',
-      accuracyM: 'meters',
-      lat: 'coordinate',
-      lng: 'coordinate',
-      isMocked: 'boolean',
-    },
-    hiddenFields: ['isClockCorrected', 'receivedAt'],
-  },
-  attendance_adjustments: {
-    nameFields: ['employeeId', 'shiftId'],
-    fields: {
-      employeeId: 'employee',
-      shiftId: 'shift',
-      type: 'adjustmentType',
-      reason: 'text',
-      checkInAt: 'instant',
-      checkOutAt: 'instant',
-    },
-    hiddenFields: ['sequenceNumber', 'checkInId', 'authorId', 'authorName', 'createdAt'],
-  },
-  alerts: {
-    nameFields: ['employeeId', 'type'],
-    fields: {
-      employeeId: 'employee',
-      type: 'alertType',
-      shiftId: 'shift',
-      status: 'alertStatus',
-      note: 'text',
-      dueAt: 'instant',
-      resolvedAt: 'instant',
-      resolvedBy: 'user',
-    },
-    hiddenFields: ['severity', 'severityRank'],
   },
   payroll_parameters: {
     nameFields: ['name'],

@@ -17,16 +17,19 @@ export function CheckInRow({ checkIn, onPress }: CheckInRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatInstant } = useAttendanceFormatter();
   const { kind, at, deviceAt, receivedAt, timeZone, plantName, isMocked, isCounted } = checkIn;
-  const wasQueued = Date.parse(receivedAt) - Date.parse(at) > CLOCK_TOLERANCE_MS;
+  const { source, distanceM, recordedByName } = checkIn;
+  const origin =
+    source === 'phone'
+      ? t('attendance.checkIns.position', { plantName, distance: formatDistance(distanceM ?? 0) })
+      : t(`attendance.checkIns.recordedBy.${source}`, { plantName, name: recordedByName });
+  const wasQueued =
+    source !== 'timeClock' && Date.parse(receivedAt) - Date.parse(at) > CLOCK_TOLERANCE_MS;
 
   return (
     <Row
       icon={checkInIcons[kind]}
       title={`${t(`attendance.checkIns.kinds.${kind}`)} · ${formatInstant(at, timeZone)}`}
-      subtitle={t('attendance.checkIns.position', {
-        plantName,
-        distance: formatDistance(checkIn.distanceM),
-      })}
+      subtitle={origin}
       onPress={onPress}
     >
       {wasQueued && (

@@ -1,20 +1,26 @@
-import type { Alert } from '@workforce/domain/attendance/alertSchemas';
-import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
 import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
 import type { LocalDate } from '@workforce/domain/calendar';
 import type { Plant } from '@workforce/domain/projects/plantSchemas';
-import { AcceptCheckInScreen } from './adjustments/AcceptCheckInScreen';
 import { AdjustmentFormScreen } from './adjustments/AdjustmentFormScreen';
-import { ResolveAlertScreen } from './alerts/ResolveAlertScreen';
+import { approvalScreens } from './approvals/screens';
+import { correctionScreens } from './corrections/screens';
+import { dayScreens } from './day/screens';
+import { historyScreens } from './history/screens';
+import { holidayScreens } from './holidays/screens';
+import { leaveScreens } from './leaves/screens';
+import { overtimeScreens } from './overtime/screens';
+import { reviewScreens } from './reviews/screens';
+import { scheduleScreens } from './schedules/screens';
 import { ScheduleFormScreen } from './shifts/ScheduleFormScreen';
 import { ShiftFormScreen } from './shifts/ShiftFormScreen';
 import { ShiftScreen } from './shifts/ShiftScreen';
+import { timeClockScreens } from './timeClocks/screens';
+import { timeRecordScreens } from './timeRecords/screens';
+import { weekScreens } from './week/screens';
 
 declare module '../../navigation/screenParams' {
   interface ScreenParams {
-    AcceptCheckIn: { shift: Shift; checkIn: ListedCheckIn };
     AdjustmentForm: { shift: Shift };
-    ResolveAlert: { alert: Alert };
     ScheduleForm: { date: LocalDate; plant: Plant | null };
     Shift: { shiftId: string };
     ShiftForm: { shift: Shift };
@@ -22,9 +28,19 @@ declare module '../../navigation/screenParams' {
 }
 
 export const attendanceScreens = {
-  AcceptCheckIn: AcceptCheckInScreen,
+  ...approvalScreens,
+  ...correctionScreens,
+  ...dayScreens,
+  ...historyScreens,
+  ...holidayScreens,
+  ...leaveScreens,
+  ...overtimeScreens,
+  ...reviewScreens,
+  ...scheduleScreens,
+  ...timeClockScreens,
+  ...timeRecordScreens,
+  ...weekScreens,
   AdjustmentForm: AdjustmentFormScreen,
-  ResolveAlert: ResolveAlertScreen,
   ScheduleForm: ScheduleFormScreen,
   Shift: ShiftScreen,
   ShiftForm: ShiftFormScreen,

@@ -11,6 +11,7 @@ export const shiftStatusStyles: Record<ShiftStatus, StatusStyle> = {
   late: { tone: 'warning', icon: 'clock-alert-outline' },
   absent: { tone: 'critical', icon: 'close' },
   excused: { tone: 'info', icon: 'file-check-outline' },
+  leave: { tone: 'info', icon: 'calendar-remove-outline' },
 };
 
 export const severityStyles: Record<AlertSeverity, StatusStyle> = {

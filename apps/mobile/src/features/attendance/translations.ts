@@ -1,4 +1,11 @@
 export const en = {
+  duration: { hours: '{{hours, number}}\u00a0h', minutes: '{{minutes}}\u00a0min' },
+  leaveTypes: {
+    vacation: 'Vacation',
+    paid: 'Paid leave',
+    unpaid: 'Unpaid leave',
+    sick: 'Sick leave',
+  },
   day: {
     views: { overview: 'Overview', shifts: 'Shifts' },
     date: 'Date',
@@ -21,6 +28,7 @@ export const en = {
       late: 'Late',
       absent: 'Absent',
       excused: 'Excused',
+      leave: 'On leave',
     },
     checkInTime: 'In {{time}}',
     checkOutTime: 'Out {{time}}',
@@ -72,7 +80,6 @@ export const en = {
       worked: 'Worked',
       excused: 'Excused absence',
       absent: 'Unexcused absence',
-      checkInAccepted: 'Simulated location accepted',
     },
     effects: {
       worked: 'You enter the times. The day is paid.',
@@ -87,8 +94,13 @@ export const en = {
       'It is saved with your name, and the employee can read it. The original records stay.',
   },
   checkIns: {
-    title: 'Records from the phone',
+    title: 'Original records',
     kinds: { in: 'In', out: 'Out' },
+    sources: { phone: 'Phone', rollCall: 'Roll call', timeClock: 'Time clock' },
+    recordedBy: {
+      rollCall: '{{plantName}}, marked by {{name}} in the roll call',
+      timeClock: '{{plantName}}, from a time clock, imported by {{name}}',
+    },
     position: '{{plantName}}, {{distance}} from the center',
     receivedAt: 'Received {{instant}}',
     clockCorrected: "Corrected: the phone's clock read {{instant}}",
@@ -118,11 +130,21 @@ export const en = {
     TOO_MANY_SHIFTS: 'Schedule at most {{maximum, number}} shifts at a time.',
     TIME_IN_FUTURE: 'That time is in the future.',
     AFTER_SHIFT_END: 'Must be before the end of the shift.',
+    BREAK_OUTSIDE_SHIFT: 'Each break must be inside the shift, and not overlap another.',
+    DATE_RANGE_TOO_LONG: 'Choose at most {{maximum}} days.',
+    OWN_RECORD: 'Someone else must decide on your own records.',
     CHECK_IN_NOT_REVIEWABLE: 'This record no longer needs a review.',
   },
 };
 
 export const es: typeof en = {
+  duration: { hours: '{{hours, number}}\u00a0h', minutes: '{{minutes}}\u00a0min' },
+  leaveTypes: {
+    vacation: 'Vacaciones',
+    paid: 'Permiso con goce',
+    unpaid: 'Permiso sin goce',
+    sick: 'Incapacidad',
+  },
   day: {
     views: { overview: 'Resumen', shifts: 'Turnos' },
     date: 'Fecha',
@@ -145,6 +167,7 @@ export const es: typeof en = {
       late: 'Retardo',
       absent: 'Falta',
       excused: 'Justificada',
+      leave: 'Con permiso',
     },
     checkInTime: 'Entró {{time}}',
     checkOutTime: 'Salió {{time}}',
@@ -196,7 +219,6 @@ export const es: typeof en = {
       worked: 'Sí trabajó',
       excused: 'Falta justificada',
       absent: 'Falta injustificada',
-      checkInAccepted: 'Ubicación simulada aceptada',
     },
     effects: {
       worked: 'Tú capturas las horas. El día se paga.',
@@ -213,6 +235,11 @@ export const es: typeof en = {
   checkIns: {
     title: 'Checadas',
     kinds: { in: 'Entrada', out: 'Salida' },
+    sources: { phone: 'Teléfono', rollCall: 'Pase de lista', timeClock: 'Reloj checador' },
+    recordedBy: {
+      rollCall: '{{plantName}}, pase de lista de {{name}}',
+      timeClock: '{{plantName}}, del reloj checador, importada por {{name}}',
+    },
     position: '{{plantName}}, a {{distance}} del centro',
     receivedAt: 'Recibida el {{instant}}',
     clockCorrected: 'Corregida: el reloj del teléfono marcaba {{instant}}',
@@ -242,6 +269,9 @@ export const es: typeof en = {
     TOO_MANY_SHIFTS: 'Programa como máximo {{maximum, number}} turnos a la vez.',
     TIME_IN_FUTURE: 'Esa hora todavía no llega.',
     AFTER_SHIFT_END: 'Debe ser antes del fin del turno.',
+    BREAK_OUTSIDE_SHIFT: 'Cada descanso debe quedar dentro del turno, sin encimarse con otro.',
+    DATE_RANGE_TOO_LONG: 'Elige como máximo {{maximum}} días.',
+    OWN_RECORD: 'Otra persona debe decidir sobre tus propios registros.',
     CHECK_IN_NOT_REVIEWABLE: 'Esta checada ya no requiere revisión.',
   },
 };

@@ -38,6 +38,54 @@ export const en: EntityTranslations = {
     singular: 'an attendance adjustment',
     plural: 'attendance adjustments',
   },
+  check_in_reviews: {
+    name: 'Check-in reviews',
+    singular: 'a check-in review',
+    plural: 'check-in reviews',
+  },
+  overtime_decisions: {
+    name: 'Overtime decisions',
+    singular: 'an overtime decision',
+    plural: 'overtime decisions',
+  },
+  holidays: { name: 'Holidays', singular: 'a holiday', plural: 'holidays' },
+  leaves: { name: 'Time off', singular: 'a time-off record', plural: 'time-off records' },
+  vacation_adjustments: {
+    name: 'Vacation adjustments',
+    singular: 'a vacation adjustment',
+    plural: 'vacation adjustments',
+  },
+  correction_requests: {
+    name: 'Correction requests',
+    singular: 'a correction request',
+    plural: 'correction requests',
+  },
+  shift_templates: {
+    name: 'Shift templates',
+    singular: 'a shift template',
+    plural: 'shift templates',
+  },
+  shift_patterns: { name: 'Shift patterns', singular: 'a shift pattern', plural: 'shift patterns' },
+  schedule_assignments: {
+    name: 'Schedule assignments',
+    singular: 'a schedule assignment',
+    plural: 'schedule assignments',
+  },
+  schedule_runs: {
+    name: 'Shift generation',
+    singular: 'a shift generation',
+    plural: 'shift generations',
+  },
+  time_clock_users: {
+    name: 'Time-clock users',
+    singular: 'a time-clock user',
+    plural: 'time-clock users',
+  },
+  time_clock_imports: {
+    name: 'Time-clock imports',
+    singular: 'a time-clock import',
+    plural: 'time-clock imports',
+  },
   alerts: { name: 'Alerts', singular: 'an alert', plural: 'alerts' },
   payroll_parameters: {
     name: 'Payroll parameters',
@@ -100,6 +148,58 @@ export const es: EntityTranslations = {
     name: 'Ajustes de asistencia',
     singular: 'un ajuste de asistencia',
     plural: 'ajustes de asistencia',
+  },
+  check_in_reviews: {
+    name: 'Revisiones de checadas',
+    singular: 'una revisión de checada',
+    plural: 'revisiones de checadas',
+  },
+  overtime_decisions: {
+    name: 'Decisiones de horas extra',
+    singular: 'una decisión de horas extra',
+    plural: 'decisiones de horas extra',
+  },
+  holidays: { name: 'Días festivos', singular: 'un día festivo', plural: 'días festivos' },
+  leaves: { name: 'Vacaciones y permisos', singular: 'un permiso', plural: 'permisos' },
+  vacation_adjustments: {
+    name: 'Ajustes de vacaciones',
+    singular: 'un ajuste de vacaciones',
+    plural: 'ajustes de vacaciones',
+  },
+  correction_requests: {
+    name: 'Solicitudes de corrección',
+    singular: 'una solicitud de corrección',
+    plural: 'solicitudes de corrección',
+  },
+  shift_templates: {
+    name: 'Plantillas de turno',
+    singular: 'una plantilla de turno',
+    plural: 'plantillas de turno',
+  },
+  shift_patterns: {
+    name: 'Roles de turnos',
+    singular: 'un rol de turnos',
+    plural: 'roles de turnos',
+  },
+  schedule_assignments: {
+    name: 'Asignaciones de horario',
+    singular: 'una asignación de horario',
+    plural: 'asignaciones de horario',
+  },
+  schedule_runs: {
+    name: 'Generación de turnos',
+    singular: 'una generación de turnos',
+    plural: 'generaciones de turnos',
+  },
+  time_clock_users: {
+    name: 'Usuarios del reloj checador',
+    singular: 'un usuario del reloj checador',
+    plural: 'usuarios del reloj checador',
+  },
+  time_clock_imports: {
+    name: 'Importaciones del reloj checador',
+    singular: 'una importación del reloj checador',
+    plural: 'importaciones del reloj checador',
   },
   alerts: { name: 'Alertas', singular: 'una alerta', plural: 'alertas' },
   payroll_parameters: {

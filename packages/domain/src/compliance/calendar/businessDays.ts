@@ -1,25 +1,12 @@
+import { findLegalHoliday } from '../../attendance/holidays/legalHolidays';
 import { addDays, parseLocalDate, type LocalDate } from '../../calendar';
 
-const MONDAY = 1;
 export const FRIDAY = 5;
 
-/** As `MM-DD`. */
-const FIXED_HOLIDAYS = ['01-01', '05-01', '05-05', '09-16', '12-25'];
-
-/** The first Monday of February, and the third of March and of November. */
-const mondayOrdinalsByMonth: Record<number, number> = { 2: 1, 3: 3, 11: 3 };
-
-const HANDOVER = { monthDay: '10-01', firstYear: 2024, yearInterval: 6 };
-
-/** CFF art. 12. The list differs from the rest days of LFT art. 74. */
+/** CFF art. 12: the rest days of LFT art. 74 without the election day, and with 5 May. */
 export function isStatutoryHoliday(date: LocalDate): boolean {
-  const { year, month, day, weekday } = parseLocalDate(date);
-  const monthDay = date.slice('YYYY-'.length);
-  return (
-    FIXED_HOLIDAYS.includes(monthDay) ||
-    (weekday === MONDAY && Math.ceil(day / 7) === mondayOrdinalsByMonth[month]) ||
-    (monthDay === HANDOVER.monthDay && (year - HANDOVER.firstYear) % HANDOVER.yearInterval === 0)
-  );
+  const legalHoliday = findLegalHoliday(date);
+  return (legalHoliday !== undefined && legalHoliday !== 'election') || date.endsWith('-05-05');
 }
 
 export function isBusinessDay(date: LocalDate, addedHolidays: LocalDate[]): boolean {

@@ -4,11 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type {
-  Adjustment,
-  CheckInAcceptance,
-  NewAdjustment,
-} from '@workforce/domain/attendance/adjustmentSchemas';
+import type { Adjustment, NewAdjustment } from '@workforce/domain/attendance/adjustmentSchemas';
 import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
 import { getData } from '../../../api/client';
 import { fetchAllPages } from '../../../api/pagedQuery';
@@ -20,7 +16,7 @@ export function useShiftRecords(
   const { api, companyId } = useCompanyApi();
   return useQuery({
     queryKey: [companyId, 'shiftRecords', shiftId],
-    meta: { entities: ['check_ins', 'attendance_adjustments'] },
+    meta: { entities: ['check_ins', 'check_in_reviews', 'attendance_adjustments'] },
     async queryFn() {
       const [checkIns, adjustments] = await Promise.all([
         fetchAllPages((cursor) =>
@@ -49,16 +45,5 @@ export function useAdjustShift(id: string): UseMutationResult<Adjustment, Error,
   return useMutation({
     mutationFn: (body) =>
       getData(api.POST('/companies/{companyId}/shifts/{id}/adjustments', { params, body })),
-  });
-}
-
-export function useAcceptCheckIn(
-  id: string,
-): UseMutationResult<Adjustment, Error, CheckInAcceptance> {
-  const { api, companyId } = useCompanyApi();
-  const params = { path: { companyId, id } };
-  return useMutation({
-    mutationFn: (body) =>
-      getData(api.POST('/companies/{companyId}/check-ins/{id}/accept', { params, body })),
   });
 }

@@ -21,8 +21,22 @@ export interface ShiftFilter extends Omit<ShiftQuery, 'limit' | 'cursor' | 'incl
 }
 
 /** Includes `alerts`, the only event when a status changes because time has passed. */
-export const shiftResultMeta: QueryMeta = {
-  entities: ['shifts', 'check_ins', 'attendance_adjustments', 'alerts', 'plants', 'employees'],
+export const shiftResultMeta = {
+  entities: [
+    'shifts',
+    'check_ins',
+    'check_in_reviews',
+    'attendance_adjustments',
+    'leaves',
+    'alerts',
+    'plants',
+    'employees',
+  ],
+} satisfies QueryMeta;
+
+/** For a query that reads day results. */
+export const dayResultMeta: QueryMeta = {
+  entities: [...shiftResultMeta.entities, 'overtime_decisions', 'holidays'],
 };
 
 export function useShifts(filter: ShiftFilter): PagedQuery<Shift> {

@@ -23,7 +23,7 @@ export function listAdjustments(
 
 export function findAdjustment(
   { db, companyId }: CompanyContext,
-  key: { id: string; shiftId: string } | { checkInId: string },
+  key: { id: string; shiftId: string },
 ): Promise<Adjustment | undefined> {
   return db
     .selectFrom('attendanceAdjustments')
@@ -34,13 +34,12 @@ export function findAdjustment(
 
 /** The caller is the author. */
 export function insertAdjustment(
-  { db, companyId, userId }: CompanyContext,
-  fields: Omit<Insertable<AttendanceAdjustments>, 'companyId' | 'authorName'>,
+  { db, companyId }: CompanyContext,
+  fields: Omit<Insertable<AttendanceAdjustments>, 'companyId'>,
 ): Promise<Adjustment> {
-  const authorName = db.selectFrom('users').select('displayName').where('id', '=', userId);
   return db
     .insertInto('attendanceAdjustments')
-    .values({ ...fields, companyId, authorName })
+    .values({ ...fields, companyId })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

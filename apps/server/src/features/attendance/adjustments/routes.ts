@@ -1,6 +1,5 @@
 import {
   adjustmentSchema,
-  checkInAcceptanceSchema,
   newAdjustmentSchema,
 } from '@workforce/domain/attendance/adjustmentSchemas';
 import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
@@ -8,7 +7,7 @@ import { recordParamsSchema, type Api } from '../../../http/api';
 import { attendanceReadRule } from '../access';
 import { getShift } from '../shifts/attendanceRepository';
 import { listAdjustments } from './repository';
-import { acceptCheckIn, adjustShift } from './service';
+import { adjustShift } from './service';
 
 export function registerAdjustmentRoutes(api: Api): void {
   api.get('/companies/:companyId/shifts/:id/adjustments', {
@@ -32,15 +31,5 @@ export function registerAdjustmentRoutes(api: Api): void {
       response: { 201: adjustmentSchema },
     },
     handler: ({ context, params, body }) => adjustShift(context, params.id, body),
-  });
-
-  api.post('/companies/:companyId/check-ins/:id/accept', {
-    config: { access: { attendance: 'write' } },
-    schema: {
-      params: recordParamsSchema,
-      body: checkInAcceptanceSchema,
-      response: { 200: adjustmentSchema },
-    },
-    handler: ({ context, params, body }) => acceptCheckIn(context, params.id, body),
   });
 }

@@ -15,8 +15,10 @@ import { calculateDistanceMeters } from '@workforce/domain/projects/geofence';
 import type { CompanyContext } from '../../../database/context';
 import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } from './repository';
 
+type PhoneCheckIn = CheckIn & { accuracyM: number; distanceM: number };
+
 function findRuleError(
-  checkIn: CheckIn,
+  checkIn: PhoneCheckIn,
   { isTerminated, radiusM }: CheckInTarget,
   now: Date,
 ): ProblemError | undefined {
@@ -45,7 +47,7 @@ export async function recordCheckIn(
     });
   }
 
-  const checkIn: CheckIn = {
+  const checkIn: PhoneCheckIn = {
     id,
     employeeId: target.employeeId,
     plantId: target.plantId,
@@ -54,6 +56,8 @@ export async function recordCheckIn(
     at,
     deviceAt,
     receivedAt: context.now.toISOString(),
+    source: 'phone',
+    recordedByName: null,
     lat,
     lng,
     accuracyM,

@@ -62,7 +62,7 @@ function selectShifts(
     .where(matchSearchWords('employees.searchText', filter.search))
     .select(['shift.id', 'plantId', 'plants.name as plantName', 'timeZone'])
     .select(['employeeId', 'employees.name as employeeName', 'employees.searchText'])
-    .select(['date', 'startTime as start', 'endTime as end', 'startsAt', 'endsAt'])
+    .select(['date', 'startTime as start', 'endTime as end', 'breaks', 'startsAt', 'endsAt'])
     .select(['shift.status', 'checkInAt', 'checkOutAt', 'isAdjusted'])
     .$castTo<Shift & { searchText: string }>();
 }
@@ -99,7 +99,7 @@ export function listPlantAttendance(
   const selection = filterShifts(context, query)
     .selectAll('plants')
     .select(({ fn }) => [
-      fn.countAll().as('scheduledCount'),
+      fn.countAll().filterWhere('status', '<>', 'leave').as('scheduledCount'),
       fn.count('checkInAt').as('presentCount'),
       fn.countAll().filterWhere('status', 'in', ['missing', 'absent']).as('missingCount'),
     ])

@@ -35,23 +35,29 @@ export function listEmployments(
 
 export async function insertShift(
   { db, companyId }: CompanyContext,
-  { start, end, ...fields }: NewShift,
+  { start, end, breaks = [], ...fields }: NewShift,
 ): Promise<void> {
   await db
     .insertInto('shifts')
-    .values({ ...fields, companyId, startTime: start, endTime: end })
+    .values({
+      ...fields,
+      companyId,
+      startTime: start,
+      endTime: end,
+      breaks: JSON.stringify(breaks),
+    })
     .execute();
 }
 
 /** Skips days outside the employment and shifts that already exist. Returns the inserted row count. */
 export async function insertScheduledShifts(
   { db, companyId }: CompanyContext,
-  { plantId, employeeIds, start, end }: Schedule,
+  { plantId, employeeIds, start, end, breaks = [] }: Schedule,
   dates: LocalDate[],
 ): Promise<number> {
   const { numAffectedRows } = await sql`
-    insert into shifts (company_id, plant_id, employee_id, date, start_time, end_time)
-    select ${companyId}, ${plantId}, employee_id, date, ${start}, ${end}
+    insert into shifts (company_id, plant_id, employee_id, date, start_time, end_time, breaks)
+    select ${companyId}, ${plantId}, employee_id, date, ${start}, ${end}, ${JSON.stringify(breaks)}
     from (
       select id as employee_id, date
       from employees, unnest(${dates}::date[]) as date
@@ -75,10 +81,10 @@ export async function updateShift(
 ): Promise<void> {
   if (!hasChanges(changes)) return;
 
-  const { start, end, ...fields } = changes;
+  const { start, end, breaks, ...fields } = changes;
   await context.db
     .updateTable('shifts')
-    .set({ ...fields, startTime: start, endTime: end })
+    .set({ ...fields, startTime: start, endTime: end, breaks: breaks && JSON.stringify(breaks) })
     .where('companyId', '=', context.companyId)
     .where('id', '=', shiftId)
     .execute();

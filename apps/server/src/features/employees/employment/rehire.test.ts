@@ -174,7 +174,8 @@ describe('a rehired employee', () => {
 
   it.each([
     [{ payroll: 'read' }, 1],
-    [{ attendance: 'approve' }, 0],
+    [{ attendance: 'read' }, 1],
+    [{ projects: 'write' }, 0],
   ])('shows a member with %o %i rows of past_employments', async (levels, expectedCount) => {
     const { company, employee } = await createFormerEmployee();
     await rehireEmployee(company, employee, { hireDate: '2027-01-13' });

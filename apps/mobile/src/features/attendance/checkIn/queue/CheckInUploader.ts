@@ -41,8 +41,9 @@ export function CheckInUploader(): null {
           body: { ...fields, sentAt: new Date().toISOString() },
         }),
       );
-      const isCounted = !savedCheckIn.isMocked;
-      cacheLastCheckIn(queryClient, companyId, { ...savedCheckIn, plantName, timeZone, isCounted });
+      const { isMocked, isClockCorrected } = savedCheckIn;
+      const review = { isFlagged: isMocked || isClockCorrected, isCounted: !isMocked };
+      cacheLastCheckIn(queryClient, companyId, { ...savedCheckIn, plantName, timeZone, ...review });
       await queue.removeCheckIn(checkIn.id);
     } catch (error) {
       if (!isRejection(error)) throw error;

@@ -1,3 +1,4 @@
+import type { AttendanceRecords } from '@workforce/domain/attendance/results/records';
 import type { WithholdingNotice } from '@workforce/domain/employees/infonavitCredit';
 import { NotFoundError } from '@workforce/domain/errors';
 import { mapPage, type Page, type SearchQuery } from '@workforce/domain/pagination';
@@ -9,7 +10,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { fetchPage } from '../../../../database/pagination';
 import { matchSearchWords } from '../../../../database/search';
-import { isEmployedInPeriod, isInScope, type InputScope } from './scope';
+import { selectAttendanceRecords } from '../../../attendance/results/repository';
+import { getAttendanceRange, isEmployedInPeriod, isInScope, type InputScope } from './scope';
 
 /** Bounds the memory of a calculation, and the time for which it holds the event loop. */
 const BATCH_SIZE = 200;
@@ -19,9 +21,10 @@ export type LineHeader = Omit<PayrollLine, keyof LineAmounts> & { searchText: st
 
 export interface EmployeeRow extends Pick<
   LineInput,
-  'employments' | 'wages' | 'workDaysPerWeek' | 'appliesSubsidy'
+  'wages' | 'workDaysPerWeek' | 'appliesSubsidy'
 > {
   header: Omit<LineHeader, 'hireDate'>;
+  attendance: AttendanceRecords;
   projectWageZone: WageZone | null;
   notices: WithholdingNotice[] | null;
 }
@@ -36,19 +39,7 @@ function selectEmployeeRows(scope: InputScope): RawBuilder<EmployeeRow> {
         'employeeId', employees.id, 'employeeName', name, 'employeeNumber', employee_number,
         'searchText', search_text, 'curp', curp, 'rfc', rfc, 'nss', nss
       ) as header,
-      (
-        select json_agg(
-          json_build_object('hireDate', hire_date, 'terminationDate', termination_date)
-          order by hire_date desc
-        )
-        from (
-          select employees.hire_date, employees.termination_date
-          union all
-          select hire_date, termination_date
-          from past_employments
-          where company_id = employees.company_id and employee_id = employees.id
-        ) as employments
-      ) as employments,
+      ${selectAttendanceRecords(getAttendanceRange(period))} as attendance,
       work_days_per_week,
       applies_subsidy,
       case when infonavit_credit_type is not null then jsonb_build_object(

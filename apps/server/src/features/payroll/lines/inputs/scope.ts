@@ -1,3 +1,4 @@
+import type { DateRange } from '@workforce/domain/attendance/results/workCalendar';
 import { listDates } from '@workforce/domain/calendar';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression } from 'kysely';
@@ -6,6 +7,11 @@ export interface InputScope {
   period: PayrollPeriod;
   /** Every employee by default. */
   employeeIds?: string[];
+}
+
+/** From the first day of the month, because IMSS limits a month's absences. */
+export function getAttendanceRange({ start, end }: PayrollPeriod): DateRange {
+  return { startDate: `${start.slice(0, 'YYYY-MM'.length)}-01`, endDate: end };
 }
 
 export function isInScope({ employeeIds }: InputScope, column = 'employeeId'): Expression<boolean> {

@@ -1,4 +1,4 @@
-import { checkInAcceptanceSchema } from '@workforce/domain/attendance/adjustmentSchemas';
+import { reviewReasonSchema } from '@workforce/domain/attendance/reviewSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
@@ -16,7 +16,7 @@ export function AcceptCheckInScreen({ route }: ScreenProps<'AcceptCheckIn'>): Re
   const { t } = useTranslation();
   const canWrite = useHasAccess({ attendance: 'write' });
   const acceptCheckIn = useAcceptCheckIn(checkIn.id);
-  const form = useZodForm(checkInAcceptanceSchema, { reason: '' });
+  const form = useZodForm(reviewReasonSchema, { reason: '' });
 
   return (
     <FormScreen

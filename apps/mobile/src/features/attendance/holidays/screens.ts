@@ -1,0 +1,9 @@
+declare module '../../../navigation/screenParams' {
+  interface ScreenParams {
+    Holidays: undefined;
+  }
+}
+
+export const holidayScreens = {
+  Holidays: (): null => null,
+};

@@ -1,0 +1,9 @@
+declare module '../../../navigation/screenParams' {
+  interface ScreenParams {
+    TimeClockImport: undefined;
+  }
+}
+
+export const timeClockScreens = {
+  TimeClockImport: (): null => null,
+};

@@ -1,0 +1,3 @@
+export function OwnLeavesScreen(): null {
+  return null;
+}

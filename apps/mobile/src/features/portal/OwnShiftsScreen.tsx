@@ -1,0 +1,3 @@
+export function OwnShiftsScreen(): null {
+  return null;
+}

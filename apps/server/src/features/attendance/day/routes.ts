@@ -1,0 +1,3 @@
+import type { Api } from '../../../http/api';
+
+export function registerDayRoutes(_api: Api): void {}

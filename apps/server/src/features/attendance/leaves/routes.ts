@@ -1,0 +1,4 @@
+import type { Api } from '../../../http/api';
+import type { Services } from '../../../services';
+
+export function registerLeaveRoutes(_api: Api, _services: Services): void {}

@@ -1,0 +1,122 @@
+import type { AttendanceRecords } from '@workforce/domain/attendance/results/records';
+import {
+  createWorkCalendar,
+  expandToWeeks,
+  type DateRange,
+  type WorkCalendar,
+} from '@workforce/domain/attendance/results/workCalendar';
+import { addDays } from '@workforce/domain/calendar';
+import { sql, type RawBuilder } from 'kysely';
+import type { CompanyContext } from '../../../database/context';
+import { listCompanyHolidays } from '../holidays/repository';
+
+export async function loadWorkCalendar(
+  context: Pick<CompanyContext, 'db' | 'companyId'>,
+  range: DateRange,
+): Promise<WorkCalendar> {
+  const holidays = await listCompanyHolidays(context, expandToWeeks(range));
+  return createWorkCalendar(
+    range,
+    holidays.map(({ date }) => date),
+  );
+}
+
+function selectEpochMinute(column: string): RawBuilder<number> {
+  return sql`floor(date_part('epoch', ${sql.ref(column)}) / 60)::integer`;
+}
+
+/**
+ * The records of the enclosing query's row of `employees`, in the weeks of `range`. Correlated
+ * subqueries on the employee's indexes stay linear whatever the planner's statistics say.
+ */
+export function selectAttendanceRecords(range: DateRange): RawBuilder<AttendanceRecords> {
+  const { startDate, endDate } = expandToWeeks(range);
+  // Covers every time zone, and work that continues from the day before or into the day after.
+  const earliestInstant = `${addDays(startDate, -2)}T00:00Z`;
+  const latestInstant = `${addDays(endDate, 3)}T00:00Z`;
+  const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
+
+  return sql`json_build_object(
+    'employments', (
+      select json_agg(employment order by "hireDate" desc) from (
+        select employees.hire_date as "hireDate", employees.termination_date as "terminationDate"
+        union all
+        select hire_date, termination_date from past_employments where ${isOwnRow}
+      ) as employment
+    ),
+    'shifts', (
+      select coalesce(json_agg(shift), '[]') from (
+        select
+          id, plant_id as "plantId", date, left(start_time::text, 5) as start,
+          left(end_time::text, 5) as end, breaks, ${selectEpochMinute('startsAt')} as "startsAt",
+          ${selectEpochMinute('endsAt')} as "endsAt", status,
+          ${selectEpochMinute('checkInAt')} as "checkInAt",
+          ${selectEpochMinute('checkOutAt')} as "checkOutAt",
+          away_minutes as "awayMinutes", is_adjusted as "isAdjusted"
+        from shift_attendance
+        where ${isOwnRow} and starts_at between ${earliestInstant} and ${latestInstant}
+          and date - ${startDate}::date between 0 and ${endDate}::date - ${startDate}::date + 1
+        order by starts_at
+      ) as shift
+    ),
+    'unscheduledCheckIns', (
+      select coalesce(json_agg(check_in), '[]') from (
+        select
+          plant_id as "plantId", kind, ${selectEpochMinute('at')} as at,
+          local_time::date as date, to_char(local_time, 'HH24:MI') as time
+        from reviewed_check_ins as record, lateral (
+          select record.at at time zone time_zone as local_time
+          from plants
+          where company_id = record.company_id and id = record.plant_id
+          limit 1
+        ) as plant
+        where ${isOwnRow} and shift_id is null and is_counted
+          and record.at between ${earliestInstant} and ${latestInstant}
+        order by record.at, kind
+      ) as check_in
+    ),
+    'leaves', (
+      select coalesce(json_agg(leave), '[]') from (
+        select type, counted_dates as "countedDates"
+        from leaves
+        where ${isOwnRow} and status = 'approved'
+          and end_date >= ${startDate} and start_date <= ${endDate}
+      ) as leave
+    ),
+    'overtimeDecisions', (
+      select coalesce(json_agg(decision), '[]') from (
+        select date, proposed_minutes as "proposedMinutes", approved_minutes as "approvedMinutes"
+        from overtime_decisions
+        where ${isOwnRow} and date between ${startDate} and ${endDate}
+        order by sequence_number desc
+      ) as decision
+    )
+  )`;
+}
+
+export async function listAttendanceRecords(
+  { db, companyId }: Pick<CompanyContext, 'db' | 'companyId'>,
+  employeeIds: string[],
+  range: DateRange,
+): Promise<{ employeeId: string; records: AttendanceRecords }[]> {
+  return db
+    .selectFrom('employees')
+    .select(['id as employeeId', selectAttendanceRecords(range).as('records')])
+    .where('companyId', '=', companyId)
+    .where(sql<boolean>`id = any (${employeeIds})`)
+    .execute();
+}
+
+export interface PlantLabel {
+  plantId: string;
+  plantName: string;
+  timeZone: string;
+}
+
+export function listPlantLabels({ db, companyId }: CompanyContext): Promise<PlantLabel[]> {
+  return db
+    .selectFrom('plants')
+    .select(['id as plantId', 'name as plantName', 'timeZone'])
+    .where('companyId', '=', companyId)
+    .execute();
+}

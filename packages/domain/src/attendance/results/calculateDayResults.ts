@@ -1,0 +1,108 @@
+import { findEmployment } from '../../employees/employment';
+import { groupItems } from '../../groupItems';
+import type { LeaveType } from '../leaves/leaveTypes';
+import { calculateDayHours } from './dayHours';
+import type { DayResult, DayStatus } from './dayResult';
+import { listIncidents } from './incidents';
+import type { AttendanceRecords, EpochMinute, OvertimeDecision, ShiftRecord } from './records';
+import { isAttended, measureShiftTime, type ShiftTime } from './shiftTime';
+import { pairCheckIns, type UnscheduledWork } from './unscheduledWork';
+import type { CalendarDay, WorkCalendar } from './workCalendar';
+
+/** LFT art. 69: a day of rest follows. */
+const MAX_WORKED_DAY_COUNT = 6;
+
+interface RecordedDay {
+  calendarDay: CalendarDay;
+  shifts: ShiftRecord[];
+  shiftTimes: ShiftTime[];
+  unscheduledWork: UnscheduledWork[];
+  leaveType: LeaveType | undefined;
+  decision: OvertimeDecision | undefined;
+}
+
+/** The status of a day that was not worked. A holiday is paid also if its shift was missed. */
+function getUnworkedStatus(day: RecordedDay, isScheduledWeek: boolean): DayStatus {
+  const statuses = day.shifts.map(({ status }) => status);
+  if (day.leaveType) return 'leave';
+  if (statuses.includes('scheduled') || statuses.includes('missing')) return 'scheduled';
+  if (day.calendarDay.isHoliday) return 'holiday';
+  if (statuses.includes('excused')) return 'excused';
+  if (statuses.includes('absent')) return 'absent';
+  return isScheduledWeek ? 'rest' : 'unscheduled';
+}
+
+function calculateWeek(days: RecordedDay[], now: EpochMinute): DayResult[] {
+  const isScheduledWeek = days.some(({ shifts }) => shifts.length > 0);
+  const week = { workedDayCount: 0, ordinaryMinutes: 0, overtimeMinutes: 0 };
+
+  return days.map((day) => {
+    const { calendarDay, shifts, shiftTimes, unscheduledWork, decision } = day;
+    const { date, isSunday, isHoliday, limits } = calendarDay;
+    const unworkedStatus = getUnworkedStatus(day, isScheduledWeek);
+    const isRestDay = unworkedStatus === 'rest' || week.workedDayCount === MAX_WORKED_DAY_COUNT;
+    const isUnscheduledWorkday = unworkedStatus === 'unscheduled' && !isRestDay;
+    const hours = calculateDayHours({
+      attendedShifts: shifts.filter(isAttended),
+      shiftTimes,
+      unscheduledWork,
+      decision,
+      isUnscheduledWorkday,
+      // LFT art. 73 pays a rest day's work by itself, so it is outside the weekly limit.
+      remainingWeeklyMinutes: isRestDay
+        ? Infinity
+        : Math.max(0, limits.weeklyOrdinary - week.ordinaryMinutes),
+    });
+    const isWorked =
+      shiftTimes.length > 0 ||
+      hours.ordinaryMinutes + hours.overtimeMinutes > 0 ||
+      (isUnscheduledWorkday && unscheduledWork.length > 0);
+    const status = isWorked ? 'worked' : unworkedStatus;
+
+    if (isWorked) week.workedDayCount += 1;
+    if (!isRestDay) week.ordinaryMinutes += hours.ordinaryMinutes;
+    week.overtimeMinutes += hours.overtimeMinutes;
+
+    const leaveType = (status === 'leave' && day.leaveType) || null;
+    const facts = { date, status, leaveType, isSunday, isRestDay, isHoliday } as const;
+    const result = Object.assign(hours, facts, { shifts, unscheduledWork });
+    const context = { now, limits, weeklyOvertimeMinutes: week.overtimeMinutes };
+    return Object.assign(result, { incidents: listIncidents(result, context) });
+  });
+}
+
+/** One result for each date of `calendar` on which the employee is employed. */
+export function calculateDayResults(
+  calendar: WorkCalendar,
+  records: AttendanceRecords,
+  now: EpochMinute,
+): DayResult[] {
+  const shiftsByDate = groupItems(records.shifts, ({ date }) => date);
+  const staysByDate = groupItems(
+    pairCheckIns(records.unscheduledCheckIns),
+    ({ checkIn }) => checkIn.date,
+  );
+
+  function getRecordedDay(calendarDay: CalendarDay): RecordedDay {
+    const { date } = calendarDay;
+    const shifts = shiftsByDate.get(date) ?? [];
+    return {
+      calendarDay,
+      shifts,
+      shiftTimes: shifts.filter(isAttended).map((shift) => {
+        const nextShift = records.shifts.find(({ startsAt }) => startsAt >= shift.endsAt);
+        return measureShiftTime(shift, nextShift, now);
+      }),
+      unscheduledWork: staysByDate.get(date) ?? [],
+      leaveType: records.leaves.find(({ countedDates }) => countedDates.includes(date))?.type,
+      decision: records.overtimeDecisions.find((decision) => decision.date === date),
+    };
+  }
+
+  return calendar.weeks.flatMap((week) => {
+    const employedDays = week.filter(({ date }) => findEmployment(records.employments, date));
+    return calculateWeek(employedDays.map(getRecordedDay), now).filter(
+      ({ date }) => date >= calendar.startDate && date <= calendar.endDate,
+    );
+  });
+}
