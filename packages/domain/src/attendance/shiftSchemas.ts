@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { countDays, dateSchema, timeSchema } from '../calendar';
-import { pageQuerySchema, searchQuerySchema } from '../pagination';
-import { plantSchema } from '../projects/plantSchemas';
+import { searchQuerySchema } from '../pagination';
 import { idSchema } from '../text';
 import { describeIssue } from '../validation';
 import { breakListSchema, breakSchema, breaksCheck } from './breaks';
@@ -75,7 +74,7 @@ export const scheduleResultSchema = z.object({
 });
 export type ScheduleResult = z.infer<typeof scheduleResultSchema>;
 
-const dayFilterSchema = z.object({
+export const dayFilterSchema = z.object({
   date: dateSchema,
   /** Adds the shifts of the adjacent dates that are in progress, such as last night's. */
   includeInProgress: z.stringbool().optional(),
@@ -111,15 +110,3 @@ export const shiftSchema = z.object({
   isAdjusted: z.boolean(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
-
-export const plantAttendanceQuerySchema = pageQuerySchema.extend(dayFilterSchema.shape);
-export type PlantAttendanceQuery = z.infer<typeof plantAttendanceQuerySchema>;
-
-/** A plant, with the counts of its shifts on one day. */
-export const plantAttendanceSchema = plantSchema.extend({
-  scheduledCount: z.number(),
-  presentCount: z.number(),
-  /** Started or finished, with no check-in or excuse. */
-  missingCount: z.number(),
-});
-export type PlantAttendance = z.infer<typeof plantAttendanceSchema>;

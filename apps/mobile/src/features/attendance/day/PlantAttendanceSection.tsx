@@ -1,4 +1,4 @@
-import type { PlantAttendance } from '@workforce/domain/attendance/shiftSchemas';
+import type { PlantAttendance } from '@workforce/domain/attendance/day/schemas';
 import type { Plant } from '@workforce/domain/projects/plantSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

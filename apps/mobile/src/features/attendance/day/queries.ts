@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { PlantAttendance } from '@workforce/domain/attendance/shiftSchemas';
+import type { PlantAttendance } from '@workforce/domain/attendance/day/schemas';
 import type { LocalDate } from '@workforce/domain/calendar';
 import { getData } from '../../../api/client';
 import { fetchAllPages } from '../../../api/pagedQuery';

@@ -1,9 +1,8 @@
 import type {
   PlantAttendance,
   PlantAttendanceQuery,
-  Shift,
-  ShiftQuery,
-} from '@workforce/domain/attendance/shiftSchemas';
+} from '@workforce/domain/attendance/day/schemas';
+import type { Shift, ShiftQuery } from '@workforce/domain/attendance/shiftSchemas';
 import { addDays } from '@workforce/domain/calendar';
 import { NotFoundError } from '@workforce/domain/errors';
 import type { Page } from '@workforce/domain/pagination';

@@ -1,7 +1,5 @@
 import {
   newShiftSchema,
-  plantAttendanceQuerySchema,
-  plantAttendanceSchema,
   scheduleResultSchema,
   scheduleSchema,
   shiftChangesSchema,
@@ -16,7 +14,7 @@ import {
   type Api,
 } from '../../../http/api';
 import { attendanceReadRule } from '../access';
-import { getShift, listPlantAttendance, listShifts } from './attendanceRepository';
+import { getShift, listShifts } from './attendanceRepository';
 import { createShift, editShift, removeShift, scheduleShifts } from './service';
 
 export function registerShiftRoutes(api: Api): void {
@@ -66,15 +64,5 @@ export function registerShiftRoutes(api: Api): void {
       response: { 201: scheduleResultSchema },
     },
     handler: ({ context, body }) => scheduleShifts(context, body),
-  });
-
-  api.get('/companies/:companyId/plant-attendance', {
-    config: { access: { attendance: 'read' } },
-    schema: {
-      params: companyParamsSchema,
-      querystring: plantAttendanceQuerySchema,
-      response: { 200: createPageSchema(plantAttendanceSchema) },
-    },
-    handler: ({ context, query }) => listPlantAttendance(context, query),
   });
 }
