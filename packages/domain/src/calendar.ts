@@ -98,6 +98,12 @@ function getMinuteOfDay(time: string): number {
   return 60 * Number(time.slice(0, 2)) + Number(time.slice(3, 5));
 }
 
+export function addMinutes(time: string, minuteCount: number): string {
+  return DateTime.fromISO(time, { zone: 'utc' })
+    .plus({ minutes: minuteCount })
+    .toFormat('HH:mm', { locale: 'en-US' });
+}
+
 /** On the wall clock, from one `HH:mm` to the next time that it shows `end`. */
 export function countMinutesBetween(start: string, end: string): number {
   return (getMinuteOfDay(end) - getMinuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;

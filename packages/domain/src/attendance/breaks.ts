@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countMinutesBetween, timeSchema } from '../calendar';
+import { addMinutes, countMinutesBetween, timeSchema } from '../calendar';
 import { describeIssue } from '../validation';
 
 export const MAX_BREAK_COUNT = 3;
@@ -20,6 +20,12 @@ export interface ShiftHours {
   start: string;
   end: string;
   breaks: Break[];
+}
+
+/** LFT art. 63: half an hour, here in the middle of the shift. */
+export function getDefaultBreak({ start, end }: Pick<ShiftHours, 'start' | 'end'>): Break {
+  const halfHourCount = Math.floor(countMinutesBetween(start, end) / 60);
+  return { start: addMinutes(start, 30 * halfHourCount), minutes: 30, isPaid: true };
 }
 
 /** Whether every break lies inside the shift, and no two overlap. */

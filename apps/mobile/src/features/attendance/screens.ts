@@ -21,7 +21,7 @@ import { weekScreens } from './week/screens';
 declare module '../../navigation/screenParams' {
   interface ScreenParams {
     AdjustmentForm: { shift: Shift };
-    ScheduleForm: { date: LocalDate; plant: Plant | null };
+    ScheduleForm: { date: LocalDate; plant: Plant | null; employee?: { id: string } };
     Shift: { shiftId: string };
     ShiftForm: { shift: Shift };
   }

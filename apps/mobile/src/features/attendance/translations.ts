@@ -42,6 +42,25 @@ export const en = {
     delete: 'Delete shift',
     deleteTitle: 'Delete this shift?',
   },
+  breaks: {
+    title: 'Break {{number}}',
+    start: 'Break starts',
+    minutes: 'Minutes',
+    isPaid: 'Counts as working time',
+    isPaidHint: 'It must, unless the employee may leave the plant.',
+    add: 'Add a break',
+    remove: 'Remove the break',
+    paid: 'Break',
+    unpaid: 'Break, not working time',
+  },
+  preview: {
+    ordinary: '{{total}} a week, with no overtime.',
+    overtime: '{{total}} a week, of which {{overtime}} is overtime.',
+    limits:
+      'The legal limit is {{limit}} a week, and 8 h a day: 7.5 h on a mixed shift, 7 h at night.',
+    noRestDay: 'A week has no rest day. Its seventh day is paid triple.',
+    exceedsMaximum: 'This is over the legal maximum of daily hours or weekly overtime.',
+  },
   schedule: {
     title: 'Schedule shifts',
     new: 'New shifts',
@@ -180,6 +199,25 @@ export const es: typeof en = {
     edit: 'Editar turno',
     delete: 'Eliminar turno',
     deleteTitle: '¿Eliminar este turno?',
+  },
+  breaks: {
+    title: 'Descanso {{number}}',
+    start: 'Inicio del descanso',
+    minutes: 'Minutos',
+    isPaid: 'Cuenta como jornada',
+    isPaidHint: 'Debe contar, salvo que la persona pueda salir de la planta.',
+    add: 'Agregar un descanso',
+    remove: 'Quitar el descanso',
+    paid: 'Descanso',
+    unpaid: 'Descanso fuera de la jornada',
+  },
+  preview: {
+    ordinary: '{{total}} a la semana, sin tiempo extra.',
+    overtime: '{{total}} a la semana, con {{overtime}} de tiempo extra.',
+    limits:
+      'El límite legal es de {{limit}} a la semana y 8 h al día: 7.5 h en jornada mixta y 7 h en la nocturna.',
+    noRestDay: 'Hay una semana sin descanso. Su séptimo día se paga triple.',
+    exceedsMaximum: 'Rebasa el máximo legal de horas al día o de tiempo extra a la semana.',
   },
   schedule: {
     title: 'Programar turnos',

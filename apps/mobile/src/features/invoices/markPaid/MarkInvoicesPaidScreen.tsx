@@ -3,46 +3,30 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
-import { Section } from '../../../ui/layout/Section';
 import { EmptyState, NoResults } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
+import { SelectAllRow } from '../../../ui/selection/SelectAllRow';
+import { useSelection } from '../../../ui/selection/useSelection';
 import { InvoiceRow } from '../InvoiceRow';
 import { InvoiceFilterBar } from '../list/InvoiceFilterBar';
 import { useInvoices, type InvoiceListFilter } from '../queries';
 import { BulkMarkPaidSheet } from './BulkMarkPaidSheet';
 import { useMarkInvoicesPaid } from './queries';
 
-interface Selection {
-  /** Every match of the filter, loaded or not. */
-  isAll: boolean;
-  /** The exceptions if `isAll`, and otherwise the selected invoices. */
-  toggledIds: string[];
-}
-
-const emptySelection: Selection = { isAll: false, toggledIds: [] };
-
 export function MarkInvoicesPaidScreen({ route }: ScreenProps<'MarkInvoicesPaid'>): ReactNode {
   const { direction, ...initialFilter } = route.params;
   const { t } = useTranslation();
   const [filter, setFilter] = useState<InvoiceListFilter>(initialFilter);
-  const [{ isAll, toggledIds }, setSelection] = useState(emptySelection);
+  const selection = useSelection();
+  const { isAll, toggledIds } = selection;
   const query = useInvoices({ ...filter, direction, type: 'invoice', isOpen: true });
   const dryRun = useMarkInvoicesPaid({ dryRun: true });
 
   function changeFilter(newFilter: InvoiceListFilter): void {
     setFilter(newFilter);
     // Otherwise a wider filter would select invoices that the user did not choose.
-    if (isAll) setSelection(emptySelection);
-  }
-
-  function toggleInvoice(invoiceId: string): void {
-    const otherIds = toggledIds.filter((id) => id !== invoiceId);
-    setSelection({
-      isAll,
-      toggledIds: toggledIds.includes(invoiceId) ? otherIds : [...otherIds, invoiceId],
-    });
+    if (isAll) selection.clear();
   }
 
   function previewSelection(): Promise<unknown> {
@@ -76,14 +60,11 @@ export function MarkInvoicesPaidScreen({ route }: ScreenProps<'MarkInvoicesPaid'
         query={query}
         header={
           Boolean(query.data?.length) && (
-            <Section>
-              <Row
-                title={t('invoices.markPaid.selectAll')}
-                subtitle={t(`invoices.markPaid.selectAllHints.${direction}`)}
-                selection={{ role: 'checkbox', isSelected: isAll }}
-                onPress={() => setSelection({ isAll: !isAll, toggledIds: [] })}
-              />
-            </Section>
+            <SelectAllRow
+              selection={selection}
+              title={t('invoices.markPaid.selectAll')}
+              subtitle={t(`invoices.markPaid.selectAllHints.${direction}`)}
+            />
           )
         }
         emptyState={
@@ -96,8 +77,8 @@ export function MarkInvoicesPaidScreen({ route }: ScreenProps<'MarkInvoicesPaid'
         renderRow={(invoice) => (
           <InvoiceRow
             invoice={invoice}
-            selection={{ role: 'checkbox', isSelected: toggledIds.includes(invoice.id) !== isAll }}
-            onPress={() => toggleInvoice(invoice.id)}
+            selection={{ role: 'checkbox', isSelected: selection.isSelected(invoice.id) }}
+            onPress={() => selection.toggleItem(invoice.id)}
           />
         )}
       />
