@@ -33,7 +33,10 @@ export type NewAdjustment = z.infer<typeof newAdjustmentSchema>;
 
 export const adjustmentSchema = z.object({
   id: z.string(),
-  shiftId: z.string(),
+  /** Null for the unscheduled work of a day. */
+  shiftId: z.string().nullable(),
+  /** The approved request that it came from. */
+  correctionRequestId: z.string().nullable(),
   type: z.enum(adjustmentTypes),
   checkInAt: z.string().nullable(),
   checkOutAt: z.string().nullable(),
