@@ -3,7 +3,13 @@ import type { Plant } from '@workforce/domain/projects/plantSchemas';
 
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
-    TimeRecordExport: { plant: Plant | null; startDate?: LocalDate; endDate?: LocalDate };
+    /** With `employee`, it exports that employee's days at every plant. */
+    TimeRecordExport: {
+      plant?: Plant | null;
+      employee?: { id: string; name: string };
+      startDate?: LocalDate;
+      endDate?: LocalDate;
+    };
   }
 }
 

@@ -1,3 +1,3 @@
-export const en = {};
+export const en = { export: 'Export time record' };
 
-export const es: typeof en = {};
+export const es: typeof en = { export: 'Exportar registro de jornada' };
