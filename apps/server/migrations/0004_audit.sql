@@ -61,7 +61,7 @@ language sql immutable
 return entity in (
     'check_ins', 'payroll_lines', 'invoice_events', 'invoice_settlements', 'invoice_relations',
     'invoice_imports', 'expected_invoice_files', 'disbursement_allocations', 'listed_taxpayers',
-    'vat_balances', 'schedule_runs'
+    'vat_balances', 'schedule_runs', 'schedule_exceptions', 'overtime_candidates'
   )
   or entity in ('invoices', 'bank_accounts')
     and (new_values - '{settled_amount,reserved_amount,open_amount,balance}'::text[] = '{}') is true

@@ -36,7 +36,7 @@ create table check_ins (
 create index on check_ins (company_id, shift_id, at, kind);
 create index on check_ins (company_id, employee_id, at);
 create index on check_ins (company_id, at);
-create index on check_ins (company_id, at) where is_flagged;
+create index on check_ins (company_id, at, id) include (employee_id, plant_id) where is_flagged;
 create index on check_ins (company_id, employee_id, at) where shift_id is null;
 create unique index on check_ins (company_id, employee_id, at) where source = 'timeClock';
 
@@ -71,7 +71,7 @@ create table check_in_reviews (
   foreign key (company_id, check_in_id) references check_ins,
   foreign key (company_id, employee_id) references employees
 );
-create index on check_in_reviews (company_id, check_in_id, sequence_number);
+create index on check_in_reviews (company_id, check_in_id, sequence_number) include (employee_id);
 
 alter table check_in_reviews enable row level security;
 create policy select_by_level_or_own on check_in_reviews for select using (

@@ -111,6 +111,8 @@ begin
       and starts_at <= get_current_time() and is_outdated
     group by company_id
   loop
+    -- Waits for a bulk write, which locks many of the same shifts in another order.
+    perform pg_advisory_xact_lock_shared(get_schedule_lock_key(outdated.company_id));
     -- Conflicts with the foreign-key lock of a check-in or adjustment: either it commits first and
     -- `refresh_alerts` sees it, or it waits and then sees the new alert.
     perform from shifts

@@ -33,7 +33,7 @@ it('lands an employee without a module on Check-in', async () => {
   await renderSignedInApp((await createLinkedEmployee(company)).client, company);
 
   expect(screen.getByRole('heading', { name: 'Check-in' })).toBeVisible();
-  expect(getTabLabels()).toEqual(['Check-in', 'Payslips', 'History', 'Documents', 'More']);
+  expect(getTabLabels()).toEqual(['Check-in', 'My shifts', 'Payslips', 'History', 'More']);
 });
 
 it('is in Spanish on a Spanish device', async () => {

@@ -39,9 +39,12 @@ export function hasValidBreaks({ start, end, breaks }: ShiftHours): boolean {
   );
 }
 
+export const invalidBreaksError = {
+  code: 'BREAK_OUTSIDE_SHIFT',
+  detail: 'must lie between start and end, and not overlap',
+};
+
 export const breaksCheck = z.refine<Partial<ShiftHours>>(
   ({ start, end, breaks }) => !start || !end || !breaks || hasValidBreaks({ start, end, breaks }),
-  describeIssue('BREAK_OUTSIDE_SHIFT', 'must lie between start and end, and not overlap', {
-    path: ['breaks'],
-  }),
+  describeIssue(invalidBreaksError.code, invalidBreaksError.detail, { path: ['breaks'] }),
 );

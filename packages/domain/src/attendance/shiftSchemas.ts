@@ -67,6 +67,12 @@ export const scheduleSchema = shiftTimesSchema
   );
 export type Schedule = z.infer<typeof scheduleSchema>;
 
+export const schedulePreviewRequestSchema = scheduleSchema.safeExtend({
+  /** A shift that is being edited, which the schedule replaces. */
+  replacedShiftId: idSchema.optional(),
+});
+export type SchedulePreviewRequest = z.infer<typeof schedulePreviewRequestSchema>;
+
 export const scheduleResultSchema = z.object({
   createdCount: z.number(),
   /** Shifts that already existed, and days before an employee's `hireDate`. */

@@ -40,7 +40,10 @@ function calculateWeek(days: RecordedDay[], now: EpochMinute): DayResult[] {
     const { calendarDay, shifts, shiftTimes, unscheduledWork, decision } = day;
     const { date, isSunday, isHoliday, limits } = calendarDay;
     const unworkedStatus = getUnworkedStatus(day, isScheduledWeek);
-    const isRestDay = unworkedStatus === 'rest' || week.workedDayCount === MAX_WORKED_DAY_COUNT;
+    const hasAttendedShift = shiftTimes.length > 0;
+    const isRestDay =
+      (unworkedStatus === 'rest' && !hasAttendedShift) ||
+      week.workedDayCount === MAX_WORKED_DAY_COUNT;
     const isUnscheduledWorkday = unworkedStatus === 'unscheduled' && !isRestDay;
     const hours = calculateDayHours({
       attendedShifts: shifts.filter(isAttended),
@@ -54,7 +57,7 @@ function calculateWeek(days: RecordedDay[], now: EpochMinute): DayResult[] {
         : Math.max(0, limits.weeklyOrdinary - week.ordinaryMinutes),
     });
     const isWorked =
-      shiftTimes.length > 0 ||
+      hasAttendedShift ||
       hours.ordinaryMinutes + hours.overtimeMinutes > 0 ||
       (isUnscheduledWorkday && unscheduledWork.length > 0);
     const status = isWorked ? 'worked' : unworkedStatus;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { countMinutesBetween, getWeekStart, parseLocalDate, type LocalDate } from '../../calendar';
 import { groupItems } from '../../groupItems';
 import type { ShiftHours } from '../breaks';
@@ -11,16 +12,17 @@ export interface PlannedShift extends ShiftHours {
   date: LocalDate;
 }
 
-export interface WeekPreview {
+export const weekPreviewSchema = z.object({
   /** A Monday. */
-  startDate: LocalDate;
-  ordinaryMinutes: number;
-  overtimeMinutes: number;
-  weeklyLimitMinutes: number;
-  hasRestDay: boolean;
+  startDate: z.string(),
+  ordinaryMinutes: z.number(),
+  overtimeMinutes: z.number(),
+  weeklyLimitMinutes: z.number(),
+  hasRestDay: z.boolean(),
   /** Over the most hours that a day, or the most overtime that a week, may have. */
-  exceedsMaximum: boolean;
-}
+  exceedsMaximum: z.boolean(),
+});
+export type WeekPreview = z.infer<typeof weekPreviewSchema>;
 
 /** Wall-clock times stand in for instants, so a change of the clocks is ignored. */
 function createWorkedShift({ date, start, end, breaks }: PlannedShift): ShiftRecord {

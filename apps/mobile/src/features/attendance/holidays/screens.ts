@@ -1,9 +1,11 @@
+import { HolidayFormScreen } from './HolidayFormScreen';
+import { HolidaysScreen } from './HolidaysScreen';
+
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
+    HolidayForm: undefined;
     Holidays: undefined;
   }
 }
 
-export const holidayScreens = {
-  Holidays: (): null => null,
-};
+export const holidayScreens = { HolidayForm: HolidayFormScreen, Holidays: HolidaysScreen };

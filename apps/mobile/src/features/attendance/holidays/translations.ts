@@ -1,3 +1,45 @@
-export const en = {};
+export const en = {
+  title: 'Holidays',
+  add: 'Add a holiday',
+  new: 'New holiday',
+  name: 'Name',
+  delete: 'Delete holiday',
+  deleteTitle: 'Delete this holiday?',
+  hint: 'A holiday is a paid day. Schedules skip it, unless they are set to work holidays.',
+  types: { legal: 'By law', company: "The company's" },
+  names: {
+    newYear: "New Year's Day",
+    constitution: 'Constitution Day',
+    juarez: "Benito Juárez's birthday",
+    labor: 'Labor Day',
+    election: 'Federal election',
+    independence: 'Independence Day',
+    inauguration: 'Presidential inauguration',
+    revolution: 'Revolution Day',
+    christmas: 'Christmas',
+  },
+  errors: { HOLIDAY_EXISTS: 'That day is already a holiday.' },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: 'Días festivos',
+  add: 'Agregar un día festivo',
+  new: 'Nuevo día festivo',
+  name: 'Nombre',
+  delete: 'Eliminar día festivo',
+  deleteTitle: '¿Eliminar este día festivo?',
+  hint: 'Un día festivo se paga. Los horarios lo omiten, salvo que indiquen trabajar en festivos.',
+  types: { legal: 'De ley', company: 'De la empresa' },
+  names: {
+    newYear: 'Año Nuevo',
+    constitution: 'Día de la Constitución',
+    juarez: 'Natalicio de Benito Juárez',
+    labor: 'Día del Trabajo',
+    election: 'Elección federal',
+    independence: 'Día de la Independencia',
+    inauguration: 'Transmisión del Poder Ejecutivo',
+    revolution: 'Día de la Revolución',
+    christmas: 'Navidad',
+  },
+  errors: { HOLIDAY_EXISTS: 'Ese día ya es festivo.' },
+};

@@ -19,12 +19,14 @@ import { useCompany } from '../../companies/companyContext';
 import { EmployeesField } from '../../employees/EmployeesField';
 import { PlantSheet } from '../../projects/plants/PlantSheet';
 import { useCurrentTime } from '../../../device/useCurrentTime';
+import { BreaksField } from './BreaksField';
 import { useScheduleShifts } from './queries';
+import { SchedulePreview } from './SchedulePreview';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { WeekdaysField } from './WeekdaysField';
 
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): ReactNode {
-  const { date, plant } = route.params;
+  const { date, plant, employee } = route.params;
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
   const { timeZone } = useCompany();
@@ -32,8 +34,10 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): Reac
   const scheduleShifts = useScheduleShifts();
   const form = useZodForm(scheduleSchema, {
     plantId: plant?.id,
-    employeeIds: [],
-    ...getDefaultSchedulePattern(date, timeZone, now),
+    employeeIds: employee ? [employee.id] : [],
+    breaks: [],
+    ...getDefaultSchedulePattern(date, plant?.timeZone ?? timeZone, now),
+    ...(employee && { endDate: date }),
   });
   const validSchedule = scheduleSchema.safeParse(useWatch({ control: form.control })).data;
   const shiftCount =
@@ -64,11 +68,13 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): Reac
         <EmployeesField form={form} name="employeeIds" label={t('common.sections.Employees')} />
       </Section>
       <ShiftTimeFields form={form} startName="start" endName="end" />
+      <BreaksField form={form} />
       <Section>
         <DateField form={form} name="startDate" label={t('attendance.schedule.startDate')} />
         <DateField form={form} name="endDate" label={t('attendance.schedule.endDate')} />
         <WeekdaysField form={form} name="weekdays" label={t('attendance.schedule.weekdays')} />
       </Section>
+      <SchedulePreview values={validSchedule} />
       {validSchedule && hasFinishedShift(validSchedule, timeZone, now) && (
         <Notice tone="warning" message={t('attendance.schedule.finishedWarning')} />
       )}

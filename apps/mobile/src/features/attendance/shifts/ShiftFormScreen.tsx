@@ -1,5 +1,6 @@
 import { shiftChangesSchema } from '@workforce/domain/attendance/shiftSchemas';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { DateField } from '../../../ui/form/DateField';
@@ -9,7 +10,9 @@ import { RecordField } from '../../../ui/form/RecordField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
 import { PlantSheet } from '../../projects/plants/PlantSheet';
+import { BreaksField } from './BreaksField';
 import { useUpdateShift } from './queries';
+import { SchedulePreview } from './SchedulePreview';
 import { ShiftHeaderRow } from './ShiftHeaderRow';
 import { ShiftTimeFields } from './ShiftTimeFields';
 
@@ -18,6 +21,7 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>): ReactNode 
   const { t } = useTranslation();
   const updateShift = useUpdateShift(shift.id);
   const form = useZodForm(shiftChangesSchema, shift);
+  const values = useWatch({ control: form.control });
 
   return (
     <FormScreen
@@ -37,6 +41,16 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>): ReactNode 
         <DateField form={form} name="date" label={t('attendance.day.date')} />
       </Section>
       <ShiftTimeFields form={form} startName="start" endName="end" />
+      <BreaksField form={form} />
+      <SchedulePreview
+        values={{
+          ...values,
+          employeeIds: [shift.employeeId],
+          startDate: values.date,
+          endDate: values.date,
+          replacedShiftId: shift.id,
+        }}
+      />
     </FormScreen>
   );
 }

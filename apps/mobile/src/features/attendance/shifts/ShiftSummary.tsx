@@ -1,4 +1,5 @@
 import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
+import { addMinutes } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -21,6 +22,13 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
         <ShiftStatusChip status={shift.status} />
       </ShiftHeaderRow>
       <Row title={t('projects.plants.plant')} value={shift.plantName} />
+      {shift.breaks.map(({ start, minutes, isPaid }) => (
+        <Row
+          key={start}
+          title={t(isPaid ? 'attendance.breaks.paid' : 'attendance.breaks.unpaid')}
+          value={`${start}–${addMinutes(start, minutes)}`}
+        />
+      ))}
       <Row
         title={t('attendance.adjustments.checkInTime')}
         value={formatOptionalTime(shift.checkInAt)}

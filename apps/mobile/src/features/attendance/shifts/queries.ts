@@ -1,12 +1,15 @@
 import {
+  skipToken,
   useMutation,
   useQuery,
   type QueryMeta,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { WeekPreview } from '@workforce/domain/attendance/results/previewWeeks';
 import type {
   Schedule,
+  SchedulePreviewRequest,
   ScheduleResult,
   Shift,
   ShiftChanges,
@@ -62,6 +65,21 @@ export function useShift(id: string): UseQueryResult<Shift> {
       getData(
         api.GET('/companies/{companyId}/shifts/{id}', { params: { path: { companyId, id } } }),
       ),
+  });
+}
+
+export function useSchedulePreview(
+  body: SchedulePreviewRequest | undefined,
+): UseQueryResult<WeekPreview[]> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId } };
+  return useQuery({
+    queryKey: [companyId, 'schedulePreview', body],
+    meta: { entities: ['shifts'], isPersisted: false },
+    queryFn: body
+      ? () => getData(api.POST('/companies/{companyId}/shift-schedules/preview', { params, body }))
+      : skipToken,
+    select: ({ weeks }) => weeks,
   });
 }
 

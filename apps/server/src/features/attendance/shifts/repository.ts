@@ -1,4 +1,11 @@
-import type { NewShift, Schedule, ShiftChanges } from '@workforce/domain/attendance/shiftSchemas';
+import type { PlannedShift } from '@workforce/domain/attendance/results/previewWeeks';
+import type { DateRange } from '@workforce/domain/attendance/results/workCalendar';
+import type {
+  NewShift,
+  Schedule,
+  SchedulePreviewRequest,
+  ShiftChanges,
+} from '@workforce/domain/attendance/shiftSchemas';
 import type { LocalDate } from '@workforce/domain/calendar';
 import type { Employment } from '@workforce/domain/employees/employment';
 import { sql } from 'kysely';
@@ -8,7 +15,10 @@ import type { CompanyContext } from '../../../database/context';
 export type NamedEmployment = Employment & { name: string };
 
 /** Serializes the company's writes to shifts and adjustments, and waits for check-ins in flight. */
-export async function lockSchedule({ db, companyId }: CompanyContext): Promise<void> {
+export async function lockSchedule({
+  db,
+  companyId,
+}: Pick<CompanyContext, 'db' | 'companyId'>): Promise<void> {
   await sql`select pg_advisory_xact_lock(get_schedule_lock_key(${companyId}))`.execute(db);
 }
 
@@ -72,6 +82,28 @@ export async function insertScheduledShifts(
     order by date, employee_id
   `.execute(db);
   return Number(numAffectedRows);
+}
+
+/** The different sets of shifts that the employees have in each week of `weeks`, the empty one too. */
+export async function listDistinctWeeks(
+  { db, companyId }: CompanyContext,
+  { employeeIds, replacedShiftId }: SchedulePreviewRequest,
+  weeks: DateRange,
+): Promise<{ startDate: LocalDate; shifts: PlannedShift[] }[]> {
+  const { rows } = await sql<{ startDate: LocalDate; shifts: PlannedShift[] }>`
+    select distinct start_date::date, (
+      select coalesce(jsonb_agg(jsonb_build_object(
+        'date', date, 'start', left(start_time::text, 5), 'end', left(end_time::text, 5), 'breaks', breaks
+      ) order by starts_at), '[]')
+      from shifts
+      where company_id = ${companyId} and employee_id = selected.id
+        and starts_at between start_date - interval '2 days' and start_date + interval '9 days'
+        and date - start_date::date between 0 and 6 and id is distinct from ${replacedShiftId ?? null}
+    ) as shifts
+    from unnest(${employeeIds}::uuid[]) as selected (id),
+      generate_series(${weeks.startDate}::timestamptz, ${weeks.endDate}, '7 days') as start_date
+  `.execute(db);
+  return rows;
 }
 
 export async function updateShift(

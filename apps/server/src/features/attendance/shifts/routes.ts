@@ -1,5 +1,7 @@
+import { weekPreviewSchema } from '@workforce/domain/attendance/results/previewWeeks';
 import {
   newShiftSchema,
+  schedulePreviewRequestSchema,
   scheduleResultSchema,
   scheduleSchema,
   shiftChangesSchema,
@@ -7,6 +9,7 @@ import {
   shiftSchema,
 } from '@workforce/domain/attendance/shiftSchemas';
 import { createPageSchema } from '@workforce/domain/pagination';
+import { z } from 'zod';
 import {
   companyParamsSchema,
   emptyResponseSchema,
@@ -15,6 +18,7 @@ import {
 } from '../../../http/api';
 import { attendanceReadRule } from '../access';
 import { getShift, listShifts } from './attendanceRepository';
+import { previewSchedule } from './preview';
 import { createShift, editShift, removeShift, scheduleShifts } from './service';
 
 export function registerShiftRoutes(api: Api): void {
@@ -64,5 +68,15 @@ export function registerShiftRoutes(api: Api): void {
       response: { 201: scheduleResultSchema },
     },
     handler: ({ context, body }) => scheduleShifts(context, body),
+  });
+
+  api.post('/companies/:companyId/shift-schedules/preview', {
+    config: { access: { attendance: 'write' } },
+    schema: {
+      params: companyParamsSchema,
+      body: schedulePreviewRequestSchema,
+      response: { 200: z.object({ weeks: z.array(weekPreviewSchema) }) },
+    },
+    handler: async ({ context, body }) => ({ weeks: await previewSchedule(context, body) }),
   });
 }

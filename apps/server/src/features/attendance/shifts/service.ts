@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hasValidBreaks, invalidBreaksError } from '@workforce/domain/attendance/breaks';
 import { assertScheduleSize, listScheduleDates } from '@workforce/domain/attendance/schedule';
 import type {
   NewShift,
@@ -120,6 +121,10 @@ export async function editShift(
   if (employeeId !== shift.employeeId || date !== shift.date) {
     await assertNoRecords(context, shiftId);
     await assertEmployedOnDate(context, { employeeId, date });
+  }
+
+  if (!hasValidBreaks({ ...shift, ...changes })) {
+    throw new ValidationError({ breaks: invalidBreaksError });
   }
 
   await updateShift(context, shiftId, changes);
