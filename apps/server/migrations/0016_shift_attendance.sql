@@ -4,8 +4,12 @@ create table attendance_adjustments (
   company_id uuid not null,
   id uuid not null default gen_random_uuid(),
   sequence_number bigint not null generated always as identity,
-  shift_id uuid not null,
+  -- Without a shift, it gives both times of the unscheduled work on `date`, at `plant_id`.
+  shift_id uuid,
+  date date,
+  plant_id uuid,
   employee_id uuid not null,
+  correction_request_id uuid,
   type text not null check (type in ('worked', 'excused', 'absent')),
   check_in_at timestamptz,
   check_out_at timestamptz,
@@ -17,10 +21,15 @@ create table attendance_adjustments (
   primary key (company_id, id),
   foreign key (company_id, shift_id) references shifts,
   foreign key (company_id, employee_id) references employees,
+  foreign key (company_id, plant_id) references plants,
+  check (num_nulls(date, plant_id) = case when shift_id is null then 0 else 2 end),
+  check (shift_id is not null or check_out_at is not null),
   check ((type = 'worked') = (check_in_at is not null)),
   check (check_out_at is null or (type = 'worked' and check_out_at > check_in_at))
 );
 create index on attendance_adjustments (company_id, shift_id, sequence_number);
+create index on attendance_adjustments (company_id, employee_id, date) where shift_id is null;
+create index on attendance_adjustments (company_id, date) where shift_id is null;
 
 alter table attendance_adjustments enable row level security;
 create policy select_by_level_or_own on attendance_adjustments for select using (
@@ -70,7 +79,7 @@ select
   arrival.at as check_in_at,
   coalesce(adjustment.check_out_at, records.check_out_at) as check_out_at,
   case
-    when records.in_count > 1 and adjustment.check_out_at is null
+    when records.in_count > 1 and (adjustment.check_out_at is null or adjustment.is_requested)
     then count_away_minutes(shifts.company_id, shifts.id, greatest(starts_at, arrival.at), ends_at)
     else 0
   end as away_minutes,
@@ -91,7 +100,10 @@ select
   end as status
 from shifts
 left join lateral (
-  select type, check_in_at, check_out_at, case when type = 'absent' then created_at end as voids_until
+  select
+    type, check_in_at, check_out_at, case when type = 'absent' then created_at end as voids_until,
+    -- An employee's correction of the check-out keeps the time that they were away.
+    correction_request_id is not null as is_requested
   from attendance_adjustments
   where company_id = shifts.company_id and shift_id = shifts.id
   order by sequence_number desc

@@ -55,16 +55,5 @@ grant select, insert, update (status, decided_by, decided_by_name, decided_at, d
   on correction_requests to workforce_app;
 call enable_audit('correction_requests');
 
--- An adjustment may come from a request. One without a shift gives both times of a day's
--- unscheduled work, which therefore stays rest-day or unscheduled work.
 alter table attendance_adjustments
-  add correction_request_id uuid,
-  add date date,
-  add plant_id uuid,
-  alter shift_id drop not null,
-  add foreign key (company_id, correction_request_id) references correction_requests,
-  add foreign key (company_id, plant_id) references plants,
-  add check (num_nulls(date, plant_id) = case when shift_id is null then 0 else 2 end),
-  add check (shift_id is not null or check_out_at is not null);
-create index on attendance_adjustments (company_id, employee_id, date) where shift_id is null;
-create index on attendance_adjustments (company_id, date) where shift_id is null;
+  add foreign key (company_id, correction_request_id) references correction_requests;

@@ -61,6 +61,7 @@ export function calculateTestWeek(fields) {
       employments: [{ hireDate: '2020-01-01', terminationDate: null }],
       shifts: [],
       unscheduledCheckIns: [],
+      unscheduledAdjustments: [],
       leaves: [],
       overtimeDecisions: [],
       ...records,

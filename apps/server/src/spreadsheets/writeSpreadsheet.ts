@@ -5,16 +5,21 @@ import type { OutputColumn, OutputSheet } from './outputSheet';
 import { runTask } from './subprocess/runTask';
 
 /** Without it, Excel reads a CSV file as Windows-1252. */
-const BYTE_ORDER_MARK = '\ufeff';
+export const BYTE_ORDER_MARK = '\ufeff';
 /** The formatted rows of a workbook that has no data. */
 const TEMPLATE_ROW_COUNT = 1000;
 /** A formula, or digits that Excel would convert. A short integer survives the conversion. */
 const CONVERTIBLE_TEXT_PATTERN = /^(?![1-9]\d{0,10}$)[=+\-@\t\r\d]/;
 
 /** CSV has no cell types. A leading apostrophe keeps text as text, and the reader removes it. */
-function escapeCsvValue(value: string, { type }: OutputColumn): string {
+export function escapeCsvValue(value: string, { type }: Pick<OutputColumn, 'type'>): string {
   const isText = type === 'text' || type === 'identifier';
   return isText && CONVERTIBLE_TEXT_PATTERN.test(value) ? `'${value}` : value;
+}
+
+export function formatCsvLines(rows: string[][]): string {
+  // Where Excel splits at semicolons, an unquoted `;=` would start a formula.
+  return `${Papa.unparse(rows, { quotes: (value) => /[;\t]/.test(value) })}\r\n`;
 }
 
 async function writeCsv({ columns, rows }: OutputSheet): Promise<Buffer> {
@@ -22,9 +27,7 @@ async function writeCsv({ columns, rows }: OutputSheet): Promise<Buffer> {
   const body = await mapInBatches(rows, (row) =>
     columns.map((column, index) => escapeCsvValue(row[index] ?? '', column)),
   );
-  // Where Excel splits at semicolons, an unquoted `;=` would start a formula.
-  const text = Papa.unparse([header, ...body], { quotes: (value) => /[;\t]/.test(value) });
-  return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
+  return Buffer.from(BYTE_ORDER_MARK + formatCsvLines([header, ...body]));
 }
 
 export function writeSpreadsheet(sheet: OutputSheet, format: SpreadsheetFormat): Promise<Buffer> {

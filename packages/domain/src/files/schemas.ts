@@ -3,8 +3,8 @@ import { SizeLimitError } from '../errors';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
-/** The only file types that the store holds. */
-export const fileExtensions = ['pdf', 'xml', 'jpg', 'png'] as const;
+/** The only file types that the store holds. A CSV file is an export, never an upload. */
+export const fileExtensions = ['pdf', 'xml', 'jpg', 'png', 'csv'] as const;
 export type FileExtension = (typeof fileExtensions)[number];
 
 export const mimeTypesByExtension: Record<FileExtension, string> = {
@@ -12,6 +12,7 @@ export const mimeTypesByExtension: Record<FileExtension, string> = {
   xml: 'application/xml',
   jpg: 'image/jpeg',
   png: 'image/png',
+  csv: 'text/csv',
 };
 
 /** The kinds of uploaded file. A record holds at most one of each kind. */

@@ -86,6 +86,17 @@ export const en: EntityTranslations = {
     singular: 'a time-clock import',
     plural: 'time-clock imports',
   },
+  schedule_members: { name: 'Crews', singular: 'a crew member', plural: 'crew members' },
+  schedule_exceptions: {
+    name: 'Schedule exceptions',
+    singular: 'a schedule exception',
+    plural: 'schedule exceptions',
+  },
+  overtime_candidates: {
+    name: 'Overtime proposals',
+    singular: 'an overtime proposal',
+    plural: 'overtime proposals',
+  },
   alerts: { name: 'Alerts', singular: 'an alert', plural: 'alerts' },
   payroll_parameters: {
     name: 'Payroll parameters',
@@ -200,6 +211,21 @@ export const es: EntityTranslations = {
     name: 'Importaciones del reloj checador',
     singular: 'una importación del reloj checador',
     plural: 'importaciones del reloj checador',
+  },
+  schedule_members: {
+    name: 'Cuadrillas',
+    singular: 'un integrante de cuadrilla',
+    plural: 'integrantes de cuadrilla',
+  },
+  schedule_exceptions: {
+    name: 'Excepciones de horario',
+    singular: 'una excepción de horario',
+    plural: 'excepciones de horario',
+  },
+  overtime_candidates: {
+    name: 'Propuestas de tiempo extra',
+    singular: 'una propuesta de tiempo extra',
+    plural: 'propuestas de tiempo extra',
   },
   alerts: { name: 'Alertas', singular: 'una alerta', plural: 'alertas' },
   payroll_parameters: {

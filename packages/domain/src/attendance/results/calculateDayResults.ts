@@ -6,7 +6,7 @@ import type { DayResult, DayStatus } from './dayResult';
 import { listIncidents } from './incidents';
 import type { AttendanceRecords, EpochMinute, OvertimeDecision, ShiftRecord } from './records';
 import { isAttended, measureShiftTime, type ShiftTime } from './shiftTime';
-import { pairCheckIns, type UnscheduledWork } from './unscheduledWork';
+import { adjustStays, pairCheckIns, type UnscheduledWork } from './unscheduledWork';
 import type { CalendarDay, WorkCalendar } from './workCalendar';
 
 /** LFT art. 69: a day of rest follows. */
@@ -96,7 +96,11 @@ export function calculateDayResults(
         const nextShift = records.shifts.find(({ startsAt }) => startsAt >= shift.endsAt);
         return measureShiftTime(shift, nextShift, now);
       }),
-      unscheduledWork: staysByDate.get(date) ?? [],
+      unscheduledWork: adjustStays(
+        staysByDate.get(date) ?? [],
+        records.unscheduledAdjustments.find(({ checkIn }) => checkIn.date === date),
+        records.shifts,
+      ),
       leaveType: records.leaves.find(({ countedDates }) => countedDates.includes(date))?.type,
       decision: records.overtimeDecisions.find((decision) => decision.date === date),
     };

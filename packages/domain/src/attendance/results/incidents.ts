@@ -31,7 +31,9 @@ const incidentRules: Record<Incident, IncidentRule> = {
     ),
   missedShift: ({ status, shifts }) =>
     status !== 'absent' && shifts.some((shift) => shift.status === 'absent'),
-  adjusted: ({ shifts }) => shifts.some(({ isAdjusted }) => isAdjusted),
+  adjusted: ({ shifts, unscheduledWork }) =>
+    shifts.some(({ isAdjusted }) => isAdjusted) ||
+    unscheduledWork.some(({ isAdjusted }) => isAdjusted),
   overDailyMaximum: ({ ordinaryMinutes, overtimeMinutes }, { limits }) =>
     ordinaryMinutes + overtimeMinutes > limits.maxDailyTotal,
   overWeeklyMaximum: ({ overtimeMinutes }, { limits, weeklyOvertimeMinutes }) =>

@@ -74,6 +74,7 @@ export function previewWeeks(plannedShifts: PlannedShift[]): WeekPreview[] {
           employments: [{ hireDate: startDate, terminationDate: null }],
           shifts: weekShifts,
           unscheduledCheckIns: [],
+          unscheduledAdjustments: [],
           leaves: [],
           overtimeDecisions: [],
         },

@@ -42,6 +42,12 @@ export interface UnscheduledCheckIn {
   time: string;
 }
 
+/** An adjustment without a shift: the first check-in and the last check-out of a work date. */
+export interface UnscheduledAdjustment {
+  checkIn: UnscheduledCheckIn;
+  checkOut: UnscheduledCheckIn;
+}
+
 export interface ApprovedLeave {
   type: LeaveType;
   countedDates: LocalDate[];
@@ -60,6 +66,8 @@ export interface AttendanceRecords {
   shifts: ShiftRecord[];
   /** In order of `at`. */
   unscheduledCheckIns: UnscheduledCheckIn[];
+  /** Latest first. */
+  unscheduledAdjustments: UnscheduledAdjustment[];
   leaves: ApprovedLeave[];
   /** Latest first. */
   overtimeDecisions: OvertimeDecision[];

@@ -1,5 +1,5 @@
 import { MAX_WORKDAY_MS } from '../nextCheckIn';
-import type { UnscheduledCheckIn } from './records';
+import type { ShiftRecord, UnscheduledAdjustment, UnscheduledCheckIn } from './records';
 
 export const MAX_WORKDAY_MINUTES = MAX_WORKDAY_MS / 60_000;
 
@@ -7,6 +7,7 @@ export const MAX_WORKDAY_MINUTES = MAX_WORKDAY_MS / 60_000;
 export interface UnscheduledWork {
   checkIn: UnscheduledCheckIn;
   checkOut: UnscheduledCheckIn | null;
+  isAdjusted?: true;
 }
 
 /** Pairs the first of consecutive `in`s with the last of the `out`s that follow. */
@@ -22,6 +23,32 @@ export function pairCheckIns(checkIns: UnscheduledCheckIn[]): UnscheduledWork[] 
     }
   }
   return stays;
+}
+
+/**
+ * Replaces the first check-in and the last check-out of one date's `stays`, and keeps the gaps
+ * between them. A shift that was scheduled over `adjustment` supersedes it.
+ */
+export function adjustStays(
+  stays: UnscheduledWork[],
+  adjustment: UnscheduledAdjustment | undefined,
+  shifts: ShiftRecord[],
+): UnscheduledWork[] {
+  if (!adjustment) return stays;
+
+  const { checkIn, checkOut } = adjustment;
+  const isOverlapping = (start: number, end: number): boolean =>
+    start < checkOut.at && end > checkIn.at;
+  if (shifts.some(({ startsAt, endsAt }) => isOverlapping(startsAt, endsAt))) return stays;
+
+  const keptStays = stays.filter((stay) =>
+    isOverlapping(stay.checkIn.at, stay.checkOut?.at ?? Infinity),
+  );
+  return (keptStays.length > 0 ? keptStays : [adjustment]).map((stay, index, { length }) => ({
+    checkIn: index === 0 ? checkIn : stay.checkIn,
+    checkOut: index === length - 1 ? checkOut : stay.checkOut,
+    isAdjusted: true,
+  }));
 }
 
 export function sumUnscheduledMinutes(stays: UnscheduledWork[]): number {

@@ -75,6 +75,20 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
         order by record.at, kind
       ) as check_in
     ),
+    'unscheduledAdjustments', (
+      select coalesce(json_agg((
+        select json_object_agg(field, json_build_object(
+          'plantId', id, 'kind', kind, 'at', ${selectEpochMinute('at')},
+          'date', (at at time zone time_zone)::date, 'time', to_char(at at time zone time_zone, 'HH24:MI')
+        ))
+        from plants, (
+          values ('checkIn', 'in', check_in_at), ('checkOut', 'out', check_out_at)
+        ) as event (field, kind, at)
+        where company_id = adjustment.company_id and id = adjustment.plant_id
+      ) order by sequence_number desc), '[]')
+      from attendance_adjustments as adjustment
+      where ${isOwnRow} and shift_id is null and date between ${startDate} and ${endDate}
+    ),
     'leaves', (
       select coalesce(json_agg(leave), '[]') from (
         select type, counted_dates as "countedDates"
