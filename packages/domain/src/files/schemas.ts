@@ -20,6 +20,7 @@ export const uploadEntities = [
   'documents',
   'contracts',
   'taxFilings',
+  'leaves',
   'invoiceXml',
   'invoicePdf',
 ] as const;

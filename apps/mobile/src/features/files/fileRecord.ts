@@ -17,6 +17,7 @@ export const locationsByEntity = {
   documents: { table: 'documents', path: 'documents/{id}' },
   contracts: { table: 'contracts', path: 'contracts/{id}' },
   taxFilings: { table: 'tax_filings', path: 'tax-filings/{id}' },
+  leaves: { table: 'leaves', path: 'leaves/{id}' },
   invoiceXml: { table: 'invoices', path: 'invoices/{id}/xml' },
   invoicePdf: { table: 'invoices', path: 'invoices/{id}/pdf' },
 } as const satisfies Record<UploadEntity, { table: Entity; path: string }>;

@@ -11,6 +11,7 @@ export const keyColumnsByEntity = {
   documents: { table: 'documents', column: 'fileKey' },
   contracts: { table: 'contracts', column: 'fileKey' },
   taxFilings: { table: 'taxFilings', column: 'fileKey' },
+  leaves: { table: 'leaves', column: 'fileKey' },
   invoiceXml: { table: 'invoices', column: 'xmlKey' },
   invoicePdf: { table: 'invoices', column: 'pdfKey' },
 } as const;

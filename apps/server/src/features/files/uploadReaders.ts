@@ -19,6 +19,7 @@ export const readersByEntity: Record<UploadEntity, UploadReader> = {
   documents: createScanReader('documents'),
   contracts: createScanReader('contracts'),
   taxFilings: createScanReader('taxFilings'),
+  leaves: createScanReader('leaves'),
   invoiceXml: readInvoiceXml,
   invoicePdf: readInvoicePdf,
 };

@@ -1,10 +1,11 @@
+import { getServiceYear } from '../../attendance/leaves/vacationDays';
 import type { LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
 import { Decimal } from '../../money';
 import { minimumWageNames } from '../parameters/schemas';
 import type { LineInput } from './lineInput';
 import type { PeriodDay } from './periodRules';
-import { calculateSbc, getServiceYear } from './sbc';
+import { calculateSbc } from './sbc';
 import { splitIntoSegments } from './segments';
 
 /** LSS art. 31-I. */

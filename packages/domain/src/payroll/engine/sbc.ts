@@ -1,3 +1,4 @@
+import { getServiceYear, getVacationDays } from '../../attendance/leaves/vacationDays';
 import type { LocalDate } from '../../calendar';
 import type { SbcDerivation } from '../../employees/sbcSchemas';
 import { Decimal, roundHalfUp, roundMoney, serializeMoney } from '../../money';
@@ -14,17 +15,6 @@ const SBC_CAP_IN_UMA = 25;
 interface SbcLimits {
   minimumWage: Decimal;
   uma: Decimal;
-}
-
-/** The year of service in progress on `date`: 1 until the first anniversary. */
-export function getServiceYear(hireDate: LocalDate, date: LocalDate): number {
-  const hasReachedAnniversary = date.slice(5) >= hireDate.slice(5);
-  return Number(date.slice(0, 4)) - Number(hireDate.slice(0, 4)) + Number(hasReachedAnniversary);
-}
-
-/** LFT art. 76: 12 days, 2 more each year up to 20, and then 2 more every 5 years. */
-function getVacationDays(serviceYear: number): number {
-  return serviceYear <= 5 ? 10 + 2 * serviceYear : 20 + 2 * Math.ceil((serviceYear - 5) / 5);
 }
 
 /** LSS arts. 27 and 30-I: the wage with the daily share of aguinaldo and vacation premium. */
