@@ -34,7 +34,9 @@ export const leaveTransitions: Transitions<LeaveStatus> = {
 
 function checkLeaveRange({ startDate, endDate }: DateRange): FieldErrors {
   if (endDate < startDate) {
-    return { endDate: { code: 'END_BEFORE_START', detail: `is before startDate ${startDate}` } };
+    return {
+      endDate: { code: 'LEAVE_END_BEFORE_START', detail: `is before startDate ${startDate}` },
+    };
   }
   if (countDays(startDate, endDate) > MAX_LEAVE_DAYS) {
     const detail = `a leave lasts at most ${MAX_LEAVE_DAYS} days`;

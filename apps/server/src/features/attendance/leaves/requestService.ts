@@ -87,7 +87,14 @@ export async function previewLeave(
 
 /** A repeat with the same id returns the first result. */
 export async function requestLeave(context: CompanyContext, newLeave: NewLeave): Promise<Leave> {
-  const { id = randomUUID(), note, sickLeaveKind, certificateFolio, isApproved, ...period } = newLeave;
+  const {
+    id = randomUUID(),
+    note,
+    sickLeaveKind,
+    certificateFolio,
+    isApproved,
+    ...period
+  } = newLeave;
   if (isApproved) assertAccessRule(context.member, { attendance: 'approve' });
 
   await lockLeaves(context);
