@@ -4,6 +4,7 @@ import { pageQuerySchema } from '../pagination';
 import { coordinatesSchema } from '../projects/geofence';
 import { idSchema } from '../text';
 import { describeIssue } from '../validation';
+import { checkInReviewSchema } from './reviewSchemas';
 
 const checkInKindSchema = z.enum(['in', 'out']);
 export type CheckInKind = z.infer<typeof checkInKindSchema>;
@@ -52,12 +53,15 @@ export const checkInSchema = z.object({
 export type CheckIn = z.infer<typeof checkInSchema>;
 
 export const listedCheckInSchema = checkInSchema.extend({
+  employeeName: z.string(),
   plantName: z.string(),
   timeZone: z.string(),
   /** A mock location, a wrong clock, or an upload over 24 hours later. */
   isFlagged: z.boolean(),
   /** False once a supervisor rejects it, and for a mock location until one accepts it. */
   isCounted: z.boolean(),
+  /** Latest first, which is the one that applies. */
+  reviews: z.array(checkInReviewSchema),
 });
 export type ListedCheckIn = z.infer<typeof listedCheckInSchema>;
 
