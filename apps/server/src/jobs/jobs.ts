@@ -1,4 +1,5 @@
 import { generateAlertsJob } from '../features/attendance/alerts/jobs';
+import { refreshOvertimeCandidatesJob } from '../features/attendance/overtime/jobs';
 import { scheduleJobs } from '../features/attendance/schedules/jobs';
 import { deleteExpiredCredentialsJob, sendAccountCodeJob } from '../features/auth/jobs';
 import { cacheVatBalancesJob } from '../features/compliance/vat/jobs';
@@ -15,6 +16,7 @@ export const jobs: Job[] = [
   deleteFileJob,
   generateAlertsJob,
   ...notificationJobs,
+  refreshOvertimeCandidatesJob,
   ...scheduleJobs,
   sendAccountCodeJob,
   sendInvitationJob,

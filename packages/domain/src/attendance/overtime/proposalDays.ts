@@ -3,7 +3,10 @@ import type { DayResult, Incident, OvertimeProposal } from '../results/dayResult
 import type { AttendanceRecords, EpochMinute } from '../results/records';
 import type { WorkCalendar } from '../results/workCalendar';
 
-export const legalMaximums = ['overDailyMaximum', 'overWeeklyMaximum'] as const satisfies Incident[];
+export const legalMaximums = [
+  'overDailyMaximum',
+  'overWeeklyMaximum',
+] as const satisfies Incident[];
 export type LegalMaximum = (typeof legalMaximums)[number];
 
 export interface ProposalDay {

@@ -2,7 +2,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ApprovalCounts } from '@workforce/domain/attendance/approvals/schemas';
 import { getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
-import { shiftResultMeta } from '../shifts/queries';
 
 /** Needs `attendance: read`. */
 export function useApprovalCounts(): UseQueryResult<ApprovalCounts> {
@@ -11,7 +10,13 @@ export function useApprovalCounts(): UseQueryResult<ApprovalCounts> {
   return useQuery({
     queryKey: [companyId, 'approvalCounts'],
     meta: {
-      entities: [...shiftResultMeta.entities, 'overtime_decisions', 'correction_requests'],
+      entities: [
+        'leaves',
+        'correction_requests',
+        'check_ins',
+        'check_in_reviews',
+        'overtime_candidates',
+      ],
     },
     queryFn: () => getData(api.GET('/companies/{companyId}/approval-counts', { params })),
   });

@@ -32,7 +32,15 @@ async function readProposalPage(
     const { result, proposal, exceededMaximums } = day;
     const { isRestDay, isHoliday, periods } = mapResultToAttendanceDay(result, plants);
     const decisions = decisionsByKey.get(key) ?? [];
-    return { ...candidate, ...proposal, isRestDay, isHoliday, periods, exceededMaximums, decisions };
+    return {
+      ...candidate,
+      ...proposal,
+      isRestDay,
+      isHoliday,
+      periods,
+      exceededMaximums,
+      decisions,
+    };
   });
   return { items, nextCursor };
 }

@@ -18,7 +18,10 @@ export async function reviewCheckIns(
     const checkIn = checkIns.find(({ id }) => id === checkInId);
     if (!checkIn) throw new NotFoundError('check-in', checkInId);
     if (!checkIn.isFlagged) {
-      throw new BusinessRuleError('CHECK_IN_NOT_REVIEWABLE', `check-in ${checkInId} is not flagged`);
+      throw new BusinessRuleError(
+        'CHECK_IN_NOT_REVIEWABLE',
+        `check-in ${checkInId} is not flagged`,
+      );
     }
   }
   const employeeIds = checkIns.map(({ employeeId }) => employeeId);
