@@ -64,6 +64,9 @@ export interface DayResult extends DayHours {
 }
 
 /** A day that the employer does not pay, and that also removes its share of the rest days. */
-export function isUnpaidAbsence({ status, leaveType }: DayResult): boolean {
+export function isUnpaidAbsence({
+  status,
+  leaveType,
+}: Pick<DayResult, 'status' | 'leaveType'>): boolean {
   return status === 'absent' || leaveType === 'unpaid';
 }

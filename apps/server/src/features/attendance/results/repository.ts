@@ -6,8 +6,9 @@ import {
   type WorkCalendar,
 } from '@workforce/domain/attendance/results/workCalendar';
 import { addDays } from '@workforce/domain/calendar';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
+import { selectEmployments } from '../../employees/employment/selectEmployments';
 import { listCompanyHolidays } from '../holidays/repository';
 
 export async function loadWorkCalendar(
@@ -27,9 +28,13 @@ function selectEpochMinute(column: string): RawBuilder<number> {
 
 /**
  * The records of the enclosing query's row of `employees`, in the weeks of `range`. Correlated
- * subqueries on the employee's indexes stay linear whatever the planner's statistics say.
+ * subqueries on the employee's indexes stay linear whatever the planner's statistics say. `shiftDates`, a
+ * `date[]`, leaves out the shifts of other dates.
  */
-export function selectAttendanceRecords(range: DateRange): RawBuilder<AttendanceRecords> {
+export function selectAttendanceRecords(
+  range: DateRange,
+  shiftDates?: Expression<unknown>,
+): RawBuilder<AttendanceRecords> {
   const { startDate, endDate } = expandToWeeks(range);
   // Covers every time zone, and work that continues from the day before or into the day after.
   const earliestInstant = `${addDays(startDate, -2)}T00:00Z`;
@@ -37,13 +42,7 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
   const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
 
   return sql`json_build_object(
-    'employments', (
-      select json_agg(employment order by "hireDate" desc) from (
-        select employees.hire_date as "hireDate", employees.termination_date as "terminationDate"
-        union all
-        select hire_date, termination_date from past_employments where ${isOwnRow}
-      ) as employment
-    ),
+    'employments', ${selectEmployments()},
     'shifts', (
       select coalesce(json_agg(shift), '[]') from (
         select
@@ -56,6 +55,7 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
         from shift_attendance
         where ${isOwnRow} and starts_at between ${earliestInstant} and ${latestInstant}
           and date - ${startDate}::date between 0 and ${endDate}::date - ${startDate}::date + 1
+          and ${shiftDates ? sql`array_position(${shiftDates}, date) > 0` : sql`true`}
         order by starts_at
       ) as shift
     ),

@@ -1,4 +1,3 @@
-import type { AttendanceRecords } from '@workforce/domain/attendance/results/records';
 import type { WithholdingNotice } from '@workforce/domain/employees/infonavitCredit';
 import { NotFoundError } from '@workforce/domain/errors';
 import { mapPage, type Page, type SearchQuery } from '@workforce/domain/pagination';
@@ -10,8 +9,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { fetchPage } from '../../../../database/pagination';
 import { matchSearchWords } from '../../../../database/search';
-import { selectAttendanceRecords } from '../../../attendance/results/repository';
-import { getAttendanceRange, isEmployedInPeriod, isInScope, type InputScope } from './scope';
+import { selectEmployments } from '../../../employees/employment/selectEmployments';
+import { isEmployedInPeriod, isInScope, type InputScope } from './scope';
 
 /** Bounds the memory of a calculation, and the time for which it holds the event loop. */
 const BATCH_SIZE = 200;
@@ -21,10 +20,9 @@ export type LineHeader = Omit<PayrollLine, keyof LineAmounts> & { searchText: st
 
 export interface EmployeeRow extends Pick<
   LineInput,
-  'wages' | 'workDaysPerWeek' | 'appliesSubsidy'
+  'employments' | 'wages' | 'workDaysPerWeek' | 'appliesSubsidy'
 > {
   header: Omit<LineHeader, 'hireDate'>;
-  attendance: AttendanceRecords;
   projectWageZone: WageZone | null;
   notices: WithholdingNotice[] | null;
 }
@@ -39,7 +37,7 @@ function selectEmployeeRows(scope: InputScope): RawBuilder<EmployeeRow> {
         'employeeId', employees.id, 'employeeName', name, 'employeeNumber', employee_number,
         'searchText', search_text, 'curp', curp, 'rfc', rfc, 'nss', nss
       ) as header,
-      ${selectAttendanceRecords(getAttendanceRange(period))} as attendance,
+      ${selectEmployments()} as employments,
       work_days_per_week,
       applies_subsidy,
       case when infonavit_credit_type is not null then jsonb_build_object(
