@@ -1,15 +1,11 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import type { ChangeEvent } from '@workforce/domain/entities';
-import { useEffect } from 'react';
-import { useThrottledCallback } from 'use-debounce';
+import { useEffect, useMemo } from 'react';
 import { useDevice } from '../device/device';
 import { useAppStatus, useIsConnected } from '../device/hooks';
 import { useSession } from '../features/auth/session/sessionContext';
 import { openEventSocket } from './eventSocket';
-import { invalidateQueries, isAffectedByChange } from './queryClient';
-
-/** During a burst of changes, such as a shift's check-ins, a query refetches this often at most. */
-const REFETCH_INTERVAL_MS = 2000;
+import { isAffectedByChange } from './queryClient';
+import { createRefetchScheduler } from './refetchScheduler';
 
 /** Refetches the queries that other users' changes affect, while the app is in the foreground. */
 export function LiveUpdates(): null {
@@ -20,33 +16,25 @@ export function LiveUpdates(): null {
   const isConnected = useIsConnected();
   const isInForeground = useAppStatus() !== 'background';
 
-  const invalidateAffectedQueries = useThrottledCallback((pendingChanges: ChangeEvent[]) => {
-    const changes = pendingChanges.splice(0);
-    void invalidateQueries(queryClient, (query) =>
-      changes.some((change) => isAffectedByChange(query, change)),
-    );
-  }, REFETCH_INTERVAL_MS);
+  // It outlives the socket, so that a reconnect does not restart its interval.
+  const scheduler = useMemo(() => createRefetchScheduler(queryClient), [queryClient]);
+  useEffect(() => scheduler.cancelRefetches, [scheduler]);
 
   useEffect(() => {
     if (isRestoring || !isConnected || !isInForeground) return undefined;
 
-    const pendingChanges: ChangeEvent[] = [];
     return openEventSocket({
       createWebSocket: () =>
         device.createWebSocket(`${session.serverUrl.replace(/^http/, 'ws')}/events`),
       getAccessToken: session.getAccessToken,
       refreshTokens: session.refreshTokens,
-      onConnect: () => void invalidateQueries(queryClient),
-      onChange(change) {
-        pendingChanges.push(change);
-        invalidateAffectedQueries(pendingChanges);
-      },
+      onConnect: () => scheduler.scheduleRefetch(),
+      onChange: (change) => scheduler.scheduleRefetch((query) => isAffectedByChange(query, change)),
     });
   }, [
     device,
     session,
-    queryClient,
-    invalidateAffectedQueries,
+    scheduler,
     isRestoring,
     isConnected,
     isInForeground,

@@ -30,6 +30,15 @@ export function isRollCallOpen({ startsAt }: ShiftInterval, now: Date): boolean 
   return now >= addDuration(new Date(startsAt), EARLY_CHECK_IN_LIMIT);
 }
 
+/** The exit, once half of the shift has passed and someone is inside. */
+export function suggestRollCallKind(
+  shift: ShiftInterval & { insideCount: number },
+  now: Date,
+): CheckInKind {
+  const midpointMs = (Date.parse(shift.startsAt) + Date.parse(shift.endsAt)) / 2;
+  return shift.insideCount > 0 && now.getTime() >= midpointMs ? 'out' : 'in';
+}
+
 function isWithinLimits(shift: ShiftInterval, kind: CheckInKind, instant: Date): boolean {
   const end = new Date(shift.endsAt);
   return (

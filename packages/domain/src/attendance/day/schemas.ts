@@ -14,6 +14,14 @@ export const plantShiftKeySchema = z.object({
 });
 export type PlantShiftKey = z.infer<typeof plantShiftKeySchema>;
 
+export function getPlantShiftKey({ plantId, date, start, end }: PlantShiftKey): PlantShiftKey {
+  return { plantId, date, start, end };
+}
+
+export function serializePlantShiftKey(plantShift: PlantShiftKey): string {
+  return Object.values(getPlantShiftKey(plantShift)).join(' ');
+}
+
 export const plantAttendanceQuerySchema = pageQuerySchema.extend({
   ...plantShiftKeySchema.partial().shape,
   date: dateSchema,

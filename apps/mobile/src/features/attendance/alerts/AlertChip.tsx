@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../../ui/StatusChip';
 import { severityStyles } from '../statusStyles';
 
-export function AlertChip({ alert }: { alert: Alert }): ReactNode {
+export function AlertChip({ alert }: { alert: Pick<Alert, 'type' | 'severity'> }): ReactNode {
   const { t } = useTranslation();
   return (
     <StatusChip

@@ -1,45 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Alert } from '@workforce/domain/attendance/alertSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PagedQuery } from '../../../api/pagedQuery';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { PagedList } from '../../../ui/query/PagedList';
-import { ChipLine } from '../../../ui/ChipLine';
-import { useAttendanceFormatter } from '../useAttendanceFormatter';
-import { AlertChip } from './AlertChip';
-import { useAlerts } from './queries';
+import { CallableRow } from '../day/CallableRow';
+import { includeRefetch } from '../day/includeRefetch';
+import { AlertDetails } from './AlertDetails';
+import { useAlertLabels } from './useAlertLabels';
 
 interface OpenAlertListProps {
-  plantId: string | undefined;
+  query: PagedQuery<Alert>;
   header: ReactNode;
+  /** Refetches what `header` shows. */
+  onRefresh: () => Promise<unknown>;
 }
 
 /** The open alerts of every day, grouped by severity. */
-export function OpenAlertList({ plantId, header }: OpenAlertListProps): ReactNode {
+export function OpenAlertList({ query, header, onRefresh }: OpenAlertListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatShift } = useAttendanceFormatter();
+  const { formatAlertShift, getSeverityGroup } = useAlertLabels();
   return (
     <PagedList
-      query={useAlerts({ status: 'open', plantId })}
+      query={includeRefetch(query, onRefresh)}
       header={header}
       emptyState={
         <Section title={t('attendance.alerts.title')}>
           <Row icon="check-circle-outline" title={t('attendance.alerts.empty')} />
         </Section>
       }
-      getGroup={({ severity }) => ({
-        key: severity,
-        title: t(`attendance.alerts.severities.${severity}`),
-      })}
+      getGroup={getSeverityGroup}
       renderRow={(alert) => (
-        <Row
-          title={alert.employeeName}
-          subtitle={formatShift(alert)}
+        <CallableRow
+          name={alert.employeeName}
+          subtitle={formatAlertShift(alert)}
+          phone={alert.phone}
           onPress={() => navigation.navigate('ResolveAlert', { alert })}
         >
-          <ChipLine chip={<AlertChip alert={alert} />} text={alert.plantName} />
-        </Row>
+          <AlertDetails alert={alert} />
+        </CallableRow>
       )}
     />
   );
