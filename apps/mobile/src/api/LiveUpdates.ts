@@ -31,14 +31,7 @@ export function LiveUpdates(): null {
       onConnect: () => scheduler.scheduleRefetch(),
       onChange: (change) => scheduler.scheduleRefetch((query) => isAffectedByChange(query, change)),
     });
-  }, [
-    device,
-    session,
-    scheduler,
-    isRestoring,
-    isConnected,
-    isInForeground,
-  ]);
+  }, [device, session, scheduler, isRestoring, isConnected, isInForeground]);
 
   return null;
 }

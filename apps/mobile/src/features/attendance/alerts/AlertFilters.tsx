@@ -49,7 +49,8 @@ export function AlertFilters(props: AlertFiltersProps): ReactNode {
 
   function selectShift(key: string): void {
     const group = shiftsByKey.get(key);
-    if (group) onChange({ filter: { type, ...getPlantShiftKey(group) }, plantName: group.plantName });
+    if (group)
+      onChange({ filter: { type, ...getPlantShiftKey(group) }, plantName: group.plantName });
     else onChange({ filter: { type, plantId }, plantName });
   }
 

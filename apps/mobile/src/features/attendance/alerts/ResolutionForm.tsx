@@ -53,7 +53,9 @@ export function ResolutionForm(props: ResolutionFormProps): ReactNode {
     onResolved?.();
   }
 
-  function getChoices(question: 'absent' | 'missing'): ComponentProps<typeof ChoiceField>['options'] {
+  function getChoices(
+    question: 'absent' | 'missing',
+  ): ComponentProps<typeof ChoiceField>['options'] {
     return (['excused', 'notExcused'] as const).map((answer) => ({
       value: answer === 'excused',
       label: t(`attendanceDay.alerts.${question}.${answer}`, { count: counts[question] }),

@@ -50,7 +50,9 @@ export function PlantShiftScreen({ route }: ScreenProps<'PlantShift'>): ReactNod
       title={`${key.start}–${key.end}`}
       subtitle={[formatWeekdayDate(key.date), plantShift?.plantName].filter(Boolean).join(' · ')}
       footer={
-        plantShift && <PlantShiftActions plantShift={plantShift} alertCount={alertCount} now={now} />
+        plantShift && (
+          <PlantShiftActions plantShift={plantShift} alertCount={alertCount} now={now} />
+        )
       }
     >
       {plantShift && (

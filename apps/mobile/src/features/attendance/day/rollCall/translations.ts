@@ -63,7 +63,10 @@ export const es: typeof en = {
     out: {
       scheduled: { label: 'Fin del turno, {{time}}', description: 'No agrega tiempo extra.' },
       early: { label: 'Ahora, {{time}}', description: 'Salen antes de que termine el turno.' },
-      now: { label: 'Ahora, {{time}}', description: 'Lo de más se puede aprobar como tiempo extra.' },
+      now: {
+        label: 'Ahora, {{time}}',
+        description: 'Lo de más se puede aprobar como tiempo extra.',
+      },
       typed: { label: 'Otra hora', description: 'En la hora local de la planta.' },
     },
   },
