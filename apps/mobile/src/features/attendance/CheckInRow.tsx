@@ -1,9 +1,11 @@
 import { CLOCK_TOLERANCE_MS } from '@workforce/domain/attendance/checkInRules';
 import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
+import { isLateUpload } from '@workforce/domain/attendance/reviews/flags';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/layout/Row';
+import { FlagDetails } from './reviews/FlagDetails';
 import { checkInIcons } from './statusStyles';
 import { useAttendanceFormatter } from './useAttendanceFormatter';
 
@@ -12,12 +14,11 @@ interface CheckInRowProps {
   onPress?: () => void;
 }
 
-/** An original check-in, with whatever was unusual about it. */
+/** An original check-in, with whatever was unusual about it, and its reviews. */
 export function CheckInRow({ checkIn, onPress }: CheckInRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatInstant } = useAttendanceFormatter();
-  const { kind, at, deviceAt, receivedAt, timeZone, plantName, isMocked, isCounted } = checkIn;
-  const { source, distanceM, recordedByName } = checkIn;
+  const { kind, at, receivedAt, timeZone, plantName, source, distanceM, recordedByName } = checkIn;
   const origin =
     source === 'phone'
       ? t('attendance.checkIns.position', { plantName, distance: formatDistance(distanceM ?? 0) })
@@ -32,21 +33,12 @@ export function CheckInRow({ checkIn, onPress }: CheckInRowProps): ReactNode {
       subtitle={origin}
       onPress={onPress}
     >
-      {wasQueued && (
+      {wasQueued && !isLateUpload(checkIn) && (
         <AppText variant="caption">
           {t('attendance.checkIns.receivedAt', { instant: formatInstant(receivedAt, timeZone) })}
         </AppText>
       )}
-      {deviceAt && (
-        <AppText variant="caption" tone="warning">
-          {t('attendance.checkIns.clockCorrected', { instant: formatInstant(deviceAt, timeZone) })}
-        </AppText>
-      )}
-      {isMocked && (
-        <AppText variant="caption" tone={isCounted ? 'warning' : 'critical'}>
-          {t(isCounted ? 'attendance.checkIns.mockAccepted' : 'attendance.checkIns.mockNotCounted')}
-        </AppText>
-      )}
+      {checkIn.isFlagged && <FlagDetails checkIn={checkIn} />}
     </Row>
   );
 }

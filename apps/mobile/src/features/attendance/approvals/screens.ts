@@ -1,9 +1,9 @@
+import { AttendanceApprovalsScreen } from './AttendanceApprovalsScreen';
+
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
-    Approvals: undefined;
+    AttendanceApprovals: undefined;
   }
 }
 
-export const approvalScreens = {
-  Approvals: (): null => null,
-};
+export const approvalScreens = { AttendanceApprovals: AttendanceApprovalsScreen };

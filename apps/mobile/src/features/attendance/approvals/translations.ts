@@ -1,3 +1,54 @@
-export const en = {};
+export const en = {
+  title: 'Approvals',
+  waiting: 'Waiting for a decision',
+  pendingCount_one: '1 pending',
+  pendingCount_other: '{{count, number}} pending',
+  lists: {
+    OvertimeProposals: {
+      title: 'Overtime',
+      description: 'Late check-outs and work without a shift',
+    },
+    FlaggedCheckIns: { title: 'Flagged check-ins', description: 'A doubtful location or time' },
+    LeaveRequests: { title: 'Leave requests', description: 'Vacation, leave and sick leave' },
+    CorrectionRequests: { title: 'Corrections', description: 'Changes that employees ask for' },
+  },
+  statuses: { pending: 'Pending', decided: 'Decided' },
+  selectAll: 'Select all {{count, number}}',
+  moreBelow: 'More load as you scroll down.',
+  decide_zero: 'Decide',
+  decide_one: 'Decide on 1',
+  decide_other: 'Decide on {{count, number}}',
+  decision: 'Decision',
+  reason: 'Reason',
+  employees_one: '{{name}}',
+  employees_other: '{{count, number}} employees',
+  saved_zero: 'Nothing changed: that was already the decision.',
+  saved_one: 'Decision saved.',
+  saved_other: '{{count, number}} decisions saved.',
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: 'Aprobaciones',
+  waiting: 'Esperan una decisión',
+  pendingCount_one: '1 pendiente',
+  pendingCount_other: '{{count, number}} pendientes',
+  lists: {
+    OvertimeProposals: { title: 'Tiempo extra', description: 'Salidas tarde y trabajo sin turno' },
+    FlaggedCheckIns: { title: 'Checadas dudosas', description: 'Ubicación u hora por confirmar' },
+    LeaveRequests: { title: 'Permisos', description: 'Vacaciones, permisos e incapacidades' },
+    CorrectionRequests: { title: 'Correcciones', description: 'Cambios que pide el personal' },
+  },
+  statuses: { pending: 'Pendientes', decided: 'Resueltas' },
+  selectAll: 'Elegir las {{count, number}}',
+  moreBelow: 'Al bajar se cargan más.',
+  decide_zero: 'Resolver',
+  decide_one: 'Resolver 1',
+  decide_other: 'Resolver {{count, number}}',
+  decision: 'Decisión',
+  reason: 'Motivo',
+  employees_one: '{{name}}',
+  employees_other: '{{count, number}} personas',
+  saved_zero: 'No hubo cambios: esa ya era la decisión.',
+  saved_one: 'Se guardó la decisión.',
+  saved_other: 'Se guardaron {{count, number}} decisiones.',
+};

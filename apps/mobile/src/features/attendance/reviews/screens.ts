@@ -1,11 +1,15 @@
 import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
-import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
-import { AcceptCheckInScreen } from './AcceptCheckInScreen';
+import { CheckInReviewFormScreen } from './CheckInReviewFormScreen';
+import { FlaggedCheckInsScreen } from './FlaggedCheckInsScreen';
 
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
-    AcceptCheckIn: { shift: Shift; checkIn: ListedCheckIn };
+    CheckInReviewForm: { checkIns: ListedCheckIn[] };
+    FlaggedCheckIns: undefined;
   }
 }
 
-export const reviewScreens = { AcceptCheckIn: AcceptCheckInScreen };
+export const reviewScreens = {
+  CheckInReviewForm: CheckInReviewFormScreen,
+  FlaggedCheckIns: FlaggedCheckInsScreen,
+};

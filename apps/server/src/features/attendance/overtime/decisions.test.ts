@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { adjustShift } from '../../../../test/factories/attendance';
 import { createMember, createTestCompany } from '../../../../test/factories/companies';
-import { getMemberPath } from '../../../../test/factories/members';
 import { createDecision, createOvertimeFixture } from '../../../../test/factories/overtime';
 
 const DATE = '2027-01-11';
@@ -114,7 +113,9 @@ describe('POST /overtime-decisions', () => {
 
   it("returns 409 for the approver's own hours", async () => {
     const { company, client, proposal } = await createProposalFixture();
-    await company.owner.patch(getMemberPath(client), { accessLevels: { attendance: 'approve' } });
+    await company.owner.patch(`/members/${client.account.user.id}`, {
+      accessLevels: { attendance: 'approve' },
+    });
 
     const response = await client.post('/overtime-decisions', {
       proposals: [createDecision(proposal)],
