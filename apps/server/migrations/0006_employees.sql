@@ -32,6 +32,8 @@ create table employees (
   project_id uuid,
   -- The linked account. Only accepting an invitation sets it.
   user_id uuid,
+  -- The vacation balance opens with the days that could still be claimed at this time.
+  created_at timestamptz not null default get_current_time(),
   primary key (company_id, id),
   unique (company_id, employee_number),
   foreign key (company_id, project_id) references projects,

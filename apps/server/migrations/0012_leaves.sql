@@ -100,9 +100,6 @@ return (
     and company_id = any ((select get_permitted_company_ids('{attendance}', 'read'))::uuid[])
 );
 
--- The vacation balance opens with the days that could still be claimed at this time.
-alter table employees add column created_at timestamptz not null default get_current_time();
-
 create table vacation_adjustments (
   company_id uuid not null,
   id uuid not null default gen_random_uuid(),

@@ -3,12 +3,16 @@ import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** `pg.types.builtins` has no array types. */
+const arrayTypeIds: Record<'text' | 'date', number> = { text: 1009, date: 1182 };
+
 /** Rows hold dates, times and instants in the API's own formats. `numeric` is already a string. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { builtins } = pg.types;
   const parseInstant: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(builtins.DATE, (text) => text);
+  parsers.setTypeParser(arrayTypeIds.date, pg.types.getTypeParser(arrayTypeIds.text));
   parsers.setTypeParser(builtins.TIME, (text) => text.slice(0, 'HH:mm'.length));
   parsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
   parsers.setTypeParser(builtins.INT8, Number);

@@ -50,7 +50,7 @@ export const workforceEntities = {
       paternalSurname: 'text',
       maternalSurname: 'text',
     },
-    hiddenFields: ['statusBeforeTermination'],
+    hiddenFields: ['statusBeforeTermination', 'createdAt'],
   },
   employee_identities: {
     nameFields: ['id'],

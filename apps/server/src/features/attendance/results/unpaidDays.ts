@@ -55,7 +55,7 @@ function streamCandidates(
       where ${isInScope} and status = 'approved' and type in ('unpaid', 'sick')
         and end_date >= ${startDate} and date between ${startDate} and ${endDate}
     )
-    select employee_id, to_json(dates) as dates, (
+    select employee_id, dates, (
       select ${selectAttendanceRecords(range, sql`dates`)}
       from employees
       where company_id = ${companyId} and id = candidates.employee_id
