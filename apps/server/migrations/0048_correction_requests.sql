@@ -27,6 +27,8 @@ create table correction_requests (
   check ((type = 'worked') = (num_nonnulls(check_in_at, check_out_at) > 0)),
   check ((status = 'requested') = (decided_at is null))
 );
+create unique index on correction_requests (company_id, employee_id, date, shift_id) nulls not distinct
+  where status = 'requested';
 create index on correction_requests (company_id, employee_id, date);
 create index on correction_requests (company_id, status, created_at, id);
 create index on correction_requests (company_id, shift_id);

@@ -6,6 +6,7 @@ import { registerApprovalRoutes } from './approvals/routes';
 import { registerCheckInRoutes } from './checkIns/routes';
 import { registerCorrectionRoutes } from './corrections/routes';
 import { registerDayRoutes } from './day/routes';
+import { registerHistoryRoutes } from './history/routes';
 import { registerHolidayRoutes } from './holidays/routes';
 import { registerLeaveRoutes } from './leaves/routes';
 import { registerOvertimeRoutes } from './overtime/routes';
@@ -24,6 +25,7 @@ export function registerAttendanceRoutes(api: Api, services: Services): void {
   registerCheckInRoutes(api);
   registerCorrectionRoutes(api);
   registerDayRoutes(api);
+  registerHistoryRoutes(api);
   registerHolidayRoutes(api);
   registerLeaveRoutes(api, services);
   registerOvertimeRoutes(api);

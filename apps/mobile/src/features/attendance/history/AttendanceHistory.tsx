@@ -1,55 +1,58 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { hasRecords } from '@workforce/domain/attendance/history/historyWeeks';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toolbar } from '../../../ui/layout/Toolbar';
+import type { Action } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { CheckInRow } from '../CheckInRow';
-import { useShifts } from '../shifts/queries';
-import { ShiftRow } from '../shifts/ShiftRow';
-import { useAttendanceFormatter } from '../useAttendanceFormatter';
-import { useToday } from '../../companies/useToday';
-import { useUnscheduledCheckIns } from './queries';
-
-const views = ['shifts', 'unscheduled'] as const;
+import { DayRow } from './DayRow';
+import { useHistoryItems, type HistoryItem } from './queries';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+import { WeekRow } from './WeekRow';
 
 interface AttendanceHistoryProps {
-  employeeId: string;
-  emptyState: ReactNode;
+  employee: { id: string; name: string };
+  /** Offered while the employee has no record. */
+  emptyAction: Action;
+  header?: ReactNode;
 }
 
-/** One employee's shifts up to today, and their check-ins that belong to no shift. */
-export function AttendanceHistory({ employeeId, emptyState }: AttendanceHistoryProps): ReactNode {
+/** One employee's time record by week, newest first. */
+export function AttendanceHistory({
+  employee,
+  emptyAction,
+  header,
+}: AttendanceHistoryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatShift } = useAttendanceFormatter();
-  const shifts = useShifts({ employeeId, endDate: useToday() });
-  const checkIns = useUnscheduledCheckIns(employeeId);
-  const [selectedView, setSelectedView] = useState<(typeof views)[number]>();
-  const hasOnlyCheckIns = shifts.data?.length === 0 && Boolean(checkIns.data?.length);
-  const view = selectedView ?? (hasOnlyCheckIns ? 'unscheduled' : 'shifts');
+  const navigation = useNavigation();
+  const query = useHistoryItems(employee.id);
+  useRefetchOnFocus('attendanceHistory');
+  const items = query.data ?? [];
+  const hasOnlyEmptyDays =
+    items.length > 0 && !query.hasNextPage && !items.some(({ day }) => day && hasRecords(day));
+  const emptyTitle = t('attendance.history.empty');
+
+  function renderRow({ week, day }: HistoryItem): ReactNode {
+    if (!day) return <WeekRow week={week} />;
+    const params = { employeeId: employee.id, employeeName: employee.name, date: day.date };
+    return <DayRow day={day} onPress={() => navigation.navigate('AttendanceDay', params)} />;
+  }
 
   return (
-    <>
-      <Toolbar>
-        <SegmentedControl
-          options={views.map((value) => ({ value, label: t(`attendance.history.views.${value}`) }))}
-          value={view}
-          onChange={setSelectedView}
-        />
-      </Toolbar>
-      {view === 'shifts' && (
-        <PagedList
-          query={shifts}
-          emptyState={emptyState}
-          renderRow={(shift) => <ShiftRow shift={shift} title={formatShift(shift)} />}
-        />
-      )}
-      {view === 'unscheduled' && (
-        <PagedList
-          query={checkIns}
-          emptyState={emptyState}
-          renderRow={(checkIn) => <CheckInRow checkIn={checkIn} />}
-        />
-      )}
-    </>
+    <PagedList
+      query={query}
+      header={
+        (header || hasOnlyEmptyDays) && (
+          <>
+            {header}
+            {hasOnlyEmptyDays && <Notice tone="info" message={emptyTitle} action={emptyAction} />}
+          </>
+        )
+      }
+      emptyState={<EmptyState icon="history" title={emptyTitle} action={emptyAction} />}
+      getGroup={({ week }) => ({ key: week.startDate })}
+      renderRow={renderRow}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@workforce/domain/calendar';
+import { AttendanceDayScreen } from './AttendanceDayScreen';
 
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
@@ -7,5 +8,5 @@ declare module '../../../navigation/screenParams' {
 }
 
 export const historyScreens = {
-  AttendanceDay: (): null => null,
+  AttendanceDay: AttendanceDayScreen,
 };

@@ -1,26 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { EmployeeProfile } from '@workforce/domain/employees/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenSection } from '../../../navigation/sections';
-import { EmptyState } from '../../../ui/query/EmptyState';
+import { Row } from '../../../ui/layout/Row';
+import { Section } from '../../../ui/layout/Section';
 import { AttendanceHistory } from '../../attendance/history/AttendanceHistory';
 
-export function AttendanceTab({ employee }: { employee: EmployeeProfile }): ReactNode {
+export function AttendanceTab({ employee: { id, name } }: { employee: EmployeeProfile }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openSection = useOpenSection();
+  const employee = { id, name };
   return (
     <AttendanceHistory
-      employeeId={employee.id}
-      emptyState={
-        <EmptyState
-          icon="history"
-          title={t('attendance.history.empty')}
-          action={{
-            label: t('employees.openAttendance'),
-            onPress: () => openSection('Attendance'),
-          }}
-        />
+      employee={employee}
+      header={
+        <Section>
+          <Row
+            icon="tray-arrow-down"
+            tone="info"
+            title={t('timeRecords.export')}
+            onPress={() => navigation.navigate('TimeRecordExport', { employee })}
+          />
+        </Section>
       }
+      emptyAction={{
+        label: t('employees.openAttendance'),
+        onPress: () => openSection('Attendance'),
+      }}
     />
   );
 }

@@ -15,15 +15,12 @@ import {
   type Api,
 } from '../../../http/api';
 import { attendanceReadRule } from '../access';
-import { registerHistoryRoutes } from '../history/routes';
 import { addCurrentRecords } from './currentRecords';
 import { approveRequests, rejectRequests } from './decisionService';
 import { listRequests } from './repository';
 import { cancelRequest, requestCorrection } from './requestService';
 
 export function registerCorrectionRoutes(api: Api): void {
-  registerHistoryRoutes(api);
-
   api.get('/companies/:companyId/correction-requests', {
     config: { access: attendanceReadRule },
     schema: {
