@@ -14,8 +14,21 @@ import type { QueuedCheckIn } from './queue/checkInQueue';
 const receiptStyles = {
   pending: { tone: 'info', icon: 'cloud-upload-outline' },
   recorded: { tone: 'success', icon: 'check-circle' },
+  rollCall: { tone: 'success', icon: 'check-circle' },
+  timeClock: { tone: 'success', icon: 'check-circle' },
+  rejected: { tone: 'critical', icon: 'close-circle-outline' },
   inReview: { tone: 'warning', icon: 'alert-outline' },
 } satisfies Record<string, StatusStyle>;
+
+export function isRejectedByReview(checkIn: ListedCheckIn | undefined): boolean {
+  return checkIn?.reviews[0]?.isAccepted === false;
+}
+
+function getUploadedStatus(checkIn: ListedCheckIn): keyof typeof receiptStyles {
+  if (isRejectedByReview(checkIn)) return 'rejected';
+  if (!checkIn.isCounted) return 'inReview';
+  return checkIn.source === 'phone' ? 'recorded' : checkIn.source;
+}
 
 interface CheckInReceiptProps {
   pendingCheckIns: QueuedCheckIn[];
@@ -37,8 +50,8 @@ export function CheckInReceipt({
   if (!checkIn) return null;
 
   const { kind, at, timeZone } = checkIn;
-  const uploadedStatus = lastCheckIn?.isCounted ? 'recorded' : 'inReview';
-  const status = pendingCheckIns.length > 0 ? 'pending' : uploadedStatus;
+  const status =
+    lastCheckIn && pendingCheckIns.length === 0 ? getUploadedStatus(lastCheckIn) : 'pending';
   const { tone, icon } = receiptStyles[status];
 
   return (
@@ -54,7 +67,7 @@ export function CheckInReceipt({
         </AppText>
         <AppText variant="figure">{formatTime(at, timeZone)}</AppText>
         <AppText variant="secondary" tone={tone}>
-          {t(`checkIn.receipt.${status}`, { count: pendingCheckIns.length })}
+          {t(`checkIn.receipt.${status}`, { count: pendingCheckIns.length, name: lastCheckIn?.recordedByName ?? '', reason: lastCheckIn?.reviews[0]?.reason ?? '' })}
         </AppText>
       </View>
     </View>

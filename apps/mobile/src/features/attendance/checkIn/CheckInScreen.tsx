@@ -4,12 +4,14 @@ import { Screen } from '../../../ui/layout/Screen';
 import { EmptyState } from '../../../ui/query/EmptyState';
 import { QueryView } from '../../../ui/query/QueryView';
 import { useCompany } from '../../companies/companyContext';
+import { useRefetchOnFocus } from '../history/useRefetchOnFocus';
 import { CheckInContent } from './CheckInContent';
 import { useCheckInData } from './queries';
 
 export function CheckInScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useCheckInData(useCompany());
+  useRefetchOnFocus('lastCheckIn');
   return (
     <Screen title={t('common.sections.CheckIn')}>
       <QueryView query={query}>

@@ -4,12 +4,13 @@ import {
   createAttendanceFixture,
   getRelativeShiftTimes,
 } from '@workforce/server/test/factories/attendance';
+import { createApprovedLeave } from '@workforce/server/test/factories/leaves';
 import { createPlant } from '@workforce/server/test/factories/plants';
 import { createPosition, openCheckIn, RECEIVED_TEXT } from '../../../../test/attendance';
 import {
   openSection,
   pressButton,
-  pressOption,
+  pressElement,
   reopenApp,
   setDeviceValue,
 } from '../../../../test/interactions';
@@ -91,6 +92,27 @@ describe('location', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText(INSIDE_TEXT)).toBeVisible();
+  });
+
+  it('that never resolves has a message and Retry after 15 seconds', async () => {
+    const { device } = await openCheckIn(await createAttendanceFixture(), {
+      permission: 'undetermined',
+    });
+    jest.spyOn(device.location, 'watchPosition').mockReturnValue(jest.fn());
+    const button = await screen.findByRole('button', { name: 'Use my location' });
+    jest.useFakeTimers();
+
+    try {
+      await pressElement(button);
+      await act(() => jest.advanceTimersByTimeAsync(14_999));
+      expect(screen.getByText('Finding your position…')).toBeVisible();
+      await act(() => jest.advanceTimersByTimeAsync(1));
+
+      expect(screen.getByText(/Your position could not be found/)).toBeVisible();
+      expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+    } finally {
+      jest.useRealTimers();
+    }
   });
 
   it.each([
@@ -181,30 +203,41 @@ describe('the button', () => {
   });
 });
 
-describe('own history', () => {
-  it("shows a shift's result in the plant's time zone", async () => {
-    const fixture = await createAttendanceFixture({ timeZone: 'America/Hermosillo' });
-    const { date } = getRelativeShiftTimes(fixture.plant, { days: -2 });
-    await fixture.addShift({ date, start: '06:00', end: '14:00' });
-    await fixture.addCheckIn({ at: `${date}T12:55:00Z` });
+describe('the screen', () => {
+  it("shows the shift and the check-in in the plant's time zone, not the phone's", async () => {
+    // No test machine is expected in this zone, which is 8 hours 45 minutes ahead of UTC.
+    const fixture = await createAttendanceFixture({ timeZone: 'Australia/Eucla' });
+    const shift = await fixture.addShift(getRelativeShiftTimes(fixture.plant, { hours: -1 }));
+    await fixture.addCheckIn({ at: shift.startsAt });
+
     await openCheckIn(fixture);
 
-    await openSection('History');
-
-    expect(await screen.findByRole('button', { name: /06:00–14:00/ })).toHaveTextContent(
-      /On time.*In 05:55/,
-    );
+    expect(await screen.findByText(shift.start)).toBeVisible();
+    expect(screen.getByText(new RegExp(`^Shift: .*${shift.start}–${shift.end}`))).toBeVisible();
   });
 
-  it('offers to check in while empty, and then lists the check-in without a shift', async () => {
-    await openCheckIn(await createAttendanceFixture());
-    await openSection('History');
-    await pressButton('Go to Check-in');
-    await pressButton('Check in');
+  it('replaces the shift with a notice once a leave is approved, and still allows a check-in', async () => {
+    const fixture = await createAttendanceFixture();
+    const { company, employee, plant } = fixture;
+    const { date } = await fixture.addShift(getRelativeShiftTimes(plant, { minutes: 5 }));
+    await openCheckIn(fixture);
+    await screen.findByText(/^Shift: /);
 
-    await openSection('History');
-    await pressOption('Without a shift');
+    await createApprovedLeave(company, { employee, type: 'sick', startDate: date });
 
-    expect(await screen.findByText('Planta Apodaca, 20 m from the center')).toBeVisible();
+    expect(await screen.findByText(/You are on approved leave today/)).toBeVisible();
+    expect(screen.queryByText(/^Shift: /)).toBeNull();
+    expect(getCheckInButton()).toBeEnabled();
+  });
+
+  it('offers Check in again after a supervisor rejects the check-in', async () => {
+    const fixture = await createAttendanceFixture();
+    const { id } = await fixture.addCheckIn({ at: new Date().toISOString(), isMocked: true });
+    await fixture.company.owner.post(`/check-ins/${id}/reject`, { reason: 'No llegó' });
+
+    await openCheckIn(fixture);
+
+    expect(await screen.findByText('Your supervisor rejected it: No llegó')).toBeVisible();
+    expect(getCheckInButton()).toBeVisible();
   });
 });

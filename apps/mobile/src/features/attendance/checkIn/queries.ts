@@ -52,7 +52,7 @@ function useUpcomingShifts({
   return useQuery({
     // The key has no date, so that tomorrow's launch finds today's response.
     queryKey: [companyId, 'upcomingShifts'],
-    meta: { entities: ['shifts'] },
+    meta: { entities: ['shifts', 'leaves', 'correction_requests'] },
     async queryFn() {
       const today = getLocalDate(new Date(), timeZone);
       const filter = {
@@ -83,7 +83,7 @@ function useLastCheckIn({
   const { api } = useSession();
   return useQuery({
     queryKey: getLastCheckInKey(companyId),
-    // Only this user adds to it, and colleagues' check-ins must not refetch it.
+    // Colleagues' check-ins must not refetch it. The screen refetches it when it gains focus.
     meta: { entities: [] },
     async queryFn() {
       const query = { employeeId: employeeId ?? undefined, limit: 1 };

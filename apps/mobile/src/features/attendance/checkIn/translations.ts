@@ -3,6 +3,7 @@ export const en = {
   shift: 'Shift: {{shift}}',
   nextShift: 'Next shift: {{shift}}',
   noShift: 'No shift scheduled. You can still check in.',
+  onLeave: 'You are on approved leave today. Check in only if you come to work.',
   terminated:
     'Your employment here has ended, so you cannot check in. Your payslips and documents stay available.',
   noPlants: 'You can check in once your company adds a plant.',
@@ -18,6 +19,9 @@ export const en = {
     in: 'Checked in',
     out: 'Checked out',
     recorded: 'Received by your company',
+    rollCall: 'Marked by {{name}} in the roll call',
+    timeClock: 'Recorded by the time clock',
+    rejected: 'Your supervisor rejected it: {{reason}}',
     pending_one: 'Saved on your phone. It is sent when there is a connection.',
     pending_other:
       '{{count}} records saved on your phone. They are sent when there is a connection.',
@@ -42,6 +46,7 @@ export const es: typeof en = {
   shift: 'Turno: {{shift}}',
   nextShift: 'Próximo turno: {{shift}}',
   noShift: 'Sin turno programado. Aun así puedes checar.',
+  onLeave: 'Hoy tienes una ausencia aprobada. Checa solo si vienes a trabajar.',
   terminated:
     'Ya tienes baja en esta empresa y no puedes checar. Tus recibos y documentos siguen disponibles.',
   noPlants: 'Podrás checar cuando tu empresa agregue una planta.',
@@ -57,6 +62,9 @@ export const es: typeof en = {
     in: 'Entrada',
     out: 'Salida',
     recorded: 'Tu empresa ya la recibió',
+    rollCall: 'La marcó {{name}} en el pase de lista',
+    timeClock: 'La registró el reloj checador',
+    rejected: 'Tu supervisor la rechazó: {{reason}}',
     pending_one: 'Guardada en tu teléfono. Se envía en cuanto haya conexión.',
     pending_other:
       '{{count}} checadas guardadas en tu teléfono. Se envían en cuanto haya conexión.',

@@ -10,11 +10,12 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { ChoiceField } from '../../../ui/form/ChoiceField';
 import { FormScreen } from '../../../ui/form/FormScreen';
+import { RecordField } from '../../../ui/form/RecordField';
 import { TextField } from '../../../ui/form/TextField';
 import { TimeField } from '../../../ui/form/TimeField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
-import { PlantField } from '../../projects/plants/PlantField';
+import { PlantSheet } from '../../projects/plants/PlantSheet';
 import { useRequestCorrection } from './queries';
 
 export function CorrectionFormScreen({ route }: ScreenProps<'CorrectionForm'>): ReactNode {
@@ -67,7 +68,7 @@ export function CorrectionFormScreen({ route }: ScreenProps<'CorrectionForm'>): 
       )}
       {type === 'worked' && (
         <Section footnote={t('corrections.timesHint')}>
-          {!firstPeriod && <PlantField form={form} name="plantId" />}
+          {!firstPeriod && <RecordField form={form} name="plantId" label={t('projects.plants.plant')} Sheet={PlantSheet} />}
           <TimeField
             form={form}
             name="checkInTime"

@@ -1,6 +1,7 @@
 import type { DayRecord } from '@workforce/domain/attendance/history/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
@@ -14,7 +15,7 @@ function DurationRow(props: { title: string; subtitle?: string; minutes: number 
       title={title}
       subtitle={subtitle}
       trailing={
-        <AppText variant="strong" style={{ flexShrink: 0 }}>
+        <AppText variant="strong" style={styles.duration}>
           {formatDuration(minutes)}
         </AppText>
       }
@@ -68,3 +69,5 @@ export function HoursSection({ record: { day, explanation } }: { record: DayReco
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ duration: { flexShrink: 0 } });

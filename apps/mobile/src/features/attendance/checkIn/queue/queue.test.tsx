@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { offsetNorth } from '@workforce/domain/projects/geofence';
 import {
   createAttendanceFixture,
@@ -47,6 +47,27 @@ it('uploads a check-in and a check-out in order after a restart, with their devi
   expect([checkIn.kind, checkOut.kind]).toEqual(['in', 'out']);
   expect(Date.parse(checkOut.at)).toBeLessThan(reconnectionTimeMs);
   expect(Date.parse(checkIn.receivedAt)).toBeLessThan(Date.parse(checkOut.receivedAt));
+});
+
+it('resolves the late alert of a timely offline check-in that uploads after a restart', async () => {
+  const fixture = await createAttendanceFixture();
+  const { device, restartApp } = await openCheckIn(fixture);
+  await disconnectAfterCaching(device);
+  const shift = await fixture.addShift(getRelativeShiftTimes(fixture.plant, { hours: -3 }));
+  const button = await screen.findByRole('button', { name: 'Check in', disabled: false });
+  const checkInTime = new Date(Date.parse(shift.startsAt) - 2 * 60_000);
+  jest.useFakeTimers({ now: checkInTime });
+  fireEvent.press(button);
+  jest.useRealTimers();
+  await screen.findByText(PENDING_TEXT);
+  await restartApp();
+  expect(await fixture.listItems('/alerts')).toMatchObject([{ type: 'late', status: 'open' }]);
+
+  await setDeviceValue(device.isConnected, true);
+
+  await screen.findByText(RECEIVED_TEXT);
+  expect(await fixture.listItems('/check-ins')).toMatchObject([{ at: checkInTime.toISOString() }]);
+  expect(await fixture.listItems('/alerts')).toMatchObject([{ type: 'late', status: 'resolved' }]);
 });
 
 it('stores one check-in when the first response is lost', async () => {
