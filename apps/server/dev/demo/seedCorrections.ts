@@ -59,6 +59,8 @@ export async function seedCorrections(seed: AttendanceSeed): Promise<void> {
   if (ownShift) {
     const reason = 'Empecé a la hora del turno; chequé en otro momento.';
     const id = await sendRequest(ownShift, { type: 'worked', checkInTime: ownShift.start, reason });
-    await runAsMember({ ...owner, companyId }, (context) => approveRequests(context, { ids: [id] }));
+    await runAsMember({ ...owner, companyId }, (context) =>
+      approveRequests(context, { ids: [id] }),
+    );
   }
 }

@@ -68,15 +68,18 @@ describe('a night shift', () => {
   it.each([
     ['2027-03-13', 6, '2027-03-13T22:00:00-07:00', '2027-03-14T05:00:00-06:00'],
     ['2027-11-06', 8, '2027-11-06T22:00:00-06:00', '2027-11-07T05:00:00-07:00'],
-  ])('in Ciudad Juárez from 22:00 to 05:00 on %s counts %i hours', async (date, hours, from, to) => {
-    const fixture = await createAttendanceFixture({ timeZone: 'America/Ciudad_Juarez' });
-    await fixture.addShift({ date, start: '22:00', end: '05:00' });
+  ])(
+    'in Ciudad Juárez from 22:00 to 05:00 on %s counts %i hours',
+    async (date, hours, from, to) => {
+      const fixture = await createAttendanceFixture({ timeZone: 'America/Ciudad_Juarez' });
+      await fixture.addShift({ date, start: '22:00', end: '05:00' });
 
-    await checkInAndOut(fixture, from, to);
+      await checkInAndOut(fixture, from, to);
 
-    const { ordinaryMinutes, overtimeMinutes } = await getDayResult(fixture, date);
-    expect(ordinaryMinutes + overtimeMinutes).toBe(hours * 60);
-  });
+      const { ordinaryMinutes, overtimeMinutes } = await getDayResult(fixture, date);
+      expect(ordinaryMinutes + overtimeMinutes).toBe(hours * 60);
+    },
+  );
 });
 
 describe('the week of February 1, with a holiday, a vacation day on a shift, and two rest days', () => {

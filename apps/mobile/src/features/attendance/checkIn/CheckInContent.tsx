@@ -39,7 +39,9 @@ export function CheckInContent({
   const lastValidCheckIn = isRejectedByReview(lastCheckIn) ? undefined : lastCheckIn;
   const lastEvent = pendingCheckIns.at(-1) ?? findLastEvent(shifts, lastValidCheckIn);
   const { kind, shift } = getNextCheckIn(shifts, lastEvent, now);
-  const nextShift = shifts.find(({ startsAt, status }) => new Date(startsAt) > now && status !== 'leave');
+  const nextShift = shifts.find(
+    ({ startsAt, status }) => new Date(startsAt) > now && status !== 'leave',
+  );
   // The last shift can end on the day after the termination date.
   const workDate = shift?.date ?? getLocalDate(now, company.timeZone);
   const isTerminated = company.terminationDate !== null && company.terminationDate < workDate;
@@ -59,7 +61,12 @@ export function CheckInContent({
         <RejectedCheckIns />
         <CheckInReceipt pendingCheckIns={pendingCheckIns} lastCheckIn={lastCheckIn} now={now} />
         {plant && !isTerminated && (
-          <PlantCard plant={plant} shift={isOnLeave ? undefined : shift} nextShift={nextShift} position={position} />
+          <PlantCard
+            plant={plant}
+            shift={isOnLeave ? undefined : shift}
+            nextShift={nextShift}
+            position={position}
+          />
         )}
       </ScrollContent>
       {plant && !isTerminated && <CheckInFooter kind={kind} plant={plant} location={location} />}

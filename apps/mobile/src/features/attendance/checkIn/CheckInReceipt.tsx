@@ -67,7 +67,11 @@ export function CheckInReceipt({
         </AppText>
         <AppText variant="figure">{formatTime(at, timeZone)}</AppText>
         <AppText variant="secondary" tone={tone}>
-          {t(`checkIn.receipt.${status}`, { count: pendingCheckIns.length, name: lastCheckIn?.recordedByName ?? '', reason: lastCheckIn?.reviews[0]?.reason ?? '' })}
+          {t(`checkIn.receipt.${status}`, {
+            count: pendingCheckIns.length,
+            name: lastCheckIn?.recordedByName ?? '',
+            reason: lastCheckIn?.reviews[0]?.reason ?? '',
+          })}
         </AppText>
       </View>
     </View>

@@ -68,23 +68,39 @@ export function CorrectionFormScreen({ route }: ScreenProps<'CorrectionForm'>): 
       )}
       {type === 'worked' && (
         <Section footnote={t('corrections.timesHint')}>
-          {!firstPeriod && <RecordField form={form} name="plantId" label={t('projects.plants.plant')} Sheet={PlantSheet} />}
+          {!firstPeriod && (
+            <RecordField
+              form={form}
+              name="plantId"
+              label={t('projects.plants.plant')}
+              Sheet={PlantSheet}
+            />
+          )}
           <TimeField
             form={form}
             name="checkInTime"
             label={t('attendance.adjustments.checkInTime')}
-            hint={t('corrections.recorded', { record: recordedCheckIn ?? t('corrections.nothing') })}
+            hint={t('corrections.recorded', {
+              record: recordedCheckIn ?? t('corrections.nothing'),
+            })}
           />
           <TimeField
             form={form}
             name="checkOutTime"
             label={t('attendance.adjustments.checkOutTime')}
-            hint={t('corrections.recorded', { record: recordedCheckOut ?? t('corrections.nothing') })}
+            hint={t('corrections.recorded', {
+              record: recordedCheckOut ?? t('corrections.nothing'),
+            })}
           />
         </Section>
       )}
       <Section footnote={t('corrections.reasonHint')}>
-        <TextField form={form} name="reason" kind="note" label={t('attendance.adjustments.reason')} />
+        <TextField
+          form={form}
+          name="reason"
+          kind="note"
+          label={t('attendance.adjustments.reason')}
+        />
       </Section>
     </FormScreen>
   );

@@ -43,7 +43,9 @@ export function DecisionButtons({ requests, onApproved }: DecisionButtonsProps):
           isDestructive
           isDisabled={ids.length === 0}
           requiresConnection
-          onPress={() => navigation.navigate('RejectCorrections', { ids, employeeName: values.name })}
+          onPress={() =>
+            navigation.navigate('RejectCorrections', { ids, employeeName: values.name })
+          }
         />
       </View>
       <View style={styles.button}>

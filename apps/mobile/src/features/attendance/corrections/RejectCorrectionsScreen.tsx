@@ -24,7 +24,12 @@ export function RejectCorrectionsScreen({ route }: ScreenProps<'RejectCorrection
       onSubmit={rejectCorrections.mutateAsync}
     >
       <Section footnote={t('corrections.rejectHint', { count })}>
-        <TextField form={form} name="reason" kind="note" label={t('attendance.adjustments.reason')} />
+        <TextField
+          form={form}
+          name="reason"
+          kind="note"
+          label={t('attendance.adjustments.reason')}
+        />
       </Section>
     </FormScreen>
   );

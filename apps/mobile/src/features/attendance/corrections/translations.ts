@@ -6,7 +6,8 @@ export const en = {
   deadline: {
     open: 'Something wrong? You have until {{date}}.',
     waiting: 'Your request is waiting for a decision.',
-    expired: 'The time to request a correction ended on {{date}}. Your supervisor can still adjust the day.',
+    expired:
+      'The time to request a correction ended on {{date}}. Your supervisor can still adjust the day.',
   },
   types: { worked: 'I worked', excused: 'Excuse the absence' },
   typeHints: { worked: 'Enter the times that you worked.', excused: 'Say why you could not come.' },
@@ -21,7 +22,12 @@ export const en = {
   withdraw: 'Withdraw request',
   withdrawTitle: 'Withdraw this request?',
   withdrawMessage: 'Your record stays as it is.',
-  statuses: { requested: 'Pending', approved: 'Approved', rejected: 'Rejected', cancelled: 'Withdrawn' },
+  statuses: {
+    requested: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    cancelled: 'Withdrawn',
+  },
   dayStatuses: {
     requested: 'Correction pending',
     approved: 'Correction approved',
@@ -51,7 +57,8 @@ export const en = {
   errors: {
     CORRECTION_DEADLINE_PASSED:
       'The time to request a correction ended on {{correctionDeadline}}. Ask your supervisor.',
-    CORRECTION_ALREADY_REQUESTED: 'You already have a pending request. Withdraw it to send another.',
+    CORRECTION_ALREADY_REQUESTED:
+      'You already have a pending request. Withdraw it to send another.',
     CORRECTION_OUTDATED:
       'The record of {{employeeName}} for {{date}} has changed, and the request no longer applies. Nothing was saved.',
     NO_ABSENCE_TO_EXCUSE: 'This shift is not an absence.',
@@ -70,22 +77,32 @@ export const es: typeof en = {
   deadline: {
     open: '¿Algo está mal? Tienes hasta el {{date}}.',
     waiting: 'Tu solicitud espera respuesta.',
-    expired: 'El plazo para pedir una corrección venció el {{date}}. Tu supervisor aún puede ajustar el día.',
+    expired:
+      'El plazo para pedir una corrección venció el {{date}}. Tu supervisor aún puede ajustar el día.',
   },
   types: { worked: 'Sí trabajé', excused: 'Justificar la falta' },
-  typeHints: { worked: 'Indica a qué hora entraste y saliste.', excused: 'Explica por qué no pudiste venir.' },
+  typeHints: {
+    worked: 'Indica a qué hora entraste y saliste.',
+    excused: 'Explica por qué no pudiste venir.',
+  },
   recorded: 'Registrado: {{record}}',
   nothing: 'nada',
   requested: 'Solicitado: {{change}}',
   response: 'Respuesta: {{reason}}',
   sentAt: 'Enviada el {{instant}}',
-  timesHint: 'En la hora local de la planta. El tiempo fuera de tu horario se autoriza por separado.',
+  timesHint:
+    'En la hora local de la planta. El tiempo fuera de tu horario se autoriza por separado.',
   reasonHint: 'Tus checadas originales se conservan, sea cual sea la respuesta.',
   send: 'Enviar solicitud',
   withdraw: 'Retirar solicitud',
   withdrawTitle: '¿Retirar esta solicitud?',
   withdrawMessage: 'Tu registro se queda como está.',
-  statuses: { requested: 'Pendiente', approved: 'Aprobada', rejected: 'Rechazada', cancelled: 'Retirada' },
+  statuses: {
+    requested: 'Pendiente',
+    approved: 'Aprobada',
+    rejected: 'Rechazada',
+    cancelled: 'Retirada',
+  },
   dayStatuses: {
     requested: 'Corrección pendiente',
     approved: 'Corrección aprobada',

@@ -14,7 +14,9 @@ export function DayNotes({ day }: { day: AttendanceDay }): ReactNode {
 
   const payNotes = listPremiums(day);
   if (overtimeMinutes > 0) {
-    payNotes.unshift(t('attendanceHistory.overtime', { duration: formatDuration(overtimeMinutes) }));
+    payNotes.unshift(
+      t('attendanceHistory.overtime', { duration: formatDuration(overtimeMinutes) }),
+    );
   }
   const warnings: string[] = incidents.map((item) => t(`attendanceHistory.incidents.${item}`));
   if (proposal?.status === 'pending') {

@@ -45,7 +45,10 @@ export function HoursSection({ record: { day, explanation } }: { record: DayReco
 
   return (
     <Section title={t('title')} footnote={hasShift ? shiftNote : undefined}>
-      <DurationRow title={t('counted')} minutes={ordinaryMinutes + overtimeMinutes + unpaidMinutes} />
+      <DurationRow
+        title={t('counted')}
+        minutes={ordinaryMinutes + overtimeMinutes + unpaidMinutes}
+      />
       {unpaidMinutes > 0 && (
         <DurationRow title={t('unpaid')} subtitle={t('unpaidHint')} minutes={unpaidMinutes} />
       )}

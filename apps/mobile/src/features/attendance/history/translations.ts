@@ -111,7 +111,8 @@ export const es: typeof en = {
     unpaid: 'Descanso sin goce',
     unpaidHint: 'Se resta, junto con el tiempo fuera de la planta.',
     ordinary: 'Horas ordinarias',
-    limits: 'Hasta {{daily}} este día y {{weekly}} a la semana. En los días anteriores: {{earlier}}.',
+    limits:
+      'Hasta {{daily}} este día y {{weekly}} a la semana. En los días anteriores: {{earlier}}.',
     restDayLimit: 'Hasta {{daily}} este día. El descanso trabajado no entra en el límite semanal.',
     overtime: 'Horas extra',
     overtimeHint: 'Lo que excede un límite, y lo autorizado después del turno.',

@@ -7,7 +7,11 @@ import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { AttendanceHistory } from '../../attendance/history/AttendanceHistory';
 
-export function AttendanceTab({ employee: { id, name } }: { employee: EmployeeProfile }): ReactNode {
+export function AttendanceTab({
+  employee: { id, name },
+}: {
+  employee: EmployeeProfile;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSection = useOpenSection();

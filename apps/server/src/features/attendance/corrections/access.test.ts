@@ -28,7 +28,11 @@ it("returns 404 for the approval of another company's request", async () => {
 it("returns 409 for the approval of the approver's own request", async () => {
   const { company, addShift } = await createCorrectionFixture();
   const employee = await createEmployee(company);
-  const approver = await createMember(company, { attendance: 'approve' }, { employeeId: employee.id });
+  const approver = await createMember(
+    company,
+    { attendance: 'approve' },
+    { employeeId: employee.id },
+  );
   const shift = await addShift({ employee, date: '2027-01-11' });
   const fields = { ...getShiftTarget(shift), type: 'excused', reason: 'Cita' };
   const { body } = await approver.post('/correction-requests', fields);
@@ -38,7 +42,7 @@ it("returns 409 for the approval of the approver's own request", async () => {
   expect(response).toMatchObject({ status: 409, body: { code: 'OWN_RECORD' } });
 });
 
-it("lists a request to its author, and not to a colleague", async () => {
+it('lists a request to its author, and not to a colleague', async () => {
   const { company, client } = await createRequest();
   const colleague = await createLinkedEmployee(company);
 

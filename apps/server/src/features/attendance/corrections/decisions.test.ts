@@ -41,7 +41,8 @@ describe('an approved correction of a shift', () => {
   });
 
   it('keeps the check-in to the second when it changes only the check-out', async () => {
-    const { shift, addCheckIn, addShiftRequest, sendApproval, getShift } = await createShiftFixture();
+    const { shift, addCheckIn, addShiftRequest, sendApproval, getShift } =
+      await createShiftFixture();
     const { at } = await addCheckIn({ at: `${date}T06:15:30.250-06:00` });
 
     await sendApproval(await addShiftRequest({ checkOutTime: '14:00' }));
@@ -66,7 +67,11 @@ describe('an approved correction of a shift', () => {
 
   it("keeps a supervisor's check-out when it changes only the check-in", async () => {
     const { company, shift, addShiftRequest, sendApproval, getShift } = await createShiftFixture();
-    await adjustShift(company, shift, { type: 'worked', checkInTime: '07:00', checkOutTime: '14:00' });
+    await adjustShift(company, shift, {
+      type: 'worked',
+      checkInTime: '07:00',
+      checkOutTime: '14:00',
+    });
 
     await sendApproval(await addShiftRequest({ checkInTime: '06:00' }));
 
@@ -125,7 +130,8 @@ describe('an approved correction of Sunday January 10, a rest day', () => {
   });
 
   it('yields to a shift that is later scheduled over it', async () => {
-    const { plant, addShift, addRequest, sendApproval, getDayRecord } = await createRestDayFixture();
+    const { plant, addShift, addRequest, sendApproval, getDayRecord } =
+      await createRestDayFixture();
     const times = { checkInTime: '08:00', checkOutTime: '12:00' };
     await sendApproval(await addRequest({ date: sunday, plantId: plant.id, ...times }));
 

@@ -25,7 +25,9 @@ function selectRequests({
     .selectFrom('correctionRequests')
     .selectAll()
     .select([
-      sql`(select name from employees where ${matchRow('correctionRequests.employeeId')})`.as('employeeName'),
+      sql`(select name from employees where ${matchRow('correctionRequests.employeeId')})`.as(
+        'employeeName',
+      ),
       sql`(select name from plants where ${matchRow(plantId)})`.as('plantName'),
       sql`(select time_zone from plants where ${matchRow(plantId)})`.as('timeZone'),
     ])

@@ -9,7 +9,12 @@ import {
   type CorrectionRequest,
   type NewCorrectionRequest,
 } from '@workforce/domain/attendance/corrections/schemas';
-import { BusinessRuleError, ForbiddenError, NotFoundError, ValidationError } from '@workforce/domain/errors';
+import {
+  BusinessRuleError,
+  ForbiddenError,
+  NotFoundError,
+  ValidationError,
+} from '@workforce/domain/errors';
 import { getLocalDate, type LocalDate } from '@workforce/domain/calendar';
 import type { WorkedTimes } from '@workforce/domain/attendance/workedTimes';
 import { assertTransition } from '@workforce/domain/transitions';

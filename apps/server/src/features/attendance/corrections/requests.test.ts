@@ -25,7 +25,11 @@ describe('POST /correction-requests', () => {
       checkOutTime: '14:00',
     });
 
-    expect(request).toMatchObject({ status: 'requested', checkInAt: null, checkOutAt: shift.endsAt });
+    expect(request).toMatchObject({
+      status: 'requested',
+      checkInAt: null,
+      checkOutAt: shift.endsAt,
+    });
   });
 
   it("dates a night shift's check-out on the next day, in the plant's time zone", async () => {

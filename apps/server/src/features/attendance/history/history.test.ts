@@ -40,7 +40,10 @@ describe('GET /attendance-history on Tuesday January 12', () => {
 
   it("starts with today, and has each day's request status", async () => {
     const { client, employee, addShift, addRequest } = await createCorrectionFixture();
-    await addRequest({ ...getShiftTarget(await addShift({ date: '2027-01-11' })), type: 'excused' });
+    await addRequest({
+      ...getShiftTarget(await addShift({ date: '2027-01-11' })),
+      type: 'excused',
+    });
 
     const [{ days }] = await listWeeks(client, employee);
 

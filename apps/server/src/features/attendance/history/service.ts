@@ -21,7 +21,8 @@ async function listWeeks(
   return groupIntoWeeks(
     days.map((day) => {
       const dayRequests = requests.filter(({ date }) => date === day.date);
-      const request = dayRequests.find(({ status }) => status === 'requested') ?? dayRequests.at(-1);
+      const request =
+        dayRequests.find(({ status }) => status === 'requested') ?? dayRequests.at(-1);
       return { ...day, correctionStatus: request?.status ?? null };
     }),
   );
