@@ -1,4 +1,3 @@
-import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
 import { MAX_WORKDAY_MS } from '@workforce/domain/attendance/nextCheckIn';
 import { getLocalDate } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 import type { StatusStyle } from '../../../ui/StatusChip';
 import { CORNER_RADIUS, spacing, useAppTheme } from '../../../ui/theme';
+import type { LastCheckIn } from './queries';
 import type { QueuedCheckIn } from './queue/checkInQueue';
 
 const receiptStyles = {
@@ -20,11 +20,11 @@ const receiptStyles = {
   inReview: { tone: 'warning', icon: 'alert-outline' },
 } satisfies Record<string, StatusStyle>;
 
-export function isRejectedByReview(checkIn: ListedCheckIn | undefined): boolean {
+export function isRejectedByReview(checkIn: LastCheckIn | undefined): boolean {
   return checkIn?.reviews[0]?.isAccepted === false;
 }
 
-function getUploadedStatus(checkIn: ListedCheckIn): keyof typeof receiptStyles {
+function getUploadedStatus(checkIn: LastCheckIn): keyof typeof receiptStyles {
   if (isRejectedByReview(checkIn)) return 'rejected';
   if (!checkIn.isCounted) return 'inReview';
   return checkIn.source === 'phone' ? 'recorded' : checkIn.source;
@@ -32,7 +32,7 @@ function getUploadedStatus(checkIn: ListedCheckIn): keyof typeof receiptStyles {
 
 interface CheckInReceiptProps {
   pendingCheckIns: QueuedCheckIn[];
-  lastCheckIn: ListedCheckIn | undefined;
+  lastCheckIn: LastCheckIn | undefined;
   now: Date;
 }
 

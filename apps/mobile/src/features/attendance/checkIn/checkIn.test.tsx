@@ -233,7 +233,11 @@ describe('the screen', () => {
   it('offers Check in again after a supervisor rejects the check-in', async () => {
     const fixture = await createAttendanceFixture();
     const { id } = await fixture.addCheckIn({ at: new Date().toISOString(), isMocked: true });
-    await fixture.company.owner.post(`/check-ins/${id}/reject`, { reason: 'No llegó' });
+    await fixture.company.owner.post('/check-in-reviews', {
+      checkInIds: [id],
+      isAccepted: false,
+      reason: 'No llegó',
+    });
 
     await openCheckIn(fixture);
 

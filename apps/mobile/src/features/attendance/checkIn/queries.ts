@@ -12,12 +12,14 @@ import { useSession } from '../../auth/session/sessionContext';
 const CACHED_PAST_DAY_COUNT = 2;
 const CACHED_FUTURE_DAY_COUNT = 30;
 
+export type LastCheckIn = Omit<ListedCheckIn, 'employeeName'>;
+
 /** Everything that the check-in screen needs offline. */
 export interface CheckInData {
   plants: Plant[];
   /** The employee's own, earliest first. */
   shifts: Shift[];
-  lastCheckIn: ListedCheckIn | undefined;
+  lastCheckIn: LastCheckIn | undefined;
 }
 
 interface CheckInDataQuery extends Pick<
@@ -79,7 +81,7 @@ function getLastCheckInKey(companyId: string): string[] {
 function useLastCheckIn({
   id: companyId,
   employeeId,
-}: Company): UseQueryResult<ListedCheckIn | null> {
+}: Company): UseQueryResult<LastCheckIn | null> {
   const { api } = useSession();
   return useQuery({
     queryKey: getLastCheckInKey(companyId),
@@ -99,7 +101,7 @@ function useLastCheckIn({
 export function cacheLastCheckIn(
   queryClient: QueryClient,
   companyId: string,
-  checkIn: ListedCheckIn,
+  checkIn: LastCheckIn,
 ): void {
   queryClient.setQueryData(getLastCheckInKey(companyId), checkIn);
 }

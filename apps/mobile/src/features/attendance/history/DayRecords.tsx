@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../ui/layout/Section';
 import { AdjustmentRow } from '../adjustments/AdjustmentRow';
-import { CheckInRow } from '../CheckInRow';
+import { ReviewableCheckInRow } from '../reviews/ReviewableCheckInRow';
 
 /** Every original check-in of the day, and every adjustment. */
 export function DayRecords({ record }: { record: DayRecord }): ReactNode {
@@ -14,7 +14,7 @@ export function DayRecords({ record }: { record: DayRecord }): ReactNode {
       {checkIns.length > 0 && (
         <Section title={t('attendance.checkIns.title')}>
           {checkIns.map((checkIn) => (
-            <CheckInRow key={checkIn.id} checkIn={checkIn} />
+            <ReviewableCheckInRow key={checkIn.id} checkIn={checkIn} />
           ))}
         </Section>
       )}

@@ -36,7 +36,7 @@ export const en = {
     unscheduled: 'No shift was scheduled this week.',
   },
   leaveEffects: {
-    vacation: 'The day is paid, with the vacation premium.',
+    vacation: 'The day is paid, and counts against the vacation balance.',
     paid: 'The day is paid.',
     unpaid: 'The day is not paid.',
     sick: 'IMSS covers the day, under its rules.',
@@ -100,7 +100,7 @@ export const es: typeof en = {
     unscheduled: 'No había turnos programados esta semana.',
   },
   leaveEffects: {
-    vacation: 'El día se paga, con prima vacacional.',
+    vacation: 'El día se paga y se resta del saldo de vacaciones.',
     paid: 'El día se paga.',
     unpaid: 'El día se descuenta.',
     sick: 'El IMSS cubre el día, según sus reglas.',

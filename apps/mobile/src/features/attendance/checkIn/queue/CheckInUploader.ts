@@ -42,7 +42,7 @@ export function CheckInUploader(): null {
         }),
       );
       const { isMocked, isClockCorrected } = savedCheckIn;
-      const review = { isFlagged: isMocked || isClockCorrected, isCounted: !isMocked };
+      const review = { isFlagged: isMocked || isClockCorrected, isCounted: !isMocked, reviews: [] };
       cacheLastCheckIn(queryClient, companyId, { ...savedCheckIn, plantName, timeZone, ...review });
       await queue.removeCheckIn(checkIn.id);
     } catch (error) {
