@@ -2,11 +2,12 @@ import { SizeLimitError, ValidationError } from '@workforce/domain/errors';
 import { normalizeCellText, type Cell } from '@workforce/domain/spreadsheets/cells';
 import type { CellValue, Sheet as RawSheet } from 'read-excel-file/universal';
 import { mapInBatches } from './batches';
-import type { ParsedCsv } from './subprocess/parseCsv';
+import type { CsvInput, ParsedCsv } from './subprocess/parseCsv';
 import { runTask, TaskError } from './subprocess/runTask';
 
-/** Of one sheet, without its empty rows. */
-const MAX_ROW_COUNT = 25_000;
+const DEFAULT_MAX_ROW_COUNT = 25_000;
+/** A CSV file may have this many lines more than `maxRowCount`, for its empty ones. */
+const MAX_EMPTY_LINE_COUNT = 75_000;
 /** Longer than any field accepts. Unicode normalization of unbounded text can take quadratic time. */
 const MAX_CELL_LENGTH = 1000;
 
@@ -27,8 +28,16 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-async function parseCsv(bytes: Buffer): Promise<RawSheet[]> {
-  const { data, quoteError } = await runTask<ParsedCsv>('parseCsv', bytes);
+interface SheetOptions {
+  /** Of one sheet, without its empty rows. */
+  maxRowCount: number;
+  /** Makes a workbook's date cell `YYYY-MM-DDTHH:mm:ss`. */
+  includesTime: boolean;
+}
+
+async function parseCsv(bytes: Buffer, maxRowCount: number): Promise<RawSheet[]> {
+  const input: CsvInput = { bytes, maxLineCount: maxRowCount + MAX_EMPTY_LINE_COUNT };
+  const { data, quoteError } = await runTask<ParsedCsv>('parseCsv', input);
   if (!quoteError) return [{ sheet: '', data }];
 
   // An unbalanced quote joins the following rows into one cell.
@@ -38,7 +47,7 @@ async function parseCsv(bytes: Buffer): Promise<RawSheet[]> {
 }
 
 /** The content decides the format: a phone's upload has no reliable file name or MIME type. */
-async function parseFile(bytes: Buffer): Promise<RawSheet[]> {
+async function parseFile(bytes: Buffer, maxRowCount: number): Promise<RawSheet[]> {
   if (bytes.length === 0) return [];
   const signature = bytes.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) {
@@ -47,7 +56,7 @@ async function parseFile(bytes: Buffer): Promise<RawSheet[]> {
   }
 
   try {
-    return signature === ZIP_SIGNATURE ? await runTask('parseXlsx', bytes) : await parseCsv(bytes);
+    return signature === ZIP_SIGNATURE ? await runTask('parseXlsx', bytes) : await parseCsv(bytes, maxRowCount);
   } catch (error) {
     if (!(error instanceof TaskError)) throw error;
     const detail = `is damaged, or is not a CSV or XLSX file (${error.message})`;
@@ -55,30 +64,41 @@ async function parseFile(bytes: Buffer): Promise<RawSheet[]> {
   }
 }
 
-function mapValueToCell(value: CellValue | null): Cell {
+function formatDateCell(date: Date, includesTime: boolean): string {
+  // A workbook stores a time as a fraction of a day, so 06:00:00 may be read as 05:59:59.999.
+  const roundedDate = new Date(Math.round(date.getTime() / 1000) * 1000);
+  const format = includesTime ? 'YYYY-MM-DDTHH:mm:ss' : 'YYYY-MM-DD';
+  // `toJSON` returns null for a date that is out of range.
+  return (roundedDate.toJSON() ?? '#NUM!').slice(0, format.length);
+}
+
+function mapValueToCell(value: CellValue | null, includesTime: boolean): Cell {
   if (value === null || value === '') return '';
   if (typeof value === 'number') return value;
-  // `toJSON` returns null for a date that is out of range.
-  if (value instanceof Date) return (value.toJSON() ?? '#NUM!').slice(0, 'YYYY-MM-DD'.length);
+  if (value instanceof Date) return formatDateCell(value, includesTime);
   return normalizeCellText(String(value).slice(0, MAX_CELL_LENGTH));
 }
 
-async function mapRawSheet({ sheet: name, data }: RawSheet): Promise<Sheet> {
+async function mapRawSheet({ sheet: name, data }: RawSheet, { maxRowCount, includesTime }: SheetOptions): Promise<Sheet> {
   const allRows = await mapInBatches(data, (values, index) => ({
     rowNumber: index + 1,
-    cells: values.map(mapValueToCell),
+    cells: values.map((value) => mapValueToCell(value, includesTime)),
   }));
   const rows = allRows.filter(({ cells }) => cells.some((cell) => cell !== ''));
-  if (rows.length > MAX_ROW_COUNT) {
-    throw new SizeLimitError('TOO_MANY_ROWS', `row count ${rows.length} exceeds ${MAX_ROW_COUNT}`, {
-      maximum: MAX_ROW_COUNT,
+  if (rows.length > maxRowCount) {
+    throw new SizeLimitError('TOO_MANY_ROWS', `row count ${rows.length} exceeds ${maxRowCount}`, {
+      maximum: maxRowCount,
     });
   }
   return { name, rows };
 }
 
 /** The sheets of a CSV or XLSX file that have a value. */
-export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const sheets = await Promise.all((await parseFile(bytes)).map(mapRawSheet));
+export async function readSheets(
+  bytes: Buffer,
+  options: SheetOptions = { maxRowCount: DEFAULT_MAX_ROW_COUNT, includesTime: false },
+): Promise<Sheet[]> {
+  const rawSheets = await parseFile(bytes, options.maxRowCount);
+  const sheets = await Promise.all(rawSheets.map((sheet) => mapRawSheet(sheet, options)));
   return sheets.filter((sheet) => sheet.rows.length > 0);
 }
