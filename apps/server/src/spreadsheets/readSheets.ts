@@ -56,7 +56,9 @@ async function parseFile(bytes: Buffer, maxRowCount: number): Promise<RawSheet[]
   }
 
   try {
-    return signature === ZIP_SIGNATURE ? await runTask('parseXlsx', bytes) : await parseCsv(bytes, maxRowCount);
+    return signature === ZIP_SIGNATURE
+      ? await runTask('parseXlsx', bytes)
+      : await parseCsv(bytes, maxRowCount);
   } catch (error) {
     if (!(error instanceof TaskError)) throw error;
     const detail = `is damaged, or is not a CSV or XLSX file (${error.message})`;
@@ -79,7 +81,10 @@ function mapValueToCell(value: CellValue | null, includesTime: boolean): Cell {
   return normalizeCellText(String(value).slice(0, MAX_CELL_LENGTH));
 }
 
-async function mapRawSheet({ sheet: name, data }: RawSheet, { maxRowCount, includesTime }: SheetOptions): Promise<Sheet> {
+async function mapRawSheet(
+  { sheet: name, data }: RawSheet,
+  { maxRowCount, includesTime }: SheetOptions,
+): Promise<Sheet> {
   const allRows = await mapInBatches(data, (values, index) => ({
     rowNumber: index + 1,
     cells: values.map((value) => mapValueToCell(value, includesTime)),

@@ -42,7 +42,9 @@ function selectSheet<Field extends string>(
   return bestTable;
 }
 
-export function getColumnNames<Field extends string>(header: Header<Field>): Table<Field>['columnNames'] {
+export function getColumnNames<Field extends string>(
+  header: Header<Field>,
+): Table<Field>['columnNames'] {
   const columnNames: Table<Field>['columnNames'] = {};
   for (const [field, indexes] of header.indexesByField) {
     const names = indexes.map((index) => header.row.cells[index]).join(', ');

@@ -33,7 +33,7 @@ export function registerAttendanceRoutes(api: Api, services: Services): void {
   registerReviewRoutes(api);
   registerScheduleRoutes(api, services);
   registerShiftRoutes(api);
-  registerTimeClockRoutes(api, services);
+  registerTimeClockRoutes(api);
   registerTimeRecordRoutes(api, services);
   registerWeekRoutes(api);
 }

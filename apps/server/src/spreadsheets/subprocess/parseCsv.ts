@@ -17,7 +17,11 @@ export interface ParsedCsv {
   quoteError?: Papa.ParseError;
 }
 
-function parseText(text: string, maxLineCount: number, options: Pick<Papa.ParseConfig, 'fastMode'> = {}): ParsedCsv {
+function parseText(
+  text: string,
+  maxLineCount: number,
+  options: Pick<Papa.ParseConfig, 'fastMode'> = {},
+): ParsedCsv {
   // A file edited on two systems mixes line ends.
   const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').trimEnd(), {
     // The comma is the default. As a candidate, decimal commas would outscore the real separator.

@@ -2,7 +2,9 @@ import { expect, it } from 'vitest';
 import { runTask } from './runTask';
 
 it('rejects the ninth concurrent task with 429, and finishes the other eight', async () => {
-  const tasks = Array.from({ length: 9 }, () => runTask('parseCsv', Buffer.from('a,b')));
+  const tasks = Array.from({ length: 9 }, () =>
+    runTask('parseCsv', { bytes: Buffer.from('a,b'), maxLineCount: 1 }),
+  );
 
   const results = await Promise.allSettled(tasks);
 

@@ -64,7 +64,8 @@ export function createUserMatcher<Employee extends ClockEmployee>(
 
     const link = keyLinks.find((item) => !isAmbiguous || item.clockUserId === clockUserId);
     const linkedEmployee = link && employeesById.get(link.employeeId);
-    if (linkedEmployee) return { status: 'linked', employee: linkedEmployee, linkedUserId: link.clockUserId };
+    if (linkedEmployee)
+      return { status: 'linked', employee: linkedEmployee, linkedUserId: link.clockUserId };
 
     const [employee] = keyEmployees;
     if (!employee) return { status: 'unknown', employee: null };

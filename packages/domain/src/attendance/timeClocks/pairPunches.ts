@@ -44,7 +44,9 @@ export function listNewPunches(punches: Punch[], checkIns: StoredCheckIn[]): Pun
   const distinctPunches = new Map(punches.map((punch) => [punch.at, punch]));
   return [...distinctPunches.values()].filter(
     ({ at }) =>
-      !storedInstants.has(at) && !storedMinutes.has(at) && !storedInstants.has(truncateToMinute(at)),
+      !storedInstants.has(at) &&
+      !storedMinutes.has(at) &&
+      !storedInstants.has(truncateToMinute(at)),
   );
 }
 

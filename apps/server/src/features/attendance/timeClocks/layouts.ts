@@ -45,7 +45,10 @@ function findNamedLayout(sheet: Sheet): ClockSheet | undefined {
     return { sheet, layout: 'hikvision', header };
   }
 
-  const alignedHeader = findHeader({ ...sheet, rows: [removeHeaderGaps(header.row)] }, clockColumns);
+  const alignedHeader = findHeader(
+    { ...sheet, rows: [removeHeaderGaps(header.row)] },
+    clockColumns,
+  );
   return alignedHeader && { sheet, layout: 'genericUsb', header: alignedHeader };
 }
 
@@ -54,18 +57,24 @@ function findZktecoLayout(sheet: Sheet): ClockSheet | undefined {
   const topRows = sheet.rows.slice(0, MAX_TITLE_ROW_COUNT);
   for (const { cells } of topRows) {
     const idIndex = cells.findIndex((cell) => cell !== '');
-    const isPunchRow = /^\w+$/.test(String(cells[idIndex])) && parseTimestamp(String(cells[idIndex + 1]));
+    const isPunchRow =
+      /^\w+$/.test(String(cells[idIndex])) && parseTimestamp(String(cells[idIndex + 1]));
     if (!isPunchRow || !/^\d+$/.test(String(cells[idIndex + 2]))) continue;
 
     // A damaged row above this one is an error, and not a title.
-    const firstRow = topRows.find((row) => row.cells === cells || /^\d+$/.test(String(row.cells[idIndex])));
+    const firstRow = topRows.find(
+      (row) => row.cells === cells || /^\d+$/.test(String(row.cells[idIndex])),
+    );
     const columnCount = cells.filter((cell) => cell !== '').length;
     return {
       sheet,
       layout: columnCount > ZKTECO_USB_COLUMN_COUNT ? 'zktecoPush' : 'zktecoUsb',
       header: {
         // An error names its column by letter, as a spreadsheet does.
-        row: { rowNumber: (firstRow?.rowNumber ?? 1) - 1, cells: [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'] },
+        row: {
+          rowNumber: (firstRow?.rowNumber ?? 1) - 1,
+          cells: [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'],
+        },
         indexesByField: new Map([
           ['userId', [idIndex]],
           ['time', [idIndex + 1]],

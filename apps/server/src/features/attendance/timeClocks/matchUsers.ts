@@ -1,6 +1,10 @@
 import { createUserMatcher } from '@workforce/domain/attendance/timeClocks/clockUsers';
 import type { Punch } from '@workforce/domain/attendance/timeClocks/pairPunches';
-import type { ClockReport, ClockUser, ClockUserList } from '@workforce/domain/attendance/timeClocks/schemas';
+import type {
+  ClockReport,
+  ClockUser,
+  ClockUserList,
+} from '@workforce/domain/attendance/timeClocks/schemas';
 import { groupItems } from '@workforce/domain/groupItems';
 import type { CompanyContext } from '../../../database/context';
 import { mapInBatches } from '../../../spreadsheets/batches';

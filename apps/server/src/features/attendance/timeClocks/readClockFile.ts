@@ -16,7 +16,11 @@ import {
 } from '@workforce/domain/attendance/timeClocks/timestamps';
 import type { LocalDate } from '@workforce/domain/calendar';
 import type { ImportReport } from '@workforce/domain/spreadsheets/schemas';
-import { createFileError, type FieldIssue, type TableRow } from '@workforce/domain/spreadsheets/table';
+import {
+  createFileError,
+  type FieldIssue,
+  type TableRow,
+} from '@workforce/domain/spreadsheets/table';
 import { mapInBatches } from '../../../spreadsheets/batches';
 import { createImportReport } from '../../../spreadsheets/importReport';
 import type { ClockField } from './layouts';
@@ -28,8 +32,17 @@ const SCIENTIFIC_NOTATION_PATTERN = /^[\d.,]+e\+\d+$/i;
 
 const issues = {
   noUser: { field: 'userId', code: 'PUNCH_WITHOUT_USER', detail: 'is empty; the row is left out' },
-  invalidUser: { field: 'userId', code: 'UNREADABLE_USER_ID', detail: 'must be an id of up to 32 characters, not in scientific notation' },
-  invalidTime: { field: 'time', code: 'UNREADABLE_TIMESTAMP', detail: 'must be a date and time such as 2027-01-31 06:02:00, in the same day and month order as the other rows' },
+  invalidUser: {
+    field: 'userId',
+    code: 'UNREADABLE_USER_ID',
+    detail: 'must be an id of up to 32 characters, not in scientific notation',
+  },
+  invalidTime: {
+    field: 'time',
+    code: 'UNREADABLE_TIMESTAMP',
+    detail:
+      'must be a date and time such as 2027-01-31 06:02:00, in the same day and month order as the other rows',
+  },
 } as const;
 
 export interface UserPunch extends Punch {
@@ -51,17 +64,23 @@ function parseRowTimestamp({ cells: { date, time } }: TableRow<ClockField>): Tim
 }
 
 function isValidUserId(clockUserId: string): boolean {
-  return clockUserIdSchema.safeParse(clockUserId).success && !SCIENTIFIC_NOTATION_PATTERN.test(clockUserId);
+  return (
+    clockUserIdSchema.safeParse(clockUserId).success &&
+    !SCIENTIFIC_NOTATION_PATTERN.test(clockUserId)
+  );
 }
 
 function listDateTexts(timestamps: (Timestamp | undefined)[], isWorkbook: boolean): string[] {
-  const dateTexts = [...new Set(timestamps.map((item) => item?.dateText))].filter((text) => text !== undefined);
+  const dateTexts = [...new Set(timestamps.map((item) => item?.dateText))].filter(
+    (text) => text !== undefined,
+  );
   if (dateTexts.length > MAX_DATE_COUNT) {
     throw createFileError('UNKNOWN_CLOCK_LAYOUT', `has over ${MAX_DATE_COUNT} distinct dates`);
   }
   // Excel converts 9/10/2026 to October 9 if its locale is day first, and leaves 9/27/2026 as text.
   if (isWorkbook && dateTexts.some(isYearLast) && !dateTexts.every(isYearLast)) {
-    const detail = 'has both date cells and dates as text, so Excel may have swapped days and months';
+    const detail =
+      'has both date cells and dates as text, so Excel may have swapped days and months';
     throw createFileError('PARTLY_CONVERTED_DATES', detail);
   }
   return dateTexts;
@@ -76,7 +95,8 @@ export async function readClockFile(
   const timestamps = await mapInBatches(table.rows, parseRowTimestamp);
   const dateTexts = listDateTexts(timestamps, table.isWorkbook);
   const dateOrder = options.dateOrder ?? detectDateOrder(dateTexts, options.today);
-  if (!dateOrder) return { layout, dateOrder, punches: [], report: createImportReport(table, [], []) };
+  if (!dateOrder)
+    return { layout, dateOrder, punches: [], report: createImportReport(table, [], []) };
 
   const datesByText = new Map(dateTexts.map((text) => [text, parseClockDate(text, dateOrder)]));
   const resolveInstant = createInstantResolver(options.timeZone);

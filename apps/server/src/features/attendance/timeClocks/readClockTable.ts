@@ -1,4 +1,7 @@
-import { MAX_CLOCK_ROW_COUNT, type ClockLayout } from '@workforce/domain/attendance/timeClocks/schemas';
+import {
+  MAX_CLOCK_ROW_COUNT,
+  type ClockLayout,
+} from '@workforce/domain/attendance/timeClocks/schemas';
 import { createFileError, type Table } from '@workforce/domain/spreadsheets/table';
 import { mapInBatches } from '../../../spreadsheets/batches';
 import { isDataRow, mapDataRow } from '../../../spreadsheets/dataRows';
@@ -11,7 +14,9 @@ function selectClockSheet(sheets: Sheet[]): ClockSheet {
   const clockSheets = sheets.flatMap((sheet) => findLayout(sheet) ?? []);
   if (clockSheets.length > 1) {
     const names = clockSheets.map(({ sheet }) => sheet.name).join(', ');
-    throw createFileError('MULTIPLE_SHEETS', `has punches on each of the sheets ${names}`, { names });
+    throw createFileError('MULTIPLE_SHEETS', `has punches on each of the sheets ${names}`, {
+      names,
+    });
   }
   if (!clockSheets[0]) {
     const detail =
@@ -31,7 +36,8 @@ export async function readClockTable(
     isDataRow(row, header) ? mapDataRow(row, header, clockColumns) : undefined,
   );
   const rows = mappedRows.filter((row) => row !== undefined);
-  if (rows.length === 0) throw createFileError('EMPTY_SPREADSHEET', 'is empty: it has no data rows');
+  if (rows.length === 0)
+    throw createFileError('EMPTY_SPREADSHEET', 'is empty: it has no data rows');
 
   const table = {
     isWorkbook: sheet.name !== '',

@@ -20,7 +20,10 @@ export function listClockEmployees({ db, companyId }: CompanyContext): Promise<C
     .execute();
 }
 
-export function listLinks({ db, companyId }: CompanyContext, plantId: string): Promise<SavedLink[]> {
+export function listLinks(
+  { db, companyId }: CompanyContext,
+  plantId: string,
+): Promise<SavedLink[]> {
   return db
     .selectFrom('timeClockUsers')
     .select(['clockUserId', 'employeeId'])
@@ -77,7 +80,9 @@ export function listClockImports(
   const query = db
     .selectFrom('timeClockImports as clockImport')
     .innerJoin('plants', (join) =>
-      join.onRef('plants.companyId', '=', 'clockImport.companyId').onRef('plants.id', '=', 'plantId'),
+      join
+        .onRef('plants.companyId', '=', 'clockImport.companyId')
+        .onRef('plants.id', '=', 'plantId'),
     )
     .selectAll('clockImport')
     .select(['plants.name as plantName', 'timeZone'])

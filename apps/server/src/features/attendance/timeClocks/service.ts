@@ -88,11 +88,23 @@ async function saveImport(
   for (let offset = 0; offset < newCount; offset += INSERT_BATCH_SIZE) {
     const checkIns = newPunches
       .slice(offset, offset + INSERT_BATCH_SIZE)
-      .map(({ employeeId, kind, at }) => ({ employeeId, plantId, kind, at: new Date(at).toISOString() }));
+      .map(({ employeeId, kind, at }) => ({
+        employeeId,
+        plantId,
+        kind,
+        at: new Date(at).toISOString(),
+      }));
     await insertRecordedCheckIns(context, 'timeClock', checkIns);
   }
   const skippedCount = Object.values(skippedCounts).reduce((sum, count) => sum + count);
-  return insertClockImport(context, { plantId, layout, ...newRange, newCount, duplicateCount, skippedCount });
+  return insertClockImport(context, {
+    plantId,
+    layout,
+    ...newRange,
+    newCount,
+    duplicateCount,
+    skippedCount,
+  });
 }
 
 /** Saves every new punch of the file as a check-in, or none. */
