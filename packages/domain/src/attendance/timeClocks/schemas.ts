@@ -15,18 +15,19 @@ export type DateOrder = (typeof dateOrders)[number];
 export const clockDirections = ['both', 'in', 'out'] as const;
 export type ClockDirection = (typeof clockDirections)[number];
 
-/** Why a punch is left out. */
-export const skipReasons = [
-  'unknownUser',
-  'outsideEmployment',
-  'beforeStartDate',
-  'resetClock',
-  'future',
-] as const;
+/** How many punches are left out for each reason. */
+const skippedCountsSchema = z.object({
+  unknownUser: z.number(),
+  outsideEmployment: z.number(),
+  beforeStartDate: z.number(),
+  resetClock: z.number(),
+  future: z.number(),
+});
+export const skipReasons = skippedCountsSchema.keyof().options;
 export type SkipReason = (typeof skipReasons)[number];
 
 /** `ambiguous`: ids that differ only in leading zeros. `otherName`: matched, but the names differ. */
-export const clockUserStatuses = ['unknown', 'ambiguous', 'otherName', 'linked'] as const;
+const clockUserStatuses = ['unknown', 'ambiguous', 'otherName', 'linked'] as const;
 
 const importOptionsSchema = z.object({
   plantId: idSchema,
@@ -74,7 +75,7 @@ export const clockReportSchema = importReportSchema.extend({
   /** Shifts whose first record is a new exit. */
   missingEntryCount: z.number(),
   duplicateCount: z.number(),
-  skippedCounts: z.record(z.enum(skipReasons), z.number()),
+  skippedCounts: skippedCountsSchema,
   unknownUsers: clockUserListSchema,
   otherNameUsers: clockUserListSchema,
   linkedUsers: clockUserListSchema,

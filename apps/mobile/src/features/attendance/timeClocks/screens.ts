@@ -1,3 +1,5 @@
+import { TimeClockImportScreen } from './TimeClockImportScreen';
+
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
     TimeClockImport: undefined;
@@ -5,5 +7,5 @@ declare module '../../../navigation/screenParams' {
 }
 
 export const timeClockScreens = {
-  TimeClockImport: (): null => null,
+  TimeClockImport: TimeClockImportScreen,
 };
