@@ -20,6 +20,9 @@ create table shifts (
   end_time time not null,
   -- Each is `{ start, minutes, isPaid }`.
   breaks jsonb not null default '[]',
+  -- The assignment that generated it. Null once it is edited by hand. Not a foreign key: a started
+  -- shift outlives its assignment.
+  schedule_assignment_id uuid,
   -- `set_shift_instants` overwrites both defaults.
   starts_at timestamptz not null default 'epoch',
   ends_at timestamptz not null default 'epoch',

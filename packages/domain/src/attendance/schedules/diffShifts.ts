@@ -1,0 +1,85 @@
+import type { LocalDate } from '../../calendar';
+import type { DateRange } from '../results/workCalendar';
+import type { DatedShift, RuleShift } from './planShifts';
+
+export interface SavedShift extends DatedShift {
+  id: string;
+  /** Null for a shift that a supervisor created or edited. */
+  assignmentId: string | null;
+  hasRecords: boolean;
+}
+
+export interface DiffInput {
+  /** By date. */
+  plannedShifts: RuleShift[];
+  /** Those in `range`, and on the day before and after it. */
+  savedShifts: SavedShift[];
+  /** The dates whose generated shift a supervisor edited, moved or deleted. */
+  manualDates: LocalDate[];
+  range: DateRange;
+  now: number;
+}
+
+export interface ShiftOverlap {
+  skippedShift: RuleShift;
+  otherShift: SavedShift | RuleShift;
+}
+
+export interface ShiftDiff {
+  newShifts: RuleShift[];
+  obsoleteShifts: SavedShift[];
+  overlaps: ShiftOverlap[];
+}
+
+function hasSamePlantAndTimes(first: DatedShift, second: DatedShift): boolean {
+  return (
+    first.startsAt === second.startsAt &&
+    first.endsAt === second.endsAt &&
+    first.plantId === second.plantId
+  );
+}
+
+function isObsolete(shift: SavedShift, plannedShift: RuleShift | undefined, now: number): boolean {
+  if (shift.assignmentId === null || shift.startsAt <= now || shift.hasRecords) return false;
+  if (!plannedShift) return true;
+  // Its replacement cannot be created any more, and the employee would be left without a shift.
+  if (plannedShift.deadline <= now) return false;
+
+  return (
+    !hasSamePlantAndTimes(shift, plannedShift) ||
+    shift.assignmentId !== plannedShift.assignmentId ||
+    JSON.stringify(shift.breaks) !== JSON.stringify(plannedShift.breaks)
+  );
+}
+
+/** What to insert and delete so that one employee's future follows the plan. */
+export function diffShifts(input: DiffInput): ShiftDiff {
+  const { plannedShifts, savedShifts, manualDates, range, now } = input;
+  const plannedShiftsByDate = new Map(plannedShifts.map((shift) => [shift.date, shift]));
+  const obsoleteShifts = savedShifts.filter(
+    (shift) =>
+      shift.date >= range.startDate &&
+      shift.date <= range.endDate &&
+      isObsolete(shift, plannedShiftsByDate.get(shift.date), now),
+  );
+  const keptShifts = savedShifts.filter((shift) => !obsoleteShifts.includes(shift));
+  const settledDates = new Set([
+    ...manualDates,
+    ...keptShifts.filter(({ assignmentId }) => assignmentId !== null).map(({ date }) => date),
+  ]);
+
+  const newShifts: RuleShift[] = [];
+  const overlaps: ShiftOverlap[] = [];
+  for (const shift of plannedShifts) {
+    if (shift.deadline <= now || settledDates.has(shift.date)) continue;
+
+    const otherShift = [...keptShifts, ...newShifts.slice(-1)].find(
+      ({ startsAt, endsAt }) => startsAt < shift.endsAt && shift.startsAt < endsAt,
+    );
+    if (!otherShift) newShifts.push(shift);
+    else if (!hasSamePlantAndTimes(shift, otherShift)) {
+      overlaps.push({ skippedShift: shift, otherShift });
+    }
+  }
+  return { newShifts, obsoleteShifts, overlaps };
+}
