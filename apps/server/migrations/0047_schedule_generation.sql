@@ -87,12 +87,15 @@ create trigger record_manual_change before update or delete on shifts
   for each row when (current_user = 'workforce_app') execute function record_manual_shift_change();
 
 -- Two days of margin cover a night shift in progress, in any time zone.
+create function list_current_assignments(target_company_id uuid) returns setof schedule_assignments
+language sql stable as $$
+  select * from schedule_assignments
+  where company_id = target_company_id and (end_date < get_current_time()::date - 2) is not true
+$$;
+
 create function has_current_schedule(target_company_id uuid) returns boolean
 language sql stable
-return exists (
-  select from schedule_assignments
-  where company_id = target_company_id and (end_date < get_current_time()::date - 2) is not true
-);
+return exists (select from list_current_assignments(target_company_id));
 
 create function request_holiday_run() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

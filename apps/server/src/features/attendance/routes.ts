@@ -31,7 +31,7 @@ export function registerAttendanceRoutes(api: Api, services: Services): void {
   registerOvertimeRoutes(api);
   registerResultRoutes(api);
   registerReviewRoutes(api);
-  registerScheduleRoutes(api, services);
+  registerScheduleRoutes(api);
   registerShiftRoutes(api);
   registerTimeClockRoutes(api);
   registerTimeRecordRoutes(api, services);

@@ -16,7 +16,7 @@ const crewIndexSchema = z
   .min(0)
   .max(MAX_CREW_COUNT - 1);
 
-export const assignmentFieldsSchema = z.object({
+export const scheduleAssignmentFieldsSchema = z.object({
   patternId: idSchema,
   plantId: idSchema,
   startDate: dateSchema,
@@ -24,7 +24,7 @@ export const assignmentFieldsSchema = z.object({
   crewCount: z.number().int().min(1).max(MAX_CREW_COUNT),
   includesHolidays: z.boolean(),
 });
-export type ScheduleAssignmentFields = z.infer<typeof assignmentFieldsSchema>;
+export type ScheduleAssignmentFields = z.infer<typeof scheduleAssignmentFieldsSchema>;
 
 export function findDateErrors({
   startDate,
@@ -43,23 +43,25 @@ function findTargetErrors(target: {
   return { employeeIds: { code: 'SCHEDULE_TARGET_REQUIRED', detail } };
 }
 
-export const newAssignmentSchema = assignmentFieldsSchema
+export const newScheduleAssignmentSchema = scheduleAssignmentFieldsSchema
   .extend({
     id: idSchema.optional(),
-    endDate: assignmentFieldsSchema.shape.endDate.default(null),
-    crewCount: assignmentFieldsSchema.shape.crewCount.default(1),
+    endDate: scheduleAssignmentFieldsSchema.shape.endDate.default(null),
+    crewCount: scheduleAssignmentFieldsSchema.shape.crewCount.default(1),
     includesHolidays: z.boolean().default(false),
     projectId: idSchema.nullable().default(null),
     employeeIds: employeeIdsSchema.default([]),
   })
-  .check(createFieldCheck((fields) => ({ ...findDateErrors(fields), ...findTargetErrors(fields) })));
-export type NewScheduleAssignment = z.infer<typeof newAssignmentSchema>;
+  .check(
+    createFieldCheck((fields) => ({ ...findDateErrors(fields), ...findTargetErrors(fields) })),
+  );
+export type NewScheduleAssignment = z.infer<typeof newScheduleAssignmentSchema>;
 
 /** The edited assignment must also satisfy `findDateErrors`. */
-export const assignmentChangesSchema = assignmentFieldsSchema.partial();
-export type ScheduleAssignmentChanges = z.infer<typeof assignmentChangesSchema>;
+export const scheduleAssignmentChangesSchema = scheduleAssignmentFieldsSchema.partial();
+export type ScheduleAssignmentChanges = z.infer<typeof scheduleAssignmentChangesSchema>;
 
-export const assignmentSchema = z.object({
+export const scheduleAssignmentSchema = z.object({
   id: z.string(),
   patternId: z.string(),
   pattern: patternSchema,
@@ -78,21 +80,21 @@ export const assignmentSchema = z.object({
   /** The number of employees in each crew, without the terminated. */
   crewSizes: z.array(z.number()),
 });
-export type ScheduleAssignment = z.infer<typeof assignmentSchema>;
+export type ScheduleAssignment = z.infer<typeof scheduleAssignmentSchema>;
 
-export const memberQuerySchema = searchQuerySchema.extend({
+export const scheduleMemberQuerySchema = searchQuerySchema.extend({
   crewIndex: z.coerce.number().pipe(crewIndexSchema).optional(),
 });
-export type ScheduleMemberQuery = z.infer<typeof memberQuerySchema>;
+export type ScheduleMemberQuery = z.infer<typeof scheduleMemberQuerySchema>;
 
-export const memberSchema = z.object({
+export const scheduleMemberSchema = z.object({
   /** The employee's. */
   id: z.string(),
   name: z.string(),
   employeeNumber: z.string(),
   crewIndex: z.number(),
 });
-export type ScheduleMember = z.infer<typeof memberSchema>;
+export type ScheduleMember = z.infer<typeof scheduleMemberSchema>;
 
 export const memberSelectionSchema = z.object({ employeeIds: employeeIdsSchema.min(1) });
 

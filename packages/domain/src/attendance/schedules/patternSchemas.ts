@@ -34,18 +34,18 @@ export const patternSchema = z.object({
 });
 export type ShiftPattern = z.infer<typeof patternSchema>;
 
-export const presetNames = [
+export const patternPresets = [
   'weeklyRotation',
   'continuousRotation',
   'mondayToFriday',
   'mondayToSaturday',
   'fourByThree',
 ] as const;
-export type PresetName = (typeof presetNames)[number];
+export type PatternPreset = (typeof patternPresets)[number];
 
 /** `language` chooses the names of the pattern and its templates. */
 export const presetRequestSchema = z.object({
-  preset: z.enum(presetNames),
+  preset: z.enum(patternPresets),
   language: languageSchema,
 });
 export type PresetRequest = z.infer<typeof presetRequestSchema>;

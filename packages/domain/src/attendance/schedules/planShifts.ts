@@ -66,7 +66,11 @@ function compareRulePriority(first: ScheduleRule, second: ScheduleRule): number 
   );
 }
 
-function isRuleApplicable(rule: ScheduleRule, employee: ScheduledEmployee, date: LocalDate): boolean {
+function isRuleApplicable(
+  rule: ScheduleRule,
+  employee: ScheduledEmployee,
+  date: LocalDate,
+): boolean {
   if (date < rule.startDate || date > (rule.endDate ?? date)) return false;
   return (
     rule.projectId === null ||

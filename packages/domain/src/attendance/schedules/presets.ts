@@ -1,6 +1,6 @@
 import type { Language } from '../../language';
 import type { ShiftHours } from '../breaks';
-import type { PresetName, ShiftPattern } from './patternSchemas';
+import type { PatternPreset, ShiftPattern } from './patternSchemas';
 
 type Names = Record<Language, string>;
 
@@ -27,7 +27,7 @@ function createWeek(template: TemplatePreset, workdayCount: number): (TemplatePr
   return Array.from({ length: 7 }, (_, index) => (index < workdayCount ? template : null));
 }
 
-const presets: Record<PresetName, { names: Names; days: (TemplatePreset | null)[] }> = {
+const presets: Record<PatternPreset, { names: Names; days: (TemplatePreset | null)[] }> = {
   weeklyRotation: {
     names: { es: 'Tres turnos, rotación semanal', en: 'Three shifts, weekly rotation' },
     days: [morning, evening, night].flatMap((template) => createWeek(template, 6)),
@@ -48,7 +48,7 @@ const presets: Record<PresetName, { names: Names; days: (TemplatePreset | null)[
 };
 
 /** A ready-made pattern that is not saved yet. Its templates' names stand in for their ids. */
-export function getPresetPattern(preset: PresetName, language: Language): ShiftPattern {
+export function getPresetPattern(preset: PatternPreset, language: Language): ShiftPattern {
   const { names, days } = presets[preset];
   const templates = [...new Set(days)].filter((template) => template !== null);
   return {

@@ -1,3 +1,36 @@
-import type { Job } from '../../../jobs/job';
+import { enqueueJob, type Job } from '../../../jobs/job';
+import {
+  deleteExpiredRows,
+  insertDailyRuns,
+  listCompaniesWithUnfinishedRuns,
+} from './generation/maintenanceRepository';
+import { advanceRun } from './generation/service';
 
-export const scheduleJobs: Job[] = [];
+/**
+ * Enqueued by a trigger on `schedule_runs`. It does one step and enqueues the next, so a long run
+ * never keeps the workers from the alert job.
+ */
+const generateShiftsJob: Job<{ companyId: string }> = {
+  name: 'generateShifts',
+  run: ({ transactions }, { companyId }) =>
+    transactions.runAsSystem(async (context) => {
+      const hasAdvanced = await advanceRun({ ...context, companyId });
+      if (hasAdvanced) await enqueueJob(context, generateShiftsJob, { companyId });
+    }),
+};
+
+/** Requests each company's daily run, and resumes a run whose process was killed. */
+export const extendSchedulesJob: Job = {
+  name: 'extendSchedules',
+  schedule: '*/5 * * * *',
+  run: ({ transactions }) =>
+    transactions.runAsSystem(async (context) => {
+      for (const companyId of await listCompaniesWithUnfinishedRuns(context)) {
+        await enqueueJob(context, generateShiftsJob, { companyId });
+      }
+      await insertDailyRuns(context);
+      await deleteExpiredRows(context);
+    }),
+};
+
+export const scheduleJobs: Job[] = [generateShiftsJob, extendSchedulesJob];

@@ -1,0 +1,84 @@
+import type { RuleShift } from '@workforce/domain/attendance/schedules/planShifts';
+import type { ScheduleOverlap } from '@workforce/domain/attendance/schedules/runSchemas';
+import type { LocalDate } from '@workforce/domain/calendar';
+import { groupItems } from '@workforce/domain/groupItems';
+import type { Page, PageQuery } from '@workforce/domain/pagination';
+import { sql } from 'kysely';
+import { matchCompany } from '../../../../database/matchCompany';
+import { fetchSqlPage } from '../../../../database/pagination';
+import type { ScheduleContext } from '../lock';
+
+export interface EmployeeDay {
+  employeeId: string;
+  date: LocalDate;
+}
+
+/** The members of a crew share each `shift` object, so it is sent once with their ids. */
+export async function insertGeneratedShifts(
+  { db, companyId }: ScheduleContext,
+  newShifts: { employeeId: string; shift: RuleShift }[],
+): Promise<void> {
+  if (newShifts.length === 0) return;
+
+  const crewShifts = [...groupItems(newShifts, ({ shift }) => shift)].map(([shift, members]) => ({
+    ...shift,
+    employeeIds: members.map(({ employeeId }) => employeeId),
+  }));
+  await sql`
+    insert into shifts (
+      company_id, schedule_assignment_id, plant_id, employee_id, date, start_time, end_time, breaks
+    )
+    select ${companyId}, "assignmentId", "plantId", unnest("employeeIds"), date, start, "end", breaks
+    from json_to_recordset(${JSON.stringify(crewShifts)}) as crew_shifts (
+      "assignmentId" uuid, "plantId" uuid, "employeeIds" uuid[], date date, start time, "end" time,
+      breaks jsonb
+    )
+    order by date
+  `.execute(db);
+}
+
+export async function deleteGeneratedShifts(
+  context: ScheduleContext,
+  shiftIds: string[],
+): Promise<void> {
+  if (shiftIds.length === 0) return;
+  await sql`
+    delete from shifts where ${matchCompany(context, 'companyId')} and id = any (${shiftIds})
+  `.execute(context.db);
+}
+
+/** Makes `days` the only overlaps of `employeeIds`. */
+export async function replaceOverlaps(
+  { db, companyId }: ScheduleContext,
+  employeeIds: string[],
+  days: EmployeeDay[],
+): Promise<void> {
+  await sql`
+    with days as (
+      select * from json_to_recordset(${JSON.stringify(days)}) as days ("employeeId" uuid, date date)
+    ), deleted as (
+      delete from schedule_exceptions
+      where company_id = ${companyId} and reason = 'overlap' and employee_id = any (${employeeIds})
+        and (employee_id, date) not in (select * from days)
+    )
+    insert into schedule_exceptions (company_id, employee_id, date, reason)
+    select ${companyId}, *, 'overlap' from days
+    on conflict do nothing
+  `.execute(db);
+}
+
+/** The nearest first. */
+export function listOverlaps(
+  { db, companyId }: ScheduleContext,
+  pageQuery: PageQuery,
+): Promise<Page<ScheduleOverlap>> {
+  const query = sql<ScheduleOverlap>`
+    select id, employee_id, date, (
+      select name from employees where company_id = ${companyId} and id = employee_id
+    ) as employee_name
+    from schedule_exceptions
+    where company_id = ${companyId} and reason = 'overlap'
+      and date >= (select get_company_date(${companyId}))
+  `;
+  return fetchSqlPage(db, query, pageQuery, ['date', 'employeeId']);
+}
