@@ -19,6 +19,10 @@ export async function pressOption(name: string | RegExp) {
   await pressElement(await screen.findByRole('radio', { name }));
 }
 
+export async function pressCheckbox(name: string | RegExp) {
+  await pressElement(await screen.findByRole('checkbox', { name }));
+}
+
 export async function pressDialogButton(name: string) {
   const dialog = await screen.findByTestId('confirmation');
   await pressElement(within(dialog).getByRole('button', { name }));

@@ -25,11 +25,14 @@ async function observeQueries(latencyMs = 50) {
     queryFn: ({ pageParam }) => sendRequest(`page${pageParam}`),
     initialPageParam: 1,
     getNextPageParam: (_page, pages) => pages.length + 1,
-    pages: 3,
   });
   summary.subscribe(() => undefined);
   list.subscribe(() => undefined);
-  await jest.advanceTimersByTimeAsync(3 * latencyMs + 2000);
+  for (let pageCount = 1; pageCount < 3; pageCount += 1) {
+    await jest.advanceTimersByTimeAsync(latencyMs);
+    void list.fetchNextPage();
+  }
+  await jest.advanceTimersByTimeAsync(latencyMs);
   requests.length = 0;
   return { scheduler: createRefetchScheduler(queryClient), summary, list, requests };
 }

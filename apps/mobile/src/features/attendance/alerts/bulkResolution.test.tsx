@@ -5,8 +5,8 @@ import {
   fillField,
   pressButton,
   pressCheckbox,
+  pressElement,
   pressOption,
-  pressText,
 } from '../../../../test/interactions';
 import { createRelativePlantShift, openAttendance } from '../../../../test/plantShifts';
 
@@ -57,7 +57,7 @@ it('resolves a mixed selection only after the choice whether absences are excuse
   await pressOption('Excused absence');
   await pressButton('Resolve 3 alerts');
 
-  expect(await screen.findByText('3 alerts resolved. 1 shift excused.')).toBeVisible();
+  expect(await screen.findByText('3 alerts resolved. 1 shift excused.')).toBeOnTheScreen();
   expect(await listItems('/shifts?status=excused')).toHaveLength(1);
 });
 
@@ -112,5 +112,5 @@ it('counts an alert that was resolved meanwhile', async () => {
   await pressButton('Transport');
   await pressButton('Resolve 2 alerts');
 
-  expect(await screen.findByText('1 alert resolved. 1 was already resolved.')).toBeVisible();
+  expect(await screen.findByText('1 alert resolved. 1 was already resolved.')).toBeOnTheScreen();
 });

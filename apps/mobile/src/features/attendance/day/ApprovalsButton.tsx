@@ -23,7 +23,7 @@ export function ApprovalsButton(): ReactNode {
       <IconButton
         icon="inbox-outline"
         label={label}
-        onPress={() => navigation.navigate('Approvals')}
+        onPress={() => navigation.navigate('AttendanceApprovals')}
       />
       {count > 0 && (
         <View aria-hidden style={styles.badge}>

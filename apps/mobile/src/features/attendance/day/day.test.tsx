@@ -10,7 +10,9 @@ const names = ['Ana Luna', 'Beto Mora'];
 
 function getRequestedPaths(fetchSpy) {
   // The factories pass a string, and the app a Request.
-  return fetchSpy.mock.calls.flatMap(([{ url }]) => (url ? new URL(url).pathname.split('/').pop() : []));
+  return fetchSpy.mock.calls.flatMap(([{ url }]) =>
+    url ? new URL(url).pathname.split('/').pop() : [],
+  );
 }
 
 it('lists only the missing of the tapped plant shift', async () => {

@@ -64,15 +64,18 @@ describe('POST /alerts/resolve', () => {
   it.each([
     [true, 0],
     [false, 1],
-  ])('with isMissingExcused %s is followed by %i absent alerts', async (isMissingExcused, count) => {
-    const { sendResolution, listItems } = await createAlerts();
-    await sendResolution({ isMissingExcused });
+  ])(
+    'with isMissingExcused %s is followed by %i absent alerts',
+    async (isMissingExcused, count) => {
+      const { sendResolution, listItems } = await createAlerts();
+      await sendResolution({ isMissingExcused });
 
-    testServer.clock.setTime(`${date}T14:01:00-06:00`);
-    await generateAlertsJob.run(testServer.services);
+      testServer.clock.setTime(`${date}T14:01:00-06:00`);
+      await generateAlertsJob.run(testServer.services);
 
-    expect(await listItems('/alerts?status=open&type=absent')).toHaveLength(count);
-  });
+      expect(await listItems('/alerts?status=open&type=absent')).toHaveLength(count);
+    },
+  );
 
   it('skips an alert that someone else resolved, and keeps their decision', async () => {
     const { company, alertIds, sendResolution, listStatuses } = await createAlerts();

@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { adjustShift } from '@workforce/server/test/factories/attendance';
-import { pressButton, pressElement, pressOption, pressText } from '../../../../../test/interactions';
+import {
+  pressButton,
+  pressCheckbox,
+  pressOption,
+  pressText,
+} from '../../../../../test/interactions';
 import { createRelativePlantShift, openAttendance } from '../../../../../test/plantShifts';
 
 const names = ['Ana Luna', 'Beto Mora', 'Érika Paz'];
@@ -9,10 +14,6 @@ async function openRollCall({ company }) {
   await openAttendance(company);
   await pressText(/ present$/);
   await pressButton('Roll call');
-}
-
-async function pressCheckbox(name) {
-  await pressElement(await screen.findByRole('checkbox', { name }));
 }
 
 it("marks all but one at the shift's start", async () => {
