@@ -1,5 +1,5 @@
 import { createMember } from '@workforce/server/test/factories/companies';
-import { openSection, pressText } from './interactions';
+import { openSection, pressButton, pressText } from './interactions';
 import { renderSignedInApp } from './renderApp';
 
 /** Signs in as Raúl Garza with `level` in attendance, and opens a list from the approvals hub. */
@@ -7,6 +7,6 @@ export async function openApprovalList(company, level, listTitle) {
   const fields = { displayName: 'Raúl Garza' };
   await renderSignedInApp(await createMember(company, { attendance: level }, fields), company);
   await openSection('Attendance');
-  await pressText('Approvals');
+  await pressButton(/^Approvals/);
   await pressText(listTitle);
 }
