@@ -23,7 +23,7 @@ export interface StoredCheckIn {
 export interface PunchHistory {
   employments: Employment[];
   /** In order of their start. */
-  shifts: (ShiftSpan & { date: LocalDate })[];
+  shifts: (ShiftSpan & { plantId: string; date: LocalDate })[];
   checkIns: StoredCheckIn[];
 }
 
@@ -31,7 +31,8 @@ export interface PairedPunch extends Punch {
   kind: CheckInKind;
   /** Undefined unless the punch is near a shift's start or end. */
   scheduledKind: CheckInKind | undefined;
-  hasShift: boolean;
+  /** The plant of the shift that the punch is near. */
+  shiftPlantId: string | undefined;
   /** An exit that is the first record of its shift. */
   isMissingEntry: boolean;
 }
@@ -86,7 +87,7 @@ export function pairPunches(
       date,
       kind,
       scheduledKind: findScheduledKind(context),
-      hasShift: nearShift !== undefined,
+      shiftPlantId: nearShift?.plantId,
       isMissingEntry: kind === 'out' && isFirstRecordOfShift(context),
     };
   }

@@ -70,7 +70,7 @@ export const clockReportSchema = importReportSchema.extend({
   newCount: z.number(),
   /** The employees who have a new punch. */
   employeeCount: z.number(),
-  /** New punches that are near no shift. */
+  /** New punches that are near no shift at this plant. */
   unscheduledCount: z.number(),
   /** Shifts whose first record is a new exit. */
   missingEntryCount: z.number(),

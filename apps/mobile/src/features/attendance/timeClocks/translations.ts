@@ -23,9 +23,9 @@ export const en = {
   newCount_other: '{{count, number}} new punches',
   employeeCount_one: '1 employee',
   employeeCount_other: '{{count, number}} employees',
-  unscheduledCount_one: '1 punch has no shift. If one is missing, schedule it before you import.',
+  unscheduledCount_one: '1 punch has no shift at this plant. Check the plant and the schedule before you import.',
   unscheduledCount_other:
-    '{{count, number}} punches have no shift. If shifts are missing, schedule them before you import.',
+    '{{count, number}} punches have no shift at this plant. Check the plant and the schedule before you import.',
   missingEntryCount_one:
     '1 shift has an exit and no entry. It is an absence until the entry is imported or adjusted.',
   missingEntryCount_other:
@@ -125,9 +125,9 @@ export const es: typeof en = {
   newCount_other: '{{count, number}} checadas nuevas',
   employeeCount_one: '1 empleado',
   employeeCount_other: '{{count, number}} empleados',
-  unscheduledCount_one: '1 checada no tiene turno. Si falta uno, prográmalo antes de importar.',
+  unscheduledCount_one: '1 checada no tiene turno en esta planta. Revisa la planta y los turnos antes de importar.',
   unscheduledCount_other:
-    '{{count, number}} checadas no tienen turno. Si faltan turnos, prográmalos antes de importar.',
+    '{{count, number}} checadas no tienen turno en esta planta. Revisa la planta y los turnos antes de importar.',
   missingEntryCount_one:
     '1 turno tiene salida sin entrada. Es falta hasta que importes o ajustes la entrada.',
   missingEntryCount_other:

@@ -14,7 +14,7 @@ export const clockColumns: Record<ClockField, ColumnNames> = {
   userId: {
     es: 'ID de persona',
     en: 'Person ID',
-    aliases: ['EnNo', 'ID de usuario', 'ID de empleado', 'Employee ID', 'Número de empleado'],
+    aliases: ['EnNo', 'enno', 'ID de usuario', 'ID de empleado', 'Employee ID', 'Número de empleado'],
     fallbacks: ['ID'],
   },
   name: { es: 'Nombre', en: 'Name' },
@@ -22,7 +22,7 @@ export const clockColumns: Record<ClockField, ColumnNames> = {
   time: {
     es: 'Hora',
     en: 'Time',
-    aliases: ['DateTime', 'Date and time', 'Fecha y hora', 'Fecha/Hora', 'Tiempo'],
+    aliases: ['datetime', 'Date and time', 'Fecha y hora', 'Fecha/Hora', 'Tiempo'],
   },
 };
 
@@ -59,7 +59,7 @@ function findZktecoLayout(sheet: Sheet): ClockSheet | undefined {
     const idIndex = cells.findIndex((cell) => cell !== '');
     const isPunchRow =
       /^\w+$/.test(String(cells[idIndex])) && parseTimestamp(String(cells[idIndex + 1]));
-    if (!isPunchRow || !/^\d+$/.test(String(cells[idIndex + 2]))) continue;
+    if (!isPunchRow || !/^\d/.test(String(cells[idIndex + 2]))) continue;
 
     // A damaged row above this one is an error, and not a title.
     const firstRow = topRows.find(

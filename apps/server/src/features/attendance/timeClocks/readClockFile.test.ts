@@ -25,6 +25,12 @@ it.each(clockLayouts)('recognizes the layout %s', async (layout) => {
   });
 });
 
+it('reads a generic header in capitals', async () => {
+  const file = generateTimeClockFile('genericUsb', [{ userId: '7', time: '2026-09-27 10:02:00' }]);
+
+  expect(await readFile(file.toUpperCase())).toMatchObject({ punches: [{ at: AT }] });
+});
+
 it('reads a Spanish export that Excel saved with a title, semicolons and the day first', async () => {
   const text = "Informe;;\r\n\r\nID DE PERSONA;NOMBRE;HORA\r\n'07;Muñoz;27/09/2026 10:02 a. m.\r\n";
 

@@ -57,7 +57,7 @@ async function planImport(
     newRange: getDateRange(newPunches),
     newCount: newPunches.length,
     employeeCount: new Set(newPunches.map(({ employeeId }) => employeeId)).size,
-    unscheduledCount: newPunches.filter(({ hasShift }) => !hasShift).length,
+    unscheduledCount: newPunches.filter(({ shiftPlantId }) => shiftPlantId !== plantId).length,
     missingEntryCount: newPunches.filter(({ isMissingEntry }) => isMissingEntry).length,
     duplicateCount: plan.duplicateCount,
     skippedCounts: {
