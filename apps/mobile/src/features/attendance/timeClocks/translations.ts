@@ -23,7 +23,8 @@ export const en = {
   newCount_other: '{{count, number}} new punches',
   employeeCount_one: '1 employee',
   employeeCount_other: '{{count, number}} employees',
-  unscheduledCount_one: '1 punch has no shift at this plant. Check the plant and the schedule before you import.',
+  unscheduledCount_one:
+    '1 punch has no shift at this plant. Check the plant and the schedule before you import.',
   unscheduledCount_other:
     '{{count, number}} punches have no shift at this plant. Check the plant and the schedule before you import.',
   missingEntryCount_one:
@@ -125,7 +126,8 @@ export const es: typeof en = {
   newCount_other: '{{count, number}} checadas nuevas',
   employeeCount_one: '1 empleado',
   employeeCount_other: '{{count, number}} empleados',
-  unscheduledCount_one: '1 checada no tiene turno en esta planta. Revisa la planta y los turnos antes de importar.',
+  unscheduledCount_one:
+    '1 checada no tiene turno en esta planta. Revisa la planta y los turnos antes de importar.',
   unscheduledCount_other:
     '{{count, number}} checadas no tienen turno en esta planta. Revisa la planta y los turnos antes de importar.',
   missingEntryCount_one:

@@ -14,7 +14,14 @@ export const clockColumns: Record<ClockField, ColumnNames> = {
   userId: {
     es: 'ID de persona',
     en: 'Person ID',
-    aliases: ['EnNo', 'enno', 'ID de usuario', 'ID de empleado', 'Employee ID', 'Número de empleado'],
+    aliases: [
+      'EnNo',
+      'enno',
+      'ID de usuario',
+      'ID de empleado',
+      'Employee ID',
+      'Número de empleado',
+    ],
     fallbacks: ['ID'],
   },
   name: { es: 'Nombre', en: 'Name' },
