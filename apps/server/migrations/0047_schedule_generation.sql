@@ -45,6 +45,8 @@ create table schedule_exceptions (
   employee_id uuid not null,
   date date not null,
   reason text not null check (reason in ('manual', 'overlap')),
+  -- For an overlap, the instant at which it begins.
+  overlaps_at timestamptz,
   primary key (company_id, id),
   unique (company_id, employee_id, date),
   foreign key (company_id, employee_id) references employees on delete cascade

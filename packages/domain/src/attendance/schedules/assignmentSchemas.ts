@@ -16,7 +16,7 @@ const crewIndexSchema = z
   .min(0)
   .max(MAX_CREW_COUNT - 1);
 
-export const scheduleAssignmentFieldsSchema = z.object({
+const scheduleAssignmentFieldsSchema = z.object({
   patternId: idSchema,
   plantId: idSchema,
   startDate: dateSchema,
@@ -26,7 +26,7 @@ export const scheduleAssignmentFieldsSchema = z.object({
 });
 export type ScheduleAssignmentFields = z.infer<typeof scheduleAssignmentFieldsSchema>;
 
-export function findDateErrors({
+function findDateErrors({
   startDate,
   endDate,
 }: Pick<ScheduleAssignmentFields, 'startDate' | 'endDate'>): FieldErrors {
@@ -57,7 +57,11 @@ export const newScheduleAssignmentSchema = scheduleAssignmentFieldsSchema
   );
 export type NewScheduleAssignment = z.infer<typeof newScheduleAssignmentSchema>;
 
-/** The edited assignment must also satisfy `findDateErrors`. */
+export const editedAssignmentSchema = scheduleAssignmentFieldsSchema.check(
+  createFieldCheck(findDateErrors),
+);
+
+/** The result must also satisfy `editedAssignmentSchema`. */
 export const scheduleAssignmentChangesSchema = scheduleAssignmentFieldsSchema.partial();
 export type ScheduleAssignmentChanges = z.infer<typeof scheduleAssignmentChangesSchema>;
 

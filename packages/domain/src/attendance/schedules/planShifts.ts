@@ -1,13 +1,13 @@
 import { DateTime } from 'luxon';
-import { addDays, listDates, type LocalDate } from '../../calendar';
+import { addDays, getWeekStart, listDates, type LocalDate } from '../../calendar';
 import type { Employment } from '../../employees/employment';
 import { resolveTimeZone } from '../../timeZones';
 import type { ShiftHours } from '../breaks';
 import type { DateRange } from '../results/workCalendar';
-import { listCrewDays, type Rotation } from './cycle';
+import { DAYS_PER_WEEK, listCrewDays, type Rotation } from './cycle';
 
-/** Six weeks, so that five remain when the daily run is late. */
-const GENERATED_DAY_COUNT = 42;
+/** Five weeks, which exceeds the 30 days that a phone caches. */
+const MIN_FUTURE_DAY_COUNT = 35;
 /** A night shift in progress has yesterday's date, and the plant's day may lag the company's. */
 const PAST_DAY_COUNT = 2;
 const NEW_ASSIGNMENT_DURATION_MS = 60 * 60 * 1000;
@@ -51,10 +51,11 @@ export interface PlanInput {
   now: number;
 }
 
+/** It ends on a Sunday, because the days without a shift in a scheduled week count as rest days. */
 export function getGenerationRange(today: LocalDate): DateRange {
   return {
     startDate: addDays(today, -PAST_DAY_COUNT),
-    endDate: addDays(today, GENERATED_DAY_COUNT - 1),
+    endDate: addDays(getWeekStart(addDays(today, MIN_FUTURE_DAY_COUNT)), DAYS_PER_WEEK - 1),
   };
 }
 

@@ -20,5 +20,7 @@ export const overlapSchema = z.object({
   employeeId: z.string(),
   employeeName: z.string(),
   date: z.string(),
+  /** The shift that it would overlap. Null if that one has just been deleted. */
+  otherShiftId: z.string().nullable(),
 });
 export type ScheduleOverlap = z.infer<typeof overlapSchema>;

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
-  findDateErrors,
+  editedAssignmentSchema,
   type NewScheduleAssignment,
   type ScheduleAssignment,
   type ScheduleAssignmentChanges,
 } from '@workforce/domain/attendance/schedules/assignmentSchemas';
 import { findCrewCountErrors } from '@workforce/domain/attendance/schedules/crews';
-import { assertNoFieldErrors } from '@workforce/domain/validation';
+import { assertNoFieldErrors, parseInput } from '@workforce/domain/validation';
 import { applyRuleChange } from '../generation/applyRuleChange';
 import { insertRun } from '../generation/runRepository';
 import { lockScheduleRules, type ScheduleContext } from '../lock';
@@ -50,7 +50,7 @@ export async function editScheduleAssignment(
 ): Promise<ScheduleAssignment> {
   await lockScheduleRules(context);
   const original = await getScheduleAssignment(context, assignmentId);
-  assertNoFieldErrors(findDateErrors({ ...original, ...changes }));
+  parseInput(editedAssignmentSchema, { ...original, ...changes });
   await updateScheduleAssignment(context, assignmentId, changes);
   const assignment = await getScheduleAssignment(context, assignmentId);
   assertCrewCount(assignment);

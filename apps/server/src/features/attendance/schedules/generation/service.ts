@@ -25,7 +25,11 @@ async function generateBatch(
     newShifts.map((shift) => ({ employeeId: employee.id, shift })),
   );
   const skippedDays = diffs.flatMap(({ employee, overlaps }) =>
-    overlaps.map(({ skippedShift }) => ({ employeeId: employee.id, date: skippedShift.date })),
+    overlaps.map(({ skippedShift, otherShift }) => ({
+      employeeId: employee.id,
+      date: skippedShift.date,
+      overlapsAt: new Date(Math.max(skippedShift.startsAt, otherShift.startsAt)),
+    })),
   );
   await deleteGeneratedShifts(context, obsoleteIds);
   await insertGeneratedShifts(context, newShifts);

@@ -8,9 +8,10 @@ import { matchCompany } from '../../../../database/matchCompany';
 import { fetchSqlPage } from '../../../../database/pagination';
 import type { ScheduleContext } from '../lock';
 
-export interface EmployeeDay {
+interface SkippedDay {
   employeeId: string;
   date: LocalDate;
+  overlapsAt: Date;
 }
 
 /** The members of a crew share each `shift` object, so it is sent once with their ids. */
@@ -51,19 +52,21 @@ export async function deleteGeneratedShifts(
 export async function replaceOverlaps(
   { db, companyId }: ScheduleContext,
   employeeIds: string[],
-  days: EmployeeDay[],
+  days: SkippedDay[],
 ): Promise<void> {
   await sql`
     with days as (
-      select * from json_to_recordset(${JSON.stringify(days)}) as days ("employeeId" uuid, date date)
+      select * from json_to_recordset(${JSON.stringify(days)})
+        as days ("employeeId" uuid, date date, "overlapsAt" timestamptz)
     ), deleted as (
       delete from schedule_exceptions
       where company_id = ${companyId} and reason = 'overlap' and employee_id = any (${employeeIds})
-        and (employee_id, date) not in (select * from days)
+        and (employee_id, date) not in (select "employeeId", date from days)
     )
-    insert into schedule_exceptions (company_id, employee_id, date, reason)
+    insert into schedule_exceptions (company_id, employee_id, date, overlaps_at, reason)
     select ${companyId}, *, 'overlap' from days
-    on conflict do nothing
+    on conflict (company_id, employee_id, date) do update set overlaps_at = excluded.overlaps_at
+      where schedule_exceptions.overlaps_at <> excluded.overlaps_at
   `.execute(db);
 }
 
@@ -75,7 +78,13 @@ export function listOverlaps(
   const query = sql<ScheduleOverlap>`
     select id, employee_id, date, (
       select name from employees where company_id = ${companyId} and id = employee_id
-    ) as employee_name
+    ) as employee_name, (
+      select id from shifts
+      where company_id = ${companyId} and employee_id = schedule_exceptions.employee_id
+        and starts_at between overlaps_at - interval '25 hours' and overlaps_at
+      order by starts_at desc
+      limit 1
+    ) as other_shift_id
     from schedule_exceptions
     where company_id = ${companyId} and reason = 'overlap'
       and date >= (select get_company_date(${companyId}))
