@@ -3,7 +3,7 @@ import { idSchema } from '../../text';
 import { describeIssue } from '../../validation';
 import { reasonSchema } from '../adjustmentSchemas';
 
-const MAX_ADJUSTED_DAYS = 365;
+export const MAX_ADJUSTED_DAYS = 365;
 
 const entitlementSchema = z.object({
   serviceYear: z.number(),
@@ -37,15 +37,14 @@ export const vacationBalanceSchema = z.object({
 });
 export type VacationBalance = z.infer<typeof vacationBalanceSchema>;
 
-export const adjustedDayCountSchema = z.int().min(-MAX_ADJUSTED_DAYS).max(MAX_ADJUSTED_DAYS);
-
 export const newVacationAdjustmentSchema = z.object({
   id: idSchema.optional(),
   /** Negative to remove days. */
-  dayCount: adjustedDayCountSchema.refine(
-    (dayCount) => dayCount !== 0,
-    describeIssue('INVALID_VALUE', 'must not be 0'),
-  ),
+  dayCount: z
+    .int()
+    .min(-MAX_ADJUSTED_DAYS)
+    .max(MAX_ADJUSTED_DAYS)
+    .refine((dayCount) => dayCount !== 0, describeIssue('INVALID_VALUE', 'must not be 0')),
   reason: reasonSchema,
 });
 export type NewVacationAdjustment = z.infer<typeof newVacationAdjustmentSchema>;

@@ -1,4 +1,4 @@
-import { getWeekStart, listDates, parseLocalDate, type LocalDate } from '../../calendar';
+import { addDays, getWeekStart, listDates, parseLocalDate, type LocalDate } from '../../calendar';
 import type { DateRange } from '../results/workCalendar';
 import type { LeaveType } from './leaveTypes';
 
@@ -54,4 +54,15 @@ export function replaceDatesInRange(
     ...recountedDates.filter((date) => date >= startDate && date <= endDate),
     ...countedDates.filter((date) => date > endDate),
   ];
+}
+
+/** `dates` must be in order. */
+export function groupConsecutiveDates(dates: LocalDate[]): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of dates) {
+    const lastRange = ranges.at(-1);
+    if (lastRange && addDays(lastRange.endDate, 1) === date) lastRange.endDate = date;
+    else ranges.push({ startDate: date, endDate: date });
+  }
+  return ranges;
 }

@@ -64,6 +64,12 @@ export function assertCanShortenLeave(leave: Leave, endDate: LocalDate): void {
   }
 }
 
+/** Nobody decides on their own leave or balance, except an owner. */
+export function canDecideLeave(member: MemberAccess, employeeId: string): boolean {
+  const isOwn = !member.isOwner && member.employeeId === employeeId;
+  return !isOwn && satisfiesAccessRule(member, { attendance: 'approve' });
+}
+
 export function canRequestLeave(member: MemberAccess, employeeId: string): boolean {
   return member.employeeId === employeeId || satisfiesAccessRule(member, { attendance: 'write' });
 }

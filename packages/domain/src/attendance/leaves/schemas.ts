@@ -99,10 +99,10 @@ export const leaveApprovalSchema = z.object({
   ids: z.array(idSchema).min(1).max(MAX_LEAVES_PER_APPROVAL),
 });
 
-export const leaveRejectionSchema = z.object({ reason: reasonSchema });
+export const leaveReasonSchema = z.object({ reason: reasonSchema });
 
 /** Only an employee who cancels their own request needs no reason. */
-export const leaveCancellationSchema = leaveRejectionSchema.partial();
+export const leaveCancellationSchema = leaveReasonSchema.partial();
 
 export const leaveShorteningSchema = z.object({ endDate: dateSchema, reason: reasonSchema });
 export type LeaveShortening = z.infer<typeof leaveShorteningSchema>;

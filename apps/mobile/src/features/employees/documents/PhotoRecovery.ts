@@ -25,6 +25,11 @@ export function PhotoRecovery(): null {
       if (file) startUpload(purpose.record, file);
       return;
     }
+    if (purpose.kind === 'newLeave') {
+      const { employee, values } = purpose;
+      navigation.navigate('LeaveForm', { employee, draft: { ...values, file } });
+      return;
+    }
 
     const { employeeId } = purpose;
     navigation.navigate('Employee', { employeeId });

@@ -1,8 +1,10 @@
+import type { NewLeave } from '@workforce/domain/attendance/leaves/schemas';
 import type { ContractTerms } from '@workforce/domain/employees/contracts/schemas';
 import type { DocumentType } from '@workforce/domain/employees/documents/schemas';
 import { assertFileSize } from '@workforce/domain/files/schemas';
 import { useDevice } from '../../../device/device';
 import type { FileSource, LocalFile } from '../../../device/localFiles';
+import type { NamedRecord } from '../../../ui/query/RecordSheet';
 import { useSession } from '../../auth/session/sessionContext';
 import { useCompany } from '../../companies/companyContext';
 import type { FileRecord } from '../fileRecord';
@@ -13,7 +15,8 @@ const PENDING_PICK_KEY = 'pendingPick';
 export type PickPurpose =
   | { kind: 'existingRecord'; record: FileRecord }
   | { kind: 'newDocument'; employeeId: string; type: DocumentType }
-  | { kind: 'newContract'; employeeId: string; terms: ContractTerms };
+  | { kind: 'newContract'; employeeId: string; terms: ContractTerms }
+  | { kind: 'newLeave'; employee: NamedRecord | undefined; values: Partial<NewLeave> };
 
 interface FilePicker {
   /** Resolves to undefined if the user cancels. Rejects a file over the size limit. */

@@ -1,7 +1,7 @@
 import {
   leaveApprovalSchema,
   leaveCancellationSchema,
-  leaveRejectionSchema,
+  leaveReasonSchema,
   leaveRequestRule,
   leaveSchema,
   leaveShorteningSchema,
@@ -38,7 +38,7 @@ export function registerLeaveDecisionRoutes(api: Api): void {
 
   api.post('/companies/:companyId/leaves/:id/reject', {
     config: approverConfig,
-    schema: { ...actionSchema, body: leaveRejectionSchema },
+    schema: { ...actionSchema, body: leaveReasonSchema },
     handler: ({ context, params, body }) => rejectLeave(context, params.id, body.reason),
   });
 
