@@ -5,6 +5,7 @@ import { getVacationRecords } from '../../src/features/attendance/leaves/balance
 import { adjustVacationBalance } from '../../src/features/attendance/leaves/balanceService';
 import { approveLeaves, rejectLeave } from '../../src/features/attendance/leaves/decisionService';
 import { requestLeave } from '../../src/features/attendance/leaves/requestService';
+import { readDayResults } from '../../src/features/attendance/results/service';
 import { getToday } from '../../src/features/companies/repository';
 import type { AttendanceSeed } from './attendanceSeed';
 import { attachPdf, renderDemoPdf } from './demoPdf';
@@ -14,7 +15,7 @@ interface DemoLeave extends Omit<NewLeave, 'employeeId' | 'isApproved'> {
 }
 
 /** Covers every vacation below. */
-const MIN_BALANCE_DAYS = 18;
+const MIN_BALANCE_DAYS = 12;
 
 /** Each but the sick leaves spans five days or more, so it has a working day on any rotation. */
 function listDemoLeaves(today: LocalDate): { own: DemoLeave[]; others: DemoLeave[] } {
@@ -22,7 +23,7 @@ function listDemoLeaves(today: LocalDate): { own: DemoLeave[]; others: DemoLeave
     const startDate = addDays(getWeekStart(today), 7 * weekOffset);
     return { startDate, endDate: addDays(startDate, dayCount - 1) };
   }
-  const sinceYesterday = { startDate: addDays(today, -1), endDate: addDays(today, 5) };
+  const fromToday = { startDate: today, endDate: addDays(today, 5) };
   const illness = { type: 'sick', sickLeaveKind: 'illness' } as const;
 
   return {
@@ -32,8 +33,8 @@ function listDemoLeaves(today: LocalDate): { own: DemoLeave[]; others: DemoLeave
       { type: 'vacation', ...getWeekRange(4), note: 'Boda de mi hermana' },
     ],
     others: [
-      { type: 'vacation', ...sinceYesterday, decision: 'approved' },
-      { ...illness, certificateFolio: 'VZ482913', ...sinceYesterday, decision: 'approved' },
+      { type: 'vacation', ...fromToday, decision: 'approved' },
+      { ...illness, certificateFolio: 'VZ482913', ...fromToday, decision: 'approved' },
       { type: 'paid', ...getWeekRange(2), note: 'Permiso de paternidad', decision: 'approved' },
       { type: 'vacation', ...getWeekRange(2, 12) },
       { type: 'unpaid', ...getWeekRange(3), note: 'Cuidado de un familiar' },
@@ -70,17 +71,31 @@ async function addLeave(
   });
 }
 
-/** Employees on leave today, requests that wait, and a history for the demo employee. */
-export async function seedLeaves(seed: AttendanceSeed): Promise<void> {
-  const { services, companyId, owner, plants, demoEmployeeId } = seed;
-  const today = await services.transactions.runAsMember({ ...owner, companyId }, getToday);
-  const { own, others } = listDemoLeaves(today);
+/** Those who have not worked today come first. The demo employee is left out. */
+async function listEmployeesByAttendance(
+  { services, companyId, owner, plants, demoEmployeeId }: AttendanceSeed,
+  today: LocalDate,
+): Promise<string[]> {
   const employeeIds = plants
     .flatMap((plant) => plant.employeeIds)
     .filter((employeeId) => employeeId !== demoEmployeeId);
+  const results = await services.transactions.runAsMember({ ...owner, companyId }, (context) =>
+    readDayResults(context, employeeIds, { startDate: today, endDate: today }),
+  );
+  const hasWorked = (employeeId: string): boolean =>
+    results.get(employeeId)?.[0]?.status === 'worked';
+  return employeeIds.sort((first, second) => Number(hasWorked(first)) - Number(hasWorked(second)));
+}
+
+/** Employees on leave today, requests that wait, and a history for the demo employee. */
+export async function seedLeaves(seed: AttendanceSeed): Promise<void> {
+  const { services, companyId, owner, demoEmployeeId } = seed;
+  const today = await services.transactions.runAsMember({ ...owner, companyId }, getToday);
+  const { own, others } = listDemoLeaves(today);
+  const employeeIds = await listEmployeesByAttendance(seed, today);
 
   for (const leave of others) {
-    const employeeId = employeeIds.pop();
+    const employeeId = employeeIds.shift();
     if (employeeId) await addLeave(seed, employeeId, leave);
   }
   if (!demoEmployeeId) return;

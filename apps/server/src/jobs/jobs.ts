@@ -1,5 +1,6 @@
 import { generateAlertsJob } from '../features/attendance/alerts/jobs';
 import { refreshOvertimeCandidatesJob } from '../features/attendance/overtime/jobs';
+import { recountLeavesJob } from '../features/attendance/leaves/jobs';
 import { scheduleJobs } from '../features/attendance/schedules/jobs';
 import { deleteExpiredCredentialsJob, sendAccountCodeJob } from '../features/auth/jobs';
 import { cacheVatBalancesJob } from '../features/compliance/vat/jobs';
@@ -16,6 +17,7 @@ export const jobs: Job[] = [
   deleteFileJob,
   generateAlertsJob,
   ...notificationJobs,
+  recountLeavesJob,
   refreshOvertimeCandidatesJob,
   ...scheduleJobs,
   sendAccountCodeJob,

@@ -12,6 +12,11 @@ export function sendLeave(client, employee, fields) {
   });
 }
 
+/** `action` is `approve`, `reject`, `cancel` or `shorten`. */
+export function sendLeaveAction(client, leave, action, body = {}) {
+  return client.post(`/leaves/${leave.id}/${action}`, body);
+}
+
 export function adjustVacation(company, employee, dayCount) {
   return getBody(
     company.owner.post(`/employees/${employee.id}/vacation-adjustments`, {
