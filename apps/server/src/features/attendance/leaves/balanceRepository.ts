@@ -32,7 +32,7 @@ export async function listVacationRecords(
       select date from leaves, unnest(counted_dates) as date
       where ${isOwnRow} and type = 'vacation' and status = ${status}
         and id <> all (${excludedLeaveIds}::uuid[]) and date >= employees.hire_date
-    )::text[]`;
+    )`;
   }
 
   const { rows } = await sql<EmployeeVacation>`

@@ -24,16 +24,12 @@ function selectLeaves({ db, companyId }: CompanyScope): SelectQueryBuilder<DB, '
   const employeeName = sql<string>`(
     select name from employees where company_id = leaves.company_id and id = leaves.employee_id
   )`;
-  return (
-    db
-      .selectFrom('leaves')
-      .selectAll()
-      // pg would parse the elements of a `date[]` as instants.
-      .select(sql`counted_dates::text[]`.as('countedDates'))
-      .select(employeeName.as('employeeName'))
-      .where('companyId', '=', companyId)
-      .$castTo<Leave>()
-  );
+  return db
+    .selectFrom('leaves')
+    .selectAll()
+    .select(employeeName.as('employeeName'))
+    .where('companyId', '=', companyId)
+    .$castTo<Leave>();
 }
 
 export function listLeaves(context: CompanyContext, filter: LeaveQuery): Promise<Page<Leave>> {

@@ -25,12 +25,12 @@ export async function listWorkingDayRecords(
         where ${isOwnRow}
           and starts_at between ("startDate" - 2)::timestamptz and ("endDate" + 3)::timestamptz
           and date - "startDate" between 0 and "endDate" - "startDate"
-      )::text[] as shift_dates,
+      ) as shift_dates,
       array(
         select unnest(counted_dates) from leaves
         where ${isOwnRow} and type = 'sick' and status = 'approved'
           and end_date >= "startDate" and start_date <= "endDate"
-      )::text[] as sick_dates,
+      ) as sick_dates,
       -- The employee and the job read the table, and a supervisor the function.
       coalesce(
         (
