@@ -67,6 +67,12 @@ describe('GET /attendance-history on Tuesday January 12', () => {
     ]);
   });
 
+  it('has no week without a record for a supervisor', async () => {
+    const { company, employee } = await createCorrectionFixture();
+
+    expect(await listWeeks(company.owner, employee)).toEqual([]);
+  });
+
   it('reaches an earlier employment', async () => {
     const { company, client, employee, addShift } = await createCorrectionFixture();
     await markShiftWorked(company, await addShift({ date: '2026-06-02' }));
