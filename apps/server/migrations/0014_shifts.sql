@@ -56,6 +56,18 @@ create function get_schedule_lock_key(company_id uuid) returns bigint
 language sql immutable
 return hashtextextended('schedule ' || company_id::text, 0);
 
+create function get_clock_import_lock_key(company_id uuid) returns bigint
+language sql immutable
+return hashtextextended('time clock import ' || company_id::text, 0);
+
+-- A time-clock import shares the schedule lock for many seconds. A writer waits for it on the import's
+-- own lock, because check-ins would queue behind a writer that waits for the schedule lock.
+create function lock_schedule(company_id uuid) returns void
+language sql as $$
+  select pg_advisory_xact_lock_shared(get_clock_import_lock_key(company_id));
+  select pg_advisory_xact_lock(get_schedule_lock_key(company_id));
+$$;
+
 create function set_shift_instants() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -86,7 +98,7 @@ language plpgsql security definer set search_path = public, pg_temp set enable_s
 declare
   overlap record;
 begin
-  perform pg_advisory_xact_lock(get_schedule_lock_key(company_id)) from new_shifts group by company_id;
+  perform lock_schedule(company_id) from new_shifts group by company_id;
 
   -- A shift overlaps another only if it overlaps the last one that starts before its own end.
   select previous.* into overlap

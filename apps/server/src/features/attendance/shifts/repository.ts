@@ -19,7 +19,7 @@ export async function lockSchedule({
   db,
   companyId,
 }: Pick<CompanyContext, 'db' | 'companyId'>): Promise<void> {
-  await sql`select pg_advisory_xact_lock(get_schedule_lock_key(${companyId}))`.execute(db);
+  await sql`select lock_schedule(${companyId})`.execute(db);
 }
 
 /**

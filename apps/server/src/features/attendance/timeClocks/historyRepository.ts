@@ -59,7 +59,9 @@ export async function listPunchHistories(
         select coalesce(json_agg(check_in), '[]') from (
           select kind, ${selectEpochMs('at')} as at, source = 'timeClock' as "isPunch"
           from reviewed_check_ins as record
-          where ${isOwnRow} and record.at between earliest_at and latest_at and is_counted
+          -- With BETWEEN, a table that was empty at its last analysis is read by the company's index.
+          where ${isOwnRow} and record.at >= earliest_at and (record.at, kind) <= (latest_at, 'out')
+            and is_counted
           order by record.at, kind
         ) as check_in
       ) as check_ins

@@ -5,10 +5,9 @@ import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { fetchPage } from '../../../database/pagination';
 
-/** Makes a concurrent import wait, and then see this one's check-ins. Phones still check in. */
+/** Makes other imports and changes to shifts wait. Phones still check in. */
 export async function lockClockImports({ db, companyId }: CompanyContext): Promise<void> {
-  const lockName = `time clock import ${companyId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(db);
+  await sql`select pg_advisory_xact_lock(get_clock_import_lock_key(${companyId}))`.execute(db);
 }
 
 /** Former employees too. */
