@@ -15,9 +15,13 @@ export type DateOrder = (typeof dateOrders)[number];
 export const clockDirections = ['both', 'in', 'out'] as const;
 export type ClockDirection = (typeof clockDirections)[number];
 
+/** What to do with a user who has an employee's number and another name, such as a visitor. */
+export const otherNameChoices = ['include', 'exclude'] as const;
+
 /** How many punches are left out for each reason. */
 const skippedCountsSchema = z.object({
   unknownUser: z.number(),
+  otherName: z.number(),
   outsideEmployment: z.number(),
   beforeStartDate: z.number(),
   resetClock: z.number(),
@@ -35,6 +39,8 @@ const importOptionsSchema = z.object({
   startDate: dateSchema.optional(),
   dateOrder: z.enum(dateOrders).optional(),
   direction: z.enum(clockDirections).optional(),
+  /** `include` by default. */
+  otherNames: z.enum(otherNameChoices).optional(),
 });
 export type ClockImportOptions = z.infer<typeof importOptionsSchema>;
 

@@ -6,7 +6,7 @@ import { IssueSection } from '../../employees/roster/IssueSection';
 import { ClockOptions, RequiredOption, type ClockOptionProps } from './ClockOptions';
 import { ClockSummary } from './ClockSummary';
 
-const WARNING_COUNT_NAMES = ['unscheduledCount', 'missingEntryCount'] as const;
+const WARNING_COUNT_NAMES = ['otherNameCount', 'unscheduledCount', 'missingEntryCount'] as const;
 
 interface ClockFilePreviewProps extends ClockOptionProps {
   report: ClockReport;
@@ -36,8 +36,11 @@ export function ClockFilePreview({ children, ...props }: ClockFilePreviewProps):
   }
   if (requiredOption) return <RequiredOption name={requiredOption} onChange={props.onChange} />;
 
-  const warnings = WARNING_COUNT_NAMES.filter((name) => report[name] > 0).map((name) =>
-    t(`timeClocks.${name}`, { count: report[name] }),
+  const otherNameCount =
+    props.options.otherNames === 'exclude' ? 0 : report.otherNameUsers.totalCount;
+  const counts = { ...report, otherNameCount };
+  const warnings = WARNING_COUNT_NAMES.filter((name) => counts[name] > 0).map((name) =>
+    t(`timeClocks.${name}`, { count: counts[name] }),
   );
   return (
     <>

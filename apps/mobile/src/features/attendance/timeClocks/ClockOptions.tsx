@@ -1,6 +1,7 @@
 import {
   clockDirections,
   dateOrders,
+  otherNameChoices,
   type ClockImportOptions,
   type ClockReport,
 } from '@workforce/domain/attendance/timeClocks/schemas';
@@ -13,9 +14,12 @@ import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
 
-type ChoiceName = NonNullable<ClockReport['requiredOption']>;
-
-const choiceValues = { dateOrder: dateOrders, direction: clockDirections };
+const choiceValues = {
+  dateOrder: dateOrders,
+  direction: clockDirections,
+  otherNames: otherNameChoices,
+};
+type ChoiceName = keyof typeof choiceValues;
 
 export interface ClockOptionProps {
   report: ClockReport;
@@ -37,7 +41,10 @@ function useChoices(name: ChoiceName): DescribedOption<string>[] {
 }
 
 /** Asks for an option that the file does not determine. */
-export function RequiredOption({ name, onChange }: ChoiceProps): ReactNode {
+export function RequiredOption({
+  name,
+  onChange,
+}: ChoiceProps & { name: NonNullable<ClockReport['requiredOption']> }): ReactNode {
   const { t } = useTranslation();
   const choices = useChoices(name);
   return (
@@ -103,6 +110,13 @@ export function ClockOptions({ report, options, onChange }: ClockOptionProps): R
         <ChoiceRow name="direction" value={options.direction ?? 'both'} onChange={onChange} />
         {report.dateOrder && (
           <ChoiceRow name="dateOrder" value={report.dateOrder} onChange={onChange} />
+        )}
+        {report.otherNameUsers.totalCount > 0 && (
+          <ChoiceRow
+            name="otherNames"
+            value={options.otherNames ?? 'include'}
+            onChange={onChange}
+          />
         )}
       </Section>
       {isChoosingDate && (

@@ -19,7 +19,7 @@ import { useUploadClockFile, type ClockUpload } from './queries';
 export function TimeClockImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { files } = useDevice();
-  const { showMessage } = useFeedback();
+  const { showMessage, requestConfirmation } = useFeedback();
   const canWrite = useHasAccess({ attendance: 'write' });
   const { data: plants } = usePlants();
   const preview = useUploadClockFile({ dryRun: true });
@@ -42,7 +42,14 @@ export function TimeClockImportScreen(): ReactNode {
     if (file) previewFile({ file, plantId });
   }
 
-  async function importFile(previewedUpload: ClockUpload): Promise<void> {
+  async function importFile(previewedUpload: ClockUpload, count: number): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('timeClocks.confirmTitle', { plantName: plant?.name }),
+      message: t('timeClocks.confirmMessage', { count }),
+      confirmLabel: t('timeClocks.confirm'),
+    });
+    if (!isConfirmed) return;
+
     const { newCount } = await save.mutateAsync(previewedUpload);
     showMessage(t('timeClocks.done', { count: newCount }));
     preview.reset();
@@ -60,7 +67,7 @@ export function TimeClockImportScreen(): ReactNode {
     }
     return {
       label: t('timeClocks.submit', { count: report.newCount }),
-      onPress: () => importFile(upload),
+      onPress: () => importFile(upload, report.newCount),
     };
   }
 

@@ -3,7 +3,12 @@ import { addDays, getLocalDate } from '@workforce/domain/calendar';
 import { createMember } from '@workforce/server/test/factories/companies';
 import { createEmployee } from '@workforce/server/test/factories/employees';
 import { createClockFile, createClockFixture } from '@workforce/server/test/factories/timeClocks';
-import { openSection, pressButton, pressText } from '../../../../test/interactions';
+import {
+  openSection,
+  pressButton,
+  pressDialogButton,
+  pressText,
+} from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 
 const DATE = addDays(getLocalDate(new Date(), 'Etc/UTC'), -3);
@@ -38,6 +43,7 @@ it('previews a file, and then lists its import', async () => {
   await pickFile(createClockFile('7', ['2000-01-01 00:03', ...TIMES]));
 
   await pressButton('Import 2 punches');
+  await pressDialogButton('Import');
 
   expect(await screen.findByText('2 new · 1 left out')).toBeVisible();
 });

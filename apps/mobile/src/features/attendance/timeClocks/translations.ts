@@ -23,6 +23,9 @@ export const en = {
   newCount_other: '{{count, number}} new punches',
   employeeCount_one: '1 employee',
   employeeCount_other: '{{count, number}} employees',
+  otherNameCount_one: '1 user has another name than the employee with their number. Check below.',
+  otherNameCount_other:
+    '{{count, number}} users have another name than the employee with their number. Check below.',
   unscheduledCount_one:
     '1 punch has no shift at this plant. Check the plant and the schedule before you import.',
   unscheduledCount_other:
@@ -35,6 +38,7 @@ export const en = {
     title: 'Punches left out',
     duplicate: 'Already imported or repeated',
     unknownUser: 'Of unknown users',
+    otherName: 'Of users with another name',
     outsideEmployment: 'Before hire or after termination',
     beforeStartDate: 'Before the first date',
     resetClock: 'From a clock that lost its date',
@@ -45,6 +49,7 @@ export const en = {
     startDate: 'Import from',
     direction: 'The clock records',
     dateOrder: 'Dates',
+    otherNames: 'If the name differs',
   },
   questions: {
     dateOrder: 'The dates in this file can be read in two ways. Which comes first?',
@@ -57,6 +62,8 @@ export const en = {
     both: { label: 'Entries and exits', description: 'The shift tells which is which' },
     in: { label: 'Only entries', description: 'Exits are on another clock' },
     out: { label: 'Only exits', description: 'Entries are on another clock' },
+    include: { label: 'Import', description: 'For the employee who has the number' },
+    exclude: { label: 'Leave out', description: 'Until you choose the user’s employee' },
   },
   users: {
     unknownUsers: 'Unknown users',
@@ -68,13 +75,18 @@ export const en = {
     statuses: {
       unknown: 'Left out. Tap to choose the employee.',
       ambiguous: 'Left out: the number exists with and without zeros. Tap to choose the employee.',
-      otherName: 'Imported for {{name}}, who has this number. Tap to change.',
+      otherName: 'This is the number of {{name}}. Tap to choose the employee.',
       linked: 'Imported for {{name}}',
     },
     question: 'Who is {{name}}?',
     unlink: 'Remove the link',
   },
   updatePreview: 'Update preview',
+  confirmTitle: 'Import into {{plantName}}?',
+  confirmMessage_one: '1 punch is added to the time record. It cannot be changed or removed.',
+  confirmMessage_other:
+    '{{count, number}} punches are added to the time record. They cannot be changed or removed.',
+  confirm: 'Import',
   submit_one: 'Import 1 punch',
   submit_other: 'Import {{count, number}} punches',
   done_one: '1 punch was imported.',
@@ -126,6 +138,9 @@ export const es: typeof en = {
   newCount_other: '{{count, number}} checadas nuevas',
   employeeCount_one: '1 empleado',
   employeeCount_other: '{{count, number}} empleados',
+  otherNameCount_one: '1 usuario no se llama como el empleado que tiene su número. Revísalo abajo.',
+  otherNameCount_other:
+    '{{count, number}} usuarios no se llaman como el empleado que tiene su número. Revísalos abajo.',
   unscheduledCount_one:
     '1 checada no tiene turno en esta planta. Revisa la planta y los turnos antes de importar.',
   unscheduledCount_other:
@@ -138,6 +153,7 @@ export const es: typeof en = {
     title: 'Checadas que se omiten',
     duplicate: 'Ya importadas o repetidas',
     unknownUser: 'De usuarios desconocidos',
+    otherName: 'De usuarios con otro nombre',
     outsideEmployment: 'Antes del ingreso o tras la baja',
     beforeStartDate: 'Antes de la fecha inicial',
     resetClock: 'De un reloj que perdió la fecha',
@@ -148,6 +164,7 @@ export const es: typeof en = {
     startDate: 'Importar desde',
     direction: 'El reloj registra',
     dateOrder: 'Fechas',
+    otherNames: 'Si el nombre difiere',
   },
   questions: {
     dateOrder: 'Las fechas de este archivo se pueden leer de dos formas. ¿Qué va primero?',
@@ -160,6 +177,8 @@ export const es: typeof en = {
     both: { label: 'Entradas y salidas', description: 'Se distinguen por el turno' },
     in: { label: 'Solo entradas', description: 'La salida se checa en otro reloj' },
     out: { label: 'Solo salidas', description: 'La entrada se checa en otro reloj' },
+    include: { label: 'Importar', description: 'Para el empleado que tiene el número' },
+    exclude: { label: 'Omitir', description: 'Hasta que elijas al empleado del usuario' },
   },
   users: {
     unknownUsers: 'Usuarios desconocidos',
@@ -171,13 +190,18 @@ export const es: typeof en = {
     statuses: {
       unknown: 'Se omite. Toca para elegir al empleado.',
       ambiguous: 'Se omite: el número existe con ceros y sin ellos. Toca para elegir al empleado.',
-      otherName: 'Se importa para {{name}}, que tiene este número. Toca para cambiar.',
+      otherName: 'Es el número de {{name}}. Toca para elegir al empleado.',
       linked: 'Se importa para {{name}}',
     },
     question: '¿Quién es {{name}}?',
     unlink: 'Quitar el vínculo',
   },
   updatePreview: 'Actualizar vista previa',
+  confirmTitle: '¿Importar a {{plantName}}?',
+  confirmMessage_one: 'Se agrega 1 checada al registro de jornada. No se puede cambiar ni borrar.',
+  confirmMessage_other:
+    'Se agregan {{count, number}} checadas al registro de jornada. No se pueden cambiar ni borrar.',
+  confirm: 'Importar',
   submit_one: 'Importar 1 checada',
   submit_other: 'Importar {{count, number}} checadas',
   done_one: 'Se importó 1 checada.',

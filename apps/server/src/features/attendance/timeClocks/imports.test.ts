@@ -122,6 +122,15 @@ describe('punches that are left out', () => {
     expect(await importTimes(TIMES)).toMatchObject({ skippedCounts: { outsideEmployment: 2 } });
   });
 
+  it("include a visitor's with an employee's number, if otherNames is exclude", async () => {
+    const { employee, importFile } = await createClockFixture();
+    const file = `Person ID,Name,Time\n${employee.employeeNumber},Visita,${TIMES[0]}`;
+
+    const report = await importFile(file, { otherNames: 'exclude' });
+
+    expect(report).toMatchObject({ newCount: 0, skippedCounts: { otherName: 1 } });
+  });
+
   it('include those before startDate', async () => {
     const { importTimes } = await createClockFixture();
 
