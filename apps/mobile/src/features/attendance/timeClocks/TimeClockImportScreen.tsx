@@ -7,7 +7,7 @@ import { Button, type Action } from '../../../ui/Button';
 import { useFeedback } from '../../../ui/feedback/feedbackContext';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
-import { useHasAccess } from '../../companies/companyContext';
+import { useCompany, useHasAccess } from '../../companies/companyContext';
 import { PickedFileStatus } from '../../employees/roster/PickedFileStatus';
 import { PlantSheet } from '../../projects/plants/PlantSheet';
 import { usePlants } from '../../projects/plants/queries';
@@ -16,7 +16,7 @@ import { ClockImportHistory } from './ClockImportHistory';
 import { ClockUserSections } from './ClockUserSections';
 import { useUploadClockFile, type ClockUpload } from './queries';
 
-export function TimeClockImportScreen(): ReactNode {
+function CompanyImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { files } = useDevice();
   const { showMessage, requestConfirmation } = useFeedback();
@@ -118,4 +118,9 @@ export function TimeClockImportScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** The header can change the company, which discards the chosen plant. */
+export function TimeClockImportScreen(): ReactNode {
+  return <CompanyImportScreen key={useCompany().id} />;
 }
