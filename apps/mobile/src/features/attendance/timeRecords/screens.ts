@@ -1,5 +1,9 @@
+import type { TimeRecordExport } from '@workforce/domain/attendance/timeRecords/schemas';
 import type { LocalDate } from '@workforce/domain/calendar';
 import type { Plant } from '@workforce/domain/projects/plantSchemas';
+import type { ExportedFile } from './queries';
+import { TimeRecordExportScreen } from './TimeRecordExportScreen';
+import { TimeRecordPdfScreen } from './TimeRecordPdfScreen';
 
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
@@ -10,9 +14,11 @@ declare module '../../../navigation/screenParams' {
       startDate?: LocalDate;
       endDate?: LocalDate;
     };
+    TimeRecordPdf: { request: TimeRecordExport; file: ExportedFile };
   }
 }
 
 export const timeRecordScreens = {
-  TimeRecordExport: (): null => null,
+  TimeRecordExport: TimeRecordExportScreen,
+  TimeRecordPdf: TimeRecordPdfScreen,
 };

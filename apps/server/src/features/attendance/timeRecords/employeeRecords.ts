@@ -49,9 +49,7 @@ export async function* streamEmployeeRecords(
     const resultsById = await readDayResults(context, employeeIds, range);
     const targets = [...resultsById].map(([employeeId, days]) => ({
       employeeId,
-      adjustedShiftIds: days
-        .flatMap(({ shifts }) => shifts.filter(({ isAdjusted }) => isAdjusted))
-        .map(({ id }) => id),
+      adjustedShifts: days.flatMap(({ shifts }) => shifts.filter(({ isAdjusted }) => isAdjusted)),
     }));
     const sourcesById = await listSourceRecords(context, targets, range);
 

@@ -49,32 +49,30 @@ function describeIncidents({ incidents, proposal }: DayResult): string[] {
 
 function describePeriods(
   day: DayResult,
-  { checkIns, adjustments }: SourceRecords,
+  checkIns: OriginalCheckIn[],
   { getPlant }: Locations,
 ): RecordedPeriod[] {
   function describeTime(
     plantId: string,
     kind: CheckInKind,
     at: EpochMinute | null,
-    isAdjusted = false,
   ): RecordedTime | null {
     if (at === null) return null;
     const checkIn = checkIns.find(
       (record) => record.kind === kind && record.at === at && record.flags?.isCounted !== false,
     );
-    const source = checkIn && !isAdjusted ? describeSource(checkIn) : 'Ajuste manual';
+    const source = checkIn ? describeSource(checkIn) : 'Ajuste manual';
     return { ...getPlant(plantId).getLocalTime(at), source };
   }
 
   function describeShift(shift: ShiftRecord): RecordedPeriod {
-    const { id, plantId, checkInAt, checkOutAt } = shift;
-    const adjustment = adjustments.findLast(({ shiftId }) => shiftId === id);
+    const { plantId, checkInAt, checkOutAt } = shift;
     return {
       plantName: getPlant(plantId).name,
       schedule: `${shift.start}-${shift.end}`,
       breaks: describeBreaks(shift.breaks),
-      checkIn: describeTime(plantId, 'in', checkInAt, adjustment?.checkInAt === checkInAt),
-      checkOut: describeTime(plantId, 'out', checkOutAt, adjustment?.checkOutAt === checkOutAt),
+      checkIn: describeTime(plantId, 'in', checkInAt),
+      checkOut: describeTime(plantId, 'out', checkOutAt),
     };
   }
 
@@ -96,7 +94,7 @@ function describeDay(day: DayResult, sources: SourceRecords, locations: Location
   const { checkIns, adjustments, decisions } = sources;
   const getTimeConverter = (plantId: string): GetLocalTime =>
     locations.getPlant(plantId).getLocalTime;
-  const periods = describePeriods(day, sources, locations);
+  const periods = describePeriods(day, checkIns, locations);
   const shownTimes = periods.flatMap(({ checkIn, checkOut }) => [checkIn, checkOut]);
   const showsEveryCheckIn =
     adjustments.length === 0 &&
@@ -117,13 +115,10 @@ function describeDay(day: DayResult, sources: SourceRecords, locations: Location
       : checkIns.map((checkIn) => describeCheckIn(checkIn, getTimeConverter(checkIn.plantId))),
     decisions: [
       ...checkIns.flatMap((checkIn) => describeReviews(checkIn, getTimeConverter(checkIn.plantId))),
-      ...day.shifts.flatMap(({ id, plantId }) =>
-        adjustments
-          .filter(({ shiftId }) => shiftId === id)
-          .map((adjustment, index, { length }) =>
-            describeAdjustment(adjustment, index === length - 1, getTimeConverter(plantId)),
-          ),
-      ),
+      ...adjustments.map((adjustment) => {
+        const isLatest = adjustment === adjustments.findLast(({ shiftId }) => shiftId === adjustment.shiftId);
+        return describeAdjustment(adjustment, isLatest, getTimeConverter(adjustment.plantId));
+      }),
       ...decisions.map((decision) => describeDecision(decision, locations.getDefaultTime)),
     ],
   };
@@ -149,13 +144,10 @@ export function describeDays(
   }
 
   const checkInsByDate = groupItems(sources.checkIns, findWorkDate);
-  const adjustmentsByDate = groupItems(sources.adjustments, ({ shiftId }) =>
-    datesByShiftId.get(shiftId),
-  );
   return days.map((day) => {
     const daySources = {
       checkIns: checkInsByDate.get(day.date) ?? [],
-      adjustments: adjustmentsByDate.get(day.date) ?? [],
+      adjustments: sources.adjustments.filter(({ date }) => date === day.date),
       decisions: sources.decisions.filter(({ date }) => date === day.date),
     };
     return describeDay(day, daySources, locations);

@@ -1,3 +1,4 @@
+import type { ShiftRecord } from '@workforce/domain/attendance/results/records';
 import type { DateRange } from '@workforce/domain/attendance/results/workCalendar';
 import type { TimeRecordExport } from '@workforce/domain/attendance/timeRecords/schemas';
 import { addDays } from '@workforce/domain/calendar';
@@ -39,6 +40,12 @@ const authorship = sql`
   author_name as "authorName", ${selectEpochMinute('createdAt')} as "createdAt", reason
 `;
 
+const adjustmentFields = sql`
+  sequence_number, shift_id as "shiftId", type, correction_request_id is not null as "isRequested",
+  ${selectEpochMinute('checkInAt')} as "checkInAt", ${selectEpochMinute('checkOutAt')} as "checkOutAt",
+  ${authorship}
+`;
+
 const checkInFlags = sql`json_build_object(
   'deviceAt', ${selectEpochMinute('deviceAt')}, 'receivedAt', ${selectEpochMinute('receivedAt')},
   'isMocked', is_mocked, 'isCounted', is_counted,
@@ -52,10 +59,10 @@ const checkInFlags = sql`json_build_object(
   )
 )`;
 
-/** Each employee's check-ins and decisions around `range`, and the adjustments of the given shifts. */
+/** By employee id. The check-ins include some just outside the range. */
 export async function listSourceRecords(
   { db, companyId }: CompanyContext,
-  targets: { employeeId: string; adjustedShiftIds: string[] }[],
+  targets: { employeeId: string; adjustedShifts: Pick<ShiftRecord, 'id' | 'date' | 'plantId'>[] }[],
   { startDate, endDate }: DateRange,
 ): Promise<Map<string, SourceRecords>> {
   // Covers every time zone, and work that continues from the day before or into the day after.
@@ -79,14 +86,17 @@ export async function listSourceRecords(
         ) as check_in
       ) as check_ins,
       (
-        select coalesce(json_agg(adjustment), '[]')
-        from unnest("adjustedShiftIds") as adjusted_shift_id, lateral (
-          select
-            shift_id as "shiftId", type, ${selectEpochMinute('checkInAt')} as "checkInAt",
-            ${selectEpochMinute('checkOutAt')} as "checkOutAt", ${authorship}
-          from attendance_adjustments
-          where ${isInCompany} and shift_id = adjusted_shift_id
-          order by sequence_number
+        select coalesce(json_agg(adjustment order by sequence_number), '[]') from (
+          select shift.date, shift."plantId", shift_adjustment.*
+          from json_to_recordset("adjustedShifts") as shift (id uuid, date date, "plantId" uuid),
+            lateral (
+              select ${adjustmentFields} from attendance_adjustments
+              where ${isInCompany} and shift_id = shift.id
+              order by sequence_number
+            ) as shift_adjustment
+          union all
+          select date, plant_id, ${adjustmentFields} from attendance_adjustments
+          where ${isOwnRow} and shift_id is null and date between ${startDate} and ${endDate}
         ) as adjustment
       ) as adjustments,
       (
@@ -100,7 +110,7 @@ export async function listSourceRecords(
         ) as decision
       ) as decisions
     from json_to_recordset(${JSON.stringify(targets)})
-      as target ("employeeId" uuid, "adjustedShiftIds" uuid[])
+      as target ("employeeId" uuid, "adjustedShifts" json)
   `.execute(db);
   return new Map(rows.map(({ employeeId, ...records }) => [employeeId, records]));
 }

@@ -63,7 +63,8 @@ export function describeAdjustment(
     checkOutAt !== null && `salida ${getLocalTime(checkOutAt).time}`,
   ].filter((text) => text !== false);
   const title = isLatest ? 'Ajuste manual' : 'Ajuste manual sustituido';
-  return `${title}: ${details.join(', ')}. ${describeAuthorship(adjustment, getLocalTime)}`;
+  const origin = adjustment.isRequested ? ', a solicitud de la persona trabajadora' : '';
+  return `${title}${origin}: ${details.join(', ')}. ${describeAuthorship(adjustment, getLocalTime)}`;
 }
 
 export function describeDecision(decision: AuthoredDecision, getLocalTime: GetLocalTime): string {

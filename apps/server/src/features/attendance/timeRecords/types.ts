@@ -27,7 +27,12 @@ export interface OriginalCheckIn extends Pick<
   } | null;
 }
 
-export interface AuthoredAdjustment extends Authorship, Pick<Adjustment, 'shiftId' | 'type'> {
+export interface AuthoredAdjustment extends Authorship, Pick<Adjustment, 'type'> {
+  shiftId: string | null;
+  plantId: string;
+  date: LocalDate;
+  /** It came from the employee's correction request. */
+  isRequested: boolean;
   checkInAt: EpochMinute | null;
   checkOutAt: EpochMinute | null;
 }

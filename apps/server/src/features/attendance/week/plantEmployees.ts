@@ -19,7 +19,7 @@ export function matchEmployed({ startDate, endDate }: DateRange): Expression<boo
   )`;
 }
 
-/** Has a shift or a check-in at the plant in the range, or was then in one of its projects. */
+/** Has a shift or a record at the plant in the range, or was then in one of its projects. */
 export function matchPlantEmployees(
   plantId: string,
   { startDate, endDate }: DateRange,
@@ -52,6 +52,11 @@ export function matchPlantEmployees(
       where ${isOwnRow} and shift_id is null and plant_id = ${plantId}
         and at between ${earliestInstant} and ${latestInstant}
         and (at at time zone ${timeZone})::date between ${startDate} and ${endDate}
+      limit 1
+    ) or (
+      select true from attendance_adjustments
+      where ${isOwnRow} and shift_id is null and plant_id = ${plantId}
+        and date between ${startDate} and ${endDate}
       limit 1
     )
   )`;
