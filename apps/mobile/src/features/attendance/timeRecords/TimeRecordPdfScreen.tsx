@@ -23,7 +23,9 @@ export function TimeRecordPdfScreen({ route }: ScreenProps<'TimeRecordPdf'>): Re
   return (
     <Screen
       title={t('timeRecords.title')}
-      footer={<ShareButton title={file.title} extension="pdf" fetchDownloadUrl={fetchDownloadUrl} />}
+      footer={
+        <ShareButton title={file.title} extension="pdf" fetchDownloadUrl={fetchDownloadUrl} />
+      }
     >
       <FileViewer extension="pdf" fetchDownloadUrl={fetchDownloadUrl} />
     </Screen>

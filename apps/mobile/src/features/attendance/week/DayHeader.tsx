@@ -42,7 +42,12 @@ export function DayHeader({ dates, today, headcounts }: DayHeaderProps): ReactNo
             aria-label={label.filter(Boolean).join(', ')}
             style={[styles.day, date === today && { backgroundColor: tones.info.background }]}
           >
-            <AppText variant="label" tone={tone} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.date}>
+            <AppText
+              variant="label"
+              tone={tone}
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+              style={styles.date}
+            >
               {`${weekdayInitials[index]} ${Number(date.slice(-2))}`}
             </AppText>
             <View style={styles.count}>

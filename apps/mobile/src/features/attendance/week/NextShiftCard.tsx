@@ -3,6 +3,7 @@ import { getLocalDate } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 import { Section } from '../../../ui/layout/Section';
 import { spacing } from '../../../ui/theme';
@@ -10,7 +11,8 @@ import { useOwnShiftTexts } from './useOwnShiftTexts';
 
 export function NextShiftCard({ shift, now }: { shift: OwnShift; now: Date }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate, listShiftDetails } = useOwnShiftTexts();
+  const { findRelativeName, listShiftDetails } = useOwnShiftTexts();
+  const { formatWeekdayDate } = useFormatter();
   const { date, start, end, plantName, timeZone } = shift;
   return (
     <Section
@@ -19,7 +21,7 @@ export function NextShiftCard({ shift, now }: { shift: OwnShift; now: Date }): R
     >
       <View accessible testID="next-shift" style={styles.card}>
         <AppText variant="strong" tone="info">
-          {formatRelativeDate(date, getLocalDate(now, timeZone))}
+          {findRelativeName(date, getLocalDate(now, timeZone)) ?? formatWeekdayDate(date)}
         </AppText>
         <AppText variant="figure">{`${start}–${end}`}</AppText>
         <AppText>{plantName}</AppText>

@@ -1,6 +1,6 @@
 import type { AttendanceDay } from '@workforce/domain/attendance/results/schemas';
 import { listDueShifts } from '@workforce/domain/attendance/week/upcomingShifts';
-import type { LocalDate } from '@workforce/domain/calendar';
+import { parseLocalDate, type LocalDate } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,15 +11,25 @@ import { dayStatusStyles } from '../history/dayStyles';
 import { cellStyles } from './cellStyles';
 import { useOwnShiftTexts } from './useOwnShiftTexts';
 
-export function UpcomingDayRow({ day, today }: { day: AttendanceDay; today: LocalDate }): ReactNode {
+export function UpcomingDayRow({
+  day,
+  today,
+}: {
+  day: AttendanceDay;
+  today: LocalDate;
+}): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate, listShiftDetails } = useOwnShiftTexts();
+  const { findRelativeName, listShiftDetails } = useOwnShiftTexts();
   const { date, status, leaveType, isHoliday } = day;
+  const weekdayNames = t('attendance.schedule.weekdayNames', { returnObjects: true });
+  const { weekday, day: dayOfMonth } = parseLocalDate(date);
   const shifts = listDueShifts(day);
 
   return (
     <View accessible style={styles.row}>
-      <AppText style={styles.date}>{formatRelativeDate(date, today)}</AppText>
+      <AppText style={styles.date}>
+        {findRelativeName(date, today) ?? `${weekdayNames[weekday - 1]} ${dayOfMonth}`}
+      </AppText>
       <View style={styles.details}>
         {shifts.map((shift) => (
           <View key={shift.id}>
@@ -33,10 +43,16 @@ export function UpcomingDayRow({ day, today }: { day: AttendanceDay; today: Loca
           <StatusChip {...cellStyles[leaveType]} label={t(`attendance.leaveTypes.${leaveType}`)} />
         )}
         {!leaveType && shifts.length === 0 && (
-          <StatusChip {...dayStatusStyles[status]} label={t(`attendanceHistory.statuses.${status}`)} />
+          <StatusChip
+            {...dayStatusStyles[status]}
+            label={t(`attendanceHistory.statuses.${status}`)}
+          />
         )}
         {isHoliday && status !== 'holiday' && (
-          <StatusChip {...dayStatusStyles.holiday} label={t('attendanceHistory.statuses.holiday')} />
+          <StatusChip
+            {...dayStatusStyles.holiday}
+            label={t('attendanceHistory.statuses.holiday')}
+          />
         )}
       </View>
     </View>
@@ -50,6 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  date: { width: '34%' },
+  date: { width: '38%' },
   details: { flex: 1, gap: spacing.xs },
 });

@@ -22,7 +22,7 @@ export async function loadWorkCalendar(
   );
 }
 
-function selectEpochMinute(column: string): RawBuilder<number> {
+export function selectEpochMinute(column: string): RawBuilder<number> {
   return sql`floor(date_part('epoch', ${sql.ref(column)}) / 60)::integer`;
 }
 

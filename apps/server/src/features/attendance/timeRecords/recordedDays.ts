@@ -37,7 +37,11 @@ function describeBreaks(breaks: Break[]): string {
 function describeResult({ status, leaveType, isHoliday, isRestDay, isSunday }: DayResult): string {
   if (leaveType) return leaveLabels[leaveType];
   if (status !== 'worked') return statusLabels[status];
-  const premiums = [isHoliday && 'día festivo', isRestDay && 'día de descanso', isSunday && 'domingo'];
+  const premiums = [
+    isHoliday && 'día festivo',
+    isRestDay && 'día de descanso',
+    isSunday && 'domingo',
+  ];
   return [statusLabels.worked, ...premiums.filter(Boolean)].join(', ');
 }
 
@@ -116,7 +120,8 @@ function describeDay(day: DayResult, sources: SourceRecords, locations: Location
     decisions: [
       ...checkIns.flatMap((checkIn) => describeReviews(checkIn, getTimeConverter(checkIn.plantId))),
       ...adjustments.map((adjustment) => {
-        const isLatest = adjustment === adjustments.findLast(({ shiftId }) => shiftId === adjustment.shiftId);
+        const isLatest =
+          adjustment === adjustments.findLast(({ shiftId }) => shiftId === adjustment.shiftId);
         return describeAdjustment(adjustment, isLatest, getTimeConverter(adjustment.plantId));
       }),
       ...decisions.map((decision) => describeDecision(decision, locations.getDefaultTime)),

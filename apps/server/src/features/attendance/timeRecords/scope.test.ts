@@ -64,7 +64,9 @@ describe("a plant's record", () => {
   it('has every employee once and by name, across batches', async () => {
     const fixture = await createAttendanceFixture();
     const { id: projectId } = await createProject(fixture.company, { plant: fixture.plant });
-    const names = ['Ana', 'Beto', 'Cleo', 'Dora', 'Eva', 'Fito', 'Gil'].map((name) => `${name} Paz`);
+    const names = ['Ana', 'Beto', 'Cleo', 'Dora', 'Eva', 'Fito', 'Gil'].map(
+      (name) => `${name} Paz`,
+    );
     for (const name of names.toReversed()) {
       await createEmployee(fixture.company, { name, projectId, hireDate: TUESDAY });
     }

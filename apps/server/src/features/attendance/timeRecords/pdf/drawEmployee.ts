@@ -1,22 +1,25 @@
 import { colors, drawText } from '../../../portal/pdf/drawing';
 import { formatCurp } from '../labels';
 import type { EmployeeRecord, TimeRecord } from '../types';
-import { body, drawSmallText, measureSmallText, PAGE_BOTTOM, type SmallText } from './layout';
-import { createDayRow, createNoteRows, createTotalRow, headerRow } from './table';
+import { body, measureSmallText, PAGE_BOTTOM, type MeasuredText, type SmallText } from './layout';
+import { createDayRows, createTotalRow, headerRow } from './table';
 
 const ROW_PADDING = 2;
-const EMPLOYEE_GAP = 18;
+const EMPLOYEE_GAP = 12;
 /** An employee's heading with a week. With less space, the employee starts on a new page. */
-const MIN_EMPLOYEE_HEIGHT = 170;
+const MIN_EMPLOYEE_HEIGHT = 160;
+const MAX_UNBROKEN_HEIGHT = 100;
 
-function measureRow(document: PDFKit.PDFDocument, row: SmallText[]): number {
-  return Math.max(...row.map((cell) => measureSmallText(document, cell))) + 2 * ROW_PADDING;
-}
-
-function drawRow(document: PDFKit.PDFDocument, row: SmallText[], height: number): void {
-  const top = document.y;
-  for (const cell of row) drawSmallText(document, cell, top + ROW_PADDING);
-  document.y = top + height;
+function measureRow(document: PDFKit.PDFDocument, row: SmallText[]): MeasuredText {
+  const cells = row.map((cell) => measureSmallText(document, cell));
+  const height = Math.max(...cells.map((cell) => cell.height)) + 2 * ROW_PADDING;
+  return {
+    height,
+    draw(top) {
+      for (const cell of cells) cell.draw(top + ROW_PADDING);
+      document.y = top + height;
+    },
+  };
 }
 
 function drawRule(document: PDFKit.PDFDocument): void {
@@ -39,27 +42,34 @@ export function drawEmployee(
     ];
     drawText(document, body, 'strong', employee.name);
     drawText(document, body, 'caption', details.join(' · '));
-    const height = measureRow(document, headerRow);
-    document.rect(body.x, document.y, body.width, height).fill(colors.accentBackground);
-    drawRow(document, headerRow, height);
+    const header = measureRow(document, headerRow);
+    document.rect(body.x, document.y, body.width, header.height).fill(colors.accentBackground);
+    header.draw(document.y);
   }
 
-  function appendRow(row: SmallText[]): void {
-    const height = measureRow(document, row);
-    if (document.y + height > PAGE_BOTTOM) {
-      addPage();
-      drawHeading();
+  function reserveHeight(height: number): void {
+    if (document.y + height <= PAGE_BOTTOM) return;
+    addPage();
+    drawHeading();
+  }
+
+  /** Keeps `rows` on one page, unless they are very many. */
+  function appendRows(rows: SmallText[][]): void {
+    const measuredRows = rows.map((row) => measureRow(document, row));
+    const totalHeight = measuredRows.reduce((sum, { height }) => sum + height, 0);
+    reserveHeight(Math.min(totalHeight, MAX_UNBROKEN_HEIGHT));
+    for (const row of measuredRows) {
+      reserveHeight(row.height);
+      row.draw(document.y);
     }
-    drawRow(document, row, height);
   }
 
   if (document.y + MIN_EMPLOYEE_HEIGHT > PAGE_BOTTOM) addPage();
   drawHeading();
   for (const day of days) {
-    appendRow(createDayRow(day));
-    createNoteRows(day).forEach(appendRow);
+    appendRows(createDayRows(day));
     drawRule(document);
   }
-  appendRow(createTotalRow(days));
+  appendRows([createTotalRow(days)]);
   document.y += EMPLOYEE_GAP;
 }

@@ -9,7 +9,7 @@ export const PAGE_BOTTOM = PAGE_SIZE[1] - 40;
 export const body: Column = { x: MARGIN, width: PAGE_SIZE[0] - 2 * MARGIN };
 
 const FONT_SIZE = 7.5;
-export const LINE_HEIGHT = 9;
+const LINE_HEIGHT = 9;
 
 const smallTextStyles = {
   regular: { font: REGULAR_FONT, color: colors.text },
@@ -18,56 +18,34 @@ const smallTextStyles = {
 };
 
 export interface SmallText extends Column {
-  /** Each starts on a new line. */
-  paragraphs: string[];
+  value: string;
   style: keyof typeof smallTextStyles;
   align?: 'left' | 'right';
 }
 
-function selectFont(document: PDFKit.PDFDocument, { style }: SmallText): void {
-  document.font(smallTextStyles[style].font).fontSize(FONT_SIZE);
+export interface MeasuredText {
+  height: number;
+  /** Leaves `document.y` below the text. */
+  draw(top: number): void;
 }
 
-function getTextOptions(
-  document: PDFKit.PDFDocument,
-  { width, align }: SmallText,
-): PDFKit.Mixins.TextOptions {
-  return { width, align, lineGap: LINE_HEIGHT - document.currentLineHeight(true) };
-}
+export function measureSmallText(document: PDFKit.PDFDocument, text: SmallText): MeasuredText {
+  const { font, color } = smallTextStyles[text.style];
+  const { x, width, align } = text;
+  const value = text.value.replace(/\s+/g, ' ');
+  const spareWidth = width - document.font(font, FONT_SIZE).widthOfString(value);
+  const wrapOptions = { width, align, lineGap: LINE_HEIGHT - document.currentLineHeight(true) };
+  // Most cells have one line, and need none of pdfkit's line breaking, which is slow.
+  const isOneLine = spareWidth >= 0;
+  const height = isOneLine ? LINE_HEIGHT : document.heightOfString(value, wrapOptions);
 
-/** Most cells have one line, and need none of pdfkit's line breaking, which is slow. */
-function measureParagraph(document: PDFKit.PDFDocument, text: SmallText, value: string): number {
-  return document.widthOfString(value) <= text.width
-    ? LINE_HEIGHT
-    : document.heightOfString(value, getTextOptions(document, text));
-}
-
-function listParagraphs({ paragraphs }: SmallText): string[] {
-  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' '));
-}
-
-export function measureSmallText(document: PDFKit.PDFDocument, text: SmallText): number {
-  selectFont(document, text);
-  return listParagraphs(text).reduce(
-    (height, value) => height + measureParagraph(document, text, value),
-    0,
-  );
-}
-
-/** Leaves `document.y` below the text. */
-export function drawSmallText(document: PDFKit.PDFDocument, text: SmallText, top: number): void {
-  selectFont(document, text);
-  document.fillColor(smallTextStyles[text.style].color);
-  let y = top;
-  for (const value of listParagraphs(text)) {
-    const spareWidth = text.width - document.widthOfString(value);
-    if (spareWidth < 0) {
-      document.text(value, text.x, y, getTextOptions(document, text));
-    } else if (value) {
-      const x = text.x + (text.align === 'right' ? spareWidth : 0);
-      document.text(value, x, y, { lineBreak: false });
-    }
-    y += measureParagraph(document, text, value);
-  }
-  document.y = y;
+  return {
+    height,
+    draw(top) {
+      document.font(font, FONT_SIZE).fillColor(color);
+      const left = isOneLine && align === 'right' ? x + spareWidth : x;
+      document.text(value, left, top, isOneLine ? { lineBreak: false } : wrapOptions);
+      document.y = top + height;
+    },
+  };
 }

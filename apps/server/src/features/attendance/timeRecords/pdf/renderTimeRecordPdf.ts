@@ -5,15 +5,15 @@ import { registerFonts } from '../../../portal/pdf/fonts';
 import type { TimeRecord } from '../types';
 import { drawEmployee } from './drawEmployee';
 import { drawSummary, formatGeneration, formatRange, TITLE } from './drawSummary';
-import { body, drawSmallText, PAGE_BOTTOM, PAGE_SIZE, PAGE_TOP } from './layout';
+import { body, measureSmallText, PAGE_BOTTOM, PAGE_SIZE, PAGE_TOP } from './layout';
 
 /** Each page identifies the employer, so that it stands by itself when printed. */
 function drawPageHeader(document: PDFKit.PDFDocument, record: TimeRecord): void {
   const { name, rfc, employerReg } = record.company;
   const employer = `${name} · RFC ${rfc} · Registro patronal ${employerReg}`;
   const scope = [TITLE, record.plantName, formatRange(record)].filter(Boolean).join(' · ');
-  drawSmallText(document, { ...body, style: 'bold', paragraphs: [employer] }, PAGE_TOP);
-  drawSmallText(document, { ...body, style: 'secondary', paragraphs: [scope] }, document.y);
+  measureSmallText(document, { ...body, style: 'bold', value: employer }).draw(PAGE_TOP);
+  measureSmallText(document, { ...body, style: 'secondary', value: scope }).draw(document.y);
   document.y += 3;
   drawSeparator(document, body);
 }
@@ -27,9 +27,11 @@ export async function* renderTimeRecordPdf(record: TimeRecord): AsyncGenerator<B
   function addPage(): void {
     document.addPage({ size: PAGE_SIZE, margin: 0 });
     pageNumber += 1;
-    const paragraphs = [`Generado el ${formatGeneration(record)} · Página ${pageNumber}`];
+    const value = `Generado el ${formatGeneration(record)} · Página ${pageNumber}`;
     const footerTop = PAGE_BOTTOM + 8;
-    drawSmallText(document, { ...body, style: 'secondary', align: 'right', paragraphs }, footerTop);
+    measureSmallText(document, { ...body, style: 'secondary', align: 'right', value }).draw(
+      footerTop,
+    );
     document.y = PAGE_TOP;
     if (pageNumber > 1) drawPageHeader(document, record);
   }
@@ -45,8 +47,12 @@ export async function* renderTimeRecordPdf(record: TimeRecord): AsyncGenerator<B
     await setImmediate();
   }
 
-  const paragraphs = ['Fin del registro.'];
-  drawSmallText(document, { ...body, style: 'bold', paragraphs }, Math.min(document.y, PAGE_BOTTOM));
+  const endMark = measureSmallText(document, {
+    ...body,
+    style: 'bold',
+    value: 'Fin del registro.',
+  });
+  endMark.draw(Math.min(document.y, PAGE_BOTTOM));
   document.end();
   yield* document as AsyncIterable<Buffer>;
 }

@@ -5,16 +5,19 @@ import type { RecordedDay, RecordedPeriod, RecordedTime } from '../types';
 import { body, type SmallText } from './layout';
 
 const CELL_PADDING = 3;
+const DATE_WIDTH = 64;
 const WEEKDAY_NAMES = ['dom', 'lun', 'mar', 'mié', 'jue', 'vie', 'sáb'];
 
 type MinutesField = keyof RecordedDay & `${string}Minutes`;
 
+/** A column has one of the three optional fields. */
 interface TableColumn {
   label: string;
   width: number;
-  /** Makes it a column of hours, which has a total. */
+  describeDay?: (day: RecordedDay) => string;
+  describePeriod?: (period: RecordedPeriod, workDate: LocalDate) => string;
+  /** A column of hours, which has a total. */
   minutesField?: MinutesField;
-  getParagraphs?: (day: RecordedDay) => string[];
 }
 
 function describeTime(time: RecordedTime | null, workDate: LocalDate): string {
@@ -24,79 +27,80 @@ function describeTime(time: RecordedTime | null, workDate: LocalDate): string {
   return `${time.time}${suffix} · ${time.source}`;
 }
 
-function mapPeriods(
-  getText: (period: RecordedPeriod, workDate: LocalDate) => string,
-): TableColumn['getParagraphs'] {
-  return ({ periods, date }) => periods.map((period) => getText(period, date));
+function describeDate({ date }: RecordedDay): string {
+  return `${WEEKDAY_NAMES[new Date(date).getUTCDay()]} ${formatDate(date)}`;
 }
 
 const columns: TableColumn[] = [
-  {
-    label: 'Fecha',
-    width: 60,
-    getParagraphs: ({ date }) => [`${WEEKDAY_NAMES[new Date(date).getUTCDay()]} ${formatDate(date)}`],
-  },
-  { label: 'Planta', width: 84, getParagraphs: mapPeriods(({ plantName }) => plantName) },
-  { label: 'Turno', width: 48, getParagraphs: mapPeriods(({ schedule }) => schedule) },
+  { label: 'Fecha', width: DATE_WIDTH, describeDay: describeDate },
+  { label: 'Planta', width: 76, describePeriod: ({ plantName }) => plantName },
+  { label: 'Turno', width: 48, describePeriod: ({ schedule }) => schedule },
   {
     label: 'Entrada y origen',
     width: 96,
-    getParagraphs: mapPeriods(({ checkIn }, date) => describeTime(checkIn, date)),
+    describePeriod: ({ checkIn }, date) => describeTime(checkIn, date),
   },
   {
     label: 'Salida y origen',
     width: 100,
-    getParagraphs: mapPeriods(({ checkOut }, date) => describeTime(checkOut, date)),
+    describePeriod: ({ checkOut }, date) => describeTime(checkOut, date),
   },
-  { label: 'Descansos programados', width: 60, getParagraphs: mapPeriods(({ breaks }) => breaks) },
-  { label: 'Tiempo de descanso', width: 44, minutesField: 'breakMinutes' },
+  { label: 'Descansos programados', width: 60, describePeriod: ({ breaks }) => breaks },
+  { label: 'Tiempo de descanso', width: 48, minutesField: 'breakMinutes' },
   { label: 'Horas ordinarias', width: 44, minutesField: 'ordinaryMinutes' },
-  { label: 'Horas extra', width: 32, minutesField: 'overtimeMinutes' },
-  { label: 'Tiempo no autorizado', width: 46, minutesField: 'unapprovedMinutes' },
+  { label: 'Horas extra', width: 34, minutesField: 'overtimeMinutes' },
+  { label: 'Tiempo no autorizado', width: 48, minutesField: 'unapprovedMinutes' },
   {
     label: 'Resultado e incidencias',
-    width: 106,
-    getParagraphs: ({ result, incidents }) => [[result, ...incidents].join(' · ')],
+    width: 102,
+    describeDay: ({ result, incidents }) => [result, ...incidents].join(' · '),
   },
 ];
 
+/** Omits the empty cells. */
 function createRow(
   style: SmallText['style'],
-  getParagraphs: (column: TableColumn, index: number) => string[],
+  getValue: (column: TableColumn) => string | undefined,
 ): SmallText[] {
   let right = body.x;
-  return columns.map((column, index) => {
+  return columns.flatMap((column) => {
+    const x = right + CELL_PADDING;
     right += column.width;
-    return {
-      x: right - column.width + CELL_PADDING,
-      width: column.width - 2 * CELL_PADDING,
-      align: column.minutesField ? 'right' : 'left',
-      paragraphs: getParagraphs(column, index),
-      style,
-    };
+    const value = getValue(column);
+    const align = column.minutesField ? 'right' : 'left';
+    return value ? [{ x, width: column.width - 2 * CELL_PADDING, align, value, style }] : [];
   });
 }
 
-export const headerRow = createRow('bold', ({ label }) => [label]);
-
-export function createDayRow(day: RecordedDay): SmallText[] {
-  return createRow(day.periods.length > 0 ? 'regular' : 'secondary', (column) => {
-    const minuteCount = column.minutesField && day[column.minutesField];
-    return minuteCount ? [formatHours(minuteCount)] : (column.getParagraphs?.(day) ?? []);
-  });
+function createNoteRow(value: string): SmallText[] {
+  const indent = DATE_WIDTH + CELL_PADDING;
+  return [{ x: body.x + indent, width: body.width - indent, value, style: 'secondary' }];
 }
 
-/** One row for each note, so that any number of them can continue on the next page. */
-export function createNoteRows({ originalCheckIns, decisions }: RecordedDay): SmallText[][] {
-  const indent = (columns[0]?.width ?? 0) + CELL_PADDING;
-  const extent = { x: body.x + indent, width: body.width - indent - CELL_PADDING };
-  const notes = [...originalCheckIns.map((text) => `Checada original: ${text}`), ...decisions];
-  return notes.map((note) => [{ ...extent, paragraphs: [note], style: 'secondary' }]);
+export const headerRow = createRow('bold', ({ label }) => label);
+
+/** The day with its first period, then a row for each other period and for each note. */
+export function createDayRows(day: RecordedDay): SmallText[][] {
+  const [firstPeriod, ...otherPeriods] = day.periods;
+  return [
+    createRow(firstPeriod ? 'regular' : 'secondary', (column) => {
+      const minuteCount = column.minutesField && day[column.minutesField];
+      if (minuteCount) return formatHours(minuteCount);
+      return (
+        column.describeDay?.(day) ?? (firstPeriod && column.describePeriod?.(firstPeriod, day.date))
+      );
+    }),
+    ...otherPeriods.map((period) =>
+      createRow('regular', (column) => column.describePeriod?.(period, day.date)),
+    ),
+    ...day.originalCheckIns.map((text) => createNoteRow(`Checada original: ${text}`)),
+    ...day.decisions.map(createNoteRow),
+  ];
 }
 
 export function createTotalRow(days: RecordedDay[]): SmallText[] {
-  return createRow('bold', ({ minutesField }, index) => {
-    if (!minutesField) return index === 0 ? ['Total'] : [];
-    return [formatHours(days.reduce((sum, day) => sum + day[minutesField], 0))];
+  return createRow('bold', ({ describeDay, minutesField }) => {
+    if (describeDay === describeDate) return 'Total';
+    return minutesField && formatHours(days.reduce((sum, day) => sum + day[minutesField], 0));
   });
 }
