@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import cors from '@fastify/cors';
+import { z } from 'zod';
 import { createDiskFileStore } from '../src/adapters/fileStore';
 import { createSmtpMailer } from '../src/adapters/mailer';
 import { closeOnSignals, runEntryPoint } from '../src/process';
@@ -8,6 +9,7 @@ import { createMigratedDatabase, getDevDatabaseUrl } from './databases';
 import { DEMO_PASSWORD, demoEmails } from './demo/demoGroup';
 import { seedDemoData } from './demo/seedDemoData';
 import { consoleMailer } from './fakeMailer';
+import { createFakePushSender, printPushMessage } from './fakePushSender';
 import { createDevServerOptions } from './serverOptions';
 
 const FILE_DIRECTORY = fileURLToPath(new URL('../.data/files', import.meta.url));
@@ -19,6 +21,7 @@ runEntryPoint(async () => {
   const previewUrl = `http://localhost:${RCT_METRO_PORT}/`;
   const databaseUrl = getDevDatabaseUrl();
   const fileStore = createDiskFileStore(FILE_DIRECTORY);
+  const pushSender = createFakePushSender(printPushMessage);
 
   await createMigratedDatabase(databaseUrl);
   await seedDemoData(databaseUrl, fileStore);
@@ -28,6 +31,7 @@ runEntryPoint(async () => {
     publicUrl: PUBLIC_URL,
     appUrl: previewUrl,
     mailer: SMTP_URL ? createSmtpMailer(SMTP_URL, MAIL_FROM) : consoleMailer,
+    pushSender,
     fileStore,
   });
   // Only the browser preview needs CORS.
@@ -35,6 +39,11 @@ runEntryPoint(async () => {
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 3600,
+  });
+  // The preview's dev panel lists these, in place of a phone's notification tray.
+  api.get('/dev/push-messages', {
+    schema: { hide: true, querystring: z.object({ token: z.string() }) },
+    handler: async ({ query }) => pushSender.listMessages(query.token),
   });
 
   closeOnSignals(api);

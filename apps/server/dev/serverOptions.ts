@@ -4,6 +4,7 @@ import { createLogger } from '../src/logger';
 import type { ServerOptions } from '../src/server';
 import { createFakeFileStore } from './fakeFileStore';
 import { createFakeMailer } from './fakeMailer';
+import { createFakePushSender } from './fakePushSender';
 
 /** Options with fakes and public secrets, for development, tests and benchmarks. */
 export function createDevServerOptions(databaseUrl: string): ServerOptions {
@@ -15,6 +16,7 @@ export function createDevServerOptions(databaseUrl: string): ServerOptions {
     fileEncryptionKey: Buffer.alloc(32, 'development-only'),
     clock: systemClock,
     mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
     fileStore: createFakeFileStore(),
     logger: createLogger('error'),
   };

@@ -15,6 +15,7 @@ const validEnvironment = {
 it.each([
   { DATABASE_URL: 'postgres://localhost/erp' },
   { SMTP_URL: 'smtp://mail.example.com:587?requireTLS=true' },
+  { EXPO_PUSH_URL: 'http://localhost:4000' },
   { TRUSTED_PROXY: undefined, TLS_CERTIFICATE_PATH: 'tls.crt', TLS_KEY_PATH: 'tls.key' },
 ])('accepts %j', (changes) => {
   expect(parseServerSettings({ ...validEnvironment, ...changes })).toMatchObject(changes);
@@ -30,6 +31,8 @@ it.each([
   ['DATABASE_URL', 'postgres://localhost/erp?host=db.example.com'],
   ['SMTP_URL', 'smtp://mail.example.com'],
   ['SMTP_URL', 'smtps://mail.example.com?tls.rejectUnauthorized=false'],
+  ['EXPO_PUSH_URL', 'http://push.example.com'],
+  ['EXPO_PUSH_URL', 'https://push.example.com/send'],
 ])('rejects %s=%s and names the variable', (name, value) => {
   expect(() => parseServerSettings({ ...validEnvironment, [name]: value })).toThrow(name);
 });

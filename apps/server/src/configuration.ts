@@ -20,6 +20,11 @@ function isVerifiedSmtpUrl(smtpUrl: string): boolean {
   return isLocalHost(hostname) || (isEncrypted && !weakensTls);
 }
 
+function isEncryptedOrigin(serviceUrl: string): boolean {
+  const { hostname, protocol, origin, href } = new URL(serviceUrl);
+  return href === `${origin}/` && (protocol === 'https:' || isLocalHost(hostname));
+}
+
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, abort: true })
@@ -41,6 +46,11 @@ const serverSettingsSchema = databaseSettingsSchema
         'needs smtps:// or requireTLS=true, with certificate verification, for a server on another host',
       ),
     MAIL_FROM: z.string().min(1),
+    EXPO_PUSH_URL: z
+      .url({ protocol: /^https?$/, abort: true })
+      .refine(isEncryptedOrigin, 'must have no path, and needs https:// for another host')
+      .default('https://exp.host'),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
     TLS_CERTIFICATE_PATH: z.string().optional(),
     TLS_KEY_PATH: z.string().optional(),
     TRUSTED_PROXY: z.string().optional(),

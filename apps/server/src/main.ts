@@ -3,6 +3,7 @@ import { APP_SCHEME } from '@workforce/domain/auth/schemas';
 import { systemClock } from './adapters/clock';
 import { createDiskFileStore } from './adapters/fileStore';
 import { createSmtpMailer } from './adapters/mailer';
+import { createExpoPushSender } from './adapters/pushSender';
 import { parseServerSettings } from './configuration';
 import { createLogger } from './logger';
 import { closeOnSignals, runEntryPoint } from './process';
@@ -25,6 +26,7 @@ runEntryPoint(async () => {
     trustedProxy: settings.TRUSTED_PROXY,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    pushSender: createExpoPushSender(settings.EXPO_PUSH_URL, settings.EXPO_ACCESS_TOKEN),
     fileStore: createDiskFileStore(settings.FILE_DIRECTORY),
     logger: createLogger(settings.LOG_LEVEL),
   });

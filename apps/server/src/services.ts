@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock';
 import type { FileStore } from './adapters/fileStore';
 import type { Mailer } from './adapters/mailer';
+import type { PushSender } from './adapters/pushSender';
 import { createDatabase, type Database } from './database/database';
 import { createPool } from './database/pool';
 import { createTransactions, type Transactions } from './database/transactions';
@@ -26,6 +27,7 @@ export interface ServiceOptions {
   fileEncryptionKey: Buffer;
   clock: Clock;
   mailer: Mailer;
+  pushSender: PushSender;
   fileStore: FileStore;
   logger: Logger;
 }
@@ -33,7 +35,7 @@ export interface ServiceOptions {
 /** The process-wide objects that routes and jobs use. */
 export interface Services extends Pick<
   ServiceOptions,
-  'publicUrl' | 'appUrl' | 'clock' | 'mailer' | 'logger'
+  'publicUrl' | 'appUrl' | 'clock' | 'mailer' | 'pushSender' | 'logger'
 > {
   /** Has the owner's privileges. Write company tables only through `transactions`. */
   db: Database;
@@ -51,7 +53,7 @@ export interface Services extends Pick<
 }
 
 export function createServices(options: ServiceOptions): Services {
-  const { databaseUrl, publicUrl, appUrl, clock, mailer, logger } = options;
+  const { databaseUrl, publicUrl, appUrl, clock, mailer, pushSender, logger } = options;
   const requestPool = createPool(databaseUrl, REQUEST_CONNECTION_COUNT, logger);
   const auxiliaryPool = createPool(databaseUrl, AUXILIARY_CONNECTION_COUNT, logger);
   const db = createDatabase((query) => requestPool.query(query));
@@ -62,6 +64,7 @@ export function createServices(options: ServiceOptions): Services {
     appUrl,
     clock,
     mailer,
+    pushSender,
     logger,
     db,
     auxiliaryPool,

@@ -1,6 +1,7 @@
 import { createFakeClock } from '../dev/fakeClock';
 import { createFakeFileStore } from '../dev/fakeFileStore';
 import { createFakeMailer } from '../dev/fakeMailer';
+import { createFakePushSender } from '../dev/fakePushSender';
 import { createDevServerOptions } from '../dev/serverOptions';
 import { createServer } from '../src/server';
 
@@ -9,6 +10,7 @@ export async function startTestServer(databaseUrl: string) {
   const fakes = {
     clock: createFakeClock(),
     mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
     fileStore: createFakeFileStore(),
   };
   const { api, services } = await createServer({

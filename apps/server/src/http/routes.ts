@@ -16,6 +16,7 @@ import { registerFileRoutes } from '../features/files/routes';
 import { registerInvoiceRoutes } from '../features/invoices/routes';
 import { registerInvitationRoutes } from '../features/members/invitations/routes';
 import { registerMemberRoutes } from '../features/members/routes';
+import { registerNotificationRoutes } from '../features/notifications/routes';
 import { registerPayrollRoutes } from '../features/payroll/routes';
 import { registerPortalRoutes } from '../features/portal/routes';
 import { registerPlantRoutes } from '../features/projects/plants/routes';
@@ -51,6 +52,7 @@ export function registerRoutes(api: Api, services: Services): void {
   registerInvitationRoutes(api, services);
   registerInvoiceRoutes(api, services);
   registerMemberRoutes(api);
+  registerNotificationRoutes(api, services);
   registerOnboardingRoutes(api);
   registerPayrollRoutes(api);
   registerPlantRoutes(api);
