@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+const projectId = process.env.EAS_PROJECT_ID;
+const googleServicesFile = process.env.GOOGLE_SERVICES_JSON;
 
 const config: ExpoConfig = {
   name: 'Workforce',
@@ -16,15 +18,22 @@ const config: ExpoConfig = {
   android: {
     package: 'mx.workforce.erp',
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#2B5C8A' },
+    googleServicesFile,
     // A restored database could not be opened: its key never leaves the device.
     allowBackup: false,
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      // expo-notifications needs it only for scheduled local notifications.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
   },
-  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  extra: {
+    eas: { projectId },
+    hasAndroidMapKey: Boolean(androidGoogleMapsApiKey),
+    hasGoogleServicesFile: Boolean(googleServicesFile),
+  },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
@@ -48,6 +57,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2B5C8A' }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],

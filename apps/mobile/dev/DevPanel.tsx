@@ -2,6 +2,7 @@ import { offsetNorth } from '@workforce/domain/projects/geofence';
 import { useSyncExternalStore, type CSSProperties, type ReactNode } from 'react';
 import type { WritableObservable } from '../src/device/observable';
 import type { FakeDevice } from './fakeDevice';
+import { NotificationTray } from './NotificationTray';
 
 const positionPresets = {
   'At the plant': { distanceM: 20, accuracyM: 12, isMocked: false },
@@ -33,8 +34,13 @@ function Setting<Value>({ label, observable, values }: SettingProps<Value>): Rea
   );
 }
 
+interface DevPanelProps {
+  device: FakeDevice;
+  serverUrl: string;
+}
+
 /** Sets what the fake device reports. Positions are relative to the plant that a map drew last. */
-export function DevPanel({ device }: { device: FakeDevice }): ReactNode {
+export function DevPanel({ device, serverUrl }: DevPanelProps): ReactNode {
   return (
     <details style={styles.panel}>
       <summary style={styles.summary}>dev</summary>
@@ -64,6 +70,14 @@ export function DevPanel({ device }: { device: FakeDevice }): ReactNode {
           </button>
         ))}
         <button onClick={() => device.position.setValue(undefined)}>No signal</button>
+      </div>
+      <Setting
+        label="Notifications"
+        observable={device.notifications.permission}
+        values={['granted', 'undetermined', 'denied', 'unavailable']}
+      />
+      <div style={styles.row}>
+        <NotificationTray notifications={device.notifications} serverUrl={serverUrl} />
       </div>
     </details>
   );

@@ -36,6 +36,12 @@ export function createBrowserDevice(): FakeDevice {
   // Removes `?code=`, so that a reload does not open a used code again.
   history.replaceState(null, '', location.pathname);
 
+  // A phone keeps its token across launches.
+  const { permission, token } = device.notifications;
+  token.setValue(sessionStorage.getItem('pushToken') ?? token.getValue());
+  sessionStorage.setItem('pushToken', token.getValue());
+  permission.setValue('granted');
+
   const files = { ...device.files, ...browserFiles };
   return {
     ...device,

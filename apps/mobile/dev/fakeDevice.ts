@@ -12,6 +12,7 @@ import type {
 import { createObservable, type WritableObservable } from '../src/device/observable';
 import { createFakeLocalFiles, type FakeLocalFiles } from './fakeLocalFiles';
 import { createFakeMap } from './FakeMap';
+import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { FakePdfViewer } from './FakePdfViewer';
 
 /** Inside the geofence of the demo employee's plant. */
@@ -33,6 +34,7 @@ export interface FakeDevice extends Device {
   displayedGeofence: WritableObservable<Geofence | undefined>;
   openedLink: WritableObservable<string | undefined>;
   localFiles: FakeLocalFiles;
+  notifications: FakeNotifications;
   /** What the camera and the pickers return. */
   pickedFile: WritableObservable<PickedFile | undefined>;
   /** The result of a pick of several files. */
@@ -117,6 +119,7 @@ export function createFakeDevice(): FakeDevice {
     },
     files,
     localFiles: createFakeLocalFiles(files),
+    notifications: createFakeNotifications(),
     authenticateUser: async () => authenticationResult.getValue(),
     subscribeToLinks(listener) {
       const launchLink = openedLink.getValue();

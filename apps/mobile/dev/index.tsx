@@ -13,6 +13,6 @@ addPreviewStyles();
 registerRootComponent(() => (
   <>
     <App device={device} serverUrl={serverUrl} createRateSource={createTableRateSource} />
-    <DevPanel device={device} />
+    <DevPanel device={device} serverUrl={serverUrl} />
   </>
 ));

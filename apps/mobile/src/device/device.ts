@@ -2,6 +2,7 @@ import type { Coordinates, Geofence } from '@workforce/domain/projects/geofence'
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../useRequiredContext';
 import type { LocalFiles } from './localFiles';
+import type { PushNotifications } from './notifications';
 import type { Observable, Unsubscribe } from './observable';
 
 export interface KeyValueStore {
@@ -81,6 +82,7 @@ export interface Device {
   location: LocationSource;
   files: FileExchange;
   localFiles: LocalFiles;
+  notifications: PushNotifications;
   /** Prompts for biometrics, with the device passcode as the fallback. */
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
   /** Reports the link that launched the app, then each link opened while it runs. */

@@ -1,5 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 import { useDevice, type AppStatus } from './device';
+import type { NotificationPermission } from './notifications';
 
 export function useAppStatus(): AppStatus {
   const { appStatus } = useDevice();
@@ -9,6 +10,11 @@ export function useAppStatus(): AppStatus {
 export function useIsConnected(): boolean {
   const { isConnected } = useDevice();
   return useSyncExternalStore(isConnected.subscribe, isConnected.getValue);
+}
+
+export function useNotificationPermission(): NotificationPermission {
+  const { permission } = useDevice().notifications;
+  return useSyncExternalStore(permission.subscribe, permission.getValue);
 }
 
 /** The id of the record that a form creates. It is stable, so a retry cannot create a second one. */

@@ -18,6 +18,9 @@ import { employeeScreens } from '../features/employees/screens';
 import { invoiceImportScreens } from '../features/invoices/imports/screens';
 import { invoiceScreens } from '../features/invoices/screens';
 import { memberScreens } from '../features/members/screens';
+import { NotificationOffer } from '../features/notifications/NotificationOffer';
+import { notificationScreens } from '../features/notifications/screens';
+import { NotificationTapHandler } from '../features/notifications/taps/NotificationTapHandler';
 import { payrollParameterScreens } from '../features/payroll/parameters/screens';
 import { payrollScreens } from '../features/payroll/screens';
 import { portalScreens } from '../features/portal/screens';
@@ -45,6 +48,7 @@ const selectedCompanyScreens = {
   ...invoiceScreens,
   ...listedTaxpayerScreens,
   ...memberScreens,
+  ...notificationScreens,
   ...onboardingScreens,
   ...payrollParameterScreens,
   ...payrollScreens,
@@ -76,6 +80,8 @@ export function MainStack(): ReactNode {
         </Stack.Group>
       </Stack.Navigator>
       {hasCompany && <PhotoRecovery />}
+      {hasCompany && <NotificationOffer />}
+      <NotificationTapHandler />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useSession } from '../features/auth/session/sessionContext';
 import { SignOutRow } from '../features/auth/SignOutRow';
 import { UserRow } from '../features/auth/UserRow';
 import { useCompany, useHasAccess } from '../features/companies/companyContext';
+import { useNotificationKinds } from '../features/notifications/useNotificationKinds';
 import { Row } from '../ui/layout/Row';
 import { Screen } from '../ui/layout/Screen';
 import { ScrollContent } from '../ui/layout/ScrollContent';
@@ -22,6 +23,7 @@ export function MoreScreen(): ReactNode {
   const { user } = useSession();
   const company = useCompany();
   const canIssueCodes = useHasAccess(employeeInvitationRule);
+  const notificationKinds = useNotificationKinds();
   const { tabSections, overflowSections } = useSections();
   const openSection = useOpenSection();
 
@@ -72,6 +74,13 @@ export function MoreScreen(): ReactNode {
               title={t('members.activationCodes.sheet.title')}
               subtitle={t('members.activationCodes.sheet.description')}
               onPress={() => navigation.navigate('ActivationSheet')}
+            />
+          )}
+          {notificationKinds.length > 0 && (
+            <Row
+              icon="bell-outline"
+              title={t('notifications.title')}
+              onPress={() => navigation.navigate('NotificationSettings')}
             />
           )}
           <AccountRow />

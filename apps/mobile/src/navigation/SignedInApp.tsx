@@ -7,6 +7,7 @@ import { AppLock } from '../features/auth/lock/AppLock';
 import { useSession } from '../features/auth/session/sessionContext';
 import { CompanyProvider } from '../features/companies/CompanyProvider';
 import { UploadProvider } from '../features/files/UploadProvider';
+import { PushRegistration } from '../features/notifications/registration/PushRegistration';
 import { MainStack } from './MainStack';
 import { NavigationRoot } from './NavigationRoot';
 
@@ -17,6 +18,7 @@ export function SignedInApp(): ReactNode {
       <PersistedQueryProvider storage={storage}>
         <LiveUpdates />
         <CheckInDataLoader />
+        <PushRegistration />
         <CheckInQueueProvider>
           <CompanyProvider>
             <UploadProvider>

@@ -30,6 +30,7 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     'expo-image-picker',
     'expo-local-authentication',
     'expo-location',
+    'expo-notifications',
     'expo-secure-store',
     'react-native-maps',
     'react-native-pdf',
@@ -53,6 +54,7 @@ it.each([
   'ACCESS_BACKGROUND_LOCATION',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
+  'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
 ])('removes %s from the Android manifest', (permission) => {
   expect(android.manifest.manifest['uses-permission']).toContainEqual({
@@ -75,6 +77,10 @@ it('has a Spanish text for every iOS permission, and none for the microphone', a
   );
 
   expect(keys.sort()).toEqual(Object.keys(spanishTexts).sort());
+});
+
+it('entitles the iOS app to push notifications', () => {
+  expect(ios.entitlements).toHaveProperty('aps-environment');
 });
 
 it('builds SQLite with encryption on both platforms', () => {

@@ -12,6 +12,7 @@ import { GeofenceMap } from './GeofenceMap';
 import { keepScreenOn } from './keepScreenOn';
 import { localFiles } from './localFiles';
 import { location } from './location';
+import { createPushNotifications } from './notifications';
 import { PdfViewer } from './PdfViewer';
 import { createEncryptedStore, secureStore } from './stores';
 import { deleteFilesOfPreviousLaunch } from './temporaryFiles';
@@ -66,6 +67,7 @@ export function createPhoneDevice(): Device {
     location,
     files,
     localFiles,
+    notifications: createPushNotifications(appStatus),
     authenticateUser,
     subscribeToLinks,
     openUrl: (url) => Linking.openURL(url),

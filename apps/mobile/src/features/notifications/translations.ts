@@ -1,3 +1,71 @@
-export const en = {};
+export const en = {
+  title: 'Notifications',
+  turnOn: 'Turn on notifications',
+  privacy: 'A notification never shows a name or an amount.',
+  scope: 'These choices apply to this company, on all your phones.',
+  cannotOpen: 'This notification is for another account, or you no longer have access to it.',
+  offer: { title: 'Know without opening the app', notNow: 'Not now' },
+  permission: {
+    undetermined: 'Notifications are off on this phone.',
+    denied: "Notifications are blocked on this phone. Allow them in the phone's settings.",
+    unavailable: 'This version of the app cannot receive notifications.',
+  },
+  kinds: {
+    shiftSummary: 'Shift summary',
+    attendanceApprovals: 'Attendance to review',
+    disbursementApprovals: 'Disbursements to approve',
+    payslip: 'Payslip ready',
+    leaveDecision: 'Answers to your leave requests',
+    correctionDecision: 'Answers to your corrections',
+  },
+  hints: {
+    shiftSummary: 'How many are missing, 15 minutes into each shift',
+    attendanceApprovals: 'Requests, overtime and flagged check-ins',
+    disbursementApprovals: 'When someone else requests one',
+    payslip: 'When payroll is approved',
+    leaveDecision: 'Vacation and other leave',
+    correctionDecision: 'Changes that you requested to your record',
+  },
+  plants: {
+    title: 'Plants',
+    all: 'All plants',
+    count_one: '{{count}} plant',
+    count_other: '{{count}} plants',
+  },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: 'Notificaciones',
+  turnOn: 'Activar notificaciones',
+  privacy: 'Las notificaciones nunca muestran nombres ni montos.',
+  scope: 'Estas opciones aplican a esta empresa, en todos tus teléfonos.',
+  cannotOpen: 'Esta notificación es de otra cuenta, o ya no tienes acceso a ella.',
+  offer: { title: 'Entérate sin abrir la app', notNow: 'Ahora no' },
+  permission: {
+    undetermined: 'Las notificaciones están desactivadas en este teléfono.',
+    denied: 'Las notificaciones están bloqueadas. Permítelas en los ajustes del teléfono.',
+    unavailable: 'Esta versión de la app no puede recibir notificaciones.',
+  },
+  kinds: {
+    shiftSummary: 'Resumen del turno',
+    attendanceApprovals: 'Asistencia por revisar',
+    disbursementApprovals: 'Pagos por aprobar',
+    payslip: 'Recibo de nómina listo',
+    leaveDecision: 'Respuesta a tus permisos',
+    correctionDecision: 'Respuesta a tus correcciones',
+  },
+  hints: {
+    shiftSummary: 'Cuántos faltan, a los 15 minutos de iniciar cada turno',
+    attendanceApprovals: 'Solicitudes, horas extra y registros señalados',
+    disbursementApprovals: 'Cuando otra persona solicita uno',
+    payslip: 'Cuando se aprueba la nómina',
+    leaveDecision: 'Vacaciones y otros permisos',
+    correctionDecision: 'Cambios que pediste a tu registro',
+  },
+  plants: {
+    title: 'Plantas',
+    all: 'Todas las plantas',
+    count_one: '{{count}} planta',
+    count_other: '{{count}} plantas',
+  },
+};

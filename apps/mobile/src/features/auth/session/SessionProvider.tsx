@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { createApiClient, createRequestSender } from '../../../api/client';
 import { useDevice } from '../../../device/device';
+import { PushUnregistration } from '../../notifications/registration/PushUnregistration';
 import { createPasswordVerifier } from './passwordVerifier';
 import { createSession, type Session } from './session';
 import { AuthenticatorContext, SessionContext, type Authenticator } from './sessionContext';
@@ -61,6 +62,7 @@ export function SessionProvider({
       <SessionContext key={session?.key} value={session}>
         {session ? children : signedOutContent}
       </SessionContext>
+      {!session && <PushUnregistration />}
     </AuthenticatorContext>
   );
 }

@@ -15,7 +15,7 @@ function formatInSpanish(data: NotificationData): NotificationText {
         body:
           data.missingCount > 0
             ? `${data.missingCount} de ${data.scheduledCount} sin llegar`
-            : `Sin faltas: ${data.presentCount} de ${data.scheduledCount} en planta`,
+            : `Nadie por llegar: ${data.presentCount} de ${data.scheduledCount} presentes`,
       };
     case 'attendanceApprovals':
       return { title: 'Asistencia por revisar', body: `Pendientes: ${data.pendingCount}` };
