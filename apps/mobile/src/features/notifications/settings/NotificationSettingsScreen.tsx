@@ -3,7 +3,7 @@ import {
   notificationSettingsSchema,
   type NotificationSettings,
 } from '@workforce/domain/notifications/schemas';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../../ui/form/FormScreen';
@@ -25,6 +25,8 @@ function SettingsForm({ settings }: { settings: NotificationSettings }): ReactNo
   const { field: disabledKinds } = useController({ control: form.control, name: 'disabledKinds' });
   const { field: plantIds } = useController({ control: form.control, name: 'plantIds' });
   const otherKinds = kinds.filter((kind) => kind !== 'shiftSummary');
+  // The form opens with cached settings, which another phone may have changed.
+  useEffect(() => form.reset(settings, { keepDirtyValues: true }), [form, settings]);
 
   function renderSwitch(kind: NotificationKind): ReactNode {
     const otherDisabledKinds = disabledKinds.value.filter((other) => other !== kind);
@@ -62,12 +64,10 @@ function SettingsForm({ settings }: { settings: NotificationSettings }): ReactNo
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useNotificationSettings();
-  // A form keeps its first values, so it waits for the refetch of cached ones.
-  const isCurrent = query.isFetchedAfterMount || !query.isFetching;
-  if (query.data && isCurrent) return <SettingsForm settings={query.data} />;
+  if (query.data) return <SettingsForm settings={query.data} />;
   return (
     <Screen title={t('notifications.title')}>
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }
