@@ -5,7 +5,7 @@ import { deleteExpiredMessages } from './delivery/messageRepository';
 import { sendDueMessages } from './delivery/sendMessages';
 import { deleteExpiredTickets } from './delivery/ticketRepository';
 import { queueEmployeeMessages } from './employeeMessageRepository';
-import { deleteExpiredKeys } from './keyRepository';
+import { deleteExpiredKeys } from './summaries/keyRepository';
 import { queueShiftSummaries } from './summaries/service';
 
 export const sendNotificationsJob: Job = {

@@ -119,7 +119,7 @@ it.each([
   'push_messages',
   'push_tickets',
   'notification_events',
-  'notification_keys',
+  'shift_summary_keys',
 ])('denies %s to the unprivileged role', async (table) => {
   await expect(queryAsUser(await createTestUser(), `select from ${table}`)).rejects.toThrow(
     'permission denied',

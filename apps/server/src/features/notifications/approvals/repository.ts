@@ -1,19 +1,20 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { CompanyContext, SystemContext } from '../../../database/context';
+import type { SystemContext } from '../../../database/context';
 
-export type ApprovalEventType =
-  'attendanceRequest' | 'flaggedCheckIn' | 'attendanceReminder' | 'disbursementRequest';
+const eventTypes = ['attendanceApproval', 'flaggedCheckIn', 'disbursementApproval'] as const;
 
+/** A record began to wait for a decision. */
 export interface ApprovalEvent {
-  type: ApprovalEventType;
-  /** Null for a reminder. */
+  type: (typeof eventTypes)[number];
+  employeeId: string | null;
+  /** Null for what a job found. */
   authorId: string | null;
 }
 
 /** The events from before the current window. Windows are counted from the full hour. */
 function matchDueEvents(windowMinutes: number): RawBuilder<boolean> {
-  return sql<boolean>`
-    type in ('attendanceRequest', 'flaggedCheckIn', 'attendanceReminder', 'disbursementRequest')
+  return sql`
+    type = any (${eventTypes})
     and created_at < date_bin(make_interval(mins => ${windowMinutes}), get_current_time(), 'epoch')
   `;
 }
@@ -41,39 +42,19 @@ export function claimDueEvents(
     .deleteFrom('notificationEvents')
     .where('sourceCompanyId', '=', companyId)
     .where(matchDueEvents(windowMinutes))
-    .returning(['type', 'authorId'])
+    .returning(['type', 'employeeId', 'authorId'])
     .$castTo<ApprovalEvent>()
     .execute();
 }
 
-/** The companies whose local time is within `hour`, each with a key for its local date. */
-export async function listDueReminders(
+export async function countRequestedDisbursements(
   { db }: SystemContext,
-  hour: number,
-): Promise<{ key: string; companyId: string }[]> {
-  const { rows } = await sql<{ key: string; companyId: string }>`
-    select concat_ws(' ', 'attendanceReminder', id, local_time::date) as key, id as company_id
-    from companies, timezone(time_zone, get_current_time()) as local_time
-    where date_part('hour', local_time) = ${hour}
-  `.execute(db);
-  return rows;
-}
-
-export async function insertReminderEvents(
-  { db }: SystemContext,
-  companyIds: string[],
-): Promise<void> {
-  await sql`
-    insert into notification_events (type, source_company_id)
-    select 'attendanceReminder', unnest(${companyIds}::uuid[])
-  `.execute(db);
-}
-
-export async function countRequestedDisbursements(context: CompanyContext): Promise<number> {
-  const { count } = await context.db
+  companyId: string,
+): Promise<number> {
+  const { count } = await db
     .selectFrom('disbursements')
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('companyId', '=', context.companyId)
+    .where('companyId', '=', companyId)
     .where('status', '=', 'requested')
     .executeTakeFirstOrThrow();
   return count;

@@ -1,95 +1,86 @@
 import { satisfiesAccessRule, type AccessRule } from '@workforce/domain/access';
+import { sumApprovalCounts } from '@workforce/domain/attendance/approvals/schemas';
 import { addDuration } from '@workforce/domain/calendar';
-import type { CompanyContext, SystemContext } from '../../../database/context';
+import { groupItems } from '@workforce/domain/groupItems';
+import type { SystemContext } from '../../../database/context';
 import type { Services } from '../../../services';
 import { countApprovals } from '../../attendance/approvals/service';
-import { insertMessages, type NewMessage } from '../delivery/messageRepository';
-import { claimByKey } from '../keyRepository';
+import { insertMessages } from '../delivery/messageRepository';
 import { listStaffRecipients, type Recipient } from '../recipientRepository';
 import {
   claimDueEvents,
   countRequestedDisbursements,
-  insertReminderEvents,
   listCompanyIdsWithDueEvents,
-  listDueReminders,
   type ApprovalEvent,
-  type ApprovalEventType,
 } from './repository';
 
-/** The requests of one window become one notification for each approver. */
+/** The events of one window become one notification for each approver. */
 export const WINDOW_MINUTES = 10;
-
-/** In the company's time zone. Overtime is derived and has no event, so only a reminder reports it. */
-const REMINDER_HOUR = 9;
 
 const MESSAGE_LIFETIME = { hours: 12 };
 
 type ApprovalKind = 'attendanceApprovals' | 'disbursementApprovals';
 
 /** Each event's notification, and who can decide on its record. */
-const eventRules: Record<ApprovalEventType, { kind: ApprovalKind; access: AccessRule }> = {
-  attendanceRequest: { kind: 'attendanceApprovals', access: { attendance: 'approve' } },
+const eventRules: Record<ApprovalEvent['type'], { kind: ApprovalKind; access: AccessRule }> = {
+  attendanceApproval: { kind: 'attendanceApprovals', access: { attendance: 'approve' } },
   flaggedCheckIn: { kind: 'attendanceApprovals', access: { attendance: 'write' } },
-  attendanceReminder: { kind: 'attendanceApprovals', access: { attendance: 'write' } },
-  disbursementRequest: { kind: 'disbursementApprovals', access: { treasury: 'approve' } },
+  disbursementApproval: { kind: 'disbursementApprovals', access: { treasury: 'approve' } },
 };
 
-function listDueKinds(recipient: Recipient, events: ApprovalEvent[]): ApprovalKind[] {
-  const kinds = events
-    .filter(({ authorId }) => authorId !== recipient.userId)
-    .map(({ type }) => eventRules[type])
-    .filter(({ access }) => satisfiesAccessRule(recipient.member, access))
-    .map(({ kind }) => kind);
-  return [...new Set(kinds)].filter((kind) => !recipient.settings.disabledKinds.includes(kind));
+/** Only an owner decides on their own record. */
+function isAddressedTo(event: ApprovalEvent, { userId, member }: Recipient): boolean {
+  const isOwnRecord = event.employeeId !== null && event.employeeId === member.employeeId;
+  if (event.authorId === userId || (isOwnRecord && !member.isOwner)) return false;
+  return satisfiesAccessRule(member, eventRules[event.type].access);
 }
 
-async function countPending(context: CompanyContext, kind: ApprovalKind): Promise<number> {
-  if (kind === 'disbursementApprovals') return countRequestedDisbursements(context);
-  return Object.values(await countApprovals(context)).reduce((sum, count) => sum + count, 0);
-}
-
-async function queueCompanyMessages(
-  { transactions }: Services,
+/** Returns a function that gives the number of records that wait for one recipient. */
+async function readPendingCounts(
   context: SystemContext,
   companyId: string,
-): Promise<void> {
-  const events = await claimDueEvents(context, companyId, WINDOW_MINUTES);
-  const expiresAt = addDuration(context.now, MESSAGE_LIFETIME).toISOString();
-  const messages: NewMessage[] = [];
-  for (const recipient of await listStaffRecipients(context, companyId)) {
-    const { userId, sessionId } = recipient;
-    for (const kind of listDueKinds(recipient, events)) {
-      // Read as the recipient, so the count is the one that their screen shows.
-      const pendingCount = await transactions.runAsMember(
-        { userId, sessionId, companyId, isReadOnly: true },
-        (memberContext) => countPending(memberContext, kind),
-      );
-      if (pendingCount > 0) {
-        messages.push({ sessionId, expiresAt, data: { kind, userId, companyId, pendingCount } });
-      }
-    }
+  kind: ApprovalKind,
+): Promise<(recipient: Recipient) => number> {
+  if (kind === 'disbursementApprovals') {
+    const count = await countRequestedDisbursements(context, companyId);
+    return () => count;
   }
-  await insertMessages(context, messages);
+  const counts = await countApprovals({ ...context, companyId });
+  return ({ member }) =>
+    satisfiesAccessRule(member, eventRules.attendanceApproval.access)
+      ? sumApprovalCounts(counts)
+      : counts.flaggedCheckInCount;
 }
 
-async function recordDueReminders(context: SystemContext): Promise<void> {
-  const reminders = await claimByKey(context, await listDueReminders(context, REMINDER_HOUR));
-  await insertReminderEvents(
-    context,
-    reminders.map(({ companyId }) => companyId),
-  );
+async function queueCompanyMessages(context: SystemContext, companyId: string): Promise<void> {
+  const events = await claimDueEvents(context, companyId, WINDOW_MINUTES);
+  const staff = await listStaffRecipients(context, companyId);
+  const expiresAt = addDuration(context.now, MESSAGE_LIFETIME).toISOString();
+
+  for (const [kind, kindEvents] of groupItems(events, ({ type }) => eventRules[type].kind)) {
+    const recipients = staff.filter((recipient) =>
+      kindEvents.some((event) => isAddressedTo(event, recipient)),
+    );
+    if (recipients.length === 0) continue;
+
+    const getPendingCount = await readPendingCounts(context, companyId, kind);
+    const messages = recipients.map((recipient) => ({
+      sessionId: recipient.sessionId,
+      expiresAt,
+      data: { kind, companyId, userId: recipient.userId, pendingCount: getPendingCount(recipient) },
+    }));
+    await insertMessages(
+      context,
+      messages.filter(({ data }) => data.pendingCount > 0),
+    );
+  }
 }
 
-/** A company whose transaction fails keeps its events for the next run, and delays no other. */
-export async function queueApprovalMessages(services: Services): Promise<void> {
-  const { transactions, logger } = services;
-  await transactions.runAsSystem(recordDueReminders);
+export async function queueApprovalMessages({ transactions }: Services): Promise<void> {
   const companyIds = await transactions.runAsSystem((context) =>
     listCompanyIdsWithDueEvents(context, WINDOW_MINUTES),
   );
   for (const companyId of companyIds) {
-    await transactions
-      .runAsSystem((context) => queueCompanyMessages(services, context, companyId))
-      .catch((error) => logger.error({ err: error, companyId }, 'queuing approvals failed'));
+    await transactions.runAsSystem((context) => queueCompanyMessages(context, companyId));
   }
 }

@@ -27,7 +27,7 @@ export async function listDueSummaries(
   // A plant's date is within one day of UTC's. Naming each date makes the index lookup exact.
   const { rows } = await sql<DueSummary>`
     select
-      concat_ws(' ', 'shiftSummary', companies.id, plant_id, date, start_time, end_time) as key,
+      concat_ws(' ', companies.id, plant_id, date, start_time, end_time) as key,
       companies.id as company_id, plant_id, date, start_time as start, end_time as "end", starts_at,
       starts_at + get_late_tolerance() + ${lifetime} as expires_at
     from companies, unnest(array[${utcDate} - 1, ${utcDate}, ${utcDate} + 1]) as work_date, lateral (

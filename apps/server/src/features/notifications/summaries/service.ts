@@ -1,7 +1,7 @@
 import type { SystemContext } from '../../../database/context';
 import { insertMessages } from '../delivery/messageRepository';
-import { claimByKey } from '../keyRepository';
 import { listStaffRecipients } from '../recipientRepository';
+import { claimSummaries } from './keyRepository';
 import { countAttendance, listDueSummaries, type DueSummary } from './repository';
 
 /** With the late tolerance, one hour from the shift's start. */
@@ -27,7 +27,7 @@ async function queueSummary(context: SystemContext, summary: DueSummary): Promis
 
 export async function queueShiftSummaries(context: SystemContext): Promise<void> {
   const dueSummaries = await listDueSummaries(context, SUMMARY_LIFETIME_MINUTES);
-  for (const summary of await claimByKey(context, dueSummaries)) {
+  for (const summary of await claimSummaries(context, dueSummaries)) {
     await queueSummary(context, summary);
   }
 }

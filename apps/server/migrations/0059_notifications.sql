@@ -64,11 +64,11 @@ left join notification_settings as settings
 -- What triggers record for the jobs. A plain insert without a unique key never makes a request wait.
 create table notification_events (
   type text not null check (type in (
-    'attendanceRequest', 'flaggedCheckIn', 'attendanceReminder', 'disbursementRequest',
+    'attendanceApproval', 'flaggedCheckIn', 'disbursementApproval',
     'payslip', 'leaveDecision', 'correctionDecision'
   )),
   source_company_id uuid not null,
-  record_id uuid,
+  record_id uuid not null,
   employee_id uuid,
   author_id uuid default get_current_user_id(),
   created_at timestamptz not null default get_current_time()
@@ -85,29 +85,33 @@ end $$;
 
 create trigger notify_request after insert on leaves
   for each row when (new.status = 'requested')
-  execute function record_notification_event('attendanceRequest');
+  execute function record_notification_event('attendanceApproval');
 create trigger notify_decision after update of status on leaves
   for each row when (old.status = 'requested' and new.status in ('approved', 'rejected'))
   execute function record_notification_event('leaveDecision');
 
 create trigger notify_request after insert on correction_requests
-  for each row execute function record_notification_event('attendanceRequest');
+  for each row execute function record_notification_event('attendanceApproval');
 create trigger notify_decision after update of status on correction_requests
   for each row when (old.status = 'requested' and new.status in ('approved', 'rejected'))
   execute function record_notification_event('correctionDecision');
+
+create trigger notify_proposal after update of status on overtime_candidates
+  for each row when (old.status <> 'pending' and new.status = 'pending')
+  execute function record_notification_event('attendanceApproval');
 
 create trigger notify_flag after insert on check_ins
   for each row when (new.is_flagged) execute function record_notification_event('flaggedCheckIn');
 
 create trigger notify_request after insert on disbursements
-  for each row execute function record_notification_event('disbursementRequest');
+  for each row execute function record_notification_event('disbursementApproval');
 
 create trigger notify_approval after update of status on payroll_periods
   for each row when (old.status = 'calculated' and new.status = 'approved')
   execute function record_notification_event('payslip');
 
--- A scheduled notification is queued by the one transaction that inserts its key.
-create table notification_keys (
+-- A shift summary is queued by the one transaction that inserts its key.
+create table shift_summary_keys (
   key text primary key,
   created_at timestamptz not null default get_current_time()
 );
