@@ -113,7 +113,8 @@ describe('attendance approvals', () => {
   it('reports proposed overtime', async () => {
     const { company, addWorkedShift } = await createOvertimeFixture();
     const phone = await registerPhone(company.owner);
-    await addWorkedShift('2027-01-11', '16:00');
+    advanceClock({ hours: 4 });
+    await addWorkedShift('2027-01-12', '16:00');
     await runJob(refreshOvertimeCandidatesJob);
 
     await closeWindow();
