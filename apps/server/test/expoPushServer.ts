@@ -7,7 +7,11 @@ import { createGunzip } from 'node:zlib';
 import { onTestFinished } from 'vitest';
 
 function describeError(token, error) {
-  return { status: 'error', message: `"${token}" failed`, details: { error, expoPushToken: token } };
+  return {
+    status: 'error',
+    message: `"${token}" failed`,
+    details: { error, expoPushToken: token },
+  };
 }
 
 function describeRequestError(status, code) {
@@ -30,7 +34,8 @@ export async function startExpoPushServer() {
   };
 
   function createTicket(message) {
-    if (expo.ticketErrors[message.to]) return describeError(message.to, expo.ticketErrors[message.to]);
+    if (expo.ticketErrors[message.to])
+      return describeError(message.to, expo.ticketErrors[message.to]);
     const id = randomUUID();
     tokensByTicketId.set(id, message.to);
     expo.acceptedMessages.push(message);

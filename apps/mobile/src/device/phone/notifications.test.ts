@@ -24,7 +24,9 @@ jest.mock('expo-notifications', () => ({
 
 beforeEach(() => jest.clearAllMocks());
 
-async function createNotifications(extra = { eas: { projectId: 'id' }, hasGoogleServicesFile: true }) {
+async function createNotifications(
+  extra = { eas: { projectId: 'id' }, hasGoogleServicesFile: true },
+) {
   mockExtra = extra;
   const notifications = createPushNotifications(createObservable('active'));
   await new Promise(setImmediate);
@@ -72,7 +74,9 @@ it('reports a token only when it differs from the last', async () => {
 
 it('reports the tap that launched the app, and clears it', async () => {
   const request = { identifier: 'tag', content: { data: { kind: 'payslip' } } };
-  jest.mocked(library.getLastNotificationResponse).mockReturnValue({ notification: { date: 5, request } });
+  jest
+    .mocked(library.getLastNotificationResponse)
+    .mockReturnValue({ notification: { date: 5, request } });
   const listener = jest.fn();
 
   (await createNotifications()).subscribeToTaps(listener);

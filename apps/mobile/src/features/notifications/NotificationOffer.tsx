@@ -25,7 +25,7 @@ const kindIcons: Record<NotificationKind, IconName> = {
 /** False during the first visit after signing in, which has the location dialog already. */
 function useHasUnlocked(): boolean {
   const isLocked = useIsCovered();
-  const [wasLocked, setWasLocked] = useState(false);
+  const [wasLocked, setWasLocked] = useState(useSession().isRestored);
   if (isLocked && !wasLocked) setWasLocked(true);
   return wasLocked && !isLocked;
 }
@@ -53,7 +53,8 @@ export function NotificationOffer(): ReactNode {
     return notifications.requestPermission();
   }
 
-  if (hasOffered || !hasUnlocked || permission !== 'undetermined' || kinds.length === 0) return null;
+  if (hasOffered || !hasUnlocked || permission !== 'undetermined' || kinds.length === 0)
+    return null;
   return (
     <Sheet title={t('notifications.offer.title')} onClose={closeOffer}>
       <ScrollView contentContainerStyle={styles.content}>

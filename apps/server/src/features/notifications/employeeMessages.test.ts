@@ -19,10 +19,18 @@ describe('a payslip', () => {
     await createPeriod(company, { status: 'approved' });
     await runNotificationJobs();
 
-    for (const [owner, ownPhone] of [[client, phone], [otherClient, otherPhone]]) {
+    for (const [owner, ownPhone] of [
+      [client, phone],
+      [otherClient, otherPhone],
+    ]) {
       const [payslip] = (await getBody(owner.get('/payslips'))).items;
       expect(ownPhone.listMessages().map(({ data }) => data)).toEqual([
-        { kind: 'payslip', userId: owner.account.user.id, companyId: company.id, payslipId: payslip.id },
+        {
+          kind: 'payslip',
+          userId: owner.account.user.id,
+          companyId: company.id,
+          payslipId: payslip.id,
+        },
       ]);
     }
   });
@@ -56,7 +64,10 @@ describe('a leave request', () => {
   async function createFixture() {
     const fixture = await createEmployeeWithPhone();
     const fields = { type: 'unpaid', startDate: '2027-02-08' };
-    return { ...fixture, leave: await getBody(sendLeave(fixture.client, fixture.employee, fields)) };
+    return {
+      ...fixture,
+      leave: await getBody(sendLeave(fixture.client, fixture.employee, fields)),
+    };
   }
 
   it.each([
@@ -69,7 +80,11 @@ describe('a leave request', () => {
     await runNotificationJobs();
 
     expect(phone.listMessages()).toMatchObject([
-      { title: 'Tu solicitud tiene respuesta', body: 'Toca para verla.', data: { kind: 'leaveDecision' } },
+      {
+        title: 'Tu solicitud tiene respuesta',
+        body: 'Toca para verla.',
+        data: { kind: 'leaveDecision' },
+      },
     ]);
   });
 

@@ -45,22 +45,26 @@ describe('a registration', () => {
     expect([phone.listMessages().length, otherPhone.listMessages().length]).toEqual([1, 1]);
   });
 
-  it.each(Object.entries({
-    'the user signs out': ({ client }) =>
-      getBody(anonymousClient.post('/auth/logout', { refreshToken: client.account.refreshToken })),
-    'another session signs it out': async ({ client }) =>
-      getBody((await createSecondSession(client.account)).post('/auth/logout-other-devices')),
-    'the account is deleted': ({ client: { account } }) =>
-      getBody(createClient(account).post('/auth/delete-account', { password: account.password })),
-    'another user registers the phone': async ({ phone }) =>
-      registerPhone(await createTestUser(), { token: phone.token }),
-    'the signed-out phone deletes it': ({ phone }) =>
-      getBody(anonymousClient.delete(`/push-registrations/${phone.id}`)),
-    'the session expires': ({ client }) =>
-      queryAsSystem("update sessions set expires_at = 'epoch' where user_id = $1", [
-        client.account.user.id,
-      ]),
-  }))('ends when %s', async (_event, endRegistration) => {
+  it.each(
+    Object.entries({
+      'the user signs out': ({ client }) =>
+        getBody(
+          anonymousClient.post('/auth/logout', { refreshToken: client.account.refreshToken }),
+        ),
+      'another session signs it out': async ({ client }) =>
+        getBody((await createSecondSession(client.account)).post('/auth/logout-other-devices')),
+      'the account is deleted': ({ client: { account } }) =>
+        getBody(createClient(account).post('/auth/delete-account', { password: account.password })),
+      'another user registers the phone': async ({ phone }) =>
+        registerPhone(await createTestUser(), { token: phone.token }),
+      'the signed-out phone deletes it': ({ phone }) =>
+        getBody(anonymousClient.delete(`/push-registrations/${phone.id}`)),
+      'the session expires': ({ client }) =>
+        queryAsSystem("update sessions set expires_at = 'epoch' where user_id = $1", [
+          client.account.user.id,
+        ]),
+    }),
+  )('ends when %s', async (_event, endRegistration) => {
     const fixture = await createEmployeeWithPhone();
 
     await endRegistration(fixture);

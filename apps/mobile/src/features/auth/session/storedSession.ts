@@ -5,7 +5,14 @@ import type { PasswordVerifier } from './passwordVerifier';
 const SECRETS_KEY = 'sessionSecrets';
 
 /** What the encrypted store holds for a session. Signing out erases all of it. */
-const sessionItemNames = ['user', 'queryCache', 'selectedCompanyId', 'unlockFailureCount', 'hasOfferedNotifications', 'openedNotificationIds'] as const;
+const sessionItemNames = [
+  'user',
+  'queryCache',
+  'selectedCompanyId',
+  'unlockFailureCount',
+  'hasOfferedNotifications',
+  'openedNotificationIds',
+] as const;
 export type SessionItemName = (typeof sessionItemNames)[number];
 
 export interface StoredSession {

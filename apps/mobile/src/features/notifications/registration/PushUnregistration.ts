@@ -12,7 +12,9 @@ export function PushUnregistration(): null {
   const appStatus = useAppStatus();
 
   // A failure needs no report: each change of the connection or the app's status tries again.
-  const unregister = useEffectEvent(() => unregisterPhone(device, publicApi).catch(() => undefined));
+  const unregister = useEffectEvent(() =>
+    unregisterPhone(device, publicApi).catch(() => undefined),
+  );
   useEffect(() => void unregister(), [isConnected, appStatus]);
 
   return null;

@@ -36,7 +36,9 @@ async function launchApp(permission, device = createDevice(permission)) {
 }
 
 function waitForRegistration(device, isExpected = true) {
-  return waitFor(() => expect(device.encryptedStore.items.has('pushRegistrationId')).toBe(isExpected));
+  return waitFor(() =>
+    expect(device.encryptedStore.items.has('pushRegistrationId')).toBe(isExpected),
+  );
 }
 
 async function signOut() {

@@ -58,7 +58,11 @@ export function PlantChoiceRow(props: PlantChoiceProps): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('notifications.plants.title')} isFullHeight onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t('notifications.plants.title')}
+          isFullHeight
+          onClose={() => setIsOpen(false)}
+        >
           <PlantChoiceList {...props} />
         </Sheet>
       )}

@@ -1,15 +1,14 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useIsFetching } from '@tanstack/react-query';
 import { satisfiesAccessRule } from '@workforce/domain/access';
 import { notificationAccessRules } from '@workforce/domain/notifications/kinds';
 import type { NotificationData } from '@workforce/domain/notifications/schemas';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { COMPANIES_QUERY_KEY } from '../../../api/queryClient';
 import { useIsCovered } from '../../../ui/coveredContext';
 import { useFeedback } from '../../../ui/feedback/feedbackContext';
 import { useSession } from '../../auth/session/sessionContext';
 import { useCompanySelection } from '../../companies/companyContext';
+import { useCompanies } from '../../companies/queries';
 import { useOpenInCompany } from '../../companies/useOpenInCompany';
 import { getTarget } from './targets';
 import { usePendingTap } from './usePendingTap';
@@ -20,14 +19,14 @@ export function NotificationTapHandler(): null {
   const navigation = useNavigation();
   const { showMessage } = useFeedback();
   const { user } = useSession();
-  const { companies, selectedCompany, selectCompany } = useCompanySelection();
+  const { selectedCompany, selectCompany } = useCompanySelection();
   const openInCompany = useOpenInCompany();
   const { data: tappedData, clearTap } = usePendingTap();
   const isLocked = useIsCovered();
-  const isLoadingCompanies = useIsFetching({ queryKey: COMPANIES_QUERY_KEY }) > 0;
+  const { data: companies, isFetching: isLoadingCompanies } = useCompanies();
 
   function canOpen({ userId, companyId, kind }: NotificationData): boolean {
-    const company = companies.find(({ id }) => id === companyId);
+    const company = companies?.find(({ id }) => id === companyId);
     if (userId !== user.id || !company) return false;
     return satisfiesAccessRule(company, notificationAccessRules[kind]);
   }

@@ -56,7 +56,9 @@ async function createLargeFixture() {
 }
 
 async function isRegistered({ token }) {
-  return (await queryAsSystem('select from push_registrations where token = $1', [token])).length > 0;
+  return (
+    (await queryAsSystem('select from push_registrations where token = $1', [token])).length > 0
+  );
 }
 
 describe('sending', () => {

@@ -39,7 +39,12 @@ async function createFixture(shiftFields = {}, plantFields = {}) {
     supervisor,
     listSummaries: () => phone.listMessages('shiftSummary'),
     addColleague: async (fields = {}) =>
-      createShift(company, { employee: await createEmployee(company), plant, date: DATE, ...fields }),
+      createShift(company, {
+        employee: await createEmployee(company),
+        plant,
+        date: DATE,
+        ...fields,
+      }),
   };
 }
 
