@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
+import { createCorrectionFixture, getShiftTarget } from '../../../test/factories/corrections';
 import { createLinkedEmployee } from '../../../test/factories/employees';
 import { sendLeave } from '../../../test/factories/leaves';
 import {
@@ -96,4 +97,18 @@ describe('a leave request', () => {
 
     expect(phone.listMessages()).toEqual([]);
   });
+});
+
+it('announces the corrections that were decided together once', async () => {
+  const { client, addShift, addRequest, sendApproval } = await createCorrectionFixture();
+  const phone = await registerPhone(client);
+  const requests = [];
+  for (const date of ['2027-01-07', '2027-01-08']) {
+    requests.push(await addRequest({ ...getShiftTarget(await addShift({ date })), type: 'excused' }));
+  }
+
+  await getBody(sendApproval(...requests));
+  await runNotificationJobs();
+
+  expect(phone.listMessages()).toMatchObject([{ data: { kind: 'correctionDecision' } }]);
 });

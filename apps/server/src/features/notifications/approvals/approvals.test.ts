@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../../test/client';
 import { createAttendanceFixture } from '../../../../test/factories/attendance';
 import { createMember, createTestCompany } from '../../../../test/factories/companies';
+import { createCorrectionFixture, getShiftTarget } from '../../../../test/factories/corrections';
 import { createEmployee } from '../../../../test/factories/employees';
 import { sendLeave } from '../../../../test/factories/leaves';
 import {
@@ -112,6 +113,16 @@ describe('attendance approvals', () => {
     await closeWindow();
 
     expect(phones.map(listPendingCounts)).toEqual([[2], [1]]);
+  });
+
+  it('reports a correction request', async () => {
+    const { company, addShift, addRequest } = await createCorrectionFixture();
+    const phone = await registerPhone(company.owner);
+    await addRequest({ ...getShiftTarget(await addShift({ date: '2027-01-11' })), type: 'excused' });
+
+    await closeWindow();
+
+    expect(listPendingCounts(phone)).toEqual([1]);
   });
 
   it('reports proposed overtime', async () => {
