@@ -104,7 +104,9 @@ it('announces the corrections that were decided together once', async () => {
   const phone = await registerPhone(client);
   const requests = [];
   for (const date of ['2027-01-07', '2027-01-08']) {
-    requests.push(await addRequest({ ...getShiftTarget(await addShift({ date })), type: 'excused' }));
+    requests.push(
+      await addRequest({ ...getShiftTarget(await addShift({ date })), type: 'excused' }),
+    );
   }
 
   await getBody(sendApproval(...requests));

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '@workforce/server/test/client';
-import { createAttendanceFixture, getRelativeShiftTimes } from '@workforce/server/test/factories/attendance';
+import {
+  createAttendanceFixture,
+  getRelativeShiftTimes,
+} from '@workforce/server/test/factories/attendance';
 import { createMember, createTestCompany } from '@workforce/server/test/factories/companies';
 import { createEmployee, createLinkedEmployee } from '@workforce/server/test/factories/employees';
 import { createPeriod } from '@workforce/server/test/factories/payroll';

@@ -118,7 +118,10 @@ describe('attendance approvals', () => {
   it('reports a correction request', async () => {
     const { company, addShift, addRequest } = await createCorrectionFixture();
     const phone = await registerPhone(company.owner);
-    await addRequest({ ...getShiftTarget(await addShift({ date: '2027-01-11' })), type: 'excused' });
+    await addRequest({
+      ...getShiftTarget(await addShift({ date: '2027-01-11' })),
+      type: 'excused',
+    });
 
     await closeWindow();
 
