@@ -40,8 +40,11 @@ export function OvertimeDecisionFormScreen({
     reason: null,
   });
   const choice = useWatch({ control: form.control, name: 'choice' });
-  // A hidden field's value must not fail the validation.
-  useEffect(() => form.setValue('maxMinutes', null), [form, choice]);
+  // The previous choice's minutes and errors do not apply to this one.
+  useEffect(() => {
+    form.setValue('maxMinutes', null);
+    form.clearErrors();
+  }, [form, choice]);
   const count = proposals.length;
   const onlyProposal = count === 1 ? proposals[0] : undefined;
   const duration = formatDuration(proposals.reduce((sum, { minutes }) => sum + minutes, 0));
