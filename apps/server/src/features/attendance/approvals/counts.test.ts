@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { getBody } from '../../../../test/client';
 import { createTestCompany } from '../../../../test/factories/companies';
+import { createCorrectionFixture, getShiftTarget } from '../../../../test/factories/corrections';
 import { createLeave } from '../../../../test/factories/leaves';
 import { createOvertimeFixture } from '../../../../test/factories/overtime';
 
@@ -26,6 +27,15 @@ it('counts the leave requests', async () => {
   });
 
   expect(await getCounts(company)).toEqual({ ...NO_APPROVALS, leaveRequestCount: 1 });
+});
+
+it('counts the correction requests', async () => {
+  const { company, addShift, addRequest } = await createCorrectionFixture();
+  const shift = await addShift({ date: '2027-01-11' });
+
+  await addRequest({ ...getShiftTarget(shift), type: 'excused' });
+
+  expect(await getCounts(company)).toEqual({ ...NO_APPROVALS, correctionRequestCount: 1 });
 });
 
 it('counts the flagged check-ins that have no review', async () => {

@@ -8,6 +8,7 @@ import type { Page } from '@workforce/domain/pagination';
 import type { Geofence } from '@workforce/domain/projects/geofence';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
+import { matchCompany } from '../../../database/matchCompany';
 import { fetchPage } from '../../../database/pagination';
 import type { DB } from '../../../database/schema.generated';
 import { matchVisibleEmployees } from '../access';
@@ -94,7 +95,7 @@ export function selectCheckIns(
     .selectAll('checkIn')
     .select(['plants.name as plantName', 'timeZone'])
     .select([employeeNameOfCheckIn.as('employeeName'), reviewsOfCheckIn.as('reviews')])
-    .where('checkIn.companyId', '=', context.companyId)
+    .where(matchCompany(context, 'checkIn.companyId'))
     .where(matchVisibleEmployees(context, 'employeeId'))
     .$castTo<ListedCheckIn>();
 }

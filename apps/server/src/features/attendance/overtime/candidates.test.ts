@@ -1,8 +1,10 @@
-// Each test runs the job before the write, so only that write's trigger can make the count change.
+// After `runJob`, only the trigger of the next write can make the count change.
 import { expect, it } from 'vitest';
 import { getBody } from '../../../../test/client';
 import { adjustShift } from '../../../../test/factories/attendance';
 import { createTestCompany } from '../../../../test/factories/companies';
+import { createCorrectionFixture } from '../../../../test/factories/corrections';
+import { createApprovedLeave } from '../../../../test/factories/leaves';
 import { createDecision, createOvertimeFixture } from '../../../../test/factories/overtime';
 import { queryAsSystem, queryAsUser } from '../../../../test/sql';
 import { testServer } from '../../../../test/testServer';
@@ -128,6 +130,25 @@ it('counts work without a shift once its date becomes a holiday', async () => {
   await getBody(company.owner.post('/holidays', { date: '2027-01-11', name: 'Aniversario' }));
 
   expect(await countProposals()).toBe(1);
+});
+
+it('counts work without a shift once its date is on leave', async () => {
+  const { company, employee, addStay, countProposals } = await createOvertimeFixture();
+  await addStay('2027-01-11', '08:00', '12:00');
+  await runJob();
+
+  await createApprovedLeave(company, { employee, type: 'sick', startDate: '2027-01-11' });
+
+  expect(await countProposals()).toBe(1);
+});
+
+it('counts an approved correction of a holiday without check-ins', async () => {
+  const { plant, addRequest, sendApproval, listItems } = await createCorrectionFixture();
+  const times = { checkInTime: '08:00', checkOutTime: '12:00' };
+
+  await sendApproval(await addRequest({ date: '2027-01-01', plantId: plant.id, ...times }));
+
+  expect(await listItems('/overtime-proposals')).toMatchObject([{ minutes: 240, isHoliday: true }]);
 });
 
 it("hides candidates from the employee and from another company's owner", async () => {
