@@ -7,7 +7,7 @@ export const legalMaximums = [
   'overDailyMaximum',
   'overWeeklyMaximum',
 ] as const satisfies Incident[];
-export type LegalMaximum = (typeof legalMaximums)[number];
+type LegalMaximum = (typeof legalMaximums)[number];
 
 export interface ProposalDay {
   result: DayResult;

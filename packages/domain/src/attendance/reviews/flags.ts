@@ -7,7 +7,7 @@ export function isLateUpload({ source, at, receivedAt }: ListedCheckIn): boolean
   return source === 'phone' && Date.parse(receivedAt) - Date.parse(at) > MAX_UPLOAD_DELAY_MS;
 }
 
-export type ReviewStatus = 'pending' | 'accepted' | 'rejected';
+type ReviewStatus = 'pending' | 'accepted' | 'rejected';
 
 /** For a flagged check-in. */
 export function getReviewStatus({ reviews: [latestReview] }: ListedCheckIn): ReviewStatus {

@@ -1,6 +1,6 @@
 import { useSelection, type Selection } from '../../../ui/selection/useSelection';
 
-export interface LoadedSelection<Item> extends Selection {
+interface LoadedSelection<Item> extends Selection {
   selectedItems: Item[];
 }
 
