@@ -1,6 +1,7 @@
 import type { Entity } from '../entities';
 import { attendanceEntities } from './attendanceEntities';
 import { financeEntities } from './financeEntities';
+import { scheduleEntities } from './scheduleEntities';
 import { workforceEntities } from './workforceEntities';
 
 interface AuditedEntity {
@@ -16,6 +17,7 @@ interface AuditedEntity {
 export const auditedEntities = {
   ...workforceEntities,
   ...attendanceEntities,
+  ...scheduleEntities,
   ...financeEntities,
 } as const satisfies Record<Entity, AuditedEntity>;
 
@@ -27,6 +29,7 @@ export const referencedEntities = {
   disbursement: 'disbursements',
   employee: 'employees',
   invoice: 'invoices',
+  pattern: 'shift_patterns',
   period: 'payroll_periods',
   plant: 'plants',
   project: 'projects',

@@ -1,3 +1,4 @@
+import * as attendanceFields from './attendanceFieldTranslations';
 import * as entities from './entityTranslations';
 
 export const en = {
@@ -46,6 +47,7 @@ export const en = {
   entities: entities.en,
   // Only the fields that no other feature has a label for.
   fields: {
+    ...attendanceFields.en,
     accessLevels: 'Access',
     accuracyM: 'Location accuracy',
     at: 'Time',
@@ -133,6 +135,7 @@ export const es: typeof en = {
   },
   entities: entities.es,
   fields: {
+    ...attendanceFields.es,
     accessLevels: 'Permisos',
     accuracyM: 'Precisión de la ubicación',
     at: 'Hora',

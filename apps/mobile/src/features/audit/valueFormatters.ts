@@ -1,6 +1,8 @@
 import { modules, type AccessLevels } from '@workforce/domain/access';
+import type { Break } from '@workforce/domain/attendance/breaks';
 import type { ValueFormat } from '@workforce/domain/audit/fields';
 import type { AuditUser, AuditValues } from '@workforce/domain/audit/schemas';
+import { addMinutes } from '@workforce/domain/calendar';
 import type { ObligationKind } from '@workforce/domain/compliance/calendar/schemas';
 import { states, type StateCode } from '@workforce/domain/compliance/calendar/states';
 import { getMonthStart } from '@workforce/domain/compliance/months';
@@ -72,6 +74,7 @@ export function createValueFormatters(
     money: (amount: string) => formatMoney(amount),
     month: (month: string) => formatMonth(getMonthStart(month)),
     number: formatNumber,
+    ordinal: (index: number) => formatNumber(index + 1),
     percent: (value: string) => `${value}%`,
     phone: formatPhone,
     rate: String,
@@ -80,6 +83,9 @@ export function createValueFormatters(
     user: ({ name }: AuditUser) => name ?? t('audit.deletedAccount'),
 
     accessLevels: formatAccessLevels,
+    breaks: (breaks: Break[]) =>
+      breaks.map(({ start, minutes }) => `${start}–${addMinutes(start, minutes)}`).join(', '),
+    cycle: (templateIds: (string | null)[]) => templateIds.map((id) => (id ? '●' : '○')).join(' '),
     counterpartyRole: (direction: InvoiceDirection) =>
       t(`invoices.counterparties.${direction}.singular`),
     expiredParameters: (parameters: ExpiredParameter[]) =>
@@ -96,13 +102,18 @@ export function createValueFormatters(
     borderRegion: createOptionFormatter(t('compliance.diot.borderRegions', allOptions)),
     candidateStage: createOptionFormatter(t('recruitment.stages', allOptions)),
     checkInKind: createOptionFormatter(t('attendance.checkIns.kinds', allOptions)),
+    checkInSource: createOptionFormatter(t('attendance.checkIns.sources', allOptions)),
+    clockLayout: createOptionFormatter(t('timeClocks.layouts', allOptions)),
     contractKind: createOptionFormatter(t('contracts.kinds', allOptions)),
+    correctionStatus: createOptionFormatter(t('corrections.statuses', allOptions)),
     disbursementStatus: createOptionFormatter(t('treasury.disbursements.statuses', allOptions)),
     documentType: createOptionFormatter(t('documents.types', allOptions)),
     employeeStatus: createOptionFormatter(t('employees.statuses', allOptions)),
     infonavitCreditType: createOptionFormatter(t('employees.infonavit.types', allOptions)),
     invoiceStatus: createOptionFormatter(t('invoices.statuses', allOptions)),
     invoiceType: createOptionFormatter(t('invoices.types', allOptions)),
+    leaveStatus: createOptionFormatter(t('leaves.statuses', allOptions)),
+    leaveType: createOptionFormatter(t('attendance.leaveTypes', allOptions)),
     level: createOptionFormatter(t('members.levels', allOptions)),
     listedStatus: createOptionFormatter(t('listedTaxpayers.statuses', allOptions)),
     module: createOptionFormatter(t('members.modules', allOptions)),
@@ -110,6 +121,7 @@ export function createValueFormatters(
     parameterName: createOptionFormatter(t('payrollParameters.names', allOptions)),
     periodStatus: createOptionFormatter(t('payroll.periods.statuses', allOptions)),
     settlementKind: createOptionFormatter(t('invoices.detail.settlementKinds', allOptions)),
+    sickLeaveKind: createOptionFormatter(t('leaves.sickLeaveKinds', allOptions)),
     statementLineStatus: createOptionFormatter(t('statements.statuses', allOptions)),
     terminationCause: createOptionFormatter(t('employment.causes', allOptions)),
     timeZone: (zone: string) => t(`common.timeZones.${zone}`, { defaultValue: zone }),

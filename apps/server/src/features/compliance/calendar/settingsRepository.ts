@@ -6,17 +6,12 @@ import {
   type CalendarSettings,
   type CalendarSettingsChanges,
 } from '@workforce/domain/compliance/calendar/settings';
-import { sql } from 'kysely';
 import { hasChanges } from '../../../database/changes';
 import type { UserContext } from '../../../database/context';
 
 export type CalendarCompany = Pick<Company, 'id' | 'rfc' | 'timeZone' | 'createdAt'>;
 
-const settingsColumns = [
-  ...calendarSettingsSchema.keyof().exclude(['addedHolidays']).options,
-  // The driver would parse the elements of a date array into instants.
-  sql<LocalDate[]>`added_holidays::text[]`.as('addedHolidays'),
-];
+const settingsColumns = calendarSettingsSchema.keyof().options;
 
 export function getCreationDate(company: CalendarCompany): LocalDate {
   return getLocalDate(new Date(company.createdAt), company.timeZone);
