@@ -121,7 +121,7 @@ export function createValueFormatters(
     parameterName: createOptionFormatter(t('payrollParameters.names', allOptions)),
     periodStatus: createOptionFormatter(t('payroll.periods.statuses', allOptions)),
     settlementKind: createOptionFormatter(t('invoices.detail.settlementKinds', allOptions)),
-    sickLeaveKind: createOptionFormatter(t('leaves.sickLeaveKinds', allOptions)),
+    sickLeaveKind: createOptionFormatter(t('leaves.certificate.kinds', allOptions)),
     statementLineStatus: createOptionFormatter(t('statements.statuses', allOptions)),
     terminationCause: createOptionFormatter(t('employment.causes', allOptions)),
     timeZone: (zone: string) => t(`common.timeZones.${zone}`, { defaultValue: zone }),
