@@ -49,22 +49,25 @@ revoke execute on function enqueue_leave_recount from workforce_app;
 create function recount_scheduled_leaves() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform enqueue_leave_recount(
-    company_id, array_agg(employee_id), date_trunc('week', min(first_date))::date,
-    date_trunc('week', max(last_date))::date + 6
-  )
+  perform enqueue_leave_recount(company_id, array_agg(employee_id), first_monday, last_monday + 6)
   from (
-    select company_id, employee_id, min(date) as first_date, max(date) as last_date
-    from new_shifts
+    select
+      company_id, employee_id, date_trunc('week', min(date))::date as first_monday,
+      date_trunc('week', max(date))::date as last_monday
+    from changed_shifts
     group by company_id, employee_id
   ) as scheduled_employees
-  group by company_id;
+  group by company_id, first_monday, last_monday;
   return null;
 end $$;
 
--- There is none for a delete: removing the shift of someone on leave does not return the day.
-create trigger recount_leaves after insert on shifts referencing new table new_shifts
+create trigger recount_leaves after insert on shifts referencing new table changed_shifts
   for each statement execute function recount_scheduled_leaves();
+
+-- Only for the generator, which has no user. A supervisor who deletes the shift of someone on leave
+-- does not return the day.
+create trigger recount_unscheduled_leaves after delete on shifts referencing old table changed_shifts
+  for each statement when (get_current_user_id() is null) execute function recount_scheduled_leaves();
 
 create function recount_moved_shift_leaves() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../../test/client';
 import { createAttendanceFixture } from '../../../../test/factories/attendance';
 import { createMember } from '../../../../test/factories/companies';
@@ -6,22 +6,14 @@ import { createEmployee } from '../../../../test/factories/employees';
 import {
   createApprovedLeave,
   createLeave,
-  fetchLeave,
   sendLeave,
   sendLeaveAction,
 } from '../../../../test/factories/leaves';
-import { queryAsSystem } from '../../../../test/sql';
+import { fetchCountedDays } from '../../../../test/leaves';
 import { testServer } from '../../../../test/testServer';
 
 /** Monday the 18th to Sunday the 24th. */
 const week = { startDate: '2027-01-18', endDate: '2027-01-24' };
-
-/** The days of the month that `leave` counts, once no recount is queued. */
-async function fetchCountedDays(company, leave) {
-  const query = "select id from graphile_worker.jobs where task_identifier = 'recountLeaves'";
-  await vi.waitUntil(async () => (await queryAsSystem(query)).length === 0, 10_000);
-  return (await fetchLeave(company, leave)).countedDates.map((date) => Number(date.slice(-2)));
-}
 
 async function setUpVacation(scheduledDays = [], fields = {}) {
   const fixture = await createAttendanceFixture();

@@ -17,13 +17,15 @@ async function listHolidayDates(context: CompanyScope, ranges: DateRange[]): Pro
 }
 
 /** One item for each of `periods`, by today's schedule, holidays and sick leave. */
-export async function countPeriodDates(
+export async function countPeriodDates<Period extends LeavePeriod>(
   context: CompanyScope,
-  periods: LeavePeriod[],
-): Promise<LeaveDates[]> {
+  periods: Period[],
+): Promise<{ period: Period; dates: LeaveDates }[]> {
   const holidays = await listHolidayDates(context, periods);
-  const records = await listWorkingDayRecords(context, periods);
-  return periods.map((period, index) => countLeaveDates(period, { ...records[index]!, holidays }));
+  return (await listWorkingDayRecords(context, periods)).map(({ period, records }) => ({
+    period,
+    dates: countLeaveDates(period, { ...records, holidays }),
+  }));
 }
 
 /**
@@ -36,10 +38,10 @@ export async function recountLeaves(
   getRanges: (leave: Leave) => DateRange[],
 ): Promise<Leave[]> {
   const counts = await countPeriodDates(context, leaves);
-  const recountedLeaves = leaves.map((leave, index) => ({
+  const recountedLeaves = counts.map(({ period: leave, dates }) => ({
     ...leave,
     countedDates: getRanges(leave).reduce(
-      (dates, range) => replaceDatesInRange(dates, counts[index]!.countedDates, range),
+      (countedDates, range) => replaceDatesInRange(countedDates, dates.countedDates, range),
       leave.countedDates,
     ),
   }));

@@ -49,11 +49,12 @@ export function listLeaves(context: CompanyContext, filter: LeaveQuery): Promise
     const isAtPlant = sql`project_id in (
       select id from projects where company_id = ${context.companyId} and plant_id = ${plantId}
     )`;
-    query = query.where(sql<boolean>`(
-      select ${matchSearchWords('searchText', search)} and ${plantId ? isAtPlant : sql.lit(true)}
-      from employees
-      where company_id = leaves.company_id and id = leaves.employee_id
-    )`);
+    // `is true` makes it one hashed set, and never a join planned for a company without statistics.
+    query = query.where(sql<boolean>`(employee_id in (
+      select id from employees
+      where company_id = ${context.companyId} and ${matchSearchWords('searchText', search)}
+        and ${plantId ? isAtPlant : sql.lit(true)}
+    )) is true`);
   }
   return fetchPage(query, filter, ['startDate', 'id'], filter.order);
 }

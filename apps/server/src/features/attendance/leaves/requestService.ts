@@ -64,7 +64,7 @@ async function checkLeavePeriod(
   assertLeaveInEmployment(records, period);
   assertNoLeaveOverlap(period.type, await listOverlappingLeaves(context, [period]));
 
-  const [dates] = await countPeriodDates(context, [period]);
+  const dates = (await countPeriodDates(context, [period]))[0]?.dates;
   if (!dates || (dates.countedDates.length === 0 && !dates.isEstimated)) {
     const detail = `${period.startDate} to ${period.endDate} has only rest days and holidays`;
     throw new BusinessRuleError('LEAVE_WITHOUT_WORKING_DAYS', detail);

@@ -6,11 +6,11 @@ import type { CompanyScope } from './repository';
 
 type EmployeeRecords = Omit<WorkingDayRecords, 'holidays'>;
 
-/** One item for each of `periods`, in their order. */
-export async function listWorkingDayRecords(
+/** Pairs each of `periods` with the records of its employee and weeks. */
+export async function listWorkingDayRecords<Period extends LeavePeriod>(
   { db, companyId }: CompanyScope,
-  periods: LeavePeriod[],
-): Promise<EmployeeRecords[]> {
+  periods: Period[],
+): Promise<{ period: Period; records: EmployeeRecords }[]> {
   const weekRanges = periods.map((period, index) => ({
     index,
     employeeId: period.employeeId,
@@ -43,5 +43,8 @@ export async function listWorkingDayRecords(
       as period (index integer, "employeeId" uuid, "startDate" date, "endDate" date)
     order by index
   `.execute(db);
-  return rows;
+  return periods.flatMap((period, index) => {
+    const records = rows[index];
+    return records ? [{ period, records }] : [];
+  });
 }
