@@ -1,8 +1,6 @@
 import type { Shift } from '../shiftSchemas';
 
-/** In the order in which a supervisor needs them. */
-const shiftPhases = ['inProgress', 'upcoming', 'finished'] as const;
-export type ShiftPhase = (typeof shiftPhases)[number];
+export type ShiftPhase = 'inProgress' | 'upcoming' | 'finished';
 
 export type ShiftInterval = Pick<Shift, 'startsAt' | 'endsAt'>;
 
@@ -11,9 +9,16 @@ export function getShiftPhase({ startsAt, endsAt }: ShiftInterval, now: Date): S
   return now < new Date(endsAt) ? 'inProgress' : 'finished';
 }
 
-/** Shifts of the same phase keep their order. */
-export function sortByPhase<Item extends ShiftInterval>(shifts: Item[], now: Date): Item[] {
-  return shiftPhases.flatMap((phase) =>
-    shifts.filter((shift) => getShiftPhase(shift, now) === phase),
+type OccupiedShift = ShiftInterval & { insideCount: number };
+
+function getUrgencyRank(shift: OccupiedShift, now: Date): number {
+  const phase = getShiftPhase(shift, now);
+  return { inProgress: 0, upcoming: 2, finished: shift.insideCount > 0 ? 1 : 3 }[phase];
+}
+
+/** In progress, finished with someone still inside, upcoming, finished. Equals keep their order. */
+export function sortByUrgency<Item extends OccupiedShift>(shifts: Item[], now: Date): Item[] {
+  return [...shifts].sort(
+    (first, second) => getUrgencyRank(first, now) - getUrgencyRank(second, now),
   );
 }

@@ -3,7 +3,7 @@ import {
   serializePlantShiftKey,
   type PlantAttendance,
 } from '@workforce/domain/attendance/day/schemas';
-import { sortByPhase } from '@workforce/domain/attendance/day/shiftPhase';
+import { sortByUrgency } from '@workforce/domain/attendance/day/shiftPhase';
 import type { LocalDate } from '@workforce/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ export function PlantShiftSection({ query, date, emptyState }: PlantShiftSection
     const rowCount = isCollapsible && !isExpanded ? COLLAPSED_ROW_COUNT : plantShifts.length;
     return (
       <Section>
-        {sortByPhase(plantShifts, now)
+        {sortByUrgency(plantShifts, now)
           .slice(0, rowCount)
           .map((plantShift) => (
             <PlantShiftRow
