@@ -2,6 +2,7 @@ import type { BulkResolution } from '@workforce/domain/attendance/alertSchemas';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { FilterChipRow } from '../../../ui/FilterChipRow';
 import { TextField } from '../../../ui/form/TextField';
@@ -48,12 +49,15 @@ export function NoteField({ form, counts }: NoteFieldProps): ReactNode {
           hint={isExcused || isMissingExcused ? t('attendanceDay.alerts.noteHint') : undefined}
         />
       </Section>
+      {/* The View keeps the scroller from growing to fill the form. */}
       {note === '' && (
-        <FilterChipRow>
-          {suggestedNotes.map((text) => (
-            <Button key={text} variant="tonal" label={text} onPress={() => setNote(text)} />
-          ))}
-        </FilterChipRow>
+        <View>
+          <FilterChipRow>
+            {suggestedNotes.map((text) => (
+              <Button key={text} variant="tonal" label={text} onPress={() => setNote(text)} />
+            ))}
+          </FilterChipRow>
+        </View>
       )}
     </>
   );

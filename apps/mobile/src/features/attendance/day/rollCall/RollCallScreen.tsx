@@ -8,6 +8,7 @@ import { Button } from '../../../../ui/Button';
 import { Screen } from '../../../../ui/layout/Screen';
 import { Toolbar } from '../../../../ui/layout/Toolbar';
 import { SegmentedControl } from '../../../../ui/SegmentedControl';
+import { useAttendanceFormatter } from '../../useAttendanceFormatter';
 import { useExplicitSelection } from '../useExplicitSelection';
 import { CandidateList } from './CandidateList';
 import { useRollCallCandidates } from './queries';
@@ -18,6 +19,7 @@ const kinds: CheckInKind[] = ['in', 'out'];
 export function RollCallScreen({ route, navigation }: ScreenProps<'RollCall'>): ReactNode {
   const { plantShift } = route.params;
   const { t } = useTranslation();
+  const { formatShift } = useAttendanceFormatter();
   const [kind, setKind] = useState(() => suggestRollCallKind(plantShift, new Date()));
   const query = useRollCallCandidates({ ...getPlantShiftKey(plantShift), kind });
   const selection = useExplicitSelection(query.data?.map(({ id }) => id) ?? []);
@@ -31,7 +33,7 @@ export function RollCallScreen({ route, navigation }: ScreenProps<'RollCall'>): 
   return (
     <Screen
       title={t('attendanceDay.rollCall.title')}
-      subtitle={`${plantShift.start}–${plantShift.end} · ${plantShift.plantName}`}
+      subtitle={`${formatShift(plantShift)} · ${plantShift.plantName}`}
       footer={
         <Button
           label={
