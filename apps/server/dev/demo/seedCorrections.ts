@@ -1,10 +1,13 @@
 import type { NewCorrectionRequest } from '@workforce/domain/attendance/corrections/schemas';
 import type { Shift } from '@workforce/domain/attendance/shiftSchemas';
+import { addDuration, addMinutes } from '@workforce/domain/calendar';
 import { MAX_PAGE_SIZE } from '@workforce/domain/pagination';
 import { approveRequests } from '../../src/features/attendance/corrections/decisionService';
 import { requestCorrection } from '../../src/features/attendance/corrections/requestService';
 import { listShifts } from '../../src/features/attendance/shifts/attendanceRepository';
 import type { AttendanceSeed } from './attendanceSeed';
+
+const OVERRUN_MINUTES = 25;
 
 type RequestFields = Omit<NewCorrectionRequest, 'date' | 'shiftId'>;
 
@@ -54,11 +57,12 @@ export async function seedCorrections(seed: AttendanceSeed): Promise<void> {
     demoEmployeeId &&
     (await findFinishedShift(
       { employeeId: demoEmployeeId },
-      ({ checkInAt, startsAt, id }) => checkInAt !== startsAt && id !== openShift?.id,
+      ({ checkInAt, checkOutAt, endsAt }) => Boolean(checkInAt && checkOutAt) && addDuration(new Date(endsAt), { minutes: OVERRUN_MINUTES }) < new Date(),
     ));
   if (ownShift) {
-    const reason = 'Empecé a la hora del turno; chequé en otro momento.';
-    const id = await sendRequest(ownShift, { type: 'worked', checkInTime: ownShift.start, reason });
+    const reason = 'Ya había checado y me pidieron entregar la línea.';
+    const checkOutTime = addMinutes(ownShift.end, OVERRUN_MINUTES);
+    const id = await sendRequest(ownShift, { type: 'worked', checkOutTime, reason });
     await runAsMember({ ...owner, companyId }, (context) =>
       approveRequests(context, { ids: [id] }),
     );

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getPlantShiftKey } from '@workforce/domain/attendance/day/schemas';
 import { offsetNorth } from '@workforce/domain/projects/geofence';
 import {
   createAttendanceFixture,
@@ -6,6 +7,7 @@ import {
 } from '@workforce/server/test/factories/attendance';
 import { createApprovedLeave } from '@workforce/server/test/factories/leaves';
 import { createPlant } from '@workforce/server/test/factories/plants';
+import { createClockFixture } from '@workforce/server/test/factories/timeClocks';
 import { createPosition, openCheckIn, RECEIVED_TEXT } from '../../../../test/attendance';
 import {
   openSection,
@@ -228,6 +230,29 @@ describe('the screen', () => {
     expect(await screen.findByText(/You are on approved leave today/)).toBeVisible();
     expect(screen.queryByText(/^Shift: /)).toBeNull();
     expect(getCheckInButton()).toBeEnabled();
+  });
+
+  it('offers Check out after a roll call, and says who marked the entry', async () => {
+    const fixture = await createAttendanceFixture();
+    const shift = await fixture.addShift(getRelativeShiftTimes(fixture.plant, { hours: -1 }));
+    const rollCall = { ...getPlantShiftKey(shift), kind: 'in', shiftIds: [shift.id] };
+    await fixture.company.owner.post('/roll-calls', rollCall);
+
+    await openCheckIn(fixture);
+
+    expect(await screen.findByText('Marked by Olivia Dueñas in the roll call')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Check out' })).toBeVisible();
+  });
+
+  it("offers Check out after a time clock's entry, and names that source", async () => {
+    const fixture = await createClockFixture();
+    const shift = await fixture.addShift(getRelativeShiftTimes(fixture.plant, { hours: -1 }));
+    await fixture.importTimes([`${shift.date} ${shift.start}`]);
+
+    await openCheckIn(fixture);
+
+    expect(await screen.findByText('Recorded by the time clock')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Check out' })).toBeVisible();
   });
 
   it('offers Check in again after a supervisor rejects the check-in', async () => {

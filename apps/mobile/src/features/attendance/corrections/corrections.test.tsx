@@ -91,7 +91,7 @@ describe('a supervisor', () => {
   async function openRequests({ company }, level = 'approve') {
     await renderSignedInApp(await createMember(company, { attendance: level }), company);
     await openSection('Attendance');
-    await pressButton(/Approvals/);
+    await pressButton(/approval/i);
     await pressText(/^Correction/);
   }
 

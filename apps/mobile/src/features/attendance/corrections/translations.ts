@@ -7,7 +7,7 @@ export const en = {
     open: 'Something wrong? You have until {{date}}.',
     waiting: 'Your request is waiting for a decision.',
     expired:
-      'The time to request a correction ended on {{date}}. Your supervisor can still adjust the day.',
+      'The time to request a correction ended on {{date}}. Ask your supervisor.',
   },
   types: { worked: 'I worked', excused: 'Excuse the absence' },
   typeHints: { worked: 'Enter the times that you worked.', excused: 'Say why you could not come.' },
@@ -78,7 +78,7 @@ export const es: typeof en = {
     open: '¿Algo está mal? Tienes hasta el {{date}}.',
     waiting: 'Tu solicitud espera respuesta.',
     expired:
-      'El plazo para pedir una corrección venció el {{date}}. Tu supervisor aún puede ajustar el día.',
+      'El plazo para pedir una corrección venció el {{date}}. Habla con tu supervisor.',
   },
   types: { worked: 'Sí trabajé', excused: 'Justificar la falta' },
   typeHints: {

@@ -6,6 +6,7 @@ import { useOpenSection } from '../../../navigation/sections';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { AttendanceHistory } from '../../attendance/history/AttendanceHistory';
+import { VacationSummaryRow } from '../../attendance/leaves/balance/VacationSummaryRow';
 
 export function AttendanceTab({
   employee: { id, name },
@@ -21,6 +22,7 @@ export function AttendanceTab({
       employee={employee}
       header={
         <Section>
+          <VacationSummaryRow employee={employee} />
           <Row
             icon="tray-arrow-down"
             tone="info"
