@@ -57,7 +57,9 @@ export async function seedCorrections(seed: AttendanceSeed): Promise<void> {
     demoEmployeeId &&
     (await findFinishedShift(
       { employeeId: demoEmployeeId },
-      ({ checkInAt, checkOutAt, endsAt }) => Boolean(checkInAt && checkOutAt) && addDuration(new Date(endsAt), { minutes: OVERRUN_MINUTES }) < new Date(),
+      ({ checkInAt, checkOutAt, endsAt }) =>
+        Boolean(checkInAt && checkOutAt) &&
+        addDuration(new Date(endsAt), { minutes: OVERRUN_MINUTES }) < new Date(),
     ));
   if (ownShift) {
     const reason = 'Ya había checado y me pidieron entregar la línea.';

@@ -6,8 +6,7 @@ export const en = {
   deadline: {
     open: 'Something wrong? You have until {{date}}.',
     waiting: 'Your request is waiting for a decision.',
-    expired:
-      'The time to request a correction ended on {{date}}. Ask your supervisor.',
+    expired: 'The time to request a correction ended on {{date}}. Ask your supervisor.',
   },
   types: { worked: 'I worked', excused: 'Excuse the absence' },
   typeHints: { worked: 'Enter the times that you worked.', excused: 'Say why you could not come.' },
@@ -77,8 +76,7 @@ export const es: typeof en = {
   deadline: {
     open: '¿Algo está mal? Tienes hasta el {{date}}.',
     waiting: 'Tu solicitud espera respuesta.',
-    expired:
-      'El plazo para pedir una corrección venció el {{date}}. Habla con tu supervisor.',
+    expired: 'El plazo para pedir una corrección venció el {{date}}. Habla con tu supervisor.',
   },
   types: { worked: 'Sí trabajé', excused: 'Justificar la falta' },
   typeHints: {
