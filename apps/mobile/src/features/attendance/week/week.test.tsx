@@ -40,7 +40,7 @@ it('opens a shift from its cell', async () => {
 
   await pressButton(/Tue, .*Scheduled, 06:00–14:00/);
 
-  expect(await screen.findByText('Delete shift')).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Edit shift' })).toBeVisible();
 });
 
 it('adds a shift from an empty cell', async () => {
