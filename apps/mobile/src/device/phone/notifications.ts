@@ -69,7 +69,7 @@ function subscribeToTaps(listener: (tap: NotificationTap) => void): Unsubscribe 
   return () => subscription.remove();
 }
 
-async function unregister(): Promise<void> {
+async function unregisterDevice(): Promise<void> {
   await dismissAllNotificationsAsync();
   // Otherwise the library registers the phone again at the next launch.
   await setAutoServerRegistrationEnabledAsync(false);
@@ -114,6 +114,6 @@ export function createPushNotifications(appStatus: Observable<AppStatus>): PushN
     },
     subscribeToTokenChanges,
     subscribeToTaps,
-    unregister,
+    unregister: unregisterDevice,
   };
 }

@@ -12,10 +12,10 @@ export function PushUnregistration(): null {
   const appStatus = useAppStatus();
 
   // A failure needs no report: each change of the connection or the app's status tries again.
-  const unregister = useEffectEvent(() =>
+  const endRegistration = useEffectEvent(() =>
     unregisterPhone(device, publicApi).catch(() => undefined),
   );
-  useEffect(() => void unregister(), [isConnected, appStatus]);
+  useEffect(() => void endRegistration(), [isConnected, appStatus]);
 
   return null;
 }
