@@ -4,7 +4,7 @@ import type { AttendanceRecords, EpochMinute, ShiftRecord } from '../results/rec
 import type { WorkCalendar } from '../results/workCalendar';
 import type { WeekHours } from './schemas';
 
-export function sumDayHours(days: DayResult[]): WeekHours {
+function sumDayHours(days: DayResult[]): WeekHours {
   return {
     ordinaryMinutes: days.reduce((sum, day) => sum + day.ordinaryMinutes, 0),
     overtimeMinutes: days.reduce((sum, day) => sum + day.overtimeMinutes, 0),
