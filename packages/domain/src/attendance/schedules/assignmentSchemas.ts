@@ -79,6 +79,8 @@ export const scheduleAssignmentSchema = z.object({
   startDate: z.string(),
   endDate: z.string().nullable(),
   isEnded: z.boolean(),
+  /** A later assignment of the same project applies today. */
+  isReplaced: z.boolean(),
   includesHolidays: z.boolean(),
   crewCount: z.number(),
   /** The number of employees in each crew, without the terminated. */

@@ -39,6 +39,13 @@ function hasSamePlantAndTimes(first: DatedShift, second: DatedShift): boolean {
   );
 }
 
+function findOverlappingShift<Shift extends DatedShift>(
+  shifts: Shift[],
+  shift: DatedShift,
+): Shift | undefined {
+  return shifts.find(({ startsAt, endsAt }) => startsAt < shift.endsAt && shift.startsAt < endsAt);
+}
+
 function isObsolete(shift: SavedShift, plannedShift: RuleShift | undefined, now: number): boolean {
   if (shift.assignmentId === null || shift.startsAt <= now || shift.hasRecords) return false;
   if (!plannedShift) return true;
@@ -73,9 +80,8 @@ export function diffShifts(input: DiffInput): ShiftDiff {
   for (const shift of plannedShifts) {
     if (shift.deadline <= now || settledDates.has(shift.date)) continue;
 
-    const otherShift = [...keptShifts, ...newShifts.slice(-1)].find(
-      ({ startsAt, endsAt }) => startsAt < shift.endsAt && shift.startsAt < endsAt,
-    );
+    const otherShift =
+      findOverlappingShift(keptShifts, shift) ?? findOverlappingShift(newShifts, shift);
     if (!otherShift) newShifts.push(shift);
     else if (!hasSamePlantAndTimes(shift, otherShift)) {
       overlaps.push({ skippedShift: shift, otherShift });

@@ -17,7 +17,7 @@ declare module '../../../navigation/screenParams' {
     ScheduleAssignment: { assignmentId: string };
     ScheduleAssignmentEdit: { assignment: ScheduleAssignment };
     ScheduleAssignmentForm: { plant: Plant | null };
-    ScheduleMembers: { assignment: ScheduleAssignment; crewIndex?: number };
+    ScheduleMembers: { assignment: ScheduleAssignment; crewIndex: number };
     ScheduleOverlaps: undefined;
     ShiftPatternForm: { pattern?: ShiftPattern };
     ShiftTemplateForm: { template?: ShiftTemplate };

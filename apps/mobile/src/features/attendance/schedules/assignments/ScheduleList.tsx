@@ -7,6 +7,7 @@ import type { ButtonProps } from '../../../../ui/Button';
 import { Row } from '../../../../ui/layout/Row';
 import { EmptyState } from '../../../../ui/query/EmptyState';
 import { PagedList } from '../../../../ui/query/PagedList';
+import { StatusChip } from '../../../../ui/StatusChip';
 import { OverlapNotice } from '../runs/OverlapNotice';
 import { useScheduleOverlaps } from '../runs/queries';
 import { useScheduleFormatter } from '../useScheduleFormatter';
@@ -29,6 +30,13 @@ export function ScheduleList({ addAction }: { addAction: ButtonProps }): ReactNo
         <AppText variant="caption">
           {t('employees.count', { count })} · {formatValidity(assignment)}
         </AppText>
+        {assignment.isReplaced && !assignment.isEnded && (
+          <StatusChip
+            tone="neutral"
+            icon="swap-horizontal"
+            label={t('schedules.assignments.replaced')}
+          />
+        )}
       </Row>
     );
   }

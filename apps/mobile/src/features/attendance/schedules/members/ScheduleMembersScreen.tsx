@@ -24,7 +24,7 @@ export function ScheduleMembersScreen({ route }: ScreenProps<'ScheduleMembers'>)
   const canWrite = useHasAccess({ attendance: 'write' });
   const { formatCrew, listCrewOptions } = useScheduleFormatter();
   const [search, setSearch] = useState('');
-  const [crewIndex, setCrewIndex] = useState(route.params.crewIndex);
+  const [crewIndex, setCrewIndex] = useState<number | undefined>(route.params.crewIndex);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const query = useScheduleMembers(assignment.id, { search, crewIndex });
   const fetchMemberIds = useFetchMemberIds(assignment.id);

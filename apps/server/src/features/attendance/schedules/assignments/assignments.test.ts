@@ -108,6 +108,17 @@ it('pages the current assignments, latest first, before the ended', async () => 
   expect([...first.items, ...rest.items]).toEqual([later, earlier, ended]);
 });
 
+it("marks a project's assignment as replaced once a later one has started", async () => {
+  const { company, sendAssignment } = await createScheduleFixture();
+  await getBody(sendAssignment({ startDate: '2027-01-04' }));
+  await getBody(sendAssignment({ startDate: '2027-01-12' }));
+  await getBody(sendAssignment({ startDate: '2027-01-18' }));
+
+  const { items } = await getBody(company.owner.get('/schedule-assignments'));
+
+  expect(items.map(({ isReplaced }) => isReplaced)).toEqual([false, false, true]);
+});
+
 it('returns 403 to a member whose level is read', async () => {
   const { company, sendAssignment } = await createScheduleFixture();
 

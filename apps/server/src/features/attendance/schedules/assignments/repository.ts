@@ -25,6 +25,12 @@ function selectAssignments(context: ScheduleContext): RawBuilder<unknown> {
     select
       assignment.*, plants.name as plant_name, time_zone, -sequence_number as sort_key,
       (end_date < (get_current_time() at time zone time_zone)::date) is true as is_ended,
+      exists (
+        select from schedule_assignments
+        where company_id = ${companyId} and project_id = assignment.project_id
+          and sequence_number > assignment.sequence_number
+          and daterange(start_date, end_date, '[]') @> (get_current_time() at time zone time_zone)::date
+      ) as is_replaced,
       (select name from projects where company_id = ${companyId} and id = project_id) as project_name,
       (select to_json(pattern) from (${selectPatterns(context)} and id = pattern_id) as pattern) as pattern
     from schedule_assignments as assignment

@@ -5,7 +5,7 @@ import { BusinessRuleError } from '@workforce/domain/errors';
 import { listMemberIds } from '../assignments/memberRepository';
 import type { ScheduleContext } from '../lock';
 import { diffEmployees } from './diffEmployees';
-import { getToday } from './employeeRepository';
+import { getToday, listOverlapCandidateIds } from './employeeRepository';
 import { insertRun } from './runRepository';
 
 /** Small enough for the event loop to keep serving between batches. */
@@ -22,10 +22,11 @@ async function listNewOverlaps(
 ): Promise<NamedOverlap[]> {
   const today = await getToday(context);
   const range = getGenerationRange(startDate > today ? startDate : today);
+  const candidateIds = await listOverlapCandidateIds(context, employeeIds, range.startDate);
   const newOverlaps: NamedOverlap[] = [];
 
-  for (let index = 0; index < employeeIds.length; index += CHECK_BATCH_SIZE) {
-    const batchIds = employeeIds.slice(index, index + CHECK_BATCH_SIZE);
+  for (let index = 0; index < candidateIds.length; index += CHECK_BATCH_SIZE) {
+    const batchIds = candidateIds.slice(index, index + CHECK_BATCH_SIZE);
     for (const { employee, overlaps } of await diffEmployees(context, batchIds, range, 'fixed')) {
       for (const { skippedShift, otherShift } of overlaps) {
         const isInvolved = skippedShift.assignmentId === id || otherShift.assignmentId === id;

@@ -81,6 +81,26 @@ export async function listEmployeeSchedules(
   return rows;
 }
 
+/**
+ * Those of `employeeIds` with a second assignment, or with a shift from around `startDate` on. A
+ * pattern has no overlap in itself, so the others cannot have one.
+ */
+export async function listOverlapCandidateIds(
+  { db, companyId }: ScheduleContext,
+  employeeIds: string[],
+  startDate: LocalDate,
+): Promise<string[]> {
+  const matchEmployee = sql`company_id = (select ${companyId}::uuid) and employee_id = requested.id`;
+  const { rows } = await sql<{ id: string }>`
+    select id
+    from unnest(${employeeIds}::uuid[]) as requested (id)
+    where (select count(*) from schedule_members where ${matchEmployee}) > 1
+      or (select starts_at from shifts where ${matchEmployee} order by starts_at desc limit 1)
+        >= ${startDate}::date - 2
+  `.execute(db);
+  return rows.map(({ id }) => id);
+}
+
 export async function getToday({ db, companyId }: ScheduleContext): Promise<LocalDate> {
   const { today } = await db
     .selectNoFrom(sql<LocalDate>`get_company_date(${companyId})`.as('today'))
