@@ -52,8 +52,8 @@ export function AttendanceMenu({ date, plant }: AttendanceMenuProps): ReactNode 
               {renderLink('holidays', 'calendar-star', () => navigate('Holidays'))}
             </Section>
             <Section>
-              {renderLink('timeClockImport', 'tray-arrow-down', () => navigate('TimeClockImport'))}
-              {renderLink('timeRecordExport', 'tray-arrow-up', () =>
+              {renderLink('timeClockImport', 'tray-arrow-up', () => navigate('TimeClockImport'))}
+              {renderLink('timeRecordExport', 'tray-arrow-down', () =>
                 navigate('TimeRecordExport', { plant }),
               )}
             </Section>
