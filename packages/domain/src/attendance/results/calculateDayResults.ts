@@ -1,3 +1,4 @@
+import { addDays, type LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
 import { groupItems } from '../../groupItems';
 import type { LeaveType } from '../leaves/leaveTypes';
@@ -17,6 +18,7 @@ interface RecordedDay {
   shifts: ShiftRecord[];
   shiftTimes: ShiftTime[];
   unscheduledWork: UnscheduledWork[];
+  nextDayStays: UnscheduledWork[];
   leaveType: LeaveType | undefined;
   decision: OvertimeDecision | undefined;
 }
@@ -37,7 +39,7 @@ function calculateWeek(days: RecordedDay[], now: EpochMinute): DayResult[] {
   const week = { workedDayCount: 0, ordinaryMinutes: 0, overtimeMinutes: 0 };
 
   return days.map((day) => {
-    const { calendarDay, shifts, shiftTimes, unscheduledWork, decision } = day;
+    const { calendarDay, shifts, shiftTimes, unscheduledWork, nextDayStays, decision } = day;
     const { date, isSunday, isHoliday, limits } = calendarDay;
     const unworkedStatus = getUnworkedStatus(day, isScheduledWeek);
     const hasAttendedShift = shiftTimes.length > 0;
@@ -49,6 +51,7 @@ function calculateWeek(days: RecordedDay[], now: EpochMinute): DayResult[] {
       attendedShifts: shifts.filter(isAttended),
       shiftTimes,
       unscheduledWork,
+      nextDayStays,
       decision,
       isUnscheduledWorkday,
       // LFT art. 73 pays a rest day's work by itself, so it is outside the weekly limit.
@@ -86,6 +89,14 @@ export function calculateDayResults(
     ({ checkIn }) => checkIn.date,
   );
 
+  const hasStays = staysByDate.size > 0 || records.unscheduledAdjustments.length > 0;
+  const attendedShifts = records.shifts.filter(isAttended);
+
+  function listStays(date: LocalDate): UnscheduledWork[] {
+    const adjustment = records.unscheduledAdjustments.find(({ checkIn }) => checkIn.date === date);
+    return adjustStays(staysByDate.get(date) ?? [], adjustment, records.shifts);
+  }
+
   function getRecordedDay(calendarDay: CalendarDay): RecordedDay {
     const { date } = calendarDay;
     const shifts = shiftsByDate.get(date) ?? [];
@@ -93,14 +104,11 @@ export function calculateDayResults(
       calendarDay,
       shifts,
       shiftTimes: shifts.filter(isAttended).map((shift) => {
-        const nextShift = records.shifts.find(({ startsAt }) => startsAt >= shift.endsAt);
+        const nextShift = attendedShifts.find(({ startsAt }) => startsAt >= shift.endsAt);
         return measureShiftTime(shift, nextShift, now);
       }),
-      unscheduledWork: adjustStays(
-        staysByDate.get(date) ?? [],
-        records.unscheduledAdjustments.find(({ checkIn }) => checkIn.date === date),
-        records.shifts,
-      ),
+      unscheduledWork: listStays(date),
+      nextDayStays: hasStays ? listStays(addDays(date, 1)) : [],
       leaveType: records.leaves.find(({ countedDates }) => countedDates.includes(date))?.type,
       decision: records.overtimeDecisions.find((decision) => decision.date === date),
     };

@@ -1,6 +1,7 @@
 import { getDailyLimitMinutes } from '../workingTime';
 import type { DayHours, OvertimeProposal } from './dayResult';
 import type { OvertimeDecision, ShiftRecord } from './records';
+import { countSharedMinutes } from './sharedMinutes';
 import type { ShiftTime } from './shiftTime';
 import { sumUnscheduledMinutes, type UnscheduledWork } from './unscheduledWork';
 
@@ -11,6 +12,7 @@ export interface DayWork {
   attendedShifts: ShiftRecord[];
   shiftTimes: ShiftTime[];
   unscheduledWork: UnscheduledWork[];
+  nextDayStays: UnscheduledWork[];
   decision: OvertimeDecision | undefined;
   /** The ordinary minutes that the weekly limit still allows. */
   remainingWeeklyMinutes: number;
@@ -51,7 +53,9 @@ export function calculateDayHours(work: DayWork): DayHours {
 
   const scheduledMinutes = sumShiftTimes(shiftTimes, 'workedMinutes');
   const unscheduledMinutes =
-    sumShiftTimes(shiftTimes, 'overrunMinutes') + sumUnscheduledMinutes(unscheduledWork);
+    sumShiftTimes(shiftTimes, 'overrunMinutes') +
+    sumUnscheduledMinutes(unscheduledWork) -
+    countSharedMinutes(shiftTimes, unscheduledWork, work.nextDayStays);
   const impliedMinutes = work.isUnscheduledWorkday ? Math.min(unscheduledMinutes, limitMinutes) : 0;
   const proposal = createProposal(unscheduledMinutes - impliedMinutes, work.decision);
 

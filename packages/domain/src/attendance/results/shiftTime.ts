@@ -9,6 +9,7 @@ export interface ShiftTime {
   breakMinutes: number;
   /** From the scheduled end to a later check-out. */
   overrunMinutes: number;
+  overrunStart: EpochMinute;
 }
 
 export type AttendedShift = ShiftRecord & { checkInAt: EpochMinute };
@@ -24,7 +25,7 @@ export function isAttended(shift: ShiftRecord): shift is AttendedShift {
  */
 export function measureShiftTime(
   shift: AttendedShift,
-  nextShift: ShiftRecord | undefined,
+  nextAttendedShift: AttendedShift | undefined,
   now: EpochMinute,
 ): ShiftTime {
   const { startsAt, endsAt, checkInAt, checkOutAt, awayMinutes } = shift;
@@ -42,15 +43,16 @@ export function measureShiftTime(
 
   const breakMinutes = Math.max(awayMinutes, sumBreakMinutes(shift.breaks));
   const unpaidMinutes = breakMinutes - sumBreakMinutes(shift.breaks.filter((item) => item.isPaid));
-  // Time in the next shift is that shift's, if it has its own check-in.
-  const nextShiftArrival =
-    nextShift && isAttended(nextShift)
-      ? Math.max(nextShift.startsAt, nextShift.checkInAt)
-      : Infinity;
+  // Time in a later shift is that shift's, if it has its own check-in.
+  const nextShiftArrival = nextAttendedShift
+    ? Math.max(nextAttendedShift.startsAt, nextAttendedShift.checkInAt)
+    : Infinity;
+  const overrunStart = Math.max(endsAt, checkInAt);
   const overrunEnd = Math.min(checkOutAt ?? endsAt, nextShiftArrival);
   return {
     workedMinutes: Math.max(0, presence.end - presence.start - unpaidMinutes),
     breakMinutes,
-    overrunMinutes: Math.max(0, overrunEnd - Math.max(endsAt, checkInAt)),
+    overrunMinutes: Math.max(0, overrunEnd - overrunStart),
+    overrunStart,
   };
 }

@@ -87,7 +87,7 @@ export function selectAttendanceRecords(
         where company_id = adjustment.company_id and id = adjustment.plant_id
       ) order by sequence_number desc), '[]')
       from attendance_adjustments as adjustment
-      where ${isOwnRow} and shift_id is null and date between ${startDate} and ${endDate}
+      where ${isOwnRow} and shift_id is null and date between ${startDate} and ${addDays(endDate, 1)}
     ),
     'leaves', (
       select coalesce(json_agg(leave), '[]') from (
