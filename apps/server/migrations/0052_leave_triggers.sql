@@ -23,14 +23,16 @@ end $$;
 create trigger cancel_later_leaves after update of termination_date on employees
   for each row when (new.termination_date is not null) execute function end_leaves_at_termination();
 
--- Enqueues the job that counts the days from `first_date` through `last_date` again, except past
--- ones. A null `employee_ids` means every employee.
+-- Enqueues the job that counts the days from `first_date` through `last_date` again, and past ones
+-- only with `includes_past`. A null `employee_ids` means every employee.
 create function enqueue_leave_recount(
-  target_company_id uuid, employee_ids uuid[], first_date date, last_date date
+  target_company_id uuid, employee_ids uuid[], first_date date, last_date date,
+  includes_past boolean default false
 ) returns void
 language plpgsql as $$
 declare
-  first_open_date constant date := greatest(first_date, get_company_date(target_company_id));
+  first_open_date constant date :=
+    case when includes_past then first_date else greatest(first_date, get_company_date(target_company_id)) end;
 begin
   perform enqueue_job('recountLeaves', json_build_object(
     'companyId', target_company_id, 'leaveIds', array_agg(id),
@@ -89,7 +91,7 @@ declare
   holiday constant holidays := coalesce(new, old);
 begin
   perform lock_leaves(holiday.company_id);
-  perform enqueue_leave_recount(holiday.company_id, null, holiday.date, holiday.date);
+  perform enqueue_leave_recount(holiday.company_id, null, holiday.date, holiday.date, includes_past => true);
   return null;
 end $$;
 

@@ -112,6 +112,15 @@ describe('an approved leave', () => {
     expect(await fetchDays()).toEqual([18]);
   });
 
+  it('gives up a past day that becomes a company holiday', async () => {
+    const { company, fetchDays } = await setUpVacation([18, 19]);
+    testServer.clock.setTime('2027-01-21T12:00:00-06:00');
+
+    await getBody(company.owner.post('/holidays', { date: '2027-01-19', name: 'Aniversario' }));
+
+    expect(await fetchDays()).toEqual([18]);
+  });
+
   it('follows a change of work days per week', async () => {
     const { company, employee, fetchDays } = await setUpVacation();
 
