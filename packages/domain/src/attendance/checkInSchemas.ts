@@ -68,6 +68,5 @@ export type ListedCheckIn = z.infer<typeof listedCheckInSchema>;
 export const checkInQuerySchema = pageQuerySchema.extend({
   employeeId: idSchema.optional(),
   shiftId: idSchema.optional(),
-  hasShift: z.stringbool().optional(),
 });
 export type CheckInQuery = z.infer<typeof checkInQuerySchema>;

@@ -114,7 +114,7 @@ describe("a check-in's shift", () => {
 
     await company.owner.patch(`/shifts/${shift.id}`, { start: '14:00', end: '22:00' });
 
-    expect(await listItems('/check-ins?hasShift=false')).toMatchObject([{ id }]);
+    expect(await listItems('/check-ins')).toMatchObject([{ id, shiftId: null }]);
     expect(await listItems('/alerts?status=open')).toMatchObject([{ type: 'absent' }]);
   });
 });
