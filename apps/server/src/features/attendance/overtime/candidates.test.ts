@@ -160,3 +160,33 @@ it("hides candidates from the employee and from another company's owner", async 
   expect(await queryAsUser(client, statement)).toEqual([]);
   expect(await queryAsUser((await createTestCompany()).owner, statement)).toEqual([]);
 });
+
+it('stops counting the rest-day work of a week whose only shift is deleted', async () => {
+  const { company, addShift, addStay, countProposals } = await createOvertimeFixture();
+  const shift = await addShift({ date: '2027-01-08' });
+  await addStay('2027-01-05', '08:00', '13:00');
+  await runJob();
+  expect(await countProposals()).toBe(1);
+
+  await getBody(company.owner.delete(`/shifts/${shift.id}`));
+
+  expect(await countProposals()).toBe(0);
+});
+
+it('counts the work of a day that an earlier hire date adds to the employment', async () => {
+  const { company, employee, addStay, countProposals } = await createOvertimeFixture();
+  const setHireDate = (date) =>
+    queryAsSystem('update employees set hire_date = $1 where company_id = $2 and id = $3', [
+      date,
+      company.id,
+      employee.id,
+    ]);
+  await addStay('2027-01-05', '08:00', '17:00');
+  await setHireDate('2027-01-06');
+  await runJob();
+  expect(await countProposals()).toBe(0);
+
+  await setHireDate('2027-01-04');
+
+  expect(await countProposals()).toBe(1);
+});
