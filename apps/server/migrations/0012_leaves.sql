@@ -1,5 +1,16 @@
 -- Vacation, paid and unpaid leave, IMSS sick leave, and adjustments to the vacation balance.
 
+-- The caller's employee records on which someone else decides: all, unless the caller is the owner.
+create function get_supervised_own_employees() returns table (company_id uuid, employee_id uuid)
+language plpgsql stable security definer set search_path = public, pg_temp rows 1 as $$
+begin
+  return query
+  select employees.company_id, employees.id
+  from employees
+  join members on (members.company_id, members.user_id) = (employees.company_id, employees.user_id)
+  where employees.user_id = get_current_user_id() and not is_owner;
+end $$;
+
 create table leaves (
   company_id uuid not null,
   id uuid not null default gen_random_uuid(),
@@ -48,7 +59,8 @@ create policy select_by_level_or_own on leaves for select using (
   or (company_id, employee_id) in (select * from get_own_employees())
 );
 create policy insert_by_level_or_own on leaves for insert with check (
-  status = 'requested' and requested_by = (select get_current_user_id()) and (
+  status = 'requested' and requested_by = (select get_current_user_id())
+  and num_nonnulls(decided_by_name, decided_at, cancelled_at, shortened_at) = 0 and (
     company_id = any ((select get_permitted_company_ids('{attendance}', 'write'))::uuid[])
     or (company_id, employee_id) in (select * from get_own_employees())
   )
@@ -67,22 +79,36 @@ call enable_audit('leaves');
 create trigger enqueue_file_deletion after update of file_key on leaves
   for each row when (old.file_key is not null) execute function enqueue_file_deletion();
 
--- A policy cannot compare the old row with the new one. Without `attendance: approve`, a user can
--- only cancel a request and upload a certificate.
-create function assert_leave_approver() returns trigger
+-- A policy cannot compare the old row with the new one. Without `attendance: approve`, and on their
+-- own leave, a user can only cancel a request and upload a certificate.
+create function assert_leave_change() returns trigger
 language plpgsql as $$
+declare
+  permitted_columns text[] := '{}';
 begin
-  if row_security_active('leaves')
-    and new.company_id <> all (get_permitted_company_ids('{attendance}', 'approve'))
+  if not row_security_active('leaves') or (
+    new.company_id = any (get_permitted_company_ids('{attendance}', 'approve'))
+    and (new.company_id, new.employee_id) not in (select * from get_supervised_own_employees())
+  ) then
+    return new;
+  end if;
+
+  if (old.status, new.status) = ('requested', 'cancelled') then
+    permitted_columns := '{status, cancelled_by_name, cancelled_at, cancellation_reason}';
+  elsif old.status = 'requested' or old.file_key is null
+    or new.company_id = any (get_permitted_company_ids('{attendance}', 'write'))
   then
-    raise insufficient_privilege using message = format('leave %s needs attendance: approve', new.id);
+    permitted_columns := '{file_key, mime, uploaded_at}';
+  end if;
+  if to_jsonb(old) - permitted_columns <> to_jsonb(new) - permitted_columns then
+    raise insufficient_privilege using
+      message = format('leave %s needs attendance: approve, and another employee', new.id);
   end if;
   return new;
 end $$;
 
-create trigger assert_approver before update of status, end_date, counted_dates on leaves
-  for each row when ((old.status, new.status) <> ('requested', 'cancelled'))
-  execute function assert_leave_approver();
+create trigger assert_change before update on leaves
+  for each row execute function assert_leave_change();
 
 -- Serializes a company's writes to leave and vacation balances. It precedes the schedule's lock.
 create function lock_leaves(company_id uuid) returns void
@@ -125,6 +151,7 @@ create policy select_by_level_or_own on vacation_adjustments for select using (
 create policy insert_by_level on vacation_adjustments for insert with check (
   company_id = any ((select get_permitted_company_ids('{attendance}', 'approve'))::uuid[])
   and author_id = (select get_current_user_id())
+  and (company_id, employee_id) not in (select * from get_supervised_own_employees())
 );
 grant select, insert on vacation_adjustments to workforce_app;
 call enable_audit('vacation_adjustments');

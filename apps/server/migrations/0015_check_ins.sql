@@ -81,6 +81,7 @@ create policy select_by_level_or_own on check_in_reviews for select using (
 create policy insert_by_level on check_in_reviews for insert with check (
   company_id = any ((select get_permitted_company_ids('{attendance}', 'write'))::uuid[])
   and author_id = (select get_current_user_id())
+  and (company_id, employee_id) not in (select * from get_supervised_own_employees())
 );
 grant select, insert on check_in_reviews to workforce_app;
 call enable_audit('check_in_reviews');

@@ -39,6 +39,7 @@ create policy select_by_level_or_own on attendance_adjustments for select using 
 create policy insert_by_level on attendance_adjustments for insert with check (
   company_id = any ((select get_permitted_company_ids('{attendance}', 'write'))::uuid[])
   and author_id = (select get_current_user_id())
+  and (company_id, employee_id) not in (select * from get_supervised_own_employees())
 );
 grant select, insert on attendance_adjustments to workforce_app;
 call enable_audit('attendance_adjustments');

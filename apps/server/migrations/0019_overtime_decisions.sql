@@ -28,6 +28,7 @@ create policy select_by_level_or_own on overtime_decisions for select using (
 create policy insert_by_level on overtime_decisions for insert with check (
   company_id = any ((select get_permitted_company_ids('{attendance}', 'approve'))::uuid[])
   and author_id = (select get_current_user_id())
+  and (company_id, employee_id) not in (select * from get_supervised_own_employees())
 );
 grant select, insert on overtime_decisions to workforce_app;
 call enable_audit('overtime_decisions');

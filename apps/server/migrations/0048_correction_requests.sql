@@ -52,6 +52,7 @@ create policy decide_by_level on correction_requests for update
   with check (
     company_id = any ((select get_permitted_company_ids('{attendance}', 'approve'))::uuid[])
     and status in ('approved', 'rejected')
+    and (company_id, employee_id) not in (select * from get_supervised_own_employees())
   );
 grant select, insert, update (status, decided_by, decided_by_name, decided_at, decision_reason)
   on correction_requests to workforce_app;
