@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timeSchema } from '../calendar';
+import { dateSchema, timeSchema } from '../calendar';
 import { createTextSchema, idSchema } from '../text';
 import { describeIssue } from '../validation';
 
@@ -30,6 +30,19 @@ export const newAdjustmentSchema = z
     }),
   );
 export type NewAdjustment = z.infer<typeof newAdjustmentSchema>;
+
+/** The first check-in and the last check-out of a day without a shift, in the plant's time zone. */
+export const newDayAdjustmentSchema = z.object({
+  id: idSchema.optional(),
+  employeeId: idSchema,
+  date: dateSchema,
+  /** Required if `date` has no check-in. */
+  plantId: idSchema.nullish(),
+  checkInTime: timeSchema,
+  checkOutTime: timeSchema,
+  reason: reasonSchema,
+});
+export type NewDayAdjustment = z.infer<typeof newDayAdjustmentSchema>;
 
 export const adjustmentSchema = z.object({
   id: z.string(),

@@ -25,7 +25,7 @@ export function listAdjustments(
 
 export function findAdjustment(
   { db, companyId }: CompanyContext,
-  key: { id: string; shiftId: string },
+  key: { id: string; shiftId: string } | { id: string; employeeId: string; date: string },
 ): Promise<Adjustment | undefined> {
   return db
     .selectFrom('attendanceAdjustments')

@@ -1,13 +1,14 @@
 import {
   adjustmentSchema,
   newAdjustmentSchema,
+  newDayAdjustmentSchema,
 } from '@workforce/domain/attendance/adjustmentSchemas';
 import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
-import { recordParamsSchema, type Api } from '../../../http/api';
+import { companyParamsSchema, recordParamsSchema, type Api } from '../../../http/api';
 import { attendanceReadRule } from '../access';
 import { getShift } from '../shifts/attendanceRepository';
 import { listAdjustments } from './repository';
-import { adjustShift } from './service';
+import { adjustDay, adjustShift } from './service';
 
 export function registerAdjustmentRoutes(api: Api): void {
   api.get('/companies/:companyId/shifts/:id/adjustments', {
@@ -31,5 +32,15 @@ export function registerAdjustmentRoutes(api: Api): void {
       response: { 201: adjustmentSchema },
     },
     handler: ({ context, params, body }) => adjustShift(context, params.id, body),
+  });
+
+  api.post('/companies/:companyId/day-adjustments', {
+    config: { access: { attendance: 'write' } },
+    schema: {
+      params: companyParamsSchema,
+      body: newDayAdjustmentSchema,
+      response: { 201: adjustmentSchema },
+    },
+    handler: ({ context, body }) => adjustDay(context, body),
   });
 }
