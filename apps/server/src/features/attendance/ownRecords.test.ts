@@ -42,6 +42,27 @@ it('adjusts their own shift as an owner', async () => {
   expect(response.status).toBe(201);
 });
 
+it('cannot delete their own missed shift', async () => {
+  const { client, shift } = await createSupervisor();
+
+  expect((await client.delete(`/shifts/${shift.id}`)).body.code).toBe('OWN_RECORD');
+});
+
+it('cannot extend their own started shift', async () => {
+  const { client, shift } = await createSupervisor();
+
+  const response = await client.patch(`/shifts/${shift.id}`, { end: '18:00' });
+
+  expect(response.body.code).toBe('OWN_RECORD');
+});
+
+it('deletes their own shift before it starts', async () => {
+  const { company, client, employee, plant } = await createSupervisor();
+  const shift = await createShift(company, { employee, plant, date: '2027-01-13' });
+
+  expect((await client.delete(`/shifts/${shift.id}`)).status).toBe(204);
+});
+
 it('cannot adjust their own day without a shift', async () => {
   const { client, employee, plant } = await createSupervisor();
 

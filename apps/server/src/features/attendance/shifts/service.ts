@@ -11,6 +11,7 @@ import type {
 import type { LocalDate } from '@workforce/domain/calendar';
 import { BusinessRuleError, ValidationError } from '@workforce/domain/errors';
 import type { CompanyContext } from '../../../database/context';
+import { assertNotOwnRecord } from '../access';
 import { findShift, getShift } from './attendanceRepository';
 import {
   deleteShift,
@@ -77,6 +78,11 @@ async function assertNoRecords(context: CompanyContext, shiftId: string): Promis
   }
 }
 
+/** Changing a started shift can erase an absence, or add overtime without an approval. */
+function assertNotOwnStartedShift(context: CompanyContext, { employeeId, startsAt }: Shift): void {
+  if (new Date(startsAt) <= context.now) assertNotOwnRecord(context, [employeeId]);
+}
+
 /** A repeat with the same id returns the first result. */
 export async function createShift(context: CompanyContext, newShift: NewShift): Promise<Shift> {
   const id = newShift.id ?? randomUUID();
@@ -117,6 +123,7 @@ export async function editShift(
 ): Promise<Shift> {
   await lockSchedule(context);
   const shift = await getShift(context, shiftId);
+  assertNotOwnStartedShift(context, shift);
   const { employeeId = shift.employeeId, date = shift.date } = changes;
   if (employeeId !== shift.employeeId || date !== shift.date) {
     await assertNoRecords(context, shiftId);
@@ -134,6 +141,7 @@ export async function editShift(
 export async function removeShift(context: CompanyContext, shiftId: string): Promise<void> {
   await lockSchedule(context);
   const shift = await getShift(context, shiftId);
+  assertNotOwnStartedShift(context, shift);
   await assertNoRecords(context, shift.id);
   await deleteShift(context, shift.id);
 }
