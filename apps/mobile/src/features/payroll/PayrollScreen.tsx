@@ -23,6 +23,11 @@ export function PayrollScreen(): ReactNode {
       actions={
         <>
           <IconButton
+            icon="beach"
+            label={t('leaves.title')}
+            onPress={() => navigation.navigate('Leaves')}
+          />
+          <IconButton
             icon="tune-variant"
             label={t('payrollParameters.title')}
             onPress={() => navigation.navigate('PayrollParameters')}

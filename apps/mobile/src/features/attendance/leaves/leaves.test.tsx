@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@workforce/domain/calendar';
+import { createMember } from '@workforce/server/test/factories/companies';
 import { createEmployee } from '@workforce/server/test/factories/employees';
 import {
   createApprovedLeave,
@@ -8,6 +9,7 @@ import {
 } from '@workforce/server/test/factories/leaves';
 import {
   fillField,
+  openSection,
   pressButton,
   pressDialogButton,
   pressOption,
@@ -21,6 +23,7 @@ import {
   setUpLinkedEmployee,
   setUpRecentHire,
 } from '../../../../test/leaves';
+import { renderSignedInApp } from '../../../../test/renderApp';
 
 describe('the requests', () => {
   async function openRequests(level = 'approve') {
@@ -126,4 +129,16 @@ describe('from an employee who is out today', () => {
 
     expect(await screen.findByText('−3')).toBeVisible();
   });
+});
+
+it('opens from Payroll for a user without attendance', async () => {
+  const { company, employee } = await setUpLinkedEmployee();
+  await createApprovedLeave(company, { employee, type: 'unpaid', ...leavePeriod });
+  await renderSignedInApp(await createMember(company, { payroll: 'read' }), company);
+  await openSection('Payroll');
+
+  await pressButton('Time off');
+  await pressText('All');
+
+  expect(await screen.findByText(employee.name)).toBeVisible();
 });
