@@ -4,7 +4,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Adjustment, NewAdjustment } from '@workforce/domain/attendance/adjustmentSchemas';
+import type {
+  Adjustment,
+  NewAdjustment,
+  NewDayAdjustment,
+} from '@workforce/domain/attendance/adjustmentSchemas';
 import type { ListedCheckIn } from '@workforce/domain/attendance/checkInSchemas';
 import { getData } from '../../../api/client';
 import { fetchAllPages } from '../../../api/pagedQuery';
@@ -45,5 +49,14 @@ export function useAdjustShift(id: string): UseMutationResult<Adjustment, Error,
   return useMutation({
     mutationFn: (body) =>
       getData(api.POST('/companies/{companyId}/shifts/{id}/adjustments', { params, body })),
+  });
+}
+
+export function useAdjustDay(): UseMutationResult<Adjustment, Error, NewDayAdjustment> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId } };
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.POST('/companies/{companyId}/day-adjustments', { params, body })),
   });
 }

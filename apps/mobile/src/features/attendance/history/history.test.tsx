@@ -5,7 +5,8 @@ import {
   getRelativeShiftTimes,
 } from '@workforce/server/test/factories/attendance';
 import { openCheckIn, RECEIVED_TEXT } from '../../../../test/attendance';
-import { openSection, pressButton, pressText } from '../../../../test/interactions';
+import { openEmployee, pressRecordTab } from '../../../../test/employees';
+import { fillField, openSection, pressButton, pressText } from '../../../../test/interactions';
 
 /** A shift two days ago from 06:00 to 16:00 in Hermosillo, worked from 05:55 to 16:45. */
 async function createLongShift() {
@@ -65,4 +66,21 @@ it('offers to check in while empty, and then has the check-in without a shift', 
   await pressText(/^\d\d:\d\d–…$/);
 
   expect(await screen.findByText('Planta Apodaca, 20 m from the center')).toBeVisible();
+});
+
+it('lets a supervisor add the check-out of a day without a shift', async () => {
+  const { company, employee, plant, addCheckIn } = await createAttendanceFixture();
+  const { date } = getRelativeShiftTimes(plant, { days: -2 });
+  await addCheckIn({ at: `${date}T08:00:00-06:00` });
+  await openEmployee(company, employee);
+  await pressRecordTab('Attendance');
+  await pressText('08:00–…');
+  await pressButton('Manual adjustment');
+  await fillField('Reason', 'Inventario');
+
+  await pressButton(/^Check-out time/);
+  await pressButton('Done');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^Worked 08:00–/)).toBeVisible();
 });

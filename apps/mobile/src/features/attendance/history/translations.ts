@@ -26,6 +26,7 @@ export const en = {
   noShift: 'Without a shift',
   noTimes: 'No check-in',
   adjustmentsHint: 'The latest adjustment applies. The original records never change.',
+  dayAdjustmentHint: 'Overtime, and work on a rest day or a holiday, still need approval.',
   effects: {
     absent: 'The shift has no check-in that counts. The day is not paid.',
     excused: 'The absence is excused. The day is paid.',
@@ -90,6 +91,7 @@ export const es: typeof en = {
   noShift: 'Fuera de turno',
   noTimes: 'Sin checadas',
   adjustmentsHint: 'Vale el último ajuste. Las checadas originales nunca cambian.',
+  dayAdjustmentHint: 'Las horas extra y el trabajo en descanso o festivo aún requieren aprobación.',
   effects: {
     absent: 'El turno no tiene una entrada válida. El día se descuenta.',
     excused: 'La falta está justificada. El día se paga.',

@@ -8,6 +8,7 @@ import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { ShiftRecords } from '../adjustments/ShiftRecords';
 import { ShiftAlerts } from '../alerts/ShiftAlerts';
+import { useDecisionAccess } from '../approvals/useDecisionAccess';
 import { useShift } from './queries';
 import { ShiftActions } from './ShiftActions';
 import { ShiftSummary } from './ShiftSummary';
@@ -16,7 +17,7 @@ import { ShiftSummary } from './ShiftSummary';
 export function ShiftScreen({ route, navigation }: ScreenProps<'Shift'>): ReactNode {
   const { t } = useTranslation();
   const canRead = useHasAccess({ attendance: 'read' });
-  const canWrite = useHasAccess({ attendance: 'write' });
+  const { canDecide } = useDecisionAccess('write');
   const query = useShift(route.params.shiftId);
   const managedShift = canRead ? getVisibleData(query) : undefined;
 
@@ -28,7 +29,7 @@ export function ShiftScreen({ route, navigation }: ScreenProps<'Shift'>): ReactN
         managedShift && (
           <Button
             label={t('attendance.adjustments.title')}
-            isDisabled={!canWrite}
+            isDisabled={!canDecide(managedShift)}
             onPress={() => navigation.navigate('AdjustmentForm', { shift: managedShift })}
           />
         )

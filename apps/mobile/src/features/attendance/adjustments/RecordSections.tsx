@@ -2,13 +2,14 @@ import type { DayRecord } from '@workforce/domain/attendance/history/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../ui/layout/Section';
-import { AdjustmentRow } from '../adjustments/AdjustmentRow';
 import { ReviewableCheckInRow } from '../reviews/ReviewableCheckInRow';
+import { AdjustmentRow } from './AdjustmentRow';
 
-/** Every original check-in of the day, and every adjustment. */
-export function DayRecords({ record }: { record: DayRecord }): ReactNode {
+type RecordSectionsProps = Pick<DayRecord, 'checkIns' | 'adjustments'>;
+
+/** The original check-ins and the adjustments of a shift or a day. */
+export function RecordSections({ checkIns, adjustments }: RecordSectionsProps): ReactNode {
   const { t } = useTranslation();
-  const { checkIns, adjustments } = record;
   return (
     <>
       {checkIns.length > 0 && (
