@@ -24,3 +24,14 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 /** Lower case, as PostgreSQL prints a uuid, so that ids compare equal as strings. */
 export const idSchema = z.guid().toLowerCase();
+
+/** In lower case and without accents. */
+export function splitWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFD')
+      .replace(/\p{M}/gu, '')
+      .toLowerCase()
+      .match(/[a-z\d]+/g) ?? []
+  );
+}

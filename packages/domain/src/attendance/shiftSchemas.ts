@@ -80,15 +80,11 @@ export const scheduleResultSchema = z.object({
 });
 export type ScheduleResult = z.infer<typeof scheduleResultSchema>;
 
-export const dayFilterSchema = z.object({
-  date: dateSchema,
+export const shiftQuerySchema = searchQuerySchema.extend({
+  date: dateSchema.optional(),
   /** Adds the shifts of the adjacent dates that are in progress, such as last night's. */
   includeInProgress: z.stringbool().optional(),
   plantId: idSchema.optional(),
-});
-
-export const shiftQuerySchema = searchQuerySchema.extend({
-  ...dayFilterSchema.partial().shape,
   startDate: dateSchema.optional(),
   endDate: dateSchema.optional(),
   employeeId: idSchema.optional(),

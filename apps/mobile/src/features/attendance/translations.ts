@@ -52,6 +52,8 @@ export const en = {
     unpaid: 'Break, not working time',
   },
   preview: {
+    range: '{{min}} to {{max}}',
+    summary: 'Up to {{overtime}} of overtime a week',
     ordinary: '{{total}} a week, with no overtime.',
     overtime: '{{total}} a week, of which {{overtime}} is overtime.',
     limits:
@@ -61,7 +63,6 @@ export const en = {
   },
   schedule: {
     title: 'Schedule shifts',
-    new: 'New shifts',
     startDate: 'From',
     endDate: 'Through',
     weekdays: 'Days of the week',
@@ -199,6 +200,8 @@ export const es: typeof en = {
     unpaid: 'Descanso fuera de la jornada',
   },
   preview: {
+    range: '{{min}} a {{max}}',
+    summary: 'Hasta {{overtime}} de tiempo extra a la semana',
     ordinary: '{{total}} a la semana, sin tiempo extra.',
     overtime: '{{total}} a la semana, con {{overtime}} de tiempo extra.',
     limits:
@@ -208,7 +211,6 @@ export const es: typeof en = {
   },
   schedule: {
     title: 'Programar turnos',
-    new: 'Nuevos turnos',
     startDate: 'Desde',
     endDate: 'Hasta',
     weekdays: 'Días de la semana',

@@ -213,9 +213,9 @@ export const es: EntityTranslations = {
     plural: 'importaciones del reloj checador',
   },
   schedule_members: {
-    name: 'Cuadrillas',
-    singular: 'un integrante de cuadrilla',
-    plural: 'integrantes de cuadrilla',
+    name: 'Grupos de turno',
+    singular: 'un integrante de grupo',
+    plural: 'integrantes de grupo',
   },
   schedule_exceptions: {
     name: 'Excepciones de horario',

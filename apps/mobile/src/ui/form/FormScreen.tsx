@@ -16,6 +16,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   /** "Save" by default. */
   submitLabel?: string;
+  /** A consequence of saving, shown above the submit button. */
+  summary?: ReactNode;
   /** Disables the submit button, for a user whose level is `read`. */
   isReadOnly?: boolean;
   /** For a write that cannot be undone. It is asked once the values are valid. */
@@ -31,6 +33,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   subtitle,
   form,
   submitLabel,
+  summary,
   isReadOnly = false,
   getConfirmation,
   onSubmit,
@@ -68,6 +71,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       footer={
         <>
           <FormError form={form} />
+          {summary}
           <Button
             label={submitLabel ?? t('common.save')}
             isDisabled={isReadOnly}

@@ -128,7 +128,7 @@ export const es: typeof en = {
     emptyMessage:
       'Asigna una sola vez una semana o una rotación a todo un proyecto. Sus turnos se crean solos, con cinco semanas de anticipación.',
     project: 'Un proyecto',
-    selection: 'Empleados elegidos',
+    selection: 'Una selección',
     projectHint: 'Quien entra o sale del proyecto entra o sale de este horario.',
     selectionHint: 'Mientras dure, reemplaza el horario de su proyecto.',
     from: 'Desde el {{date}}',

@@ -20,10 +20,11 @@ import { EmployeesField } from '../../employees/EmployeesField';
 import { PlantSheet } from '../../projects/plants/PlantSheet';
 import { useCurrentTime } from '../../../device/useCurrentTime';
 import { BreaksField } from './BreaksField';
-import { useScheduleShifts } from './queries';
-import { SchedulePreview } from './SchedulePreview';
+import { OvertimeSummary } from './OvertimeSummary';
+import { useSchedulePreview, useScheduleShifts } from './queries';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { WeekdaysField } from './WeekdaysField';
+import { WeekPreviewNotice } from './WeekPreviewNotice';
 
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): ReactNode {
   const { date, plant, employee } = route.params;
@@ -42,6 +43,7 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): Reac
   const validSchedule = scheduleSchema.safeParse(useWatch({ control: form.control })).data;
   const shiftCount =
     validSchedule && listScheduleDates(validSchedule).length * validSchedule.employeeIds.length;
+  const weeks = useSchedulePreview(validSchedule);
 
   async function saveSchedule(schedule: Schedule): Promise<void> {
     const { createdCount, skippedCount } = await scheduleShifts.mutateAsync(schedule);
@@ -54,6 +56,7 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): Reac
     <FormScreen
       title={t('attendance.schedule.title')}
       form={form}
+      summary={<OvertimeSummary weeks={weeks} />}
       submitLabel={shiftCount ? t('attendance.schedule.submit', { count: shiftCount }) : undefined}
       onSubmit={saveSchedule}
     >
@@ -74,7 +77,7 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): Reac
         <DateField form={form} name="endDate" label={t('attendance.schedule.endDate')} />
         <WeekdaysField form={form} name="weekdays" label={t('attendance.schedule.weekdays')} />
       </Section>
-      <SchedulePreview values={validSchedule} />
+      <WeekPreviewNotice weeks={weeks} />
       {validSchedule && hasFinishedShift(validSchedule, timeZone, now) && (
         <Notice tone="warning" message={t('attendance.schedule.finishedWarning')} />
       )}

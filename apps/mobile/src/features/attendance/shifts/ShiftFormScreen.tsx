@@ -11,10 +11,11 @@ import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
 import { PlantSheet } from '../../projects/plants/PlantSheet';
 import { BreaksField } from './BreaksField';
-import { useUpdateShift } from './queries';
-import { SchedulePreview } from './SchedulePreview';
+import { OvertimeSummary } from './OvertimeSummary';
+import { useSchedulePreview, useUpdateShift } from './queries';
 import { ShiftHeaderRow } from './ShiftHeaderRow';
 import { ShiftTimeFields } from './ShiftTimeFields';
+import { WeekPreviewNotice } from './WeekPreviewNotice';
 
 export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>): ReactNode {
   const { shift } = route.params;
@@ -22,11 +23,19 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>): ReactNode 
   const updateShift = useUpdateShift(shift.id);
   const form = useZodForm(shiftChangesSchema, shift);
   const values = useWatch({ control: form.control });
+  const weeks = useSchedulePreview({
+    ...values,
+    employeeIds: [shift.employeeId],
+    startDate: values.date,
+    endDate: values.date,
+    replacedShiftId: shift.id,
+  });
 
   return (
     <FormScreen
       title={t('attendance.shifts.edit')}
       form={form}
+      summary={<OvertimeSummary weeks={weeks} />}
       onSubmit={(fields) => updateShift.mutateAsync(getChangedFields(shift, fields))}
     >
       <Section>
@@ -42,15 +51,7 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>): ReactNode 
       </Section>
       <ShiftTimeFields form={form} startName="start" endName="end" />
       <BreaksField form={form} />
-      <SchedulePreview
-        values={{
-          ...values,
-          employeeIds: [shift.employeeId],
-          startDate: values.date,
-          endDate: values.date,
-          replacedShiftId: shift.id,
-        }}
-      />
+      <WeekPreviewNotice weeks={weeks} />
     </FormScreen>
   );
 }

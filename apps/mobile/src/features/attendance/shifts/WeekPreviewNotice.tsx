@@ -4,20 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui/Notice';
 import { useAttendanceFormatter } from '../useAttendanceFormatter';
 
-/** The hours of a schedule that is not saved yet, with its overtime. Equal weeks show once. */
+/** The hours of a schedule that is not saved yet, with its overtime. */
 export function WeekPreviewNotice({ weeks }: { weeks: WeekPreview[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useAttendanceFormatter();
   if (weeks.length === 0) return null;
 
-  function describeWeek(week: WeekPreview): string {
-    return t(
-      week.overtimeMinutes > 0 ? 'attendance.preview.overtime' : 'attendance.preview.ordinary',
-      {
-        total: formatDuration(week.ordinaryMinutes + week.overtimeMinutes),
-        overtime: formatDuration(week.overtimeMinutes),
-      },
-    );
+  function formatRange(getMinutes: (week: WeekPreview) => number): string {
+    const min = formatDuration(Math.min(...weeks.map(getMinutes)));
+    const max = formatDuration(Math.max(...weeks.map(getMinutes)));
+    return min === max ? min : t('attendance.preview.range', { min, max });
   }
 
   const hasOvertime = weeks.some((week) => week.overtimeMinutes > 0);
@@ -25,7 +21,10 @@ export function WeekPreviewNotice({ weeks }: { weeks: WeekPreview[] }): ReactNod
   const lacksRestDay = weeks.some((week) => !week.hasRestDay);
   const limit = formatDuration(Math.min(...weeks.map((week) => week.weeklyLimitMinutes)));
   const lines = [
-    ...new Set(weeks.map(describeWeek)),
+    t(hasOvertime ? 'attendance.preview.overtime' : 'attendance.preview.ordinary', {
+      total: formatRange((week) => week.ordinaryMinutes + week.overtimeMinutes),
+      overtime: formatRange((week) => week.overtimeMinutes),
+    }),
     hasOvertime && t('attendance.preview.limits', { limit }),
     lacksRestDay && t('attendance.preview.noRestDay'),
     exceedsMaximum && t('attendance.preview.exceedsMaximum'),

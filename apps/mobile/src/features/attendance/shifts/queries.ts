@@ -7,13 +7,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { WeekPreview } from '@workforce/domain/attendance/results/previewWeeks';
-import type {
-  Schedule,
-  SchedulePreviewRequest,
-  ScheduleResult,
-  Shift,
-  ShiftChanges,
-  ShiftQuery,
+import {
+  schedulePreviewRequestSchema,
+  type Schedule,
+  type ScheduleResult,
+  type Shift,
+  type ShiftChanges,
+  type ShiftQuery,
 } from '@workforce/domain/attendance/shiftSchemas';
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
@@ -68,19 +68,19 @@ export function useShift(id: string): UseQueryResult<Shift> {
   });
 }
 
-export function useSchedulePreview(
-  body: SchedulePreviewRequest | undefined,
-): UseQueryResult<WeekPreview[]> {
+/** The weeks that a form's shifts would give, with those already scheduled. Empty until `values` is valid. */
+export function useSchedulePreview(values: unknown): WeekPreview[] {
+  const body = schedulePreviewRequestSchema.safeParse(values).data;
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId } };
-  return useQuery({
+  const { data } = useQuery({
     queryKey: [companyId, 'schedulePreview', body],
     meta: { entities: ['shifts'], isPersisted: false },
     queryFn: body
       ? () => getData(api.POST('/companies/{companyId}/shift-schedules/preview', { params, body }))
       : skipToken,
-    select: ({ weeks }) => weeks,
   });
+  return data?.weeks ?? [];
 }
 
 export function useScheduleShifts(): UseMutationResult<ScheduleResult, Error, Schedule> {

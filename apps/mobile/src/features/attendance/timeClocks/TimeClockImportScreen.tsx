@@ -10,7 +10,7 @@ import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { useCompany, useHasAccess } from '../../companies/companyContext';
 import { PickedFileStatus } from '../../employees/roster/PickedFileStatus';
 import { PlantSheet } from '../../projects/plants/PlantSheet';
-import { usePlants } from '../../projects/plants/queries';
+import { useOnlyPlant } from '../../projects/plants/queries';
 import { ClockFilePreview } from './ClockFilePreview';
 import { ClockImportHistory } from './ClockImportHistory';
 import { ClockUserSections } from './ClockUserSections';
@@ -21,14 +21,14 @@ function CompanyImportScreen(): ReactNode {
   const { files } = useDevice();
   const { showMessage, requestConfirmation } = useFeedback();
   const canWrite = useHasAccess({ attendance: 'write' });
-  const { data: plants } = usePlants();
+  const onlyPlant = useOnlyPlant();
   const preview = useUploadClockFile({ dryRun: true });
   const save = useUploadClockFile({ dryRun: false });
   const [selectedPlant, setSelectedPlant] = useState<Plant | null>(null);
   const [isChoosingPlant, setIsChoosingPlant] = useState(false);
   // Saved since the preview. A preview uploads the file again, so one follows many links.
   const [changedLinks, setChangedLinks] = useState(new Map<string, ClockUser['employee']>());
-  const plant = selectedPlant ?? (plants?.length === 1 ? plants[0] : undefined);
+  const plant = selectedPlant ?? onlyPlant;
   const { variables: upload, data: report } = preview;
 
   function previewFile(nextUpload: ClockUpload): void {

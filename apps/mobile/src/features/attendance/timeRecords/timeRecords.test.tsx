@@ -3,6 +3,7 @@ import { createAttendanceFixture } from '@workforce/server/test/factories/attend
 import { createMember } from '@workforce/server/test/factories/companies';
 import { createEmployee } from '@workforce/server/test/factories/employees';
 import { createProject } from '@workforce/server/test/factories/projects';
+import { createPlant } from '@workforce/server/test/factories/plants';
 import { fetchViewedPdf } from '../../../../test/files';
 import { openSection, pressButton, pressOption, pressText } from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
@@ -10,6 +11,7 @@ import { renderSignedInApp } from '../../../../test/renderApp';
 const CURP_WARNING = /The file will have no CURP/;
 
 async function openWeekExport({ company, plant }, accessLevels = {}) {
+  await createPlant(company, { name: 'Planta Sur' });
   const client = await createMember(company, { attendance: 'read', ...accessLevels });
   const app = await renderSignedInApp(client, company);
   await openSection('Attendance');

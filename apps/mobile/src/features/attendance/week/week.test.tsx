@@ -4,6 +4,7 @@ import { createAttendanceFixture } from '@workforce/server/test/factories/attend
 import { createMember } from '@workforce/server/test/factories/companies';
 import { createEmployee } from '@workforce/server/test/factories/employees';
 import { createApprovedLeave } from '@workforce/server/test/factories/leaves';
+import { createPlant } from '@workforce/server/test/factories/plants';
 import { openSection, pressButton, pressText } from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 
@@ -45,6 +46,7 @@ it('opens a shift from its cell', async () => {
 
 it('adds a shift from an empty cell', async () => {
   const { company, plant } = await createAttendanceFixture();
+  await createPlant(company, { name: 'Planta Sur' });
   await openNextWeek(company);
 
   await pressButton(/Wed, .*Add a shift/);

@@ -18,6 +18,12 @@ export function usePlants(search = ''): PagedQuery<Plant> {
   });
 }
 
+/** The company's plant if it has exactly one, which nobody then needs to choose. */
+export function useOnlyPlant(): Plant | undefined {
+  const { data: plants } = usePlants();
+  return plants?.length === 1 ? plants[0] : undefined;
+}
+
 export function useCreatePlant(): UseMutationResult<Plant, Error, NewPlant> {
   const { api, companyId } = useCompanyApi();
   return useMutation({

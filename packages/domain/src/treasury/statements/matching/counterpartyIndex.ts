@@ -1,5 +1,5 @@
 import { bankNames } from '../../banks';
-import { splitWords } from './lineText';
+import { splitWords } from '../../../text';
 import type { PayableInvoice } from './types';
 
 const MIN_ALIAS_LENGTH = 3;

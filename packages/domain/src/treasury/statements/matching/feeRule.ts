@@ -1,7 +1,7 @@
 import { Decimal } from '../../../money';
 import { isCharge } from '../lineAmounts';
 import { getDayNumber, NEAR_OFFSETS } from './dates';
-import { splitWords } from './lineText';
+import { splitWords } from '../../../text';
 import type { MatchingRule, PendingLine, UnmatchedTransaction } from './types';
 
 const FEE_PATTERN =

@@ -1,17 +1,8 @@
+import { splitWords } from '../../../text';
+
 /** A number with an optional series, such as `a0501`, after `splitWords`. */
 const FOLIO_PATTERN = /\b[a-z]*0*([1-9]\d*)\b/g;
 const LABELED_FOLIO_PATTERN = /\b(?:fact?|facturas?|folios?) ?(?:[a-z]{1,3} ?)?0*([1-9]\d*)\b/g;
-
-/** In lower case and without accents. */
-export function splitWords(text: string): string[] {
-  return (
-    text
-      .normalize('NFD')
-      .replace(/\p{M}/gu, '')
-      .toLowerCase()
-      .match(/[a-z\d]+/g) ?? []
-  );
-}
 
 /** The distinct numbers of three or more digits, without leading zeros. Shorter ones occur by chance. */
 export function listNumbers(text: string): string[] {

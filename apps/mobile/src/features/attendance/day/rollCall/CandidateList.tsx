@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { CheckInKind } from '@workforce/domain/attendance/checkInSchemas';
 import type { RollCallCandidate } from '@workforce/domain/attendance/day/rollCallSchemas';
-import { splitWords } from '@workforce/domain/treasury/statements/matching/lineText';
+import { splitWords } from '@workforce/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../../ui/layout/Row';
