@@ -15,11 +15,14 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[a]' })),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  setAutoServerRegistrationEnabledAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -83,4 +86,14 @@ it('reports the tap that launched the app, and clears it', async () => {
 
   expect(listener.mock.calls).toEqual([[{ id: 'tag 5', data: { kind: 'payslip' } }]]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('unregisters although disabling the automatic registration rejects, as on iOS', async () => {
+  jest
+    .mocked(library.setAutoServerRegistrationEnabledAsync)
+    .mockRejectedValue(new Error('cannot cast null to String'));
+
+  await (await createNotifications()).unregister();
+
+  expect(library.unregisterForNotificationsAsync).toHaveBeenCalled();
 });

@@ -71,8 +71,9 @@ function subscribeToTaps(listener: (tap: NotificationTap) => void): Unsubscribe 
 
 async function unregisterDevice(): Promise<void> {
   await dismissAllNotificationsAsync();
-  // Otherwise the library registers the phone again at the next launch.
-  await setAutoServerRegistrationEnabledAsync(false);
+  // Otherwise the library registers the phone again at the next launch. On iOS the call rejects,
+  // because it passes null to a Swift `String` parameter, and that launch must unregister again.
+  await setAutoServerRegistrationEnabledAsync(false).catch(() => undefined);
   await unregisterForNotificationsAsync();
 }
 
