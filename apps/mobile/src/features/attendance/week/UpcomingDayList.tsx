@@ -9,6 +9,7 @@ import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { EmptyState } from '../../../ui/query/EmptyState';
 import { QueryView } from '../../../ui/query/QueryView';
+import { useCompany } from '../../companies/companyContext';
 import { useToday } from '../../companies/useToday';
 import { NextShiftCard } from './NextShiftCard';
 import { useUpcomingDays } from './queries';
@@ -20,7 +21,7 @@ export function UpcomingDayList({ employeeId }: { employeeId: string }): ReactNo
   const { formatDateRange } = useFormatter();
   const now = useCurrentTime();
   const today = useToday();
-  const query = useUpcomingDays(employeeId);
+  const query = useUpcomingDays(useCompany(), employeeId);
 
   function getWeekTitle(startDate: LocalDate): string {
     if (startDate === getWeekStart(today)) return t('week.own.thisWeek');

@@ -46,10 +46,10 @@ it('shows approved leave, and the shift after it as the next', async () => {
   expect(screen.getByText('Sick leave')).toBeVisible();
 });
 
-it('stays readable offline after a restart', async () => {
+it('is readable offline after a restart, without having been opened', async () => {
   const fixture = await createAttendanceFixture();
   await fixture.addShift({ date: getFutureDate(fixture, 2) });
-  const { device, restartApp } = await openOwnShifts(fixture);
+  const { device, restartApp } = await renderSignedInApp(fixture.client, fixture.company);
   await waitUntilCached(device, 'upcomingDays');
   await setDeviceValue(device.isConnected, false);
 

@@ -7,9 +7,11 @@ import type {
   WeekFilter,
 } from '@workforce/domain/attendance/week/schemas';
 import { addDays, getLocalDate } from '@workforce/domain/calendar';
+import type { Company } from '@workforce/domain/companies/schemas';
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
-import { useCompany, useCompanyApi } from '../../companies/companyContext';
+import { useSession } from '../../auth/session/sessionContext';
+import { useCompanyApi } from '../../companies/companyContext';
 import { dayResultMeta } from '../shifts/queries';
 
 const UPCOMING_DAY_COUNT = 28;
@@ -41,9 +43,11 @@ export function useWeekHeadcounts(filter: WeekFilter): UseQueryResult<DayHeadcou
 }
 
 /** From yesterday, whose shift may be in progress, through the fourth week after this one. */
-export function useUpcomingDays(employeeId: string): UseQueryResult<AttendanceDay[]> {
-  const { api, companyId } = useCompanyApi();
-  const { timeZone } = useCompany();
+export function useUpcomingDays(
+  { id: companyId, timeZone }: Company,
+  employeeId: string,
+): UseQueryResult<AttendanceDay[]> {
+  const { api } = useSession();
   return useQuery({
     // The key has no date, so that an offline launch on a later day finds this response.
     queryKey: [companyId, 'upcomingDays', employeeId],
