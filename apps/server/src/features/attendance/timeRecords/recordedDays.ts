@@ -11,6 +11,7 @@ import {
   describeAdjustment,
   describeCheckIn,
   describeDecision,
+  describeRequest,
   describeReviews,
   describeSource,
 } from './sourceTexts';
@@ -95,7 +96,7 @@ function describePeriods(
 
 function describeDay(day: DayResult, sources: SourceRecords, locations: Locations): RecordedDay {
   const { date, ordinaryMinutes, overtimeMinutes, breakMinutes, proposal } = day;
-  const { checkIns, adjustments, decisions } = sources;
+  const { checkIns, adjustments, decisions, requests } = sources;
   const getTimeConverter = (plantId: string): GetLocalTime =>
     locations.getPlant(plantId).getLocalTime;
   const periods = describePeriods(day, checkIns, locations);
@@ -125,6 +126,7 @@ function describeDay(day: DayResult, sources: SourceRecords, locations: Location
         return describeAdjustment(adjustment, isLatest, getTimeConverter(adjustment.plantId));
       }),
       ...decisions.map((decision) => describeDecision(decision, locations.getDefaultTime)),
+      ...requests.flatMap((request) => describeRequest(request, getTimeConverter(request.plantId))),
     ],
   };
 }
@@ -154,6 +156,7 @@ export function describeDays(
       checkIns: checkInsByDate.get(day.date) ?? [],
       adjustments: sources.adjustments.filter(({ date }) => date === day.date),
       decisions: sources.decisions.filter(({ date }) => date === day.date),
+      requests: sources.requests.filter(({ date }) => date === day.date),
     };
     return describeDay(day, daySources, locations);
   });

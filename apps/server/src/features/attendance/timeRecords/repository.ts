@@ -62,6 +62,15 @@ const adjustmentFields = sql`
   ${authorship}
 `;
 
+const requestFields = sql`
+  type, plant_id as "plantId", date, reason, ${selectEpochMinute('createdAt')} as "createdAt",
+  ${selectEpochMinute('checkInAt')} as "checkInAt", ${selectEpochMinute('checkOutAt')} as "checkOutAt",
+  case when status = 'rejected' then json_build_object(
+    'authorName', decided_by_name, 'createdAt', ${selectEpochMinute('decidedAt')},
+    'reason', decision_reason
+  ) end as rejection
+`;
+
 const checkInFlags = sql`json_build_object(
   'deviceAt', ${selectEpochMinute('deviceAt')}, 'receivedAt', ${selectEpochMinute('receivedAt')},
   'isMocked', is_mocked, 'isCounted', is_counted,
@@ -124,7 +133,15 @@ export async function listSourceRecords(
           where ${isOwnRow} and date between ${startDate} and ${endDate}
           order by sequence_number
         ) as decision
-      ) as decisions
+      ) as decisions,
+      (
+        select coalesce(json_agg(request), '[]') from (
+          select ${requestFields} from correction_requests
+          where ${isOwnRow} and date between ${startDate} and ${endDate}
+            and array_position(array['requested', 'rejected'], status) > 0
+          order by created_at, id
+        ) as request
+      ) as requests
     from json_to_recordset(${JSON.stringify(targets)})
       as target ("employeeId" uuid, "adjustedShifts" json)
   `.execute(db);

@@ -1,7 +1,13 @@
 import type { CheckInKind } from '@workforce/domain/attendance/checkInSchemas';
 import { formatDateTime, formatHours } from './labels';
 import type { GetLocalTime } from './localTime';
-import type { AuthoredAdjustment, AuthoredDecision, Authorship, OriginalCheckIn } from './types';
+import type {
+  AuthoredAdjustment,
+  AuthoredDecision,
+  Authorship,
+  OriginalCheckIn,
+  UnappliedRequest,
+} from './types';
 
 const kindLabels: Record<CheckInKind, string> = { in: 'Entrada', out: 'Salida' };
 
@@ -51,20 +57,37 @@ export function describeReviews(checkIn: OriginalCheckIn, getLocalTime: GetLocal
   );
 }
 
+function describeChange(
+  { type, checkInAt, checkOutAt }: AuthoredAdjustment | UnappliedRequest,
+  getLocalTime: GetLocalTime,
+): string {
+  return [
+    adjustmentLabels[type],
+    checkInAt !== null && `entrada ${getLocalTime(checkInAt).time}`,
+    checkOutAt !== null && `salida ${getLocalTime(checkOutAt).time}`,
+  ]
+    .filter((text) => text !== false)
+    .join(', ');
+}
+
+export function describeRequest(request: UnappliedRequest, getLocalTime: GetLocalTime): string[] {
+  const { createdAt, reason, rejection } = request;
+  return [
+    `Solicitud de corrección${rejection ? '' : ' sin resolver'}: ${describeChange(request, getLocalTime)}. ` +
+      describeAuthorship({ authorName: 'la persona trabajadora', createdAt, reason }, getLocalTime),
+    ...(rejection ? [`Solicitud rechazada. ${describeAuthorship(rejection, getLocalTime)}`] : []),
+  ];
+}
+
 export function describeAdjustment(
   adjustment: AuthoredAdjustment,
   isLatest: boolean,
   getLocalTime: GetLocalTime,
 ): string {
-  const { type, checkInAt, checkOutAt } = adjustment;
-  const details = [
-    adjustmentLabels[type],
-    checkInAt !== null && `entrada ${getLocalTime(checkInAt).time}`,
-    checkOutAt !== null && `salida ${getLocalTime(checkOutAt).time}`,
-  ].filter((text) => text !== false);
+  const change = describeChange(adjustment, getLocalTime);
   const title = isLatest ? 'Ajuste manual' : 'Ajuste manual sustituido';
   const origin = adjustment.isRequested ? ', a solicitud de la persona trabajadora' : '';
-  return `${title}${origin}: ${details.join(', ')}. ${describeAuthorship(adjustment, getLocalTime)}`;
+  return `${title}${origin}: ${change}. ${describeAuthorship(adjustment, getLocalTime)}`;
 }
 
 export function describeDecision(decision: AuthoredDecision, getLocalTime: GetLocalTime): string {

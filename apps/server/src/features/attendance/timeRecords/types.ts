@@ -43,11 +43,22 @@ export interface AuthoredDecision extends Authorship {
   approvedMinutes: number;
 }
 
+/** A correction that the employee requested, and that did not become an adjustment. */
+export interface UnappliedRequest extends Pick<
+  AuthoredAdjustment,
+  'type' | 'plantId' | 'date' | 'checkInAt' | 'checkOutAt' | 'createdAt'
+> {
+  reason: string;
+  /** Null while the request waits. */
+  rejection: Authorship | null;
+}
+
 /** The stored rows behind day results. Each list is earliest first. */
 export interface SourceRecords {
   checkIns: OriginalCheckIn[];
   adjustments: AuthoredAdjustment[];
   decisions: AuthoredDecision[];
+  requests: UnappliedRequest[];
 }
 
 export interface RecordedEmployee {
@@ -87,7 +98,7 @@ export interface RecordedDay extends Pick<
   incidents: string[];
   /** Empty if `periods` already shows every check-in. */
   originalCheckIns: string[];
-  /** Adjustments, reviews and overtime decisions. */
+  /** Adjustments, reviews, overtime decisions and unapplied correction requests. */
   decisions: string[];
 }
 

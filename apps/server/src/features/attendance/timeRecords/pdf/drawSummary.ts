@@ -12,7 +12,7 @@ const PLANT_SCOPE_NOTE =
 const notes = [
   'Cada renglón es un día de la relación laboral. Un turno que cruza la medianoche pertenece al día en que inicia, y (+1) marca una hora del día siguiente. Las horas son las locales de cada planta, y las duraciones se expresan en horas y minutos.',
   'Cada hora indica su origen: el teléfono de la persona, dentro del perímetro de la planta; un pase de lista, con el nombre de quien la marcó; un reloj checador; o un ajuste manual.',
-  'Las checadas no se modifican ni se borran. Bajo un día con un ajuste, una checada observada o checadas intermedias aparecen todas las originales, y cada ajuste o revisión con su autor, fecha y motivo.',
+  'Las checadas no se modifican ni se borran. Bajo un día con un ajuste, una checada observada o checadas intermedias aparecen todas las originales, y cada ajuste o revisión con su autor, fecha y motivo. También aparecen las solicitudes de corrección rechazadas o sin resolver.',
   'Son horas extra las que exceden la jornada diaria o la semana legal (de lunes a domingo), y el tiempo autorizado después del turno. El tiempo no autorizado se registró fuera del turno, está por autorizar o fue rechazado, y no se suma a las horas.',
   'El tiempo de descanso es el programado o, si fue mayor, el que transcurrió entre una salida y la siguiente entrada. Sin checada de salida, el turno se cuenta hasta su hora de término. Un turno en curso se cuenta hasta la generación de este documento.',
 ];
