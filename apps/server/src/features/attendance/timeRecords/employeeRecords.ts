@@ -7,6 +7,7 @@ import { createLocalTimeConverter } from './localTime';
 import { describeDays, type Locations } from './recordedDays';
 import { listSourceRecords } from './repository';
 import type { EmployeeRecord, RecordedEmployee } from './types';
+import { addUnemployedDays } from './unemployedDays';
 
 /** Employees times days. It bounds the memory, and how long the event loop waits. */
 const BATCH_ROW_COUNT = 2000;
@@ -40,8 +41,8 @@ export async function* streamEmployeeRecords(
   range: DateRange,
   locations: Locations,
 ): AsyncGenerator<EmployeeRecord> {
-  const dayCount = Math.max(countDays(range.startDate, range.endDate), MIN_BATCH_DAY_COUNT);
-  const batchSize = Math.ceil(BATCH_ROW_COUNT / dayCount);
+  const dayCount = countDays(range.startDate, range.endDate);
+  const batchSize = Math.ceil(BATCH_ROW_COUNT / Math.max(dayCount, MIN_BATCH_DAY_COUNT));
 
   for (let offset = 0; offset < employees.length; offset += batchSize) {
     const batch = employees.slice(offset, offset + batchSize);
@@ -57,7 +58,12 @@ export async function* streamEmployeeRecords(
       const results = resultsById.get(employee.id);
       const sources = sourcesById.get(employee.id);
       if (!results || !sources) throw new RangeError(`employeeId ${employee.id} has no records`);
-      yield { employee, days: describeDays(results, sources, locations) };
+      const days = describeDays(results, sources, locations);
+      const isAlwaysEmployed = days.length === dayCount;
+      yield {
+        employee,
+        days: isAlwaysEmployed ? days : addUnemployedDays(days, sources.checkIns, range, locations),
+      };
     }
   }
 }

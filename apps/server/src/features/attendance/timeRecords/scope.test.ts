@@ -38,6 +38,36 @@ describe("a plant's record", () => {
     expect(rows.map((row) => row.Fecha)).toEqual(['2027-01-04', '2027-01-05']);
   });
 
+  it.each(['2027-01-04', '2027-01-06'])(
+    'has the unscheduled check-ins after a backdated termination, from %s',
+    async (startDate) => {
+      const fixture = await createAttendanceFixture();
+      await fixture.addCheckIn({ at: '2027-01-06T22:00:00-06:00' });
+      await fixture.addCheckIn({ kind: 'out', at: '2027-01-07T06:00:00-06:00' });
+      await terminateEmployee(fixture.company, fixture.employee, '2027-01-05');
+
+      expect((await readRows(fixture, { startDate })).at(-1)).toMatchObject({
+        Fecha: '2027-01-06',
+        Resultado: 'Checadas fuera de la relación laboral',
+        'Checadas originales': expect.stringMatching(
+          /^Entrada 06\/01\/2027 22:00.*Salida 07\/01\/2027 06:00/,
+        ),
+      });
+    },
+  );
+
+  it("keeps the check-out of a last night shift on the employment's last day", async () => {
+    const fixture = await createAttendanceFixture();
+    await fixture.addShift({ date: '2027-01-05', start: '22:00', end: '06:00' });
+    await fixture.addCheckIn({ at: '2027-01-05T22:00:00-06:00' });
+    await fixture.addCheckIn({ kind: 'out', at: '2027-01-06T06:00:00-06:00' });
+    await terminateEmployee(fixture.company, fixture.employee, '2027-01-05');
+
+    expect(await readRows(fixture, { startDate: '2027-01-05' })).toMatchObject([
+      { Fecha: '2027-01-05', Salida: '2027-01-06 06:00' },
+    ]);
+  });
+
   it("has a day at another plant, under that plant's name", async () => {
     const fixture = await createAttendanceFixture();
     const plant = await createPlant(fixture.company, { name: 'Planta Saltillo' });
