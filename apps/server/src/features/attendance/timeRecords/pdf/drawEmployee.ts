@@ -1,7 +1,7 @@
 import { colors, drawText } from '../../../portal/pdf/drawing';
 import { formatCurp } from '../labels';
 import type { EmployeeRecord, TimeRecord } from '../types';
-import { body, measureSmallText, PAGE_BOTTOM, type MeasuredText, type SmallText } from './layout';
+import { body, measureRow, PAGE_BOTTOM, type TextRow } from './layout';
 import { createDayRows, createTotalRow, headerRow } from './table';
 
 const ROW_PADDING = 2;
@@ -9,18 +9,6 @@ const EMPLOYEE_GAP = 12;
 /** An employee's heading with a week. With less space, the employee starts on a new page. */
 const MIN_EMPLOYEE_HEIGHT = 160;
 const MAX_UNBROKEN_HEIGHT = 100;
-
-function measureRow(document: PDFKit.PDFDocument, row: SmallText[]): MeasuredText {
-  const cells = row.map((cell) => measureSmallText(document, cell));
-  const height = Math.max(...cells.map((cell) => cell.height)) + 2 * ROW_PADDING;
-  return {
-    height,
-    draw(top) {
-      for (const cell of cells) cell.draw(top + ROW_PADDING);
-      document.y = top + height;
-    },
-  };
-}
 
 function drawRule(document: PDFKit.PDFDocument): void {
   document.moveTo(body.x, document.y).lineTo(body.x + body.width, document.y);
@@ -42,7 +30,7 @@ export function drawEmployee(
     ];
     drawText(document, body, 'strong', employee.name);
     drawText(document, body, 'caption', details.join(' · '));
-    const header = measureRow(document, headerRow);
+    const header = measureRow(document, headerRow, ROW_PADDING);
     document.rect(body.x, document.y, body.width, header.height).fill(colors.accentBackground);
     header.draw(document.y);
   }
@@ -54,8 +42,8 @@ export function drawEmployee(
   }
 
   /** Keeps `rows` on one page, unless they are very many. */
-  function appendRows(rows: SmallText[][]): void {
-    const measuredRows = rows.map((row) => measureRow(document, row));
+  function appendRows(rows: TextRow[]): void {
+    const measuredRows = rows.map((row) => measureRow(document, row, ROW_PADDING));
     const totalHeight = measuredRows.reduce((sum, { height }) => sum + height, 0);
     reserveHeight(Math.min(totalHeight, MAX_UNBROKEN_HEIGHT));
     for (const row of measuredRows) {

@@ -17,35 +17,73 @@ const smallTextStyles = {
   secondary: { font: REGULAR_FONT, color: colors.secondaryText },
 };
 
-export interface SmallText extends Column {
-  value: string;
-  style: keyof typeof smallTextStyles;
+export interface Cell extends Column {
+  /** An array has lines that are known to fit. */
+  value: string | string[];
   align?: 'left' | 'right';
+}
+
+/** Cells side by side. They share a style, because setting one for each cell is slow. */
+export interface TextRow {
+  style: keyof typeof smallTextStyles;
+  cells: Cell[];
 }
 
 export interface MeasuredText {
   height: number;
-  /** Leaves `document.y` below the text. */
   draw(top: number): void;
 }
 
-export function measureSmallText(document: PDFKit.PDFDocument, text: SmallText): MeasuredText {
-  const { font, color } = smallTextStyles[text.style];
-  const { x, width, align } = text;
-  const value = text.value.replace(/\s+/g, ' ');
-  const spareWidth = width - document.font(font, FONT_SIZE).widthOfString(value);
-  const wrapOptions = { width, align, lineGap: LINE_HEIGHT - document.currentLineHeight(true) };
+/** In the document's current font. */
+function measureCell(document: PDFKit.PDFDocument, cell: Cell): MeasuredText {
+  const { x, width, align, value } = cell;
+  if (Array.isArray(value)) {
+    const lines = value.map((line) => measureCell(document, { ...cell, value: line }));
+    return {
+      height: lines.length * LINE_HEIGHT,
+      draw: (top) => lines.forEach((line, index) => line.draw(top + index * LINE_HEIGHT)),
+    };
+  }
+
+  const text = value.replace(/\s+/g, ' ');
+  const spareWidth = width - document.widthOfString(text);
   // Most cells have one line, and need none of pdfkit's line breaking, which is slow.
-  const isOneLine = spareWidth >= 0;
-  const height = isOneLine ? LINE_HEIGHT : document.heightOfString(value, wrapOptions);
+  if (spareWidth >= 0) {
+    const left = align === 'right' ? x + spareWidth : x;
+    return {
+      height: LINE_HEIGHT,
+      draw: (top) => document.text(text, left, top, { lineBreak: false }),
+    };
+  }
+  const options = { width, align, lineGap: LINE_HEIGHT - document.currentLineHeight(true) };
+  return {
+    height: document.heightOfString(text, options),
+    draw: (top) => document.text(text, x, top, options),
+  };
+}
+
+/** Drawing it leaves `document.y` below the row. */
+export function measureRow(document: PDFKit.PDFDocument, row: TextRow, padding = 0): MeasuredText {
+  const { font, color } = smallTextStyles[row.style];
+  document.font(font, FONT_SIZE);
+  const cells = row.cells.map((cell) => measureCell(document, cell));
+  const height = Math.max(...cells.map((cell) => cell.height)) + 2 * padding;
 
   return {
     height,
     draw(top) {
       document.font(font, FONT_SIZE).fillColor(color);
-      const left = isOneLine && align === 'right' ? x + spareWidth : x;
-      document.text(value, left, top, isOneLine ? { lineBreak: false } : wrapOptions);
+      for (const cell of cells) cell.draw(top + padding);
       document.y = top + height;
     },
   };
+}
+
+/** Across the page's width. Leaves `document.y` below the text. */
+export function drawSmallText(
+  document: PDFKit.PDFDocument,
+  { style, ...text }: Pick<TextRow, 'style'> & Pick<Cell, 'value' | 'align'>,
+  top: number,
+): void {
+  measureRow(document, { style, cells: [{ ...body, ...text }] }).draw(top);
 }

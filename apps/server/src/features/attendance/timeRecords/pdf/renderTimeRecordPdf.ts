@@ -5,15 +5,15 @@ import { registerFonts } from '../../../portal/pdf/fonts';
 import type { TimeRecord } from '../types';
 import { drawEmployee } from './drawEmployee';
 import { drawSummary, formatGeneration, formatRange, TITLE } from './drawSummary';
-import { body, measureSmallText, PAGE_BOTTOM, PAGE_SIZE, PAGE_TOP } from './layout';
+import { body, drawSmallText, PAGE_BOTTOM, PAGE_SIZE, PAGE_TOP } from './layout';
 
 /** Each page identifies the employer, so that it stands by itself when printed. */
 function drawPageHeader(document: PDFKit.PDFDocument, record: TimeRecord): void {
   const { name, rfc, employerReg } = record.company;
   const employer = `${name} · RFC ${rfc} · Registro patronal ${employerReg}`;
   const scope = [TITLE, record.plantName, formatRange(record)].filter(Boolean).join(' · ');
-  measureSmallText(document, { ...body, style: 'bold', value: employer }).draw(PAGE_TOP);
-  measureSmallText(document, { ...body, style: 'secondary', value: scope }).draw(document.y);
+  drawSmallText(document, { style: 'bold', value: employer }, PAGE_TOP);
+  drawSmallText(document, { style: 'secondary', value: scope }, document.y);
   document.y += 3;
   drawSeparator(document, body);
 }
@@ -29,9 +29,7 @@ export async function* renderTimeRecordPdf(record: TimeRecord): AsyncGenerator<B
     pageNumber += 1;
     const value = `Generado el ${formatGeneration(record)} · Página ${pageNumber}`;
     const footerTop = PAGE_BOTTOM + 8;
-    measureSmallText(document, { ...body, style: 'secondary', align: 'right', value }).draw(
-      footerTop,
-    );
+    drawSmallText(document, { style: 'secondary', align: 'right', value }, footerTop);
     document.y = PAGE_TOP;
     if (pageNumber > 1) drawPageHeader(document, record);
   }
@@ -47,12 +45,8 @@ export async function* renderTimeRecordPdf(record: TimeRecord): AsyncGenerator<B
     await setImmediate();
   }
 
-  const endMark = measureSmallText(document, {
-    ...body,
-    style: 'bold',
-    value: 'Fin del registro.',
-  });
-  endMark.draw(Math.min(document.y, PAGE_BOTTOM));
+  const endMarkTop = Math.min(document.y, PAGE_BOTTOM);
+  drawSmallText(document, { style: 'bold', value: 'Fin del registro.' }, endMarkTop);
   document.end();
   yield* document as AsyncIterable<Buffer>;
 }

@@ -2,7 +2,7 @@ import { countDays, type LocalDate } from '@workforce/domain/calendar';
 import { formatDate } from '../../../portal/pdf/formatting';
 import { formatHours } from '../labels';
 import type { RecordedDay, RecordedPeriod, RecordedTime } from '../types';
-import { body, type SmallText } from './layout';
+import { body, type Cell, type TextRow } from './layout';
 
 const CELL_PADDING = 3;
 const DATE_WIDTH = 64;
@@ -12,7 +12,7 @@ type MinutesField = keyof RecordedDay & `${string}Minutes`;
 
 /** A column has one of the three optional fields. */
 interface TableColumn {
-  label: string;
+  label: Cell['value'];
   width: number;
   describeDay?: (day: RecordedDay) => string;
   describePeriod?: (period: RecordedPeriod, workDate: LocalDate) => string;
@@ -45,11 +45,11 @@ const columns: TableColumn[] = [
     width: 100,
     describePeriod: ({ checkOut }, date) => describeTime(checkOut, date),
   },
-  { label: 'Descansos programados', width: 60, describePeriod: ({ breaks }) => breaks },
-  { label: 'Tiempo de descanso', width: 48, minutesField: 'breakMinutes' },
-  { label: 'Horas ordinarias', width: 44, minutesField: 'ordinaryMinutes' },
-  { label: 'Horas extra', width: 34, minutesField: 'overtimeMinutes' },
-  { label: 'Tiempo no autorizado', width: 48, minutesField: 'unapprovedMinutes' },
+  { label: ['Descansos', 'programados'], width: 60, describePeriod: ({ breaks }) => breaks },
+  { label: ['Tiempo de', 'descanso'], width: 48, minutesField: 'breakMinutes' },
+  { label: ['Horas', 'ordinarias'], width: 44, minutesField: 'ordinaryMinutes' },
+  { label: ['Horas', 'extra'], width: 34, minutesField: 'overtimeMinutes' },
+  { label: ['Tiempo no', 'autorizado'], width: 48, minutesField: 'unapprovedMinutes' },
   {
     label: 'Resultado e incidencias',
     width: 102,
@@ -59,28 +59,29 @@ const columns: TableColumn[] = [
 
 /** Omits the empty cells. */
 function createRow(
-  style: SmallText['style'],
-  getValue: (column: TableColumn) => string | undefined,
-): SmallText[] {
+  style: TextRow['style'],
+  getValue: (column: TableColumn) => Cell['value'] | undefined,
+): TextRow {
   let right = body.x;
-  return columns.flatMap((column) => {
+  const cells = columns.flatMap((column): Cell[] => {
     const x = right + CELL_PADDING;
     right += column.width;
     const value = getValue(column);
     const align = column.minutesField ? 'right' : 'left';
-    return value ? [{ x, width: column.width - 2 * CELL_PADDING, align, value, style }] : [];
+    return value ? [{ x, width: column.width - 2 * CELL_PADDING, align, value }] : [];
   });
+  return { style, cells };
 }
 
-function createNoteRow(value: string): SmallText[] {
+function createNoteRow(value: string): TextRow {
   const indent = DATE_WIDTH + CELL_PADDING;
-  return [{ x: body.x + indent, width: body.width - indent, value, style: 'secondary' }];
+  return { style: 'secondary', cells: [{ x: body.x + indent, width: body.width - indent, value }] };
 }
 
 export const headerRow = createRow('bold', ({ label }) => label);
 
 /** The day with its first period, then a row for each other period and for each note. */
-export function createDayRows(day: RecordedDay): SmallText[][] {
+export function createDayRows(day: RecordedDay): TextRow[] {
   const [firstPeriod, ...otherPeriods] = day.periods;
   return [
     createRow(firstPeriod ? 'regular' : 'secondary', (column) => {
@@ -98,7 +99,7 @@ export function createDayRows(day: RecordedDay): SmallText[][] {
   ];
 }
 
-export function createTotalRow(days: RecordedDay[]): SmallText[] {
+export function createTotalRow(days: RecordedDay[]): TextRow {
   return createRow('bold', ({ describeDay, minutesField }) => {
     if (describeDay === describeDate) return 'Total';
     return minutesField && formatHours(days.reduce((sum, day) => sum + day[minutesField], 0));
