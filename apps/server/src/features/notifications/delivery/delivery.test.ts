@@ -1,6 +1,6 @@
 // The jobs with the real adapter, against a local server.
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { anonymousClient } from '../../../../test/client';
+import { anonymousClient, getBody } from '../../../../test/client';
 import { startExpoPushServer } from '../../../../test/expoPushServer';
 import { createSecondSession } from '../../../../test/factories/accounts';
 import {
@@ -110,6 +110,17 @@ describe('sending', () => {
     expo.nextResponses.push(OUTAGE_RESPONSE);
     await sendPayslips(company);
     await queryAsSystem('update employees set user_id = null where id = $1', [employee.id]);
+
+    await runJobAfter(sendNotificationsJob, { minutes: 1 });
+
+    expect(expo.acceptedMessages).toEqual([]);
+  });
+
+  it('drops the queued message of a user who was removed from the company', async () => {
+    const { company, client } = await createEmployeeWithPhone();
+    expo.nextResponses.push(OUTAGE_RESPONSE);
+    await sendPayslips(company);
+    await getBody(company.owner.delete(`/members/${client.account.user.id}`));
 
     await runJobAfter(sendNotificationsJob, { minutes: 1 });
 
