@@ -80,7 +80,9 @@ select
   arrival.at as check_in_at,
   coalesce(adjustment.check_out_at, records.check_out_at) as check_out_at,
   case
-    when records.in_count > 1 and (adjustment.check_out_at is null or adjustment.is_requested)
+    -- An adjusted check-in can stand for a first `in` that is missing.
+    when records.in_count + num_nonnulls(adjustment.check_in_at) > 1
+      and (adjustment.check_out_at is null or adjustment.is_requested)
     then count_away_minutes(shifts.company_id, shifts.id, greatest(starts_at, arrival.at), ends_at)
     else 0
   end as away_minutes,
@@ -92,7 +94,8 @@ select
     when (
       select true from leaves
       where company_id = shifts.company_id and employee_id = shifts.employee_id
-        and status = 'approved' and shifts.date between start_date and end_date
+        -- The subtraction keeps the planner off the index of every employee's `start_date`.
+        and status = 'approved' and end_date >= shifts.date and shifts.date - start_date >= 0
       limit 1
     ) then 'leave'
     when ends_at <= (select get_current_time()) then 'absent'

@@ -74,6 +74,16 @@ it('takes the hours of an adjustment over those of the check-ins', async () => {
   expect(await fetchDay(fixture)).toMatchObject({ ordinaryMinutes: 470, incidents: ['adjusted'] });
 });
 
+it('deducts time away also when an adjustment supplies the first check-in', async () => {
+  const fixture = await createAttendanceFixture();
+  const shift = await fixture.addShift({ date: DATE });
+  await fixture.addCheckIn({ kind: 'out', at: `${DATE}T09:00:00-06:00` });
+  await addCheckIns(fixture, ['12:00:00', '14:00:00']);
+  await adjustShift(fixture.company, shift, { type: 'worked', checkInTime: '06:00' });
+
+  expect(await fetchDay(fixture)).toMatchObject({ ordinaryMinutes: 5 * 60 });
+});
+
 it("dates work without a shift by the plant's clock at its check-in", async () => {
   const fixture = await createAttendanceFixture({ timeZone: 'America/Tijuana' });
   await fixture.addCheckIn({ kind: 'in', at: '2027-01-10T23:30:00-08:00' });
