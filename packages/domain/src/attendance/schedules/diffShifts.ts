@@ -49,8 +49,8 @@ function findOverlappingShift<Shift extends DatedShift>(
 function isObsolete(shift: SavedShift, plannedShift: RuleShift | undefined, now: number): boolean {
   if (shift.assignmentId === null || shift.startsAt <= now || shift.hasRecords) return false;
   if (!plannedShift) return true;
-  // Its replacement cannot be created any more, and the employee would be left without a shift.
-  if (plannedShift.deadline <= now) return false;
+  // The employee could not have known of a replacement that has started.
+  if (plannedShift.startsAt <= now) return false;
 
   return (
     !hasSamePlantAndTimes(shift, plannedShift) ||

@@ -141,8 +141,13 @@ export function createShiftPlanner({
     });
     return dates.flatMap((date, index) => {
       if (!isEmployed(employee, date)) return [];
-      const candidate = candidates.find(({ rule }) => isRuleApplicable(rule, employee, date));
-      return candidate?.shifts?.[index] ?? [];
+      const [winner, replaced] = candidates.filter(({ rule }) =>
+        isRuleApplicable(rule, employee, date),
+      );
+      const shift = winner?.shifts?.[index];
+      if (!shift) return [];
+      // Until now the employee followed the replaced rule, which may have given them a rest day.
+      return replaced && shift.startsAt <= now ? { ...shift, deadline: shift.startsAt } : shift;
     });
   };
 }

@@ -2,7 +2,11 @@
 import { expect, it } from 'vitest';
 import { getBody } from '../../../../../test/client';
 import { createShift, markShiftExcused } from '../../../../../test/factories/attendance';
-import { createScheduleFixture } from '../../../../../test/factories/schedules';
+import {
+  createScheduleFixture,
+  createTemplate,
+  sendPattern,
+} from '../../../../../test/factories/schedules';
 import {
   findShiftOnDate,
   finishRuns,
@@ -51,6 +55,30 @@ it('creates the shift in progress for a new assignment, and none that has ended'
   const { shifts } = await createAssignedFixture({ startDate: '2027-01-04' });
 
   expect(shifts[0]).toMatchObject({ date: '2027-01-12', status: 'missing' });
+});
+
+it("keeps tonight's shift when a new assignment is edited to hours that have started", async () => {
+  const { company, employee, template, sendAssignment } = await createScheduleFixture();
+  const templatePath = `/shift-templates/${template.id}`;
+  await getBody(company.owner.patch(templatePath, { start: '22:00', end: '06:00' }));
+  await getBody(sendAssignment({ startDate: '2027-01-12' }));
+  await finishRuns(company);
+
+  await getBody(company.owner.patch(templatePath, { start: '06:00', end: '14:00' }));
+
+  expect(await findShiftOnDate(company, employee, '2027-01-12')).toMatchObject({ start: '22:00' });
+});
+
+it('creates no shift in progress on the rest day of a replaced assignment', async () => {
+  const { company, employee, sendAssignment } = await createScheduleFixture();
+  const night = await createTemplate(company, { name: 'Tercero', start: '22:00', end: '06:00' });
+  const pattern = await getBody(sendPattern(company, [null, night], { name: 'Alterno' }));
+  const dates = { startDate: '2027-01-12', endDate: '2027-01-12' };
+  await getBody(sendAssignment({ ...dates, patternId: pattern.id }));
+
+  await getBody(sendAssignment(dates));
+
+  expect(await listShiftDates(company, employee)).toEqual([]);
 });
 
 it('adds a week each Monday and keeps the existing rows', async () => {
