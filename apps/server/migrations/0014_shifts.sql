@@ -60,11 +60,26 @@ create function get_clock_import_lock_key(company_id uuid) returns bigint
 language sql immutable
 return hashtextextended('time clock import ' || company_id::text, 0);
 
+-- An import takes it exclusively. The timeout keeps waiting requests from using up the connections
+-- that check-ins need.
+create function lock_clock_imports(company_id uuid, is_exclusive boolean) returns void
+language plpgsql set lock_timeout = '5s' as $$
+begin
+  if is_exclusive then
+    perform pg_advisory_xact_lock(get_clock_import_lock_key(company_id));
+  else
+    perform pg_advisory_xact_lock_shared(get_clock_import_lock_key(company_id));
+  end if;
+exception when lock_not_available then
+  raise exception 'CLOCK_IMPORT_IN_PROGRESS' using
+    detail = format('company %s has a time-clock import in progress; retry', company_id);
+end $$;
+
 -- A time-clock import shares the schedule lock for many seconds. A writer waits for it on the import's
 -- own lock, because check-ins would queue behind a writer that waits for the schedule lock.
 create function lock_schedule(company_id uuid) returns void
 language sql as $$
-  select pg_advisory_xact_lock_shared(get_clock_import_lock_key(company_id));
+  select lock_clock_imports(company_id, is_exclusive => false);
   select pg_advisory_xact_lock(get_schedule_lock_key(company_id));
 $$;
 

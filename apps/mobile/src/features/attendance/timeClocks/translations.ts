@@ -105,6 +105,7 @@ export const en = {
       'This is not a time clock’s file. It needs one row for each punch, with the person’s ID, the date and the time.',
     PARTLY_CONVERTED_DATES:
       'Excel converted only some dates, and may have swapped their day and month. Import the original file, without opening it in Excel.',
+    CLOCK_IMPORT_IN_PROGRESS: 'A time-clock file is being imported. Try again in a minute.',
     CLOCK_OPTION_REQUIRED: 'The records changed since the preview. Choose the file again.',
     UNREADABLE_TIMESTAMP:
       'It needs a date and a time, written as in the other rows, such as 2027-01-31 06:02.',
@@ -220,6 +221,8 @@ export const es: typeof en = {
       'No es un archivo de reloj checador. Debe tener una fila por checada, con el ID de la persona, la fecha y la hora.',
     PARTLY_CONVERTED_DATES:
       'Excel convirtió solo algunas fechas y pudo invertir el día y el mes. Importa el archivo original, sin abrirlo en Excel.',
+    CLOCK_IMPORT_IN_PROGRESS:
+      'Se está importando un archivo del reloj checador. Intenta de nuevo en un minuto.',
     CLOCK_OPTION_REQUIRED:
       'Los registros cambiaron desde la vista previa. Elige el archivo de nuevo.',
     UNREADABLE_TIMESTAMP:

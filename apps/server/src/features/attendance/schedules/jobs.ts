@@ -3,19 +3,25 @@ import {
   deleteExpiredRows,
   insertDailyRuns,
   listCompaniesWithUnfinishedRuns,
+  postponeGeneration,
 } from './generation/maintenanceRepository';
 import { advanceRun } from './generation/service';
+import { tryLockGeneration } from './lock';
 
 /**
- * Enqueued by a trigger on `schedule_runs`. It does one step and enqueues the next, so a long run
- * never keeps the workers from the alert job.
+ * Enqueued by a trigger on `schedule_runs`. It does one step and enqueues the next, and waits for no
+ * long lock, so it never keeps the workers from the alert job.
  */
 const generateShiftsJob: Job<{ companyId: string }> = {
   name: 'generateShifts',
   run: ({ transactions }, { companyId }) =>
     transactions.runAsSystem(async (context) => {
-      const hasAdvanced = await advanceRun({ ...context, companyId });
-      if (hasAdvanced) await enqueueJob(context, generateShiftsJob, { companyId });
+      const scope = { ...context, companyId };
+      if (!(await tryLockGeneration(scope))) {
+        await postponeGeneration(scope);
+      } else if (await advanceRun(scope)) {
+        await enqueueJob(context, generateShiftsJob, { companyId });
+      }
     }),
 };
 

@@ -7,7 +7,7 @@ import { fetchPage } from '../../../database/pagination';
 
 /** Makes other imports and changes to shifts wait. Phones still check in. */
 export async function lockClockImports({ db, companyId }: CompanyContext): Promise<void> {
-  await sql`select pg_advisory_xact_lock(get_clock_import_lock_key(${companyId}))`.execute(db);
+  await sql`select lock_clock_imports(${companyId}, is_exclusive => true)`.execute(db);
 }
 
 /** Former employees too. */

@@ -11,6 +11,7 @@ import { BusinessRuleError, ValidationError } from '@workforce/domain/errors';
 import { assertTransition } from '@workforce/domain/transitions';
 import { assertNoFieldErrors } from '@workforce/domain/validation';
 import type { CompanyContext } from '../../../database/context';
+import { lockLeaves } from '../../attendance/leaves/repository';
 import { lockBulkScheduling, lockSchedule } from '../../attendance/shifts/repository';
 import { refreshCurrentProjects, saveAssignments } from '../../projects/assignments/repository';
 import { assertProjectIsActive } from '../../projects/assignments/service';
@@ -27,6 +28,8 @@ import {
 
 /** Keeps a concurrent request from adding a shift or check-in after the termination date. */
 async function lockAttendance(context: CompanyContext): Promise<void> {
+  // A trigger ends the employee's leave, and a leave decision takes the locks in this order.
+  await lockLeaves(context);
   await lockBulkScheduling(context);
   await lockSchedule(context);
 }
@@ -107,5 +110,6 @@ export async function deleteEmployee(context: CompanyContext, employeeId: string
     const detail = `employee ${employeeId} is not in onboarding, or has a linked account`;
     throw new BusinessRuleError('EMPLOYEE_HAS_HISTORY', detail);
   }
+  await lockAttendance(context);
   await deleteOnboardingEmployee(context, employeeId);
 }

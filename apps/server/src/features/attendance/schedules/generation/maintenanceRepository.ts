@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { SystemContext } from '../../../../database/context';
+import type { ScheduleContext } from '../lock';
 
 const RETENTION_DAY_COUNT = 7;
 
@@ -35,5 +36,15 @@ export async function deleteExpiredRows({ db }: SystemContext): Promise<void> {
       delete from schedule_runs where status = 'finished' and requested_at < ${expiryDate}
     )
     delete from schedule_exceptions where date < ${expiryDate}
+  `.execute(db);
+}
+
+/** Enqueues `generateShifts` for a second later. The key merges the company's postponed jobs. */
+export async function postponeGeneration({ db, companyId }: ScheduleContext): Promise<void> {
+  await sql`
+    select graphile_worker.add_job(
+      'generateShifts', ${JSON.stringify({ companyId })},
+      run_at => now() + interval '1 second', job_key => ${`generateShifts ${companyId}`}
+    )
   `.execute(db);
 }
