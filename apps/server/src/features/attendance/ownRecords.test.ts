@@ -56,6 +56,21 @@ it('cannot extend their own started shift', async () => {
   expect(response.body.code).toBe('OWN_RECORD');
 });
 
+it('cannot add a past shift for themselves, which would count without an approval', async () => {
+  const { company, plant, employee, client } = await createSupervisor();
+  const fields = { plantId: plant.id, start: '15:00', end: '20:00' };
+  const futureShift = await createShift(company, { employee, plant, date: '2027-01-20' });
+  const dates = { startDate: DATE, endDate: DATE, weekdays: [1] };
+
+  const responses = [
+    await client.post('/shifts', { ...fields, employeeId: employee.id, date: DATE }),
+    await client.patch(`/shifts/${futureShift.id}`, { ...fields, date: DATE }),
+    await client.post('/shift-schedules', { ...fields, ...dates, employeeIds: [employee.id] }),
+  ];
+
+  expect(responses.map(({ body }) => body.code)).toEqual(Array(3).fill('OWN_RECORD'));
+});
+
 it('deletes their own shift before it starts', async () => {
   const { company, client, employee, plant } = await createSupervisor();
   const shift = await createShift(company, { employee, plant, date: '2027-01-13' });

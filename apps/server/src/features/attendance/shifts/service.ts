@@ -12,6 +12,7 @@ import type { LocalDate } from '@workforce/domain/calendar';
 import { BusinessRuleError, ValidationError } from '@workforce/domain/errors';
 import type { CompanyContext } from '../../../database/context';
 import { assertNotOwnRecord } from '../access';
+import { getToday } from '../schedules/generation/employeeRepository';
 import { findShift, getShift } from './attendanceRepository';
 import {
   deleteShift,
@@ -92,7 +93,9 @@ export async function createShift(context: CompanyContext, newShift: NewShift): 
 
   await assertEmployedOnDate(context, newShift);
   await insertShift(context, { ...newShift, id });
-  return getShift(context, id);
+  const shift = await getShift(context, id);
+  assertNotOwnStartedShift(context, shift);
+  return shift;
 }
 
 /** Saves every shift or none. A repeat creates nothing. */
@@ -109,6 +112,9 @@ export async function scheduleShifts(
   );
   const shiftCount = dates.length * employments.length;
   assertScheduleSize(shiftCount);
+
+  if (schedule.startDate < (await getToday(context)))
+    assertNotOwnRecord(context, schedule.employeeIds);
 
   await lockBulkScheduling(context);
   const createdCount = await insertScheduledShifts(context, schedule, dates);
@@ -135,7 +141,9 @@ export async function editShift(
   }
 
   await updateShift(context, shiftId, changes);
-  return getShift(context, shiftId);
+  const editedShift = await getShift(context, shiftId);
+  assertNotOwnStartedShift(context, editedShift);
+  return editedShift;
 }
 
 export async function removeShift(context: CompanyContext, shiftId: string): Promise<void> {
