@@ -102,14 +102,15 @@ select
 from check_ins;
 grant select on reviewed_check_ins to workforce_app;
 
--- How long before its start, and after its end, a shift takes check-ins.
+-- How long before its start, and after its end, a shift takes check-ins. The second limit covers a
+-- doubled shift of 8 hours and the walk to the gate.
 create function get_early_check_in_limit() returns interval
 language sql immutable
 return interval '4 hours';
 
 create function get_late_check_out_limit() returns interval
 language sql immutable
-return interval '8 hours';
+return interval '9 hours';
 
 -- An `in` belongs to the unfinished shift with the nearest start, but to one in progress rather than
 -- one that is over an hour away. An `out` belongs to the shift of the `in` just before it, or else to

@@ -27,7 +27,7 @@ describe('getNextCheckIn', () => {
     ['12T03:55', '11T13:55', 'in', 'tuesday'],
     ['12T12:05', '12T03:55', 'out', 'tuesday'],
     ['14T05:08', '13T21:55', 'out', 'night'],
-    ['14T13:01', '13T21:55', 'in', 'none'],
+    ['14T14:01', '13T21:55', 'in', 'none'],
     ['20T18:00', '20T08:00', 'out', 'none'],
     ['21T08:00', '20T08:00', 'in', 'none'],
   ])('at %s, checked in since %s, is %s for the shift %s', (now, checkInTime, kind, shiftName) => {

@@ -4,7 +4,7 @@ import type { Shift } from './shiftSchemas';
 
 const HOUR_MS = 60 * 60 * 1000;
 export const EARLY_CHECK_IN_LIMIT_MS = 4 * HOUR_MS;
-export const LATE_CHECK_OUT_LIMIT_MS = 8 * HOUR_MS;
+export const LATE_CHECK_OUT_LIMIT_MS = 9 * HOUR_MS;
 
 /** How long a check-in without a shift waits for its check-out. */
 export const MAX_WORKDAY_MS = 14 * HOUR_MS;

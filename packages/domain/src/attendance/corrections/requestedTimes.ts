@@ -10,7 +10,7 @@ import {
 import type { CurrentRecord, NewCorrectionRequest } from './schemas';
 
 /** The limit within which a shift takes a check-out. */
-const MAX_OVERRUN_HOURS = 8;
+const MAX_OVERRUN_HOURS = 9;
 
 export interface CorrectionTarget extends CurrentRecord {
   date: LocalDate;

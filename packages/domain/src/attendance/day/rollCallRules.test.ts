@@ -59,7 +59,7 @@ describe('resolveRollCallInstant', () => {
     ['in', '06:21', '12T06:20', 'TIME_IN_FUTURE'],
     ['in', '01:59', '12T06:20', 'TIME_OUTSIDE_SHIFT'],
     ['in', '14:00', '13T12:00', 'TIME_OUTSIDE_SHIFT'],
-    ['out', '22:01', '13T12:00', 'TIME_OUTSIDE_SHIFT'],
+    ['out', '23:01', '13T12:00', 'TIME_OUTSIDE_SHIFT'],
   ])('rejects an %s typed as %s on %s with %s', (kind, time, now, code) => {
     expect(() =>
       resolveRollCallInstant(dayShift, { kind, timeType: 'typed', time }, getInstant(now)),

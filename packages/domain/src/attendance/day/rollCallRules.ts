@@ -9,7 +9,7 @@ import type { ShiftInterval } from './shiftPhase';
 
 // The same limits as `get_early_check_in_limit` and `get_late_check_out_limit` in SQL.
 const EARLY_CHECK_IN_LIMIT = { hours: -4 };
-const LATE_CHECK_OUT_LIMIT = { hours: 8 };
+const LATE_CHECK_OUT_LIMIT = { hours: 9 };
 
 type ShiftRecords = Pick<Shift, 'status' | 'checkInAt' | 'checkOutAt'>;
 
