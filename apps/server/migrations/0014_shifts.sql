@@ -30,8 +30,9 @@ create table shifts (
   foreign key (company_id, plant_id) references plants,
   foreign key (company_id, employee_id) references employees
 );
-create index on shifts (company_id, employee_id, starts_at);
-create index on shifts (company_id, date, starts_at);
+-- The predicates keep the planner off an index unless the query compares that column.
+create index on shifts (company_id, employee_id, starts_at) where employee_id is not null;
+create index on shifts (company_id, date, starts_at) where date is not null;
 -- For the alert job, which spans companies.
 create index on shifts (ends_at);
 

@@ -33,9 +33,12 @@ create table check_ins (
   check (num_nulls(lat, lng, accuracy_m, distance_m) = case source when 'phone' then 0 else 4 end),
   check ((source = 'phone') = (recorded_by is null))
 );
-create index on check_ins (company_id, shift_id, at, kind);
-create index on check_ins (company_id, employee_id, at);
-create index on check_ins (company_id, at);
+-- While the table is empty or the company is new, every index on `company_id` costs the planner the
+-- same, and a wrong one makes a bulk write quadratic. The predicates limit each index to its own
+-- queries: a comparison implies `is not null`, and a company-wide query states `source <> ''`.
+create index on check_ins (company_id, shift_id, at, kind) where shift_id is not null;
+create index on check_ins (company_id, employee_id, at) where employee_id is not null;
+create index on check_ins (company_id, at) where source <> '';
 create index on check_ins (company_id, at, id) include (employee_id, plant_id) where is_flagged;
 create index on check_ins (company_id, employee_id, at) where shift_id is null;
 create unique index on check_ins (company_id, employee_id, at) where source = 'timeClock';

@@ -21,7 +21,8 @@ create table alerts (
   foreign key (company_id, shift_id) references shifts on delete cascade,
   foreign key (company_id, employee_id) references employees
 );
-create index on alerts (company_id, severity_rank, due_at, id);
+-- Only the list states the predicate, which keeps the lookups by shift off this index.
+create index on alerts (company_id, severity_rank, due_at, id) where severity_rank > 0;
 create index on alerts (company_id, severity_rank, due_at, id) where status = 'open';
 
 alter table alerts enable row level security;

@@ -43,6 +43,8 @@ declare
       select id from overtime_candidates
       where company_id = target_company_id and employee_id = employee.id
         and date between first_date - 1 and last_date + 6
+      -- Rules out the primary key, which costs the planner as much while the table is empty.
+      order by date
     ))
     from (select distinct unnest(employee_ids)) as employee (id)
   );
@@ -63,9 +65,13 @@ declare
     select id from shift_attendance as shift
     where company_id = target_company_id and id = any (shift_ids) and check_out_at > ends_at
       and (check_out_at - ends_at >= '30 minutes' or (
-        select count(*) filter (where date = shift.date) > 1 from shifts
-        where company_id = shift.company_id and employee_id = shift.employee_id
-          and starts_at between shift.starts_at - interval '1 day' and shift.starts_at + interval '1 day'
+        select count(*) filter (where date = shift.date) > 1 from (
+          select date from shifts
+          where company_id = shift.company_id and employee_id = shift.employee_id
+            and starts_at between shift.starts_at - interval '1 day' and shift.starts_at + interval '1 day'
+          -- Rules out the primary key, as above.
+          order by starts_at
+        ) as nearby_shifts
       ))
   );
 begin

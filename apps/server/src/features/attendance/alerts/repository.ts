@@ -76,7 +76,9 @@ export function selectAlerts(
 
 /** Most severe first, then newest first. */
 export function listAlerts(context: CompanyContext, query: AlertQuery): Promise<Page<Alert>> {
-  const selection = selectAlerts(context, query);
+  let selection = selectAlerts(context, query);
+  // The predicate of the index on `(company_id, severity_rank, due_at, id)`.
+  if (!query.shiftId) selection = selection.where(sql<boolean>`severity_rank > 0`);
   return fetchPage(selection, query, ['severityRank', 'dueAt', 'alerts.id'], 'desc');
 }
 

@@ -115,5 +115,7 @@ export function listCheckIns(
   let query = selectCheckIns(context);
   if (employeeId) query = query.where('employeeId', '=', employeeId);
   if (shiftId) query = query.where('shiftId', '=', shiftId);
+  // The predicate of the index on `(company_id, at)`.
+  if (!employeeId && !shiftId) query = query.where(sql<boolean>`source <> ''`);
   return fetchPage(query, pageQuery, ['at', 'kind', 'checkIn.id'], 'desc');
 }

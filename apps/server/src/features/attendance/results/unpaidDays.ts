@@ -36,7 +36,7 @@ function streamCandidates(
       where ${isInScope} and date between ${startDate} and ${endDate} and ends_at - ${now} <= '0'
       except
       select shift_id from check_ins
-      where ${isInScope} and kind = 'in' and not is_flagged
+      where ${isInScope} and source <> '' and kind = 'in' and not is_flagged
         and at between ${addDays(startDate, -1)} and ${addDays(endDate, 2)}
         and shift_id not in (
           select shift_id from attendance_adjustments

@@ -66,7 +66,9 @@ export function selectShifts(
 
 /** One `date` is ordered as a roll call, by hours, plant and name. Any other list is newest first. */
 export function listShifts(context: CompanyContext, query: ShiftQuery): Promise<Page<Shift>> {
-  const selection = selectShifts(context, query);
+  let selection = selectShifts(context, query);
+  // Implies the predicate of the index on `(company_id, date, starts_at)`.
+  if (!query.employeeId) selection = selection.where(sql<boolean>`date > '-infinity'`);
   return query.date
     ? fetchPage(selection, query, [
         'date',

@@ -59,9 +59,7 @@ export async function listPunchHistories(
         select coalesce(json_agg(check_in), '[]') from (
           select kind, ${selectEpochMs('at')} as at, source = 'timeClock' as "isPunch"
           from reviewed_check_ins as record
-          where ${isOwnRow} and is_counted and record.at >= earliest_at
-            -- Only the employee's index has this bound, so it wins also with outdated statistics.
-            and (employee_id, record.at) <= (span.employee_id, latest_at)
+          where ${isOwnRow} and is_counted and record.at between earliest_at and latest_at
           order by record.at, kind
         ) as check_in
       ) as check_ins
