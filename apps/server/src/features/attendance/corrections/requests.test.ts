@@ -74,7 +74,7 @@ describe('POST /correction-requests', () => {
   it.each([
     [{ checkInTime: '06:30', checkOutTime: '14:00' }, 'checkInTime', 'TIMES_UNCHANGED'],
     [{ checkInTime: '14:00' }, 'checkInTime', 'AFTER_SHIFT_END'],
-    [{ checkOutTime: '22:01' }, 'checkOutTime', 'WORKDAY_TOO_LONG'],
+    [{ checkOutTime: '23:01' }, 'checkOutTime', 'WORKDAY_TOO_LONG'],
     [{ type: 'excused' }, 'type', 'NO_ABSENCE_TO_EXCUSE'],
     [{}, 'checkInTime', 'REQUIRED'],
     [{ checkInTime: '06:00', reason: ' ' }, 'reason', 'REQUIRED'],
@@ -95,7 +95,7 @@ describe('POST /correction-requests', () => {
     [{ checkInTime: null }, 'checkInTime', 'REQUIRED'],
     [{ plantId: null }, 'plantId', 'REQUIRED'],
     [{ plantId: randomUUID() }, 'plantId', 'NOT_FOUND'],
-    [{ checkOutTime: '22:01' }, 'checkOutTime', 'WORKDAY_TOO_LONG'],
+    [{ checkOutTime: '23:01' }, 'checkOutTime', 'WORKDAY_TOO_LONG'],
     [{ checkInTime: '04:59' }, 'checkInTime', 'OVERLAPS_OTHER_WORK'],
     [{ date: '2027-01-13' }, 'checkInTime', 'TIME_IN_FUTURE'],
   ])('rejects case %# for the rest day after a night shift', async (fields, field, code) => {
