@@ -27,8 +27,8 @@ describe("a check-in's shift", () => {
     ['in', '13:59', true],
     ['in', '14:00', false],
     ['out', '05:00', false],
-    ['out', '22:00', true],
-    ['out', '22:01', false],
+    ['out', '23:00', true],
+    ['out', '23:01', false],
   ])('is 06:00 to 14:00 for an %s at %s: %s', async (kind, time, isAssigned) => {
     const { addShift, addCheckIn } = await createAttendanceFixture();
     const shift = await addShift({ date: '2027-01-11' });
