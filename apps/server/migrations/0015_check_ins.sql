@@ -175,6 +175,8 @@ declare
 begin
   -- Waits for a termination too, so the lock precedes reading the employee.
   perform pg_advisory_xact_lock_shared(get_schedule_lock_key(target_company_id));
+  -- An import may hold this employee's alerts for a minute. The phone retries, without a connection held.
+  perform set_config('lock_timeout', '3s', true);
   select * into employee
   from employees where company_id = target_company_id and user_id = get_current_user_id();
   if not found then

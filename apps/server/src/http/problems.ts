@@ -29,6 +29,7 @@ function mapDatabaseError(error: pg.DatabaseError): ProblemError | undefined {
       return new DuplicateError(getConstraintField(error));
     case '40001': // serialization_failure
     case '40P01': // deadlock_detected
+    case '55P03': // lock_not_available
       return new BusinessRuleError(
         'CONCURRENT_UPDATE',
         'a concurrent request changed the same rows; retry',

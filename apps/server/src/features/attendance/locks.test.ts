@@ -1,6 +1,7 @@
 // The clock starts on Tuesday 2027-01-12 at 12:00 in the plant, which is UTC−6.
 import { expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
+import { sendCheckIn } from '../../../test/factories/attendance';
 import { sendTermination } from '../../../test/factories/employees';
 import { createScheduleFixture } from '../../../test/factories/schedules';
 import { createClockFile, createClockFixture } from '../../../test/factories/timeClocks';
@@ -98,6 +99,19 @@ it('rejects a write that an import keeps waiting, which frees its connection', a
   expect(responses).toMatchObject(
     Array(2).fill({ status: 409, body: { code: 'CLOCK_IMPORT_IN_PROGRESS' } }),
   );
+});
+
+it('tells a phone to retry while an import holds its alert', async () => {
+  const { company, plant, employee, client, addShift } = await createClockFixture();
+  await addShift({ date: '2027-01-12' });
+  const file = Buffer.from(createClockFile(employee.employeeNumber, ['2027-01-12 05:55']));
+
+  const response = await runAsOwner(company, async (context) => {
+    await importClockFile(context, file, { plantId: plant.id, dryRun: false });
+    return sendCheckIn(client, plant, { at: '2027-01-12T05:58:00-06:00' });
+  });
+
+  expect(response.body.code).toBe('CONCURRENT_UPDATE');
 });
 
 it('terminates an employee while a leave decision takes its locks', async () => {
