@@ -14,6 +14,9 @@ const PLACEHOLDER_PATTERN = /^([-–—]+|n\/[ad]|s\/n|no aplica)$/i;
  * `'0123` and `="0123"` notations that keep a spreadsheet from converting text to a number.
  */
 export function normalizeCellText(text: string): string {
+  // Most cells of a large file, and none of the steps changes them.
+  if (/^\d+$/.test(text)) return text;
+
   const visibleText = text
     .normalize('NFC')
     .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
