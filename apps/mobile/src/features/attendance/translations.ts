@@ -234,7 +234,7 @@ export const es: typeof en = {
     resolveTitle: 'Resolver alerta',
     resolve: 'Resolver',
     openShift: 'Ver o ajustar el turno',
-    uncountedCheckIn: 'El turno tiene una checada señalada que no cuenta. Revísala primero.',
+    uncountedCheckIn: 'El turno tiene una checada dudosa que no cuenta. Revísala primero.',
     note: 'Nota',
   },
   adjustments: {

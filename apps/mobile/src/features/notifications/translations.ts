@@ -56,7 +56,7 @@ export const es: typeof en = {
   },
   hints: {
     shiftSummary: 'Cuántos faltan, a los 15 minutos de iniciar cada turno',
-    attendanceApprovals: 'Solicitudes, horas extra y registros señalados',
+    attendanceApprovals: 'Solicitudes, horas extra y checadas dudosas',
     disbursementApprovals: 'Cuando otra persona solicita uno',
     payslip: 'Cuando se aprueba la nómina',
     leaveDecision: 'Vacaciones y otros permisos',
