@@ -17,6 +17,7 @@ import {
   pressOption,
   pressText,
 } from '../../../../test/interactions';
+import { pickDate } from '../../../../test/invoices';
 import { renderSignedInApp } from '../../../../test/renderApp';
 
 const FUTURE_DATE = '2099-01-05';
@@ -151,4 +152,37 @@ it('disables the changes for a member whose level is read', async () => {
   await pressText(pattern.name);
 
   expect(await screen.findByRole('button', { name: 'End schedule' })).toBeDisabled();
+});
+
+it('makes a schedule work on holidays', async () => {
+  const { company, pattern, sendAssignment } = await createScheduleFixture();
+  await getBody(sendAssignment({ startDate: FUTURE_DATE }));
+  await openSchedules(company);
+
+  await pressText(pattern.name);
+  await pressButton('Edit schedule');
+  await pressElement(await screen.findByRole('switch', { name: 'Works on holidays' }));
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await listItems(company, '/schedule-assignments')).toMatchObject([
+      { includesHolidays: true },
+    ]),
+  );
+});
+
+it('ends a schedule', async () => {
+  const { company, pattern, sendAssignment } = await createScheduleFixture();
+  await getBody(sendAssignment({ startDate: FUTURE_DATE }));
+  await openSchedules(company);
+
+  await pressText(pattern.name);
+  await pressButton('End schedule');
+  await pickDate(FUTURE_DATE);
+
+  await waitFor(async () =>
+    expect(await listItems(company, '/schedule-assignments')).toMatchObject([
+      { endDate: FUTURE_DATE },
+    ]),
+  );
 });
