@@ -88,12 +88,12 @@ end $$;
 create trigger track_overtime after insert on attendance_adjustments referencing new table new_rows
   for each statement execute function track_adjustment_overtime();
 
--- A week's first shift turns its other days, also the earlier ones, into rest days.
+-- A shift can turn the other days of its week, and the first ones of the next, into rest days.
 create function track_shift_overtime() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform
-    invalidate_overtime_candidates(company_id, array_agg(employee_id), min(date) - 6, max(date)),
+    invalidate_overtime_candidates(company_id, array_agg(employee_id), min(date) - 6, max(date) + 7),
     add_overrun_candidates(company_id, array_agg(id) filter (where tg_op = 'UPDATE'))
   from affected_shifts
   where date <= (select get_current_time()::date) + 7

@@ -60,6 +60,7 @@ export function calculateTestWeek(fields) {
     {
       employments: [{ hireDate: '2020-01-01', terminationDate: null }],
       shifts: [],
+      followsScheduledWeek: true,
       unscheduledCheckIns: [],
       unscheduledAdjustments: [],
       leaves: [],

@@ -24,24 +24,31 @@ interface RecordedDay {
 }
 
 /** The status of a day that was not worked. A holiday is paid also if its shift was missed. */
-function getUnworkedStatus(day: RecordedDay, isScheduledWeek: boolean): DayStatus {
+function getUnworkedStatus(day: RecordedDay, isUnderSchedule: boolean): DayStatus {
   const statuses = day.shifts.map(({ status }) => status);
   if (day.leaveType) return 'leave';
   if (statuses.includes('scheduled') || statuses.includes('missing')) return 'scheduled';
   if (day.calendarDay.isHoliday) return 'holiday';
   if (statuses.includes('excused')) return 'excused';
   if (statuses.includes('absent')) return 'absent';
-  return isScheduledWeek ? 'rest' : 'unscheduled';
+  return isUnderSchedule ? 'rest' : 'unscheduled';
 }
 
-function calculateWeek(days: RecordedDay[], now: EpochMinute): DayResult[] {
-  const isScheduledWeek = days.some(({ shifts }) => shifts.length > 0);
+function calculateWeek(
+  days: RecordedDay[],
+  followsScheduledWeek: boolean,
+  now: EpochMinute,
+): DayResult[] {
+  const firstShiftIndex = days.findIndex(({ shifts }) => shifts.length > 0);
   const week = { workedDayCount: 0, ordinaryMinutes: 0, overtimeMinutes: 0 };
 
-  return days.map((day) => {
+  return days.map((day, index) => {
     const { calendarDay, shifts, shiftTimes, unscheduledWork, nextDayStays, decision } = day;
     const { date, isSunday, isHoliday, limits } = calendarDay;
-    const unworkedStatus = getUnworkedStatus(day, isScheduledWeek);
+    // A schedule that starts in the middle of a week does not turn its earlier days into rest days.
+    const isUnderSchedule =
+      firstShiftIndex >= 0 && (followsScheduledWeek || index >= firstShiftIndex);
+    const unworkedStatus = getUnworkedStatus(day, isUnderSchedule);
     const hasAttendedShift = shiftTimes.length > 0;
     const isRestDay =
       (unworkedStatus === 'rest' && !hasAttendedShift) ||
@@ -114,9 +121,12 @@ export function calculateDayResults(
     };
   }
 
-  return calendar.weeks.flatMap((week) => {
+  return calendar.weeks.flatMap((week, index) => {
+    const followsScheduledWeek =
+      calendar.weeks[index - 1]?.some(({ date }) => shiftsByDate.has(date)) ??
+      records.followsScheduledWeek;
     const employedDays = week.filter(({ date }) => findEmployment(records.employments, date));
-    return calculateWeek(employedDays.map(getRecordedDay), now).filter(
+    return calculateWeek(employedDays.map(getRecordedDay), followsScheduledWeek, now).filter(
       ({ date }) => date >= calendar.startDate && date <= calendar.endDate,
     );
   });

@@ -5,7 +5,7 @@ import type { UnscheduledWork } from './unscheduledWork';
 
 /**
  * `scheduled`: a shift has not ended, and has no check-in. `rest`: no shift, in a week that has
- * some. `unscheduled`: the week has none.
+ * some. `unscheduled`: the week has none, or the schedule starts later.
  */
 export const dayStatuses = [
   'worked',
@@ -24,6 +24,7 @@ export const proposalStatuses = ['pending', 'approved', 'rejected'] as const;
 export const incidents = [
   'late',
   'earlyDeparture',
+  'missingCheckIn',
   'missingCheckout',
   'missedShift',
   'adjusted',

@@ -21,6 +21,8 @@ const incidentRules: Record<Incident, IncidentRule> = {
       ({ checkInAt, checkOutAt, endsAt }) =>
         checkInAt !== null && endsAt - (checkOutAt ?? endsAt) > EARLY_DEPARTURE_TOLERANCE_MINUTES,
     ),
+  missingCheckIn: ({ shifts }) =>
+    shifts.some(({ checkInAt, checkOutAt }) => checkInAt === null && checkOutAt !== null),
   missingCheckout: ({ shifts, unscheduledWork }, { now }) =>
     shifts.some(
       ({ checkInAt, checkOutAt, endsAt }) =>

@@ -73,6 +73,7 @@ export function previewWeeks(plannedShifts: PlannedShift[]): WeekPreview[] {
         {
           employments: [{ hireDate: startDate, terminationDate: null }],
           shifts: weekShifts,
+          followsScheduledWeek: true,
           unscheduledCheckIns: [],
           unscheduledAdjustments: [],
           leaves: [],

@@ -64,6 +64,8 @@ export interface AttendanceRecords {
   employments: Employment[];
   /** In order of their start. */
   shifts: ShiftRecord[];
+  /** Whether the week before the first has a shift. */
+  followsScheduledWeek: boolean;
   /** In order of `at`. */
   unscheduledCheckIns: UnscheduledCheckIn[];
   /** Latest first. */

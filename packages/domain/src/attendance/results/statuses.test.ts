@@ -29,6 +29,22 @@ describe('status', () => {
     ]);
   });
 
+  it.each([
+    [true, 'rest'],
+    [false, 'worked'],
+  ])(
+    'with followsScheduledWeek %s, work before the first shift is %s',
+    (followsScheduledWeek, status) => {
+      const [day] = calculateTestWeek({
+        followsScheduledWeek,
+        shifts: [createShiftRecord('2027-01-13')],
+        unscheduledCheckIns: createStay(MONDAY, '08:00', '16:00'),
+      });
+
+      expect(day.status).toBe(status);
+    },
+  );
+
   it('does not make a worked shift a rest day', () => {
     const [day] = calculateTestWeek({ shifts: createShiftRecords(1) });
 
@@ -101,6 +117,7 @@ describe('incidents', () => {
     [{ checkOut: '13:45' }, []],
     [{ checkOut: '13:44' }, ['earlyDeparture']],
     [{ checkOut: null }, ['missingCheckout']],
+    [{ checkInAt: null, status: 'absent' }, ['missingCheckIn']],
     [{ checkIn: '06:20', status: 'late', isAdjusted: true }, ['late', 'adjusted']],
     [{ end: '18:00' }, []],
     [{ end: '18:01' }, ['overDailyMaximum']],

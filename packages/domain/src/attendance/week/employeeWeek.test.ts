@@ -18,6 +18,7 @@ function calculateWeek(shifts, { time = '05:00', holidays = [] } = {}) {
     {
       employments: [{ hireDate: '2020-01-01', terminationDate: null }],
       shifts,
+      followsScheduledWeek: true,
       unscheduledCheckIns: [],
       unscheduledAdjustments: [],
       leaves: [],

@@ -12,7 +12,7 @@ import { QueryView } from '../../../ui/query/QueryView';
 import { SelectableRow } from '../../../ui/selection/SelectableRow';
 import { SelectAllRow } from '../../../ui/selection/SelectAllRow';
 import { includeRefetch } from '../day/includeRefetch';
-import { useExplicitSelection } from '../day/useExplicitSelection';
+import { useExplicitSelection } from '../../../ui/selection/useExplicitSelection';
 import { AlertDetails } from './AlertDetails';
 import { AlertFilters, type NamedAlertFilter } from './AlertFilters';
 import { useAlerts, useOpenAlertGroups } from './queries';

@@ -16,7 +16,7 @@ import { getVisibleData } from '../../../ui/query/QueryView';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SelectAllRow } from '../../../ui/selection/SelectAllRow';
 import { useDecisionAccess } from './useDecisionAccess';
-import { useLoadedSelection } from './useLoadedSelection';
+import { useExplicitSelection } from '../../../ui/selection/useExplicitSelection';
 
 export type RowAction = Pick<RowProps, 'selection' | 'onPress'>;
 
@@ -43,8 +43,9 @@ export function DecisionListScreen<Item extends { id: string; employeeId: string
   const { canDecide } = useDecisionAccess(props.level);
   const isSelectable = (item: Item): boolean => status === 'pending' && canDecide(item);
   const selectableItems = (getVisibleData(query) ?? []).filter(isSelectable);
-  const selection = useLoadedSelection(selectableItems);
-  const count = selection.selectedItems.length;
+  const selection = useExplicitSelection(selectableItems.map(({ id }) => id));
+  const selectedItems = selectableItems.filter(({ id }) => selection.isSelected(id));
+  const count = selectedItems.length;
 
   function getRowAction(item: Item): RowAction {
     if (!isSelectable(item)) return { onPress: () => onOpenForm([item]) };
@@ -62,7 +63,7 @@ export function DecisionListScreen<Item extends { id: string; employeeId: string
           : t('approvals.decide', { count })
       }
       isDisabled={count === 0 || count > MAX_DECISION_COUNT}
-      onPress={() => onOpenForm(selection.selectedItems)}
+      onPress={() => onOpenForm(selectedItems)}
     />
   );
   const selectAllRow = (

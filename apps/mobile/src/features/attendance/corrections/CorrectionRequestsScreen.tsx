@@ -7,7 +7,7 @@ import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SelectAllRow } from '../../../ui/selection/SelectAllRow';
-import { useSelection } from '../../../ui/selection/useSelection';
+import { useExplicitSelection } from '../../../ui/selection/useExplicitSelection';
 import { useCompany, useHasAccess } from '../../companies/companyContext';
 import { DecisionButtons } from './DecisionButtons';
 import { useCorrectionRequests } from './queries';
@@ -21,13 +21,13 @@ export function CorrectionRequestsScreen(): ReactNode {
   const canApprove = useHasAccess({ attendance: 'approve' });
   const [view, setView] = useState<(typeof views)[number]>('requested');
   const query = useCorrectionRequests(view);
-  const selection = useSelection();
 
   const canDecide = ({ status, employeeId }: CorrectionRequest): boolean =>
     canApprove && status === 'requested' && (company.isOwner || employeeId !== company.employeeId);
   const requests = query.data ?? [];
   // "All" is the loaded requests, because a decision changes the pay and needs a look at each.
   const decidableRequests = requests.filter(canDecide);
+  const selection = useExplicitSelection(decidableRequests.map(({ id }) => id));
 
   return (
     <Screen

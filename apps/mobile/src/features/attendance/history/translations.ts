@@ -13,6 +13,7 @@ export const en = {
     late: 'Late',
     earlyDeparture: 'Left early',
     missingCheckout: 'Missing check-out',
+    missingCheckIn: 'No check-in',
     missedShift: 'Missed a shift',
     adjusted: 'Adjusted',
     overDailyMaximum: 'Over the daily maximum',
@@ -34,7 +35,7 @@ export const en = {
     holiday: 'A paid day off.',
     scheduled: 'The shift has no check-in yet.',
     rest: 'No shift was scheduled. The day is paid.',
-    unscheduled: 'No shift was scheduled this week.',
+    unscheduled: 'No schedule applied on this day.',
   },
   leaveEffects: {
     vacation: 'The day is paid, and counts against the vacation balance.',
@@ -78,6 +79,7 @@ export const es: typeof en = {
     late: 'Retardo',
     earlyDeparture: 'Salida anticipada',
     missingCheckout: 'No checó salida',
+    missingCheckIn: 'Sin entrada',
     missedShift: 'Faltó a un turno',
     adjusted: 'Con ajuste',
     overDailyMaximum: 'Excede el máximo diario',
@@ -99,7 +101,7 @@ export const es: typeof en = {
     holiday: 'Día de descanso con goce de sueldo.',
     scheduled: 'El turno aún no tiene entrada.',
     rest: 'No había turno programado. El día se paga.',
-    unscheduled: 'No había turnos programados esta semana.',
+    unscheduled: 'Este día no tenía un horario asignado.',
   },
   leaveEffects: {
     vacation: 'El día se paga y se resta del saldo de vacaciones.',

@@ -10,7 +10,7 @@ import { Screen } from '../../../ui/layout/Screen';
 import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
 import { SelectAllRow } from '../../../ui/selection/SelectAllRow';
-import { useSelection } from '../../../ui/selection/useSelection';
+import { useExplicitSelection } from '../../../ui/selection/useExplicitSelection';
 import { useCompany, useHasAccess } from '../../companies/companyContext';
 import { LeaveRow } from './LeaveRow';
 import { useApproveLeaves, useLeaves } from './queries';
@@ -22,12 +22,12 @@ export function LeaveRequestsScreen({ navigation }: ScreenProps<'LeaveRequests'>
   const canApprove = useHasAccess({ attendance: 'approve' });
   const query = useLeaves({ status: 'requested', order: 'asc', limit: MAX_LEAVES_PER_APPROVAL });
   const approveLeaves = useApproveLeaves();
-  const selection = useSelection();
   const [isSelecting, setIsSelecting] = useState(false);
   const leaves = query.data ?? [];
-  const selectedIds = leaves
-    .filter(({ id, employeeId }) => selection.isSelected(id) && canDecideLeave(company, employeeId))
-    .map(({ id }) => id);
+  const selection = useExplicitSelection(
+    leaves.filter(({ employeeId }) => canDecideLeave(company, employeeId)).map(({ id }) => id),
+  );
+  const { selectedIds } = selection;
   const count = selectedIds.length;
 
   function toggleSelecting(): void {

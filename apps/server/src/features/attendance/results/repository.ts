@@ -59,6 +59,13 @@ export function selectAttendanceRecords(
         order by starts_at
       ) as shift
     ),
+    'followsScheduledWeek', exists (
+      select from shifts
+      where ${isOwnRow} and starts_at between ${`${addDays(startDate, -9)}T00:00Z`} and ${`${addDays(startDate, 2)}T00:00Z`}
+        and ${startDate}::date - date between 1 and 7
+      -- Keeps the planner from hashing the shifts of every employee instead.
+      offset 0
+    ),
     'unscheduledCheckIns', (
       select coalesce(json_agg(check_in), '[]') from (
         select

@@ -96,6 +96,17 @@ it("dates work without a shift by the plant's clock at its check-in", async () =
   });
 });
 
+it.each([
+  [['2027-01-13'], 'unscheduled'],
+  [['2027-01-04', '2027-01-13'], 'rest'],
+  [['2027-01-03', '2027-01-13'], 'unscheduled'],
+])('with shifts on %j, Monday January 11 is %s', async (dates, status) => {
+  const fixture = await createAttendanceFixture();
+  for (const date of dates) await fixture.addShift({ date });
+
+  expect(await fetchDay(fixture)).toMatchObject({ status });
+});
+
 it('ignores a mock location without a shift', async () => {
   const fixture = await createAttendanceFixture();
   await sendCheckIn(fixture.client, fixture.plant, { at: `${DATE}T12:00:00Z`, isMocked: true });

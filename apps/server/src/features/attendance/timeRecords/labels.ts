@@ -27,6 +27,7 @@ export const incidentLabels: Record<Incident, string> = {
   late: 'Retardo',
   earlyDeparture: 'Salida anticipada',
   missingCheckout: 'Sin checada de salida',
+  missingCheckIn: 'Sin checada de entrada',
   missedShift: 'Turno no laborado',
   adjusted: 'Ajuste manual',
   overDailyMaximum: 'Excede el máximo diario',

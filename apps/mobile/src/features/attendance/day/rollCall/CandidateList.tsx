@@ -10,7 +10,7 @@ import { EmptyState, NoResults } from '../../../../ui/query/EmptyState';
 import { PagedList } from '../../../../ui/query/PagedList';
 import { SearchField } from '../../../../ui/SearchField';
 import { SelectableRow } from '../../../../ui/selection/SelectableRow';
-import type { ExplicitSelection } from '../useExplicitSelection';
+import type { ExplicitSelection } from '../../../../ui/selection/useExplicitSelection';
 
 interface CandidateListProps {
   kind: CheckInKind;

@@ -9,7 +9,7 @@ import { Screen } from '../../../../ui/layout/Screen';
 import { Toolbar } from '../../../../ui/layout/Toolbar';
 import { SegmentedControl } from '../../../../ui/SegmentedControl';
 import { useAttendanceFormatter } from '../../useAttendanceFormatter';
-import { useExplicitSelection } from '../useExplicitSelection';
+import { useExplicitSelection } from '../../../../ui/selection/useExplicitSelection';
 import { CandidateList } from './CandidateList';
 import { useRollCallCandidates } from './queries';
 

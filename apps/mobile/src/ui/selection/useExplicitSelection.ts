@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Selection } from '../../../ui/selection/useSelection';
+import type { Selection } from './useSelection';
 
 export interface ExplicitSelection extends Selection {
   selectedIds: string[];
@@ -7,7 +7,7 @@ export interface ExplicitSelection extends Selection {
 }
 
 /**
- * A selection among `ids`, the complete list. Unlike with `useSelection`, an item that a live refetch
+ * A selection among `ids`, the items that the user has been shown. Unlike with `useSelection`, an item that a live refetch
  * adds after "Select all" is not selected. One that it removes leaves the selection.
  */
 export function useExplicitSelection(ids: string[]): ExplicitSelection {
