@@ -112,12 +112,12 @@ it('counts a check-out once its shift is shortened', async () => {
   expect(await countProposals()).toBe(1);
 });
 
-it('counts work without a shift once a later shift makes its date a rest day', async () => {
+it('counts work without a shift once an earlier shift makes its date a rest day', async () => {
   const { addShift, addStay, countProposals } = await createOvertimeFixture();
-  await addStay('2027-01-11', '08:00', '12:00');
+  await addStay('2027-01-07', '08:00', '12:00');
   await runJob();
 
-  await addShift({ date: '2027-01-17' });
+  await addShift({ date: '2027-01-05' });
 
   expect(await countProposals()).toBe(1);
 });
@@ -163,8 +163,8 @@ it("hides candidates from the employee and from another company's owner", async 
 
 it('stops counting the rest-day work of a week whose only shift is deleted', async () => {
   const { company, addShift, addStay, countProposals } = await createOvertimeFixture();
-  const shift = await addShift({ date: '2027-01-08' });
-  await addStay('2027-01-05', '08:00', '13:00');
+  const shift = await addShift({ date: '2027-01-05' });
+  await addStay('2027-01-08', '08:00', '13:00');
   await runJob();
   expect(await countProposals()).toBe(1);
 
