@@ -2,6 +2,7 @@ import type { PunchHistory } from '@workforce/domain/attendance/timeClocks/pairP
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { matchCompany } from '../../../database/matchCompany';
+import { selectEmployments } from '../../employees/employment/selectEmployments';
 
 /** An employee's first and last punch, in epoch milliseconds. */
 export interface PunchRange {
@@ -38,12 +39,7 @@ export async function listPunchHistories(
     select
       employee_id,
       (
-        select json_agg(employment) from (
-          select hire_date as "hireDate", termination_date as "terminationDate"
-          from employees where ${isCompanyRow} and id = span.employee_id
-          union all
-          select hire_date, termination_date from past_employments where ${isOwnRow}
-        ) as employment
+        select ${selectEmployments()} from employees where ${isCompanyRow} and id = span.employee_id
       ) as employments,
       (
         select coalesce(json_agg(shift), '[]') from (

@@ -3,6 +3,7 @@ import type { SavedShift } from '@workforce/domain/attendance/schedules/diffShif
 import type { ScheduledEmployee } from '@workforce/domain/attendance/schedules/planShifts';
 import type { LocalDate } from '@workforce/domain/calendar';
 import { sql } from 'kysely';
+import { selectEmployments } from '../../../employees/employment/selectEmployments';
 import type { ScheduleContext } from '../lock';
 
 export interface EmployeeSchedule extends ScheduledEmployee {
@@ -27,17 +28,12 @@ export async function listEmployeeSchedules(
   { startDate, endDate }: DateRange,
   scope: SavedShiftScope,
 ): Promise<EmployeeSchedule[]> {
-  const matchEmployee = sql`company_id = employee.company_id and employee_id = employee.id`;
+  const matchEmployee = sql`company_id = employees.company_id and employee_id = employees.id`;
   const matchShift = sql`company_id = shifts.company_id and shift_id = shifts.id`;
   const { rows } = await sql<EmployeeSchedule>`
     select
-      employee.id, name,
-      to_json(array(
-        select json_build_object('hireDate', employee.hire_date, 'terminationDate', employee.termination_date)
-        union all
-        select json_build_object('hireDate', hire_date, 'terminationDate', termination_date)
-        from past_employments where ${matchEmployee}
-      )) as employments,
+      employees.id, name,
+      ${selectEmployments()} as employments,
       to_json(array(
         select json_build_object('validFrom', valid_from, 'projectId', project_id)
         from project_assignments where ${matchEmployee} order by valid_from desc
@@ -69,7 +65,7 @@ export async function listEmployeeSchedules(
     from unnest(${employeeIds}::uuid[]) as requested (id)
     cross join lateral (
       select * from employees where company_id = (select ${companyId}::uuid) and id = requested.id limit 1
-    ) as employee
+    ) as employees
     cross join lateral (
       select
         json_agg(date) filter (where reason = 'manual') as manual_dates,
