@@ -77,6 +77,10 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return serializeLocalDate(parseLocalDate(date).plus({ days: dayCount }));
 }
 
+export function addCalendarMonths(date: LocalDate, monthCount: number): LocalDate {
+  return serializeLocalDate(parseLocalDate(date).plus({ months: monthCount }));
+}
+
 /** Counts `start` and `end` too. */
 export function countDays(start: LocalDate, end: LocalDate): number {
   return parseLocalDate(end).diff(parseLocalDate(start), 'days').days + 1;

@@ -9,7 +9,7 @@ const MAX_SCHEDULE_DAY_COUNT = 92;
 const MAX_SCHEDULE_EMPLOYEE_COUNT = 10_000;
 
 /** `missing`: in progress with no check-in. `late`: checked in over 15 minutes after the start. */
-export const shiftStatuses = [
+const shiftStatuses = [
   'missing',
   'absent',
   'late',

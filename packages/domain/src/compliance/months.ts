@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseLocalDate, serializeLocalDate, type LocalDate } from '../calendar';
+import { addCalendarMonths, parseLocalDate, serializeLocalDate, type LocalDate } from '../calendar';
 
 /** A calendar month as `YYYY-MM`. Two of them compare correctly as strings. */
 export type Month = string;
@@ -19,5 +19,5 @@ export function getMonthEnd(month: Month): LocalDate {
 }
 
 export function addMonths(month: Month, monthCount: number): Month {
-  return getMonth(serializeLocalDate(parseLocalDate(month).plus({ months: monthCount })));
+  return getMonth(addCalendarMonths(month, monthCount));
 }

@@ -32,7 +32,7 @@ export function mapPermission(response: NotificationPermissionsStatus): Notifica
 }
 
 /** On Android, a notification that replaces another has the same identifier. */
-export function mapResponse({ notification }: NotificationResponse): NotificationTap {
+function mapResponse({ notification }: NotificationResponse): NotificationTap {
   const { identifier, content } = notification.request;
   return { id: `${identifier} ${notification.date}`, data: content.data };
 }

@@ -1,4 +1,5 @@
 import { satisfiesAccessRule, type AccessRule } from '@workforce/domain/access';
+import { getRestrictedEmployeeId } from '@workforce/domain/attendance/ownRecords';
 import { BusinessRuleError } from '@workforce/domain/errors';
 import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../database/context';
@@ -18,10 +19,10 @@ export function matchVisibleEmployees(
     : sql<boolean>`${sql.ref(employeeIdColumn)} = ${member.employeeId}`;
 }
 
-/** Nobody decides on their own request, hours or check-ins, except an owner, who has no superior. */
 export function assertNotOwnRecord({ member }: CompanyContext, employeeIds: string[]): void {
-  if (!member.isOwner && member.employeeId !== null && employeeIds.includes(member.employeeId)) {
-    const detail = `employeeId ${member.employeeId} is the caller's own`;
+  const restrictedId = getRestrictedEmployeeId(member);
+  if (restrictedId !== null && employeeIds.includes(restrictedId)) {
+    const detail = `employeeId ${restrictedId} is the caller's own`;
     throw new BusinessRuleError('OWN_RECORD', detail);
   }
 }

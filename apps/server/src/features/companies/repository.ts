@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getLocalDate, type LocalDate } from '@workforce/domain/calendar';
+import type { LocalDate } from '@workforce/domain/calendar';
 import type { Company, CompanyChanges, NewCompany } from '@workforce/domain/companies/schemas';
 import { DuplicateError, NotFoundError } from '@workforce/domain/errors';
 import { mapPage, type Page, type PageQuery } from '@workforce/domain/pagination';
@@ -81,6 +81,12 @@ export async function updateCompany(
 }
 
 /** In the company's time zone. */
-export async function getToday(context: CompanyContext): Promise<LocalDate> {
-  return getLocalDate(context.now, (await getCompany(context, context.companyId)).timeZone);
+export async function getToday({
+  db,
+  companyId,
+}: Pick<CompanyContext, 'db' | 'companyId'>): Promise<LocalDate> {
+  const { today } = await db
+    .selectNoFrom(sql<LocalDate>`get_company_date(${companyId})`.as('today'))
+    .executeTakeFirstOrThrow();
+  return today;
 }

@@ -54,7 +54,7 @@ export const plantAttendanceSchema = shiftSchema
 export type PlantAttendance = z.infer<typeof plantAttendanceSchema>;
 
 /** `leave` also has the excused who did not check in. */
-export const attendeeGroups = ['missing', 'late', 'inside', 'leave'] as const;
+const attendeeGroups = ['missing', 'late', 'inside', 'leave'] as const;
 export type AttendeeGroup = (typeof attendeeGroups)[number];
 
 export const attendeeQuerySchema = searchQuerySchema.extend({

@@ -2,6 +2,7 @@ import { satisfiesAccessRule, type MemberAccess } from '../../access';
 import type { LocalDate } from '../../calendar';
 import type { Employment } from '../../employees/employment';
 import { BusinessRuleError, ValidationError } from '../../errors';
+import { getRestrictedEmployeeId } from '../ownRecords';
 import type { DateRange } from '../results/workCalendar';
 import type { LeaveType } from './leaveTypes';
 import type { Leave } from './schemas';
@@ -64,10 +65,11 @@ export function assertCanShortenLeave(leave: Leave, endDate: LocalDate): void {
   }
 }
 
-/** Nobody decides on their own leave or balance, except an owner. */
 export function canDecideLeave(member: MemberAccess, employeeId: string): boolean {
-  const isOwn = !member.isOwner && member.employeeId === employeeId;
-  return !isOwn && satisfiesAccessRule(member, { attendance: 'approve' });
+  return (
+    employeeId !== getRestrictedEmployeeId(member) &&
+    satisfiesAccessRule(member, { attendance: 'approve' })
+  );
 }
 
 export function canRequestLeave(member: MemberAccess, employeeId: string): boolean {

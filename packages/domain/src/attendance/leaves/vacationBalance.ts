@@ -1,4 +1,4 @@
-import { parseLocalDate, serializeLocalDate, type LocalDate } from '../../calendar';
+import { addCalendarMonths, type LocalDate } from '../../calendar';
 import { clampToEmployment, type Employment } from '../../employees/employment';
 import type { VacationBalance, VacationYear } from './balanceSchemas';
 import { getEntitlement, listEntitlements, type Entitlement } from './vacationDays';
@@ -21,13 +21,9 @@ export interface VacationRecords extends Employment {
 /** `requestedDays` fall on or before `date`, when only `availableDays` can be taken. */
 export type VacationShortfall = { date: LocalDate; requestedDays: number; availableDays: number };
 
-function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  return serializeLocalDate(parseLocalDate(date).plus({ months: monthCount }));
-}
-
 /** The days of a year that could no longer be claimed on `openingDate` are assumed to be settled. */
 function isCounted({ anniversary }: Entitlement, openingDate: LocalDate): boolean {
-  return addMonths(anniversary, MONTHS_TO_CLAIM) >= openingDate;
+  return addCalendarMonths(anniversary, MONTHS_TO_CLAIM) >= openingDate;
 }
 
 /** Returns the function that gives the days which can be taken on a date. */
@@ -104,8 +100,8 @@ function listVacationYears(
     return {
       ...entitlement,
       remainingDays,
-      dueDate: addMonths(anniversary, MONTHS_TO_TAKE),
-      claimDeadline: addMonths(anniversary, MONTHS_TO_CLAIM),
+      dueDate: addCalendarMonths(anniversary, MONTHS_TO_TAKE),
+      claimDeadline: addCalendarMonths(anniversary, MONTHS_TO_CLAIM),
     };
   });
 }

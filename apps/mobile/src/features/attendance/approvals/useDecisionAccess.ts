@@ -1,3 +1,4 @@
+import { getRestrictedEmployeeId } from '@workforce/domain/attendance/ownRecords';
 import { useCompany, useHasAccess } from '../../companies/companyContext';
 
 interface DecisionAccess {
@@ -11,7 +12,6 @@ export function useDecisionAccess(level: 'write' | 'approve'): DecisionAccess {
   const hasLevel = useHasAccess({ attendance: level });
   return {
     hasLevel,
-    canDecide: ({ employeeId }) =>
-      hasLevel && (company.isOwner || employeeId !== company.employeeId),
+    canDecide: ({ employeeId }) => hasLevel && employeeId !== getRestrictedEmployeeId(company),
   };
 }

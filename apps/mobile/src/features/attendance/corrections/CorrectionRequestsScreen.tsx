@@ -8,7 +8,7 @@ import { PagedList } from '../../../ui/query/PagedList';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SelectAllRow } from '../../../ui/selection/SelectAllRow';
 import { useExplicitSelection } from '../../../ui/selection/useExplicitSelection';
-import { useCompany, useHasAccess } from '../../companies/companyContext';
+import { useDecisionAccess } from '../approvals/useDecisionAccess';
 import { DecisionButtons } from './DecisionButtons';
 import { useCorrectionRequests } from './queries';
 import { RequestRow } from './RequestRow';
@@ -17,13 +17,12 @@ const views = ['requested', 'approved', 'rejected'] as const;
 
 export function CorrectionRequestsScreen(): ReactNode {
   const { t } = useTranslation();
-  const company = useCompany();
-  const canApprove = useHasAccess({ attendance: 'approve' });
+  const access = useDecisionAccess('approve');
   const [view, setView] = useState<(typeof views)[number]>('requested');
   const query = useCorrectionRequests(view);
 
-  const canDecide = ({ status, employeeId }: CorrectionRequest): boolean =>
-    canApprove && status === 'requested' && (company.isOwner || employeeId !== company.employeeId);
+  const canDecide = (request: CorrectionRequest): boolean =>
+    request.status === 'requested' && access.canDecide(request);
   const requests = query.data ?? [];
   // "All" is the loaded requests, because a decision changes the pay and needs a look at each.
   const decidableRequests = requests.filter(canDecide);

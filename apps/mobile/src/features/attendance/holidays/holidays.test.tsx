@@ -12,10 +12,15 @@ async function openHolidays(company, level = 'approve') {
   await pressText(String(YEAR));
 }
 
-it('lists the legal holidays, and disables adding one with attendance: write', async () => {
-  await openHolidays(await createTestCompany(), 'write');
+it('lists the legal holidays', async () => {
+  await openHolidays(await createTestCompany());
 
   expect(await screen.findByText('Independence Day')).toBeVisible();
+});
+
+it('disables adding a holiday with attendance: write', async () => {
+  await openHolidays(await createTestCompany(), 'write');
+
   expect(screen.getByRole('button', { name: 'Add a holiday' })).toBeDisabled();
 });
 

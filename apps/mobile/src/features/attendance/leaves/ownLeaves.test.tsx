@@ -39,7 +39,15 @@ it('shows the balance and the days of the next anniversary', async () => {
 });
 
 describe('the form', () => {
-  it('shows the balance after a vacation, and sends the request', async () => {
+  it('shows the balance after a vacation', async () => {
+    const fixture = await setUpLinkedEmployee();
+    await adjustVacation(fixture.company, fixture.employee, 10);
+    await openForm(fixture);
+
+    expect(await screen.findByText('7 days')).toBeVisible();
+  });
+
+  it('sends a vacation request', async () => {
     const fixture = await setUpLinkedEmployee();
     await adjustVacation(fixture.company, fixture.employee, 10);
     await openForm(fixture);

@@ -13,15 +13,9 @@ import {
   type ScheduleResult,
   type Shift,
   type ShiftChanges,
-  type ShiftQuery,
 } from '@workforce/domain/attendance/shiftSchemas';
 import { getData } from '../../../api/client';
-import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi } from '../../companies/companyContext';
-
-export interface ShiftFilter extends Omit<ShiftQuery, 'limit' | 'cursor' | 'includeInProgress'> {
-  includeInProgress?: 'true';
-}
 
 /** Includes `alerts`, the only event when a status changes because time has passed. */
 export const shiftResultMeta = {
@@ -41,20 +35,6 @@ export const shiftResultMeta = {
 export const dayResultMeta: QueryMeta = {
   entities: [...shiftResultMeta.entities, 'overtime_decisions', 'holidays'],
 };
-
-export function useShifts(filter: ShiftFilter): PagedQuery<Shift> {
-  const { api, companyId } = useCompanyApi();
-  return usePagedQuery({
-    queryKey: [companyId, 'shifts', filter],
-    meta: shiftResultMeta,
-    fetchPage: (cursor) =>
-      getData(
-        api.GET('/companies/{companyId}/shifts', {
-          params: { path: { companyId }, query: { ...filter, cursor } },
-        }),
-      ),
-  });
-}
 
 export function useShift(id: string): UseQueryResult<Shift> {
   const { api, companyId } = useCompanyApi();

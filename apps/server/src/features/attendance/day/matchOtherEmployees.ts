@@ -1,3 +1,4 @@
+import { getRestrictedEmployeeId } from '@workforce/domain/attendance/ownRecords';
 import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 
@@ -6,7 +7,8 @@ export function matchOtherEmployees(
   { member }: CompanyContext,
   employeeIdColumn: string,
 ): Expression<boolean> {
-  return member.isOwner || member.employeeId === null
+  const restrictedId = getRestrictedEmployeeId(member);
+  return restrictedId === null
     ? sql.lit(true)
-    : sql<boolean>`${sql.ref(employeeIdColumn)} <> ${member.employeeId}`;
+    : sql<boolean>`${sql.ref(employeeIdColumn)} <> ${restrictedId}`;
 }

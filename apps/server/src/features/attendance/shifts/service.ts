@@ -11,8 +11,8 @@ import type {
 import type { LocalDate } from '@workforce/domain/calendar';
 import { BusinessRuleError, ValidationError } from '@workforce/domain/errors';
 import type { CompanyContext } from '../../../database/context';
+import { getToday } from '../../companies/repository';
 import { assertNotOwnRecord } from '../access';
-import { getToday } from '../schedules/generation/employeeRepository';
 import { findShift, getShift } from './attendanceRepository';
 import {
   deleteShift,

@@ -2,10 +2,11 @@ import type { ScheduleAssignment } from '@workforce/domain/attendance/schedules/
 import type { ShiftOverlap } from '@workforce/domain/attendance/schedules/diffShifts';
 import { getGenerationRange } from '@workforce/domain/attendance/schedules/planShifts';
 import { BusinessRuleError } from '@workforce/domain/errors';
+import { getToday } from '../../../companies/repository';
 import { listMemberIds } from '../assignments/memberRepository';
 import type { ScheduleContext } from '../lock';
 import { diffEmployees } from './diffEmployees';
-import { getToday, listOverlapCandidateIds } from './employeeRepository';
+import { listOverlapCandidateIds } from './employeeRepository';
 import { insertRun } from './runRepository';
 
 /** Small enough for the event loop to keep serving between batches. */

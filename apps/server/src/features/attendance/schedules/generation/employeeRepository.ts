@@ -96,10 +96,3 @@ export async function listOverlapCandidateIds(
   `.execute(db);
   return rows.map(({ id }) => id);
 }
-
-export async function getToday({ db, companyId }: ScheduleContext): Promise<LocalDate> {
-  const { today } = await db
-    .selectNoFrom(sql<LocalDate>`get_company_date(${companyId})`.as('today'))
-    .executeTakeFirstOrThrow();
-  return today;
-}

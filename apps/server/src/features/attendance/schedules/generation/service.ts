@@ -1,10 +1,10 @@
 import { getGenerationRange } from '@workforce/domain/attendance/schedules/planShifts';
+import { getToday } from '../../../companies/repository';
 import { lockSchedule } from '../../shifts/repository';
 import { syncProjectMembers } from '../assignments/crews';
 import { listCurrentProjectAssignments } from '../assignments/repository';
 import { lockScheduleRules, type ScheduleContext } from '../lock';
 import { diffEmployees } from './diffEmployees';
-import { getToday } from './employeeRepository';
 import { findUnfinishedRun, recordBatch, startRun, type BatchCounts } from './runRepository';
 import { deleteGeneratedShifts, insertGeneratedShifts, replaceOverlaps } from './shiftRepository';
 
