@@ -40,7 +40,9 @@ export function AttendanceMenuSheet({
     <Sheet title={t('attendanceDay.menu.title')} onClose={onClose}>
       <ScrollContent>
         <Section>
-          {renderLink('week', 'calendar-week', () => navigate('Week', { plant, date }))}
+          {renderLink('week', 'calendar-week', () =>
+            navigate('Week', { plant: selectedPlant, date }),
+          )}
           {renderLink('schedules', 'calendar-sync-outline', () => navigate('Schedules'))}
           {renderLink('oneOffShifts', 'calendar-plus', () =>
             navigate('ScheduleForm', { plant, date }),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   adjustShift,
   createAttendanceFixture,
@@ -79,8 +79,9 @@ it('lets a supervisor add the check-out of a day without a shift', async () => {
   await fillField('Reason', 'Inventario');
 
   await pressButton(/^Check-out time/);
-  await pressButton('Done');
+  const [picker] = screen.UNSAFE_getAllByProps({ use24HourClock: true });
+  await act(async () => fireEvent(picker, 'confirm', { hours: 16, minutes: 0 }));
   await pressButton('Save');
 
-  expect(await screen.findByText(/^Worked 08:00–/)).toBeVisible();
+  expect(await screen.findByText('Worked 08:00–16:00')).toBeVisible();
 });

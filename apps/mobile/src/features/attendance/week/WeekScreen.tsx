@@ -15,6 +15,7 @@ import { spacing } from '../../../ui/theme';
 import { useHasAccess } from '../../companies/companyContext';
 import { useToday } from '../../companies/useToday';
 import { PlantFilter } from '../../projects/plants/PlantFilter';
+import { useOnlyPlant } from '../../projects/plants/queries';
 import { DayHeader } from './DayHeader';
 import { LegendSheet } from './LegendSheet';
 import { useEmployeeWeeks, useWeekHeadcounts } from './queries';
@@ -26,6 +27,7 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
   const navigation = useNavigation();
   const canWrite = useHasAccess({ attendance: 'write' });
   const today = useToday();
+  const onlyPlant = useOnlyPlant();
   const [plant, setPlant] = useState(route.params.plant);
   const [startDate, setStartDate] = useState(getWeekStart(route.params.date));
   const [search, setSearch] = useState('');
@@ -51,7 +53,13 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
             icon="tray-arrow-down"
             label={t('timeRecords.export')}
             isDisabled={startDate > today}
-            onPress={() => navigation.navigate('TimeRecordExport', { plant, startDate, endDate })}
+            onPress={() =>
+              navigation.navigate('TimeRecordExport', {
+                plant: plant ?? onlyPlant ?? null,
+                startDate,
+                endDate,
+              })
+            }
           />
         </>
       }
