@@ -61,8 +61,9 @@ language sql immutable
 return entity in (
     'check_ins', 'payroll_lines', 'invoice_events', 'invoice_settlements', 'invoice_relations',
     'invoice_imports', 'expected_invoice_files', 'disbursement_allocations', 'listed_taxpayers',
-    'vat_balances', 'schedule_runs', 'schedule_exceptions', 'overtime_candidates'
+    'vat_balances', 'schedule_runs', 'schedule_exceptions', 'overtime_candidates', 'payroll_changes'
   )
+  or entity = 'payroll_entries' and (new_values - '{paid_amount,is_paid_off}'::text[] = '{}') is true
   or entity in ('invoices', 'bank_accounts')
     and (new_values - '{settled_amount,reserved_amount,open_amount,balance}'::text[] = '{}') is true
   or entity = 'alerts' and new_values ->> 'resolved_by' is null

@@ -1,10 +1,13 @@
 import { countMinutesBetween, MINUTES_PER_DAY, type LocalDate } from '../calendar';
 
-/** In minutes. */
+/** In minutes, except `overtimeDayCount`. */
 export interface WorkingTimeLimits {
   weeklyOrdinary: number;
   /** The overtime of a week that is paid double. The rest is paid triple. */
   weeklyDouble: number;
+  /** Overtime beyond these two is still paid double, but is taxed in full and enters the SBC. */
+  dailyOvertime: number;
+  overtimeDayCount: number;
   /** Time beyond either maximum is still paid, and is a violation. */
   maxWeeklyOvertime: number;
   maxDailyTotal: number;
@@ -19,10 +22,15 @@ const legalHours = [
   { validFrom: '2026-05-01', ordinary: 48, double: 9, triple: 4, dailyTotal: 12 },
 ];
 const HOURS_BEFORE_REFORM = { ordinary: 48, double: 9, triple: Infinity, dailyTotal: Infinity };
+const OVERTIME_SPREAD = { dailyHours: 4, dayCount: 4 };
+const OVERTIME_SPREAD_BEFORE_REFORM = { dailyHours: 3, dayCount: 3 };
 
 export function getWorkingTimeLimits(date: LocalDate): WorkingTimeLimits {
   const hours = legalHours.find(({ validFrom }) => validFrom <= date) ?? HOURS_BEFORE_REFORM;
+  const spread = hours === HOURS_BEFORE_REFORM ? OVERTIME_SPREAD_BEFORE_REFORM : OVERTIME_SPREAD;
   return {
+    dailyOvertime: 60 * spread.dailyHours,
+    overtimeDayCount: spread.dayCount,
     weeklyOrdinary: 60 * hours.ordinary,
     weeklyDouble: 60 * hours.double,
     maxWeeklyOvertime: 60 * (hours.double + hours.triple),

@@ -1,6 +1,7 @@
 import type { Entity } from '../entities';
 import { attendanceEntities } from './attendanceEntities';
 import { financeEntities } from './financeEntities';
+import { payrollEntities } from './payrollEntities';
 import { scheduleEntities } from './scheduleEntities';
 import { workforceEntities } from './workforceEntities';
 
@@ -16,6 +17,7 @@ interface AuditedEntity {
 /** Every column of every audited table. A test compares this with the database's catalog. */
 export const auditedEntities = {
   ...workforceEntities,
+  ...payrollEntities,
   ...attendanceEntities,
   ...scheduleEntities,
   ...financeEntities,

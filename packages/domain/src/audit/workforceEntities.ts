@@ -1,4 +1,4 @@
-/** The part of `auditedEntities` for accounts, employees and payroll. */
+/** The part of `auditedEntities` for accounts and employees. */
 export const workforceEntities = {
   companies: {
     nameFields: ['name'],
@@ -124,49 +124,5 @@ export const workforceEntities = {
       employeeId: 'employee',
     },
     hiddenFields: ['stageChangedAt', 'rank'],
-  },
-  payroll_parameters: {
-    nameFields: ['name'],
-    fields: { name: 'parameterName', value: 'parameterValue', validFrom: 'date' },
-  },
-  payroll_settings: {
-    nameFields: ['id'],
-    fields: { id: 'company', deductsRestDayShare: 'boolean' },
-  },
-  payroll_periods: {
-    nameFields: ['startDate', 'endDate'],
-    fields: {
-      startDate: 'date',
-      endDate: 'date',
-      status: 'periodStatus',
-      paymentDate: 'date',
-      netTotal: 'money',
-      grossTotal: 'money',
-      imssTotal: 'money',
-      isrTotal: 'money',
-      infonavitTotal: 'money',
-      lineCount: 'number',
-      enteredCount: 'number',
-      shortfallCount: 'number',
-      belowMinimumWageCount: 'number',
-      expiredParameters: 'expiredParameters',
-    },
-    hiddenFields: ['employerName', 'employerRfc', 'employerReg'],
-  },
-  // The log has no values of a calculated table, so only columns that never change can be shown.
-  payroll_lines: {
-    nameFields: ['periodId', 'employeeId'],
-    fields: { periodId: 'period', employeeId: 'employee' },
-  },
-  payroll_entered_values: {
-    nameFields: ['employeeId', 'periodId'],
-    fields: {
-      employeeId: 'employee',
-      periodId: 'period',
-      daysWorked: 'number',
-      imss: 'money',
-      isr: 'money',
-      infonavit: 'money',
-    },
   },
 } as const;

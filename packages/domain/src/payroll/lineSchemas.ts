@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { moneySchema } from '../money';
 import { searchQuerySchema } from '../pagination';
 import { describeIssue } from '../validation';
+import { payItemSchema } from './items/schemas';
 
-/** In the order in which they are withheld. */
+/** The deductions that have their own column, in the order in which they are withheld. */
 export const deductionNames = ['isr', 'imss', 'infonavit'] as const;
 export type DeductionName = (typeof deductionNames)[number];
 
@@ -21,8 +22,18 @@ export const enteredValuesSchema = z.object({
   isr: moneySchema.nullable(),
   imss: moneySchema.nullable(),
   infonavit: moneySchema.nullable(),
+  /** True drops the line's adjustment for earlier periods, which was settled some other way. */
+  waivesAdjustment: z.literal(true).nullable(),
 });
 export type EnteredValues = z.infer<typeof enteredValuesSchema>;
+
+export const NO_ENTERED_VALUES: EnteredValues = {
+  daysWorked: null,
+  isr: null,
+  imss: null,
+  infonavit: null,
+  waivesAdjustment: null,
+};
 
 export const lineChangesSchema = enteredValuesSchema.partial();
 export type LineChanges = z.infer<typeof lineChangesSchema>;
@@ -34,58 +45,41 @@ export type LineFilter = (typeof lineFilters)[number];
 export const lineQuerySchema = searchQuerySchema.extend({ filter: z.enum(lineFilters).optional() });
 export type LineQuery = z.infer<typeof lineQuerySchema>;
 
-/** The IMSS branches to which the employee contributes. */
-export const imssBranches = [
-  'excessOver3Uma',
-  'cashBenefits',
-  'pensionersMedical',
-  'disabilityAndLife',
-  'oldAge',
-] as const;
-export type ImssBranch = (typeof imssBranches)[number];
-
-/** How the law arrives at each value, before entered values and the limit of the pay apply. */
-const breakdownSchema = z.object({
+const lineAmountsSchema = z.object({
+  /** Up to 10 decimals, because an absence removes a fraction such as 7/6. */
+  daysWorked: z.string(),
+  /** The weighted average, with up to 10 decimals, if the wage changes inside the period. */
+  dailyWage: z.string(),
+  otherEarnings: z.string(),
+  /** `daysWorked` × `dailyWage` + `otherEarnings`. */
+  gross: z.string(),
+  imss: z.string(),
+  isr: z.string(),
+  infonavit: z.string(),
+  otherDeductions: z.string(),
+  net: z.string(),
+  /** The part of the deductions that a cap or the pay did not allow, and that was not withheld. */
+  shortfall: z.string(),
+  /** On the line's last day. */
+  sbc: z.string(),
+  /** The legal minimum wage, if the employee's wage is below it on a day of the period. */
+  unmetMinimumWage: z.string().nullable(),
+  absenceDates: z.array(z.string()),
+  items: z.array(payItemSchema),
+  entered: z.object({
+    daysWorked: z.string().nullable(),
+    isr: z.string().nullable(),
+    imss: z.string().nullable(),
+    infonavit: z.string().nullable(),
+    waivesAdjustment: z.literal(true).nullable(),
+  }),
+  /** What the law gives, before entered values and the limit of the pay apply. */
   calculated: z.object({
     daysWorked: z.string(),
     isr: z.string(),
     imss: z.string(),
     infonavit: z.string(),
   }),
-  absenceDates: z.array(z.string()),
-  wages: z.array(z.object({ validFrom: z.string(), dailyWage: z.string() })),
-  isMinimumWage: z.boolean(),
-  tax: z.string(),
-  subsidyApplied: z.string(),
-  subsidyReversed: z.string(),
-  /** On the period's last day. */
-  sbc: z.string(),
-  imssBranches: z.array(z.object({ branch: z.enum(imssBranches), amount: z.string() })),
-  creditPayment: z.string(),
-  damageInsurance: z.string(),
-});
-
-const lineAmountsSchema = z.object({
-  /** Up to 10 decimals, because an absence removes a fraction such as 7/6. */
-  daysWorked: z.string(),
-  /** The weighted average, with up to 10 decimals, if the wage changes inside the period. */
-  dailyWage: z.string(),
-  gross: z.string(),
-  imss: z.string(),
-  isr: z.string(),
-  infonavit: z.string(),
-  net: z.string(),
-  /** The part of the deductions that the pay did not cover, and that was not withheld. */
-  shortfall: z.string(),
-  /** The legal minimum wage, if the employee's wage is below it on a day of the period. */
-  unmetMinimumWage: z.string().nullable(),
-  entered: z.object({
-    daysWorked: z.string().nullable(),
-    isr: z.string().nullable(),
-    imss: z.string().nullable(),
-    infonavit: z.string().nullable(),
-  }),
-  breakdown: breakdownSchema,
 });
 export type LineAmounts = z.infer<typeof lineAmountsSchema>;
 

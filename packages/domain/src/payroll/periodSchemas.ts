@@ -12,6 +12,9 @@ const MAX_PERIOD_DAY_COUNT = 31;
 const periodStatuses = ['draft', 'calculated', 'approved', 'closed'] as const;
 export type PeriodStatus = (typeof periodStatuses)[number];
 
+export const periodKinds = ['ordinary', 'aguinaldo', 'ptu', 'settlement'] as const;
+export type PeriodKind = (typeof periodKinds)[number];
+
 export const periodTransitions: Transitions<PeriodStatus> = {
   draft: ['calculated'],
   calculated: ['calculated', 'approved'],
@@ -34,6 +37,10 @@ export const newPeriodSchema = z
     ),
     end: dateSchema,
     paymentDate: dateSchema.optional(),
+    /** The company's main group by default. */
+    payGroupId: idSchema.optional(),
+    /** The shifts of later dates are paid as scheduled. */
+    attendanceCutoffDate: dateSchema.nullable().optional(),
   })
   .refine(
     ({ start, end }) => start <= end,
@@ -67,12 +74,23 @@ export type PeriodDates = z.infer<typeof periodDatesSchema>;
 export const periodSchema = periodDatesSchema.extend({
   id: z.string(),
   companyId: z.string(),
+  kind: z.enum(periodKinds),
+  /** Null for a run that covers the whole company, or one employee. */
+  payGroupId: z.string().nullable(),
+  /** Only a settlement has one. */
+  employeeId: z.string().nullable(),
+  /** The period pays the wages from this day through `end`. Null if it pays none. */
+  wageStartDate: z.string().nullable(),
+  attendanceCutoffDate: z.string().nullable(),
   status: z.enum(periodStatuses),
   grossTotal: z.string(),
   imssTotal: z.string(),
   isrTotal: z.string(),
   infonavitTotal: z.string(),
+  otherDeductionsTotal: z.string(),
   netTotal: z.string(),
+  /** Contributions and state tax, on top of `grossTotal`. */
+  employerCostTotal: z.string(),
   lineCount: z.number(),
   enteredCount: z.number(),
   shortfallCount: z.number(),

@@ -1,5 +1,6 @@
 import type { Entity } from '@workforce/domain/entities';
 import * as finance from './financeEntityTranslations';
+import * as payroll from './payrollEntityTranslations';
 
 /** `name` is the filter's option. The other two end a sentence such as "Ana added …". */
 type EntityTranslations = Record<Entity, { name: string; singular: string; plural: string }>;
@@ -123,6 +124,7 @@ export const en: EntityTranslations = {
     singular: 'entered payroll values',
     plural: 'entered payroll values',
   },
+  ...payroll.en,
   ...finance.en,
 };
 
@@ -253,5 +255,6 @@ export const es: EntityTranslations = {
     singular: 'una captura de nómina',
     plural: 'capturas de nómina',
   },
+  ...payroll.es,
   ...finance.es,
 };

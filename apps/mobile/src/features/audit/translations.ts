@@ -1,4 +1,5 @@
 import * as attendanceFields from './attendanceFieldTranslations';
+import * as payrollFields from './payrollFieldTranslations';
 import * as entities from './entityTranslations';
 
 export const en = {
@@ -48,6 +49,7 @@ export const en = {
   // Only the fields that no other feature has a label for.
   fields: {
     ...attendanceFields.en,
+    ...payrollFields.en,
     accessLevels: 'Access',
     accuracyM: 'Location accuracy',
     at: 'Time',
@@ -136,6 +138,7 @@ export const es: typeof en = {
   entities: entities.es,
   fields: {
     ...attendanceFields.es,
+    ...payrollFields.es,
     accessLevels: 'Permisos',
     accuracyM: 'Precisión de la ubicación',
     at: 'Hora',

@@ -23,14 +23,9 @@ export function PayrollScreen(): ReactNode {
       actions={
         <>
           <IconButton
-            icon="beach"
-            label={t('leaves.title')}
-            onPress={() => navigation.navigate('Leaves')}
-          />
-          <IconButton
-            icon="tune-variant"
-            label={t('payrollParameters.title')}
-            onPress={() => navigation.navigate('PayrollParameters')}
+            icon="dots-vertical"
+            label={t('payroll.tools.title')}
+            onPress={() => navigation.navigate('PayrollTools')}
           />
           <IconButton icon="plus" label={t('payroll.periods.new')} {...createAction} />
         </>

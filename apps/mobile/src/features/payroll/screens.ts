@@ -2,6 +2,7 @@ import type { LineFilter, PayrollLine } from '@workforce/domain/payroll/lineSche
 import { LineFormScreen } from './lines/LineFormScreen';
 import { LineScreen } from './lines/LineScreen';
 import { LineSearchScreen } from './lines/LineSearchScreen';
+import { PayrollToolsScreen } from './PayrollToolsScreen';
 import { PeriodFormScreen } from './periods/PeriodFormScreen';
 import { PeriodScreen } from './periods/PeriodScreen';
 
@@ -12,6 +13,7 @@ declare module '../../navigation/screenParams' {
     PayrollLineSearch: { periodId: string; filter?: LineFilter };
     PayrollPeriod: { periodId: string };
     PayrollPeriodForm: undefined;
+    PayrollTools: undefined;
   }
 }
 
@@ -21,4 +23,5 @@ export const payrollScreens = {
   PayrollLineSearch: LineSearchScreen,
   PayrollPeriod: PeriodScreen,
   PayrollPeriodForm: PeriodFormScreen,
+  PayrollTools: PayrollToolsScreen,
 };

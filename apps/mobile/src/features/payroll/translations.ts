@@ -4,6 +4,12 @@ import * as periods from './periods/translations';
 export const en = {
   lines: lines.en,
   periods: periods.en,
+  tools: {
+    title: 'Payroll tools',
+    everyPeriod: 'Every period',
+    yearly: 'Once a year',
+    setup: 'Setup',
+  },
   errors: {
     PERIOD_OVERLAP: 'Another period already covers some of these days.',
     PERIOD_TOO_EARLY: 'Payroll can be calculated from May 2024 on.',
@@ -23,6 +29,12 @@ export const en = {
 export const es: typeof en = {
   lines: lines.es,
   periods: periods.es,
+  tools: {
+    title: 'Herramientas de nómina',
+    everyPeriod: 'Cada periodo',
+    yearly: 'Una vez al año',
+    setup: 'Configuración',
+  },
   errors: {
     PERIOD_OVERLAP: 'Otro periodo ya cubre algunos de estos días.',
     PERIOD_TOO_EARLY: 'La nómina se puede calcular desde mayo de 2024.',

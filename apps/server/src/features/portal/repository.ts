@@ -5,12 +5,9 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { CompanyContext } from '../../database/context';
 import { fetchPage } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
+import { lineColumns } from '../payroll/lines/repository';
 
-type PayslipQuery = SelectQueryBuilder<
-  DB,
-  'payrollLines' | 'payslipPeriods',
-  Payslip & { startDate: string }
->;
+type PayslipQuery = SelectQueryBuilder<DB, 'payrollLines' | 'payslipPeriods', Payslip>;
 
 function selectPayslips({ db, companyId }: CompanyContext): PayslipQuery {
   return db
@@ -20,8 +17,8 @@ function selectPayslips({ db, companyId }: CompanyContext): PayslipQuery {
         .onRef('payslipPeriods.companyId', '=', 'payrollLines.companyId')
         .onRef('payslipPeriods.id', '=', 'periodId'),
     )
-    .selectAll('payrollLines')
-    .select(['startDate', 'startDate as start', 'endDate as end', 'paymentDate'])
+    .select(lineColumns)
+    .select(['kind', 'startDate as start', 'endDate as end', 'paymentDate'])
     .select(['employerName', 'employerRfc', 'employerReg'])
     .where('payrollLines.companyId', '=', companyId)
     .$castTo();
@@ -34,7 +31,7 @@ export function listPayslips(
   pageQuery: PageQuery,
 ): Promise<Page<Payslip>> {
   const query = selectPayslips(context).where('employeeId', '=', employeeId);
-  return fetchPage(query, pageQuery, ['startDate'], 'desc');
+  return fetchPage(query, pageQuery, ['paymentDate', 'periodId'], 'desc');
 }
 
 /** The policies limit an employee without a payroll level to their own. */

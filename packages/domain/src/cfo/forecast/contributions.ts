@@ -1,11 +1,11 @@
 import type { LocalDate } from '../../calendar';
-import { Decimal, sumValues } from '../../money';
+import { sumValues, type Decimal } from '../../money';
 import { applyPercent, calculateExcess } from '../../payroll/engine/arithmetic';
-import { EXCESS_THRESHOLD_IN_UMA } from '../../payroll/engine/imss';
-import { calculateSbc } from '../../payroll/engine/sbc';
+import { EXCESS_THRESHOLD_IN_UMA } from '../../payroll/engine/contributions';
+import { getEmployerOldAgePercent } from '../../payroll/engine/employerRates';
+import { calculateFixedWage, calculateIntegrationFactor, limitSbc } from '../../payroll/engine/sbc';
 import { legalEntries } from '../../payroll/parameters/legalEntries';
 import { resolveParameters, type ResolvedParameters } from '../../payroll/parameters/validity';
-import { employerPercents, getEmployerOldAgePercent } from './employerRates';
 
 const ASSUMED_SERVICE_YEAR = 1;
 
@@ -30,25 +30,26 @@ export function calculateDailyContributions(
   { values, date, workRiskPercent }: ContributionRates,
 ): Contributions {
   const { uma, minimumWageGeneral: minimumWage } = values;
-  const sbc = calculateSbc(dailyWage, ASSUMED_SERVICE_YEAR, { minimumWage, uma });
+  const factor = calculateIntegrationFactor(ASSUMED_SERVICE_YEAR, values);
+  const sbc = limitSbc(calculateFixedWage(dailyWage, factor), { minimumWage, uma });
   const excess = calculateExcess(sbc, uma.times(EXCESS_THRESHOLD_IN_UMA));
 
   const monthlyPercent = sumValues([
-    values.cashBenefitsPercent.plus(employerPercents.cashBenefits),
-    values.pensionersMedicalPercent.plus(employerPercents.pensionersMedical),
-    values.disabilityAndLifePercent.plus(employerPercents.disabilityAndLife),
-    employerPercents.nursery,
+    values.cashBenefitsPercent.plus(values.employerCashBenefitsPercent),
+    values.pensionersMedicalPercent.plus(values.employerPensionersMedicalPercent),
+    values.disabilityAndLifePercent.plus(values.employerDisabilityAndLifePercent),
+    values.employerNurseryPercent,
     workRiskPercent,
   ]);
   const bimonthlyPercent = sumValues([
-    values.oldAgePercent.plus(getEmployerOldAgePercent(sbc.dividedBy(uma), date)),
-    employerPercents.retirement,
-    employerPercents.housing,
+    values.oldAgePercent.plus(getEmployerOldAgePercent({ sbc, minimumWage, uma }, date)),
+    values.employerRetirementPercent,
+    values.employerHousingPercent,
   ]);
   return {
     imss: sumValues([
-      applyPercent(uma, new Decimal(employerPercents.fixedQuota)),
-      applyPercent(excess, values.excessOver3UmaPercent.plus(employerPercents.excessOver3Uma)),
+      applyPercent(uma, values.employerFixedQuotaPercent),
+      applyPercent(excess, values.excessOver3UmaPercent.plus(values.employerExcessOver3UmaPercent)),
       applyPercent(sbc, monthlyPercent),
     ]),
     rcvAndInfonavit: applyPercent(sbc, bimonthlyPercent),

@@ -7,7 +7,7 @@ import {
 } from '../../compliance/calendar/settings';
 import { Decimal, roundMoney, sumValues, ZERO } from '../../money';
 import { applyPercent } from '../../payroll/engine/arithmetic';
-import { AGUINALDO_DAYS } from '../../payroll/engine/sbc';
+import { statutoryBenefits } from '../../payroll/parameters/legalEntries';
 import { getPeriodLength, type DateRange } from '../../payroll/frequency';
 import {
   calculateDailyContributions,
@@ -91,7 +91,7 @@ const estimators: Partial<Record<ObligationKind, Estimator>> = {
   // LFT art. 87, as if every employee had worked the whole year.
   aguinaldo(period, payrolls) {
     const lastPayroll = listOverlaps(period, payrolls).at(-1)?.payroll;
-    return lastPayroll ? getDailyGross(lastPayroll).times(AGUINALDO_DAYS) : ZERO;
+    return lastPayroll ? getDailyGross(lastPayroll).times(statutoryBenefits.aguinaldoDays) : ZERO;
   },
 };
 

@@ -31,7 +31,7 @@ describe('entered values', () => {
     expect(calculateTestLine({ entered: { daysWorked: '14' } })).toMatchObject({
       gross: '5600.00',
       isr: '118.62', // 207.75 + (5600 − 3537.16) × 10.88% − 313.57
-      breakdown: { calculated: { daysWorked: '15' } },
+      calculated: { daysWorked: '15' },
     });
   });
 

@@ -1,6 +1,6 @@
-import type { Earnings } from './earnings';
-import { isPaidDay, listEmployedDays, type EmployedDay } from './employedDays';
+import { isPaidDay, listDatesOf, listEmployedDays, type EmployedDay } from './employedDays';
 import type { LineInput } from './lineInput';
+import type { WagePay } from './wagePay';
 
 /**
  * The days as IMSS and INFONAVIT count them. Each whole day by which the entered days are below or
@@ -9,18 +9,18 @@ import type { LineInput } from './lineInput';
 export function applyEnteredDays(
   days: EmployedDay[],
   input: LineInput,
-  { paidDays, daysWorked }: Earnings,
+  { paidDays, daysWorked }: WagePay,
 ): EmployedDay[] {
   const dayCount = paidDays.minus(daysWorked).abs().floor().toNumber();
   if (dayCount === 0) return days;
 
+  const { attendance } = input;
   const addsAbsences = daysWorked.lt(paidDays);
-  const changedDates = days
-    .filter((day) => (addsAbsences ? isPaidDay(day) : day.isAbsent))
-    .slice(-dayCount)
-    .map(({ date }) => date);
+  const changedDates = listDatesOf(
+    days.filter((day) => (addsAbsences ? isPaidDay(day) : day.isAbsent)).slice(-dayCount),
+  );
   const absenceDates = addsAbsences
-    ? [...input.absenceDates, ...changedDates].sort()
-    : input.absenceDates.filter((date) => !changedDates.includes(date));
-  return listEmployedDays(days, { ...input, absenceDates });
+    ? [...attendance.absenceDates, ...changedDates]
+    : attendance.absenceDates.filter((date) => !changedDates.includes(date));
+  return listEmployedDays(days, { ...input, attendance: { ...attendance, absenceDates } });
 }

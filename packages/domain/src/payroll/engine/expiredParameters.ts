@@ -6,6 +6,7 @@ import {
 import { mergeExpiredParameters } from '../parameters/validity';
 import type { EmployedDay } from './employedDays';
 import { findNotice } from './infonavit';
+import { getExempt, type Item } from './item';
 import type { LineInput } from './lineInput';
 import type { PeriodRules } from './periodRules';
 
@@ -23,13 +24,16 @@ export function listExpiredParameters(
   { paymentParameters }: PeriodRules,
   input: LineInput,
   days: EmployedDay[],
+  items: Item[],
 ): ExpiredParameter[] {
   return mergeExpiredParameters([
     ...days.flatMap((day) =>
       day.parameters.expired.filter(({ name }) => isNeededOnDay(name, input, day)),
     ),
     ...paymentParameters.expired.filter(
-      ({ name }) => input.appliesSubsidy && subsidyNames.includes(name),
+      ({ name }) =>
+        (input.appliesSubsidy && subsidyNames.includes(name)) ||
+        (name === 'uma' && items.some((item) => !getExempt(item).isZero())),
     ),
   ]);
 }

@@ -15,14 +15,14 @@ describe('SBC', () => {
     ['2022-01-15', '422.48'], // 22
     ['2017-01-15', '423.00'], // 24
   ])('integrates the vacation days of an employee hired on %s', (hireDate, sbc) => {
-    expect(calculateTestLine({ hireDate }).breakdown.sbc).toBe(sbc);
+    expect(calculateTestLine({ hireDate }).sbc).toBe(sbc);
   });
 
   it.each([
     ['300.00', '348.12'],
     ['5000.00', '2932.75'], // 25 × 117.31
   ])('limits that of dailyWage %s to %s', (dailyWage, sbc) => {
-    expect(calculateTestLine({ dailyWage }).breakdown.sbc).toBe(sbc);
+    expect(calculateTestLine({ dailyWage }).sbc).toBe(sbc);
   });
 });
 

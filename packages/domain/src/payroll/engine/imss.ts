@@ -1,61 +1,48 @@
-import { roundMoney, sumValues, type Decimal } from '../../money';
-import { imssBranches, type ImssBranch } from '../lineSchemas';
-import { applyPercent, calculateExcess } from './arithmetic';
+import { serializeMoney, sumValues } from '../../money';
+import { imssBranches, type ImssBranch } from '../items/facts';
+import {
+  calculateContribution,
+  describeContribution,
+  hasSameContributionTerms,
+  type Contribution,
+} from './contributions';
 import type { EmployedDay } from './employedDays';
-import { splitIntoSegments, type Segment } from './segments';
+import { createUntaxedItem, type Item } from './item';
+import { splitIntoSegments } from './segments';
 
-/** LSS art. 106-II. */
-export const EXCESS_THRESHOLD_IN_UMA = 3;
+const percentNames = imssBranches.map((branch) => `${branch}Percent` as const);
 
-/** The minimum wage changes on 1 January, and the UMA on 1 February. */
-const parameterNames = [
-  'minimumWageGeneral',
-  'uma',
-  ...imssBranches.map((branch) => `${branch}Percent` as const),
-] as const;
-
-export interface ImssContribution {
-  branches: { branch: ImssBranch; amount: Decimal }[];
-  total: Decimal;
-}
-
-/** Each segment is rounded on its own, so a parameter that IMSS does not use must not split one. */
-function isSameSegment(first: EmployedDay, { parameters, terms }: EmployedDay): boolean {
-  const hasSameParameters =
-    parameters === first.parameters ||
-    parameterNames.every((name) => parameters.values[name].equals(first.parameters.values[name]));
-  return hasSameParameters && terms.sbc.equals(first.terms.sbc);
-}
-
-/** LSS art. 31: sick leave suspends every branch, and an absence all but illness and maternity. */
-function countContributionDays(branch: ImssBranch, days: EmployedDay[]): number {
-  const subtractsAbsences = branch === 'disabilityAndLife' || branch === 'oldAge';
-  return days.filter((day) => !day.isSick && !(subtractsAbsences && day.isImssAbsence)).length;
-}
-
-function calculateBranchAmount(branch: ImssBranch, days: Segment<EmployedDay>): Decimal {
-  const { sbc } = days[0].terms;
-  const { values } = days[0].parameters;
-  const dailyBase =
-    branch === 'excessOver3Uma'
-      ? calculateExcess(sbc, values.uma.times(EXCESS_THRESHOLD_IN_UMA))
-      : sbc;
-  const base = dailyBase.times(countContributionDays(branch, days));
-  return roundMoney(applyPercent(base, values[`${branch}Percent`]));
-}
-
-/**
- * LSS arts. 25, 106, 107, 147 and 168: the employee's share, on calendar days. For a day at the
- * minimum wage the employer pays it (art. 36).
- */
-export function calculateImss(days: EmployedDay[]): ImssContribution {
-  const segments = splitIntoSegments(
-    days.filter((day) => !day.terms.isMinimumWage),
-    isSameSegment,
+/** LSS arts. 25, 106, 107, 147 and 168: the employee's share for `days`. */
+export function listEmployeeContributions(days: EmployedDay[]): Contribution<ImssBranch>[] {
+  const segments = splitIntoSegments(days, (first, day) =>
+    hasSameContributionTerms(first, day, percentNames),
   );
-  const branches = imssBranches.map((branch) => ({
-    branch,
-    amount: sumValues(segments.map((segment) => calculateBranchAmount(branch, segment))),
-  }));
-  return { branches, total: sumValues(branches.map(({ amount }) => amount)) };
+  return segments.flatMap((segment) =>
+    imssBranches.map((branch) =>
+      calculateContribution(branch, segment, segment[0].parameters.values[`${branch}Percent`]),
+    ),
+  );
+}
+
+/** For a day at the minimum wage, the employer pays the employee's share (LSS art. 36). */
+export function calculateImss(days: EmployedDay[]): Item {
+  const contributions = listEmployeeContributions(days.filter((day) => !day.terms.isMinimumWage));
+  const isSplit = contributions.length > imssBranches.length;
+  const lastTerms = days.at(-1)?.terms;
+  return createUntaxedItem('imss', sumValues(contributions.map(({ amount }) => amount)), {
+    facts: lastTerms && {
+      sbc: serializeMoney(lastTerms.sbc),
+      ...(lastTerms.isMinimumWage && { minimumWage: serializeMoney(lastTerms.minimumWage) }),
+    },
+    parts: contributions
+      .filter(({ amount }) => !amount.isZero())
+      .map((contribution) => ({
+        name: contribution.branch,
+        amount: serializeMoney(contribution.amount),
+        facts: {
+          ...(isSplit && { from: contribution.from }),
+          ...describeContribution(contribution),
+        },
+      })),
+  });
 }

@@ -1,8 +1,10 @@
 import type { LocalDate } from '../../calendar';
 import type { WithholdingNotice } from '../../employees/infonavitCredit';
-import { Decimal, roundMoney, sumValues, ZERO } from '../../money';
+import { Decimal, roundMoney, serializeMoney, sumValues, ZERO } from '../../money';
+import type { Facts, PartName } from '../items/facts';
 import { applyPercent, calculateExcess } from './arithmetic';
 import { isPaidDay, type EmployedDay } from './employedDays';
+import { createUntaxedItem, type Item } from './item';
 import type { InfonavitCredit } from './lineInput';
 import { splitIntoSegments, type Segment } from './segments';
 
@@ -10,10 +12,15 @@ const MONTHS_PER_BIMESTER = 2;
 const MINIMUM_WAGE_CAP_PERCENT = 20;
 
 export interface InfonavitDiscount {
-  creditPayment: Decimal;
-  damageInsurance: Decimal;
-  /** The first days of the bimesters that `damageInsurance` pays for. */
+  item: Item;
+  /** The first days of the bimesters whose damage insurance it includes. */
   insuredBimesters: LocalDate[];
+}
+
+interface Charge {
+  name: PartName;
+  amount: Decimal;
+  facts: Facts;
 }
 
 interface CreditDay extends EmployedDay {
@@ -31,27 +38,44 @@ export function findNotice(
  * RIPAED arts. 44 to 46. Unpaid days reduce only the percentage type (Ley del INFONAVIT art. 29, as
  * amended in DOF 2025-02-21).
  */
-function calculateSegmentPayment(days: Segment<CreditDay>): Decimal {
-  const [{ notice, bimester }] = days;
+function calculateSegmentPayment(days: Segment<CreditDay>): Charge {
+  const [{ notice, bimester, parameters }] = days;
+  const name = 'creditPayment';
   const value = new Decimal(notice.value);
   if (notice.type === 'percentage') {
-    const base = sumValues(days.filter(isPaidDay).map((day) => day.terms.sbc));
-    return roundMoney(applyPercent(base, value));
+    const paidDays = days.filter(isPaidDay);
+    const base = sumValues(paidDays.map((day) => day.terms.sbc));
+    const facts = {
+      days: String(paidDays.length),
+      base: serializeMoney(base),
+      percent: value.toFixed(),
+    };
+    return { name, amount: roundMoney(applyPercent(base, value)), facts };
   }
 
-  const unitDays =
-    notice.type === 'umiFactor'
-      ? sumValues(days.map((day) => day.parameters.values.umi))
-      : days.length;
-  return roundMoney(value.times(MONTHS_PER_BIMESTER).times(unitDays).dividedBy(bimester.dayCount));
+  const isInUmi = notice.type === 'umiFactor';
+  const unitDays = isInUmi ? sumValues(days.map((day) => day.parameters.values.umi)) : days.length;
+  const amount = value.times(MONTHS_PER_BIMESTER).times(unitDays).dividedBy(bimester.dayCount);
+  const facts = {
+    ...(isInUmi
+      ? { umiFactor: value.toFixed(), umi: serializeMoney(parameters.values.umi) }
+      : { monthlyFee: serializeMoney(value) }),
+    days: String(days.length),
+    bimesterDays: String(bimester.dayCount),
+  };
+  return { name, amount: roundMoney(amount), facts };
 }
 
-function calculatePayment(days: CreditDay[]): Decimal {
+function listPayments(days: CreditDay[]): Charge[] {
   const segments = splitIntoSegments(
     days,
     (first, day) => first.bimester.start === day.bimester.start && first.notice === day.notice,
   );
-  return sumValues(segments.map(calculateSegmentPayment));
+  return segments.map(calculateSegmentPayment);
+}
+
+function sumCharges(charges: Charge[]): Decimal {
+  return sumValues(charges.map(({ amount }) => amount));
 }
 
 function isMinimumWageDay({ terms }: EmployedDay): boolean {
@@ -63,28 +87,33 @@ function sumWages(days: EmployedDay[]): Decimal {
 }
 
 /** LFT art. 97-III and RIPAED art. 47: at most 20% of the pay for the days at the minimum wage. */
-function calculateExcessOverCap(
+function listCapReductions(
   creditDays: CreditDay[],
   days: EmployedDay[],
-  gross: Decimal,
-): Decimal {
+  wagePay: Decimal,
+): Charge[] {
   const cappedDays = creditDays.filter(isMinimumWageDay);
-  if (cappedDays.length === 0) return ZERO;
+  if (cappedDays.length === 0) return [];
 
-  const pay = gross.isZero()
+  const pay = wagePay.isZero()
     ? ZERO
-    : gross.times(sumWages(days.filter(isMinimumWageDay))).dividedBy(sumWages(days));
+    : wagePay.times(sumWages(days.filter(isMinimumWageDay))).dividedBy(sumWages(days));
   const cap = roundMoney(applyPercent(pay, MINIMUM_WAGE_CAP_PERCENT));
-  return calculateExcess(calculatePayment(cappedDays), cap);
+  const excess = calculateExcess(sumCharges(listPayments(cappedDays)), cap);
+  if (excess.isZero()) return [];
+
+  const percent = String(MINIMUM_WAGE_CAP_PERCENT);
+  const facts = { base: serializeMoney(pay), percent, cap: serializeMoney(cap) };
+  return [{ name: 'excessOverCap', amount: excess.negated(), facts }];
 }
 
 /** The credit by bimester, and its damage insurance once in each (Ley del INFONAVIT art. 51). */
 export function calculateInfonavit(
   credit: InfonavitCredit | null,
   days: EmployedDay[],
-  gross: Decimal,
+  wagePay: Decimal,
 ): InfonavitDiscount {
-  if (!credit) return { creditPayment: ZERO, damageInsurance: ZERO, insuredBimesters: [] };
+  if (!credit) return { item: createUntaxedItem('infonavit', ZERO, {}), insuredBimesters: [] };
 
   const creditDays = days.flatMap((day) => {
     const notice = findNotice(credit, day.date);
@@ -96,10 +125,17 @@ export function calculateInfonavit(
   )
     .map(([firstDay]) => firstDay)
     .filter(({ bimester }) => !credit.insuredBimesters.includes(bimester.start));
-  const excessOverCap = calculateExcessOverCap(creditDays, days, gross);
+  const charges = [
+    ...listPayments(creditDays),
+    ...listCapReductions(creditDays, days, wagePay),
+    ...insuranceDays.map(({ bimester, parameters }): Charge => {
+      const amount = parameters.values.damageInsurance;
+      return { name: 'damageInsurance', amount, facts: { from: bimester.start } };
+    }),
+  ];
+  const parts = charges.map((charge) => ({ ...charge, amount: serializeMoney(charge.amount) }));
   return {
-    creditPayment: calculatePayment(creditDays).minus(excessOverCap),
-    damageInsurance: sumValues(insuranceDays.map((day) => day.parameters.values.damageInsurance)),
+    item: createUntaxedItem('infonavit', sumCharges(charges), { parts }),
     insuredBimesters: insuranceDays.map(({ bimester }) => bimester.start),
   };
 }

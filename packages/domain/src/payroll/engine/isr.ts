@@ -1,20 +1,15 @@
 import type { LocalDate } from '../../calendar';
-import { Decimal, roundMoney, ZERO } from '../../money';
+import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
 import type { PeriodLength } from '../frequency';
+import type { Facts } from '../items/facts';
 import type { ParameterEntry, TaxBracket } from '../parameters/schemas';
 import { getLatestEntry } from '../parameters/validity';
-import { applyPercent, calculateExcess } from './arithmetic';
-import type { Subsidy } from './subsidy';
+import { applyPercent } from './arithmetic';
+
+type Bracket = Record<keyof TaxBracket, Decimal>;
 
 /** The highest bracket comes first. */
-export type TaxTable = Record<keyof TaxBracket, Decimal>[];
-
-export interface Withholding extends Subsidy {
-  tax: Decimal;
-  /** The part of `subsidy` that reduced the tax. The rest is neither paid nor carried forward. */
-  subsidyApplied: Decimal;
-  withheld: Decimal;
-}
+export type TaxTable = Bracket[];
 
 const ONE_CENTAVO = '0.01';
 
@@ -29,6 +24,10 @@ export function scaleTaxTable(brackets: TaxBracket[], factor: number): TaxTable 
     .reverse();
 }
 
+export function getMonthlyTaxTable(entries: ParameterEntry[], paymentDate: LocalDate): TaxTable {
+  return scaleTaxTable(getLatestEntry(entries, 'isrTableMonthly', paymentDate).value, 1);
+}
+
 /** RLISR arts. 175 and 176: a month has its own table, and any other period scales the daily one. */
 export function getTaxTable(
   entries: ParameterEntry[],
@@ -36,21 +35,35 @@ export function getTaxTable(
   { frequency, baseDays }: PeriodLength,
 ): TaxTable {
   return frequency === 'monthly'
-    ? scaleTaxTable(getLatestEntry(entries, 'isrTableMonthly', paymentDate).value, 1)
+    ? getMonthlyTaxTable(entries, paymentDate)
     : scaleTaxTable(getLatestEntry(entries, 'isrTableDaily', paymentDate).value, baseDays);
 }
 
-/** LISR art. 96: the bracket's fixed fee, plus its rate on the excess over its lower limit. */
-export function calculateTax(taxTable: TaxTable, taxableIncome: Decimal): Decimal {
-  const bracket = taxTable.find(({ lowerLimit }) => lowerLimit.lte(taxableIncome));
-  if (!bracket) return ZERO;
-  const marginalTax = applyPercent(taxableIncome.minus(bracket.lowerLimit), bracket.ratePercent);
-  return roundMoney(bracket.fixedFee.plus(marginalTax));
+function findBracket(taxTable: TaxTable, taxableIncome: Decimal): Bracket | undefined {
+  return taxTable.find(({ lowerLimit }) => lowerLimit.lte(taxableIncome));
 }
 
-/** Decree of DOF 2024-05-01: the subsidy reduces the tax, at most to zero. */
-export function applySubsidy(tax: Decimal, { subsidy, subsidyReversed }: Subsidy): Withholding {
-  const remainingTax = calculateExcess(tax, subsidy);
-  const withheld = remainingTax.plus(subsidyReversed);
-  return { tax, subsidy, subsidyReversed, subsidyApplied: tax.minus(remainingTax), withheld };
+/** LISR art. 96: the bracket's fixed fee, plus its rate on the excess over its lower limit. */
+export function calculateExactTax(taxTable: TaxTable, taxableIncome: Decimal): Decimal {
+  const bracket = findBracket(taxTable, taxableIncome);
+  if (!bracket) return ZERO;
+  const marginalTax = applyPercent(taxableIncome.minus(bracket.lowerLimit), bracket.ratePercent);
+  return bracket.fixedFee.plus(marginalTax);
+}
+
+export function calculateTax(taxTable: TaxTable, taxableIncome: Decimal): Decimal {
+  return roundMoney(calculateExactTax(taxTable, taxableIncome));
+}
+
+/** The income, and the row of the table that `calculateTax` applies to it. */
+export function describeTax(taxTable: TaxTable, taxableIncome: Decimal): Facts {
+  const bracket = findBracket(taxTable, taxableIncome);
+  return {
+    taxableIncome: serializeMoney(taxableIncome),
+    ...(bracket && {
+      lowerLimit: serializeMoney(bracket.lowerLimit),
+      fixedFee: serializeMoney(bracket.fixedFee),
+      percent: bracket.ratePercent.toFixed(),
+    }),
+  };
 }

@@ -10,11 +10,12 @@ import { getPeriodLength } from '../frequency';
 import type { ParameterEntry, PayrollSettings } from '../parameters/schemas';
 import { resolveParameters, type ResolvedParameters } from '../parameters/validity';
 import type { PeriodDates } from '../periodSchemas';
-import { getTaxTable, type TaxTable } from './isr';
+import { getMonthlyTaxTable, getTaxTable, type TaxTable } from './isr';
+import type { Registration } from './registrations';
 import { getSubsidyRule, type SubsidyRule } from './subsidy';
 
 /** January and February, March and April, and so on. */
-interface Bimester {
+export interface Bimester {
   start: LocalDate;
   dayCount: number;
 }
@@ -26,16 +27,26 @@ export interface PeriodDay {
   parameters: ResolvedParameters;
 }
 
+/** What a period's rules are derived from. An approved period keeps it. */
+export interface RuleSource {
+  entries: ParameterEntry[];
+  settings: PayrollSettings;
+  registrations: Registration[];
+}
+
 /** Everything about a period that is the same for all employees, derived once. */
 export interface PeriodRules extends PayrollSettings {
+  paymentDate: LocalDate;
   baseDays: number;
   days: PeriodDay[];
   paymentParameters: ResolvedParameters;
   taxTable: TaxTable;
+  monthlyTaxTable: TaxTable;
   subsidyRule: SubsidyRule;
+  registrations: Registration[];
 }
 
-function getBimester(date: LocalDate): Bimester {
+export function getBimester(date: LocalDate): Bimester {
   const monthStart = parseLocalDate(date).startOf('month');
   const firstMonthStart = monthStart.minus({ months: (monthStart.month - 1) % 2 });
   const start = serializeLocalDate(firstMonthStart);
@@ -59,17 +70,19 @@ function listPeriodDays({ start, end }: PeriodDates, entries: ParameterEntry[]):
 /** ISR and the subsidy follow the payment date. IMSS and INFONAVIT follow each day covered. */
 export function derivePeriodRules(
   period: PeriodDates,
-  entries: ParameterEntry[],
-  settings: PayrollSettings,
+  { entries, settings, registrations }: RuleSource,
 ): PeriodRules {
   const periodLength = getPeriodLength(period);
   const paymentParameters = resolveParameters(entries, period.paymentDate);
   return {
     ...settings,
+    registrations,
+    paymentDate: period.paymentDate,
     baseDays: periodLength.baseDays,
     days: listPeriodDays(period, entries),
     paymentParameters,
     taxTable: getTaxTable(entries, period.paymentDate, periodLength),
+    monthlyTaxTable: getMonthlyTaxTable(entries, period.paymentDate),
     subsidyRule: getSubsidyRule(paymentParameters, period),
   };
 }

@@ -1,29 +1,53 @@
-import { getServiceYear, getVacationDays } from '../../attendance/leaves/vacationDays';
-import type { LocalDate } from '../../calendar';
-import type { SbcDerivation } from '../../employees/sbcSchemas';
-import { Decimal, roundHalfUp, roundMoney, serializeMoney } from '../../money';
+import { getVacationDays } from '../../attendance/leaves/vacationDays';
+import { Decimal, roundHalfUp, roundMoney, ZERO } from '../../money';
+import type { ParameterValues } from '../parameters/validity';
+import { applyPercent, calculateExcess } from './arithmetic';
+import type { VariableWageSource } from './lineInput';
 
 const DAYS_PER_YEAR = 365;
-const FACTOR_DECIMAL_COUNT = 4;
-/** LFT art. 87. */
-export const AGUINALDO_DAYS = 15;
-/** LFT art. 80. */
-const VACATION_PREMIUM_RATE = new Decimal('0.25');
+export const FACTOR_DECIMAL_COUNT = 4;
 /** LSS art. 28. */
-const SBC_CAP_IN_UMA = 25;
+export const SBC_CAP_IN_UMA = 25;
+/** LSS art. 27-VI. */
+const VOUCHER_EXCLUSION_PERCENT = 40;
+/** LSS art. 27-VII. */
+const PRIZE_EXCLUSION_PERCENT = 10;
 
-interface SbcLimits {
+export interface SbcLimits {
   minimumWage: Decimal;
   uma: Decimal;
 }
 
-/** LSS arts. 27 and 30-I: the wage with the daily share of aguinaldo and vacation premium. */
-function calculateIntegrationFactor(serviceYear: number): Decimal {
-  const premiumDays = VACATION_PREMIUM_RATE.times(getVacationDays(serviceYear));
-  return roundHalfUp(
-    premiumDays.plus(DAYS_PER_YEAR + AGUINALDO_DAYS).dividedBy(DAYS_PER_YEAR),
-    FACTOR_DECIMAL_COUNT,
-  );
+type Benefits = Pick<ParameterValues, 'aguinaldoDays' | 'vacationPremiumPercent'>;
+
+/** LSS arts. 27 and 30-I, and LFT art. 84: the daily share of aguinaldo and vacation premium. */
+export function calculateExactFactor(serviceYear: number, benefits: Benefits): Decimal {
+  const vacationDays = new Decimal(getVacationDays(serviceYear));
+  const premiumDays = applyPercent(vacationDays, benefits.vacationPremiumPercent);
+  return premiumDays.plus(benefits.aguinaldoDays).plus(DAYS_PER_YEAR).dividedBy(DAYS_PER_YEAR);
+}
+
+export function calculateIntegrationFactor(serviceYear: number, benefits: Benefits): Decimal {
+  return roundHalfUp(calculateExactFactor(serviceYear, benefits), FACTOR_DECIMAL_COUNT);
+}
+
+/** LSS art. 30-I. */
+export function calculateFixedWage(
+  dailyWage: Decimal,
+  factor: Decimal,
+  dailyAllowance: Decimal = ZERO,
+): Decimal {
+  return roundMoney(dailyWage.times(factor).plus(dailyAllowance));
+}
+
+/** LSS art. 30-II: the previous bimester's variable pay over its days with earned wage. */
+export function calculateVariableWage(source: VariableWageSource | undefined): Decimal {
+  if (!source) return ZERO;
+  if (source.enteredAmount !== null) return new Decimal(source.enteredAmount);
+
+  const wageDays = new Decimal(source.wageDays);
+  if (wageDays.isZero()) return ZERO;
+  return roundMoney(Decimal.max(source.variablePay, ZERO).dividedBy(wageDays));
 }
 
 /** LSS art. 28: at least the minimum wage, and at most 25 UMA. */
@@ -31,32 +55,14 @@ export function limitSbc(sbc: Decimal, { minimumWage, uma }: SbcLimits): Decimal
   return Decimal.min(Decimal.max(sbc, minimumWage), uma.times(SBC_CAP_IN_UMA));
 }
 
-function calculateIntegratedWage(dailyWage: Decimal, serviceYear: number): Decimal {
-  return roundMoney(dailyWage.times(calculateIntegrationFactor(serviceYear)));
+/** LSS art. 27-VI: grocery vouchers count for what exceeds 40% of the UMA a day. */
+export function calculateVoucherExcess(amount: Decimal, uma: Decimal, dayCount: number): Decimal {
+  const exclusion = applyPercent(uma.times(dayCount), VOUCHER_EXCLUSION_PERCENT);
+  return calculateExcess(amount, roundMoney(exclusion));
 }
 
-export function calculateSbc(dailyWage: Decimal, serviceYear: number, limits: SbcLimits): Decimal {
-  return limitSbc(calculateIntegratedWage(dailyWage, serviceYear), limits);
-}
-
-/** `calculateSbc`, with each of its steps. */
-export function deriveSbc(
-  { hireDate, date, dailyWage }: { hireDate: LocalDate; date: LocalDate; dailyWage: string },
-  limits: SbcLimits,
-): SbcDerivation {
-  const serviceYear = getServiceYear(hireDate, date);
-  const wage = new Decimal(dailyWage);
-  return {
-    date,
-    dailyWage,
-    serviceYear,
-    aguinaldoDays: AGUINALDO_DAYS,
-    vacationDays: getVacationDays(serviceYear),
-    vacationPremiumPercent: VACATION_PREMIUM_RATE.times(100).toNumber(),
-    factor: calculateIntegrationFactor(serviceYear).toFixed(FACTOR_DECIMAL_COUNT),
-    integratedWage: serializeMoney(calculateIntegratedWage(wage, serviceYear)),
-    lowerLimit: serializeMoney(limits.minimumWage),
-    upperLimit: serializeMoney(limits.uma.times(SBC_CAP_IN_UMA)),
-    sbc: serializeMoney(calculateSbc(wage, serviceYear, limits)),
-  };
+/** LSS art. 27-VII: an attendance or punctuality bonus counts for what exceeds 10% of the SBC. */
+export function calculatePrizeExcess(amount: Decimal, sbc: Decimal, dayCount: number): Decimal {
+  const exclusion = applyPercent(sbc.times(dayCount), PRIZE_EXCLUSION_PERCENT);
+  return calculateExcess(amount, roundMoney(exclusion));
 }

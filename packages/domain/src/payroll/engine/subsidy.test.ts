@@ -29,7 +29,7 @@ describe("on the month's last payment", () => {
   const subsidizedHalf = { taxDays: '15', subsidy: '313.57', netSubsidyApplied: '313.57' };
 
   it("reverses the earlier subsidy if the month's income passes the cap", () => {
-    const monthToDate = { ...subsidizedHalf, gross: '6225.00' }; // + 6750 = 12975
+    const monthToDate = { ...subsidizedHalf, taxable: '6225.00' }; // + 6750 = 12975
 
     expect(calculateTestLine({ ...secondHalf, dailyWage: '450.00', monthToDate })).toMatchObject({
       breakdown: { tax: '584.61', subsidyApplied: '0.00', subsidyReversed: '313.57' },
@@ -38,7 +38,7 @@ describe("on the month's last payment", () => {
   });
 
   it("grants the whole month's subsidy if its income stays within the cap", () => {
-    const monthToDate = { taxDays: '15', gross: '6500.00' }; // + 6000 = 12500
+    const monthToDate = { taxDays: '15', taxable: '6500.00' }; // + 6000 = 12500
 
     // 3566.22 × 17.82% × 30/30.4
     expect(calculateTestLine({ ...secondHalf, monthToDate }).subsidy).toBe('627.14');

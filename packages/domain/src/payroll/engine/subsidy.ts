@@ -1,14 +1,14 @@
 import { addDays, type LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
-import { Decimal, roundMoney, ZERO } from '../../money';
+import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
 import { getPeriodLength, type DateRange } from '../frequency';
+import type { Facts } from '../items/facts';
 import type { ResolvedParameters } from '../parameters/validity';
 import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth } from '../payCalendar';
 import type { PeriodDates } from '../periodSchemas';
 import { applyPercent, calculateExcess } from './arithmetic';
+import { calculateMonthlyUma, DAYS_PER_MONTH } from './exemptions';
 import type { LineInput } from './lineInput';
-
-const TAX_DAYS_PER_MONTH = new Decimal('30.4');
 
 export interface SubsidyRule {
   taxDays: Decimal;
@@ -25,21 +25,21 @@ export interface Subsidy {
   subsidy: Decimal;
   /** The subsidy of the month's earlier lines, if the month's income has passed the cap. */
   subsidyReversed: Decimal;
+  facts: Facts;
 }
 
-export const NO_SUBSIDY: Subsidy = { subsidy: ZERO, subsidyReversed: ZERO };
+const NO_SUBSIDY: Subsidy = { subsidy: ZERO, subsidyReversed: ZERO, facts: {} };
 
 function prorateMonthlyAmount(monthlyAmount: Decimal, taxDays: Decimal): Decimal {
-  const days = Decimal.min(taxDays, TAX_DAYS_PER_MONTH);
-  return roundMoney(monthlyAmount.times(days).dividedBy(TAX_DAYS_PER_MONTH));
+  const days = Decimal.min(taxDays, DAYS_PER_MONTH);
+  return roundMoney(monthlyAmount.times(days).dividedBy(DAYS_PER_MONTH));
 }
 
 /** Decree of DOF 2024-05-01: a percentage of the monthly UMA, prorated over 30.4 days. */
 export function getSubsidyRule({ values }: ResolvedParameters, period: PeriodDates): SubsidyRule {
   const { frequency, baseDays } = getPeriodLength(period);
-  const taxDays = frequency === 'monthly' ? TAX_DAYS_PER_MONTH : new Decimal(baseDays);
-  const monthlyUma = roundMoney(values.uma.times(TAX_DAYS_PER_MONTH));
-  const monthlyAmount = applyPercent(monthlyUma, values.subsidyUmaPercent);
+  const taxDays = frequency === 'monthly' ? DAYS_PER_MONTH : new Decimal(baseDays);
+  const monthlyAmount = applyPercent(calculateMonthlyUma(values.uma), values.subsidyUmaPercent);
   return {
     taxDays,
     monthlyIncomeCap: values.subsidyIncomeCap,
@@ -51,36 +51,63 @@ export function getSubsidyRule({ values }: ResolvedParameters, period: PeriodDat
   };
 }
 
+function describeIncome(rule: SubsidyRule, monthIncome: Decimal): Facts {
+  return {
+    monthIncome: serializeMoney(monthIncome),
+    incomeCap: serializeMoney(rule.monthlyIncomeCap),
+  };
+}
+
+function grantSubsidy(
+  rule: SubsidyRule,
+  { monthToDate }: LineInput,
+  { subsidy, monthIncome, taxDays }: Record<'subsidy' | 'monthIncome' | 'taxDays', Decimal>,
+): Subsidy {
+  const facts = {
+    ...describeIncome(rule, monthIncome),
+    monthlySubsidy: serializeMoney(rule.monthlyAmount),
+    taxDays: taxDays.toFixed(),
+    ...(Number(monthToDate.subsidy) > 0 && { earlierSubsidy: monthToDate.subsidy }),
+    subsidy: serializeMoney(subsidy),
+  };
+  return { subsidy, subsidyReversed: ZERO, facts };
+}
+
 /** Tests the cap on the period's income, projected to a month. */
 function calculateProvisionalSubsidy(
   rule: SubsidyRule,
-  { monthToDate }: LineInput,
+  input: LineInput,
   taxableIncome: Decimal,
 ): Subsidy {
-  const monthlyIncome = roundMoney(taxableIncome.times(TAX_DAYS_PER_MONTH).dividedBy(rule.taxDays));
-  if (monthlyIncome.gt(rule.monthlyIncomeCap)) return NO_SUBSIDY;
+  const { taxDays } = rule;
+  const monthIncome = roundMoney(taxableIncome.times(DAYS_PER_MONTH).dividedBy(taxDays));
+  if (monthIncome.gt(rule.monthlyIncomeCap)) return NO_SUBSIDY;
 
   const remainingAmount = calculateExcess(
     roundMoney(rule.monthlyAmount),
-    new Decimal(monthToDate.subsidy),
+    new Decimal(input.monthToDate.subsidy),
   );
-  return { subsidy: Decimal.min(rule.periodAmount, remainingAmount), subsidyReversed: ZERO };
+  const subsidy = Decimal.min(rule.periodAmount, remainingAmount);
+  return grantSubsidy(rule, input, { subsidy, monthIncome, taxDays });
 }
 
 /** Tests the cap on the month's real income, and corrects the provisional amounts either way. */
 function calculateMonthEndSubsidy(
   rule: SubsidyRule,
-  { monthToDate }: LineInput,
+  input: LineInput,
   taxableIncome: Decimal,
 ): Subsidy {
-  if (taxableIncome.plus(monthToDate.gross).gt(rule.monthlyIncomeCap)) {
-    return { subsidy: ZERO, subsidyReversed: Decimal.max(monthToDate.netSubsidyApplied, ZERO) };
+  const { monthToDate } = input;
+  const monthIncome = taxableIncome.plus(monthToDate.taxable);
+  if (monthIncome.gt(rule.monthlyIncomeCap)) {
+    const subsidyReversed = Decimal.max(monthToDate.netSubsidyApplied, ZERO);
+    return { subsidy: ZERO, subsidyReversed, facts: describeIncome(rule, monthIncome) };
   }
 
   const taxDays = rule.taxDays.plus(monthToDate.taxDays);
   const entitlement = prorateMonthlyAmount(rule.monthlyAmount, taxDays);
   const subsidy = calculateExcess(entitlement, new Decimal(monthToDate.subsidy));
-  return { subsidy, subsidyReversed: ZERO };
+  return grantSubsidy(rule, input, { subsidy, monthIncome, taxDays });
 }
 
 /**

@@ -5,6 +5,13 @@ import { scalarParameterNames, type ParameterEntry, type ScalarParameterName } f
 /** The employment subsidy had another formula before this date. */
 export const FIRST_SUPPORTED_DATE = '2024-05-01';
 
+/** The least that an employer may grant: LFT arts. 87, 80 and 71. */
+export const statutoryBenefits = {
+  aguinaldoDays: 15,
+  vacationPremiumPercent: 25,
+  sundayPremiumPercent: 25,
+};
+
 type LegalValue = [validFrom: LocalDate, validTo: LocalDate | null, value: string, source: string];
 
 // Users see the sources, which are therefore cited by their official Spanish names.
@@ -48,6 +55,21 @@ const legalValues: Record<ScalarParameterName, LegalValue[]> = {
   pensionersMedicalPercent: [['2024-01-01', null, '0.375', 'LSS art. 25']],
   disabilityAndLifePercent: [['2024-01-01', null, '0.625', 'LSS art. 147']],
   oldAgePercent: [['2024-01-01', null, '1.125', 'LSS art. 168-II']],
+  employerFixedQuotaPercent: [['2024-01-01', null, '20.40', 'LSS art. 106-I']],
+  employerExcessOver3UmaPercent: [['2024-01-01', null, '1.10', 'LSS art. 106-II']],
+  employerCashBenefitsPercent: [['2024-01-01', null, '0.70', 'LSS art. 107']],
+  employerPensionersMedicalPercent: [['2024-01-01', null, '1.05', 'LSS art. 25']],
+  employerDisabilityAndLifePercent: [['2024-01-01', null, '1.75', 'LSS art. 147']],
+  employerNurseryPercent: [['2024-01-01', null, '1.00', 'LSS art. 211']],
+  employerRetirementPercent: [['2024-01-01', null, '2.00', 'LSS art. 168-I']],
+  employerHousingPercent: [['2024-01-01', null, '5.00', 'Ley del INFONAVIT art. 29-II']],
+  aguinaldoDays: [['2024-01-01', null, `${statutoryBenefits.aguinaldoDays}`, 'LFT art. 87']],
+  vacationPremiumPercent: [
+    ['2024-01-01', null, `${statutoryBenefits.vacationPremiumPercent}`, 'LFT art. 80'],
+  ],
+  sundayPremiumPercent: [
+    ['2024-01-01', null, `${statutoryBenefits.sundayPremiumPercent}`, 'LFT art. 71'],
+  ],
 };
 
 /** The built-in entries, which apply to every company. */

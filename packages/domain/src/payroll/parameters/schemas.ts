@@ -19,6 +19,18 @@ export const minimumWageNames = {
   northernBorder: 'minimumWageNorthernBorder',
 } as const;
 
+/** By branch. Each registration has its own work-risk premium, and old age follows a table. */
+export const employerPercentNames = {
+  fixedQuota: 'employerFixedQuotaPercent',
+  excessOver3Uma: 'employerExcessOver3UmaPercent',
+  cashBenefits: 'employerCashBenefitsPercent',
+  pensionersMedical: 'employerPensionersMedicalPercent',
+  disabilityAndLife: 'employerDisabilityAndLifePercent',
+  nursery: 'employerNurseryPercent',
+  retirement: 'employerRetirementPercent',
+  housing: 'employerHousingPercent',
+} as const;
+
 const percentParameterNames = [
   'subsidyUmaPercent',
   'excessOver3UmaPercent',
@@ -26,12 +38,21 @@ const percentParameterNames = [
   'pensionersMedicalPercent',
   'disabilityAndLifePercent',
   'oldAgePercent',
+  ...Object.values(employerPercentNames),
+  'vacationPremiumPercent',
+  'sundayPremiumPercent',
 ] as const;
 
-export const scalarParameterNames = [...amountParameterNames, ...percentParameterNames] as const;
+const dayParameterNames = ['aguinaldoDays'] as const;
+
+export const scalarParameterNames = [
+  ...amountParameterNames,
+  ...percentParameterNames,
+  ...dayParameterNames,
+] as const;
 export type ScalarParameterName = (typeof scalarParameterNames)[number];
 
-const tableParameterNames = ['isrTableDaily', 'isrTableMonthly'] as const;
+const tableParameterNames = ['isrTableDaily', 'isrTableMonthly', 'isrTableAnnual'] as const;
 type TableParameterName = (typeof tableParameterNames)[number];
 
 export type ParameterName = ScalarParameterName | TableParameterName;
@@ -81,6 +102,7 @@ export const newScalarEntrySchema = z.discriminatedUnion('name', [
     value: positiveMoneySchema,
   }),
   z.object({ name: z.enum(percentParameterNames), validFrom: dateSchema, value: percentSchema }),
+  z.object({ name: z.enum(dayParameterNames), validFrom: dateSchema, value: percentSchema }),
 ]);
 export type NewScalarEntry = z.infer<typeof newScalarEntrySchema>;
 

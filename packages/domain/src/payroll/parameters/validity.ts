@@ -12,9 +12,11 @@ import {
 
 type NamedEntry<Name> = Name extends ScalarParameterName ? ScalarEntry : TableEntry;
 
+export type ParameterValues = Record<ScalarParameterName, Decimal>;
+
 /** The single-value parameters of one date. */
 export interface ResolvedParameters {
-  values: Record<ScalarParameterName, Decimal>;
+  values: ParameterValues;
   expired: ExpiredParameter[];
 }
 
@@ -76,7 +78,7 @@ export function resolveParameters(entries: ParameterEntry[], date: LocalDate): R
   const latestEntries = scalarParameterNames.map((name) => getLatestEntry(entries, name, date));
   const values = Object.fromEntries(
     latestEntries.map(({ name, value }) => [name, new Decimal(value)]),
-  ) as ResolvedParameters['values'];
+  ) as ParameterValues;
   const expired = latestEntries
     .filter((entry) => isExpired(entry, date))
     .map(({ name, value }) => ({
@@ -96,4 +98,18 @@ export function mergeExpiredParameters(parameters: ExpiredParameter[]): ExpiredP
     if (!earliest || parameter.date < earliest.date) earliestByName.set(parameter.name, parameter);
   }
   return [...earliestByName.values()];
+}
+
+/** The entries that apply on a day from `start` through `end`. */
+export function listEntriesInForce(
+  entries: ParameterEntry[],
+  start: LocalDate,
+  end: LocalDate,
+): ParameterEntry[] {
+  return entries.filter(
+    (entry) =>
+      entry.validFrom <= end &&
+      entry ===
+        getLatestEntry(entries, entry.name, entry.validFrom > start ? entry.validFrom : start),
+  );
 }

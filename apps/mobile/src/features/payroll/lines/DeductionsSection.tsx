@@ -1,4 +1,4 @@
-import { listDeductionParts, sumDeductions } from '@workforce/domain/payroll/deductionParts';
+import { Decimal, serializeMoney } from '@workforce/domain/money';
 import { deductionNames, type PayrollLine } from '@workforce/domain/payroll/lineSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,21 +9,10 @@ import { LineChip } from './LineChip';
 export function DeductionsSection({ line }: { line: PayrollLine }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section
-      title={t('payroll.lines.deductions')}
-      footnote={line.breakdown.isMinimumWage ? t('payroll.lines.minimumWageExemption') : undefined}
-    >
+    <Section title={t('payroll.lines.deductions')}>
       {deductionNames.map((deduction) => (
         <AmountGroup key={deduction}>
           <AmountLine label={t(`payroll.lines.amounts.${deduction}`)} amount={line[deduction]} />
-          {listDeductionParts(line, deduction).map(({ name, amount }) => (
-            <AmountLine
-              key={name}
-              variant="secondary"
-              label={t(`payroll.lines.parts.${name}`)}
-              amount={amount}
-            />
-          ))}
           {line.entered[deduction] !== null && <LineChip filter="entered" />}
         </AmountGroup>
       ))}
@@ -31,7 +20,7 @@ export function DeductionsSection({ line }: { line: PayrollLine }): ReactNode {
         <AmountLine
           variant="strong"
           label={t('payroll.lines.totalDeductions')}
-          amount={sumDeductions(line)}
+          amount={serializeMoney(Decimal.sub(line.gross, line.net))}
         />
       </AmountGroup>
     </Section>

@@ -10,23 +10,14 @@ import { LineChip } from './LineChip';
 
 export function EarningsSection({ line }: { line: PayrollLine }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, formatWeekdayDate } = useFormatter();
-  const { wages, absenceDates } = line.breakdown;
+  const { formatWeekdayDate } = useFormatter();
+  const { absenceDates } = line;
 
   return (
     <Section title={t('payroll.lines.earnings')}>
       <AmountGroup>
         <AmountLine label={t('payroll.lines.wages')} amount={line.gross} />
         <DaysAndWage line={line} />
-        {wages.length > 1 &&
-          wages.map(({ validFrom, dailyWage }) => (
-            <AppText key={validFrom} variant="secondary">
-              {t('payroll.lines.wageFrom', {
-                wage: formatMoney(dailyWage),
-                date: formatDate(validFrom),
-              })}
-            </AppText>
-          ))}
         {absenceDates.length > 0 && (
           <AppText variant="secondary">
             {t('payroll.lines.absences', {

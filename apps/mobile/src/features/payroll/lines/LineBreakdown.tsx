@@ -47,7 +47,7 @@ export function LineBreakdown({
           (name) =>
             line[name] && <Row key={name} title={t(`payroll.lines.${name}`)} value={line[name]} />,
         )}
-        <Row title={t('payroll.lines.sbc')} value={formatMoney(line.breakdown.sbc)} />
+        <Row title={t('payroll.lines.sbc')} value={formatMoney(line.sbc)} />
         <Row title={t('payroll.periods.paymentDate')} value={formatDate(period.paymentDate)} />
       </Section>
     </>

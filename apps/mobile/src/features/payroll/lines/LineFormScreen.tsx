@@ -12,7 +12,7 @@ import { useUpdateLine } from './queries';
 
 export function LineFormScreen({ route }: ScreenProps<'PayrollLineForm'>): ReactNode {
   const { line } = route.params;
-  const { calculated } = line.breakdown;
+  const { calculated } = line;
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatter();
   const updateLine = useUpdateLine(line);

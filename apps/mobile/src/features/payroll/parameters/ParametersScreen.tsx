@@ -1,4 +1,4 @@
-import { imssBranches } from '@workforce/domain/payroll/lineSchemas';
+import { imssBranches } from '@workforce/domain/payroll/items/facts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';

@@ -6,7 +6,7 @@ import {
   type WorkCalendar,
 } from '@workforce/domain/attendance/results/workCalendar';
 import { addDays } from '@workforce/domain/calendar';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
 import { listCompanyHolidays } from '../holidays/repository';
@@ -28,13 +28,9 @@ export function selectEpochMinute(column: string): RawBuilder<number> {
 
 /**
  * The records of the enclosing query's row of `employees`, in the weeks of `range`. Correlated
- * subqueries on the employee's indexes stay linear whatever the planner's statistics say. `shiftDates`, a
- * `date[]`, leaves out the shifts of other dates.
+ * subqueries on the employee's indexes stay linear whatever the planner's statistics say.
  */
-export function selectAttendanceRecords(
-  range: DateRange,
-  shiftDates?: Expression<unknown>,
-): RawBuilder<AttendanceRecords> {
+export function selectAttendanceRecords(range: DateRange): RawBuilder<AttendanceRecords> {
   const { startDate, endDate } = expandToWeeks(range);
   // Covers every time zone, and work that continues from the day before or into the day after.
   const earliestInstant = `${addDays(startDate, -2)}T00:00Z`;
@@ -55,7 +51,6 @@ export function selectAttendanceRecords(
         from shift_attendance
         where ${isOwnRow} and starts_at between ${earliestInstant} and ${latestInstant}
           and date - ${startDate}::date between 0 and ${endDate}::date - ${startDate}::date + 1
-          and ${shiftDates ? sql`array_position(${shiftDates}, date) > 0` : sql`true`}
         order by starts_at
       ) as shift
     ),

@@ -1,12 +1,12 @@
 import { clampToEmployment } from '@workforce/domain/employees/employment';
+import { deriveSbc } from '@workforce/domain/employees/sbcDerivation';
 import type { SbcDerivation } from '@workforce/domain/employees/sbcSchemas';
-import { deriveSbc } from '@workforce/domain/payroll/engine/sbc';
 import { FIRST_SUPPORTED_DATE } from '@workforce/domain/payroll/parameters/legalEntries';
-import { minimumWageNames } from '@workforce/domain/payroll/parameters/schemas';
 import { resolveParameters } from '@workforce/domain/payroll/parameters/validity';
+import { getProjectWageZone } from '@workforce/domain/payroll/wageZones';
 import type { CompanyContext } from '../../../database/context';
 import { getToday } from '../../companies/repository';
-import { getProjectWageZone } from '../../payroll/lines/inputs/wageZoneRepository';
+import { loadWageZones } from '../../payroll/lines/inputs/wageZoneRepository';
 import { listParameterEntries } from '../../payroll/parameters/repository';
 import { findConfidentialFields, getEmployeeProfile } from '../repository';
 
@@ -20,8 +20,13 @@ export async function findSbcDerivation(
   const dailyWage = (await findConfidentialFields(context, employeeId, date))?.dailyWage;
   if (!dailyWage || date < FIRST_SUPPORTED_DATE) return null;
 
-  const { values } = resolveParameters(await listParameterEntries(context), date);
-  const wageZone = await getProjectWageZone(context, employee.projectId);
-  const limits = { minimumWage: values[minimumWageNames[wageZone]], uma: values.uma };
-  return deriveSbc({ hireDate: employee.hireDate, date, dailyWage }, limits);
+  const parameters = resolveParameters(await listParameterEntries(context), date);
+  const wageZone = getProjectWageZone(await loadWageZones(context), employee.projectId);
+  const source = {
+    wages: [{ validFrom: date, dailyWage }],
+    wageZone,
+    entries: [],
+    variableWages: [],
+  };
+  return deriveSbc(source, { hireDate: employee.hireDate, date }, parameters);
 }

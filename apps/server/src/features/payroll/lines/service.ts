@@ -12,7 +12,10 @@ import { getPeriod, lockPeriod, updatePeriodSummary } from '../periods/repositor
 import { previewLines } from './calculation';
 import { getLineEmployeeId, listEmployeeIds } from './inputs/employeeRepository';
 import { upsertEnteredValues } from './inputs/enteredValueRepository';
-import { getStoredLine, listStoredLines, upsertLines, type CalculatedLine } from './repository';
+import type { CalculatedLine } from './lineCalculator';
+import { getPeriodScope } from './lineCalculators';
+import { getStoredLine, listStoredLines } from './repository';
+import { upsertLines } from './writeRepository';
 
 /** A draft's lines are a preview, calculated on each request, so they follow the roster. */
 export async function listLines(
@@ -23,7 +26,11 @@ export async function listLines(
   const period = await getPeriod(context, periodId);
   if (period.status !== 'draft' || query.filter) return listStoredLines(context, periodId, query);
 
-  const { items: employeeIds, nextCursor } = await listEmployeeIds(context, period, query);
+  const { items: employeeIds, nextCursor } = await listEmployeeIds(
+    context,
+    getPeriodScope(period),
+    query,
+  );
   return { items: await previewLines(context, period, employeeIds), nextCursor };
 }
 
@@ -45,7 +52,11 @@ export async function getLine(
   const period = await getPeriod(context, periodId);
   if (period.status !== 'draft') return getStoredLine(context, periodId, lineId);
 
-  return previewLine(context, period, await getLineEmployeeId(context, period, lineId));
+  return previewLine(
+    context,
+    period,
+    await getLineEmployeeId(context, getPeriodScope(period), lineId),
+  );
 }
 
 function assertDaysFitPeriod(period: PayrollPeriod, { daysWorked }: LineChanges): void {
@@ -68,7 +79,7 @@ export async function updateLine(
   const period = await lockPeriod(context, periodId);
   assertDaysFitPeriod(period, changes);
 
-  const employeeId = await getLineEmployeeId(context, period, lineId);
+  const employeeId = await getLineEmployeeId(context, getPeriodScope(period), lineId);
   await upsertEnteredValues(context, { periodId, employeeId }, changes);
 
   const line = await previewLine(context, period, employeeId);

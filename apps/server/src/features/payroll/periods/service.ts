@@ -13,7 +13,13 @@ import type { CompanyContext } from '../../../database/context';
 import { recalculateLines } from '../lines/calculation';
 import { getAmountsDigest } from '../lines/repository';
 import { listParameterEntries } from '../parameters/repository';
-import { getPeriod, listPeriods, lockPeriod, updatePeriodStatus } from './repository';
+import {
+  getPeriod,
+  listPeriods,
+  lockCalculatedPeriods,
+  lockPeriod,
+  updatePeriodStatus,
+} from './repository';
 
 /** Leaves out the expired parameters that an approver has entered or confirmed since Calculate. */
 function omitRenewedParameters(period: PayrollPeriod, entries: ParameterEntry[]): PayrollPeriod {
@@ -60,6 +66,7 @@ export async function approvePeriod(
   periodId: string,
   { netTotal }: ApprovalQuery = {},
 ): Promise<PayrollPeriod> {
+  await lockCalculatedPeriods(context);
   const period = await lockPeriod(context, periodId);
   assertTransition(periodTransitions, period.status, 'approved');
   if (netTotal !== undefined && netTotal !== period.netTotal) {

@@ -1,10 +1,5 @@
-import {
-  listDeductionParts,
-  sumDeductions,
-  type DeductionPartName,
-} from '@workforce/domain/payroll/deductionParts';
+import { Decimal, serializeMoney } from '@workforce/domain/money';
 import { getPeriodLength, type Frequency } from '@workforce/domain/payroll/frequency';
-import { deductionNames, type DeductionName } from '@workforce/domain/payroll/lineSchemas';
 import type { Payslip } from '@workforce/domain/portal/schemas';
 import { formatDate, formatDayCount, formatMoney } from './formatting';
 
@@ -31,7 +26,8 @@ const frequencyLabels: Record<Frequency, string> = {
   other: 'Otra',
 };
 
-const deductionLabels: Record<DeductionName | DeductionPartName, string> = {
+const deductionLabels: Record<string, string> = {
+  wage: 'Sueldo',
   isr: 'ISR',
   tax: 'Impuesto según tarifa',
   subsidyApplied: 'Subsidio para el empleo',
@@ -48,7 +44,7 @@ const deductionLabels: Record<DeductionName | DeductionPartName, string> = {
 };
 
 export function listFieldGroups(payslip: Payslip): FieldGroup[] {
-  const { sbc, absenceDates } = payslip.breakdown;
+  const { sbc, absenceDates } = payslip;
   return [
     {
       heading: 'Patrón',
@@ -83,31 +79,31 @@ export function listFieldGroups(payslip: Payslip): FieldGroup[] {
   ];
 }
 
-export function getEarningsTable({ gross, breakdown: { wages } }: Payslip): ConceptTable {
-  const amount = formatMoney(gross);
-  const details = wages.map(({ validFrom, dailyWage }) => {
-    const label = `Salario diario de ${formatMoney(dailyWage)}`;
-    return { label: wages.length > 1 ? `${label} desde el ${formatDate(validFrom)}` : label };
-  });
+function listConcepts(items: Payslip['items']): ConceptTable['concepts'] {
+  return items.map(({ concept, amount, parts = [] }) => ({
+    label: deductionLabels[concept] ?? concept,
+    amount: formatMoney(amount),
+    details: parts.map((part) => ({
+      label: deductionLabels[part.name] ?? part.name,
+      amount: formatMoney(part.amount ?? '0'),
+    })),
+  }));
+}
+
+export function getEarningsTable({ gross, items }: Payslip): ConceptTable {
   return {
     heading: 'Percepciones',
-    concepts: [{ label: 'Sueldo', amount, details }],
-    total: { label: 'Total de percepciones', amount },
+    concepts: listConcepts(items.filter(({ kind }) => kind !== 'deduction')),
+    total: { label: 'Total de percepciones', amount: formatMoney(gross) },
   };
 }
 
-export function getDeductionsTable(payslip: Payslip): ConceptTable {
+export function getDeductionsTable({ gross, net, items }: Payslip): ConceptTable {
+  const amount = formatMoney(serializeMoney(Decimal.sub(gross, net)));
   return {
     heading: 'Deducciones',
-    concepts: deductionNames.map((deduction) => ({
-      label: deductionLabels[deduction],
-      amount: formatMoney(payslip[deduction]),
-      details: listDeductionParts(payslip, deduction).map(({ name, amount }) => ({
-        label: deductionLabels[name],
-        amount: formatMoney(amount),
-      })),
-    })),
-    total: { label: 'Total de deducciones', amount: formatMoney(sumDeductions(payslip)) },
+    concepts: listConcepts(items.filter(({ kind }) => kind === 'deduction')),
+    total: { label: 'Total de deducciones', amount },
   };
 }
 

@@ -21,28 +21,55 @@ create table payroll_lines (
   rfc text,
   nss text,
   hire_date date not null,
+  registration_id uuid not null,
+  employer_reg text not null,
   days_worked numeric not null,
   daily_wage numeric not null,
+  other_earnings numeric(18, 2) not null,
   gross numeric(18, 2) not null,
   imss numeric(18, 2) not null,
   isr numeric(18, 2) not null,
   infonavit numeric(18, 2) not null,
+  other_deductions numeric(18, 2) not null,
   net numeric(18, 2) not null check (net >= 0),
   shortfall numeric not null,
+  sbc numeric(14, 2) not null,
   unmet_minimum_wage numeric(14, 2),
-  -- The employee's other lines of the month and bimester depend on these four.
+  exceeds_maximum boolean not null,
+  -- The employee's other lines depend on these. `LineResult` describes them.
+  taxable numeric(18, 2) not null,
+  taxable_severance numeric(18, 2) not null,
   tax_days numeric not null,
   subsidy numeric(18, 2) not null,
   net_subsidy_applied numeric(18, 2) not null,
+  exempt_vacation_premium numeric(18, 2) not null,
+  exempt_aguinaldo numeric(18, 2) not null,
+  exempt_ptu numeric(18, 2) not null,
+  exempt_welfare numeric(18, 2) not null,
+  exempt_savings_fund numeric(18, 2) not null,
+  variable_pay numeric(18, 2) not null,
+  wage_days integer not null,
+  absence_dates date[] not null,
   insured_bimesters date[] not null,
+  time_pay jsonb not null,
+  revisions jsonb not null,
+  carried_debt numeric(18, 2) not null,
+  entry_amounts jsonb not null,
+  employer_cost numeric(18, 2) not null,
+  employer_costs jsonb not null,
+  project_days jsonb not null,
   entered jsonb not null,
-  breakdown jsonb not null,
+  calculated jsonb not null,
+  -- Not jsonb, which would reorder each item's facts.
+  items json not null,
+  -- With the period's `rule_source`, everything from which the line was calculated.
+  input json not null,
   primary key (company_id, id),
   unique (company_id, employee_id, period_id),
   foreign key (company_id, period_id) references payroll_periods on delete cascade,
   foreign key (company_id, employee_id) references employees,
-  check (gross = round(days_worked * daily_wage, 2)),
-  check (net = gross - imss - isr - infonavit)
+  check (gross = round(days_worked * daily_wage, 2) + other_earnings),
+  check (net = gross - imss - isr - infonavit - other_deductions)
 );
 create index on payroll_lines (company_id, period_id, search_text, employee_id);
 
@@ -51,11 +78,7 @@ create policy select_by_level on payroll_lines for select
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
 create policy manage_by_level on payroll_lines
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
-grant select, insert, delete, update (
-  employee_name, employee_number, search_text, curp, rfc, nss, hire_date, days_worked, daily_wage,
-  gross, imss, isr, infonavit, net, shortfall, unmet_minimum_wage, tax_days, subsidy,
-  net_subsidy_applied, insured_bimesters, entered, breakdown
-) on payroll_lines to workforce_app;
+grant select, insert, update, delete on payroll_lines to workforce_app;
 call enable_audit('payroll_lines', is_calculated => true);
 call protect_final_periods('payroll_lines');
 
@@ -70,6 +93,7 @@ create table payroll_entered_values (
   imss numeric(14, 2) check (imss >= 0),
   isr numeric(14, 2) check (isr >= 0),
   infonavit numeric(14, 2) check (infonavit >= 0),
+  waives_adjustment boolean check (waives_adjustment),
   primary key (company_id, period_id, employee_id),
   foreign key (company_id, period_id) references payroll_periods on delete cascade,
   foreign key (company_id, employee_id) references employees
@@ -80,7 +104,7 @@ create policy select_by_level on payroll_entered_values for select
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
 create policy manage_by_level on payroll_entered_values
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
-grant select, insert, update (days_worked, imss, isr, infonavit) on payroll_entered_values
-  to workforce_app;
+grant select, insert, update (days_worked, imss, isr, infonavit, waives_adjustment)
+  on payroll_entered_values to workforce_app;
 call enable_audit('payroll_entered_values');
 call protect_final_periods('payroll_entered_values');

@@ -13,7 +13,7 @@ language sql stable security definer set search_path = public, pg_temp rows 1 as
     case when id = any (get_permitted_company_ids('{payroll,cfo}', 'read')) then (
       select coalesce(sum(net_total), 0.00)
       from payroll_periods
-      where company_id = target_company_id
+      where company_id = target_company_id and kind = 'ordinary'
         and (get_current_time() at time zone time_zone)::date between start_date and end_date
     ) end
   from companies, (

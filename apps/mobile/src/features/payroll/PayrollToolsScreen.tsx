@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/screenParams';
+import { Row } from '../../ui/layout/Row';
+import { Screen } from '../../ui/layout/Screen';
+import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { Section } from '../../ui/layout/Section';
+
+export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('payroll.tools.title')}>
+      <ScrollContent>
+        <Section title={t('payroll.tools.everyPeriod')}>
+          <Row
+            icon="beach"
+            title={t('leaves.title')}
+            onPress={() => navigation.navigate('Leaves')}
+          />
+        </Section>
+        <Section title={t('payroll.tools.setup')}>
+          <Row
+            icon="tune-variant"
+            title={t('payrollParameters.title')}
+            onPress={() => navigation.navigate('PayrollParameters')}
+          />
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}

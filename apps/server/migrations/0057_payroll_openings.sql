@@ -1,0 +1,59 @@
+-- What another system paid before the company started here, and entered variable wages.
+
+-- One row for an employee, under the employee's id. Each sum runs through `as_of`.
+create table payroll_openings (
+  company_id uuid not null,
+  id uuid not null,
+  as_of date not null,
+  year_gross numeric(14, 2) not null default 0,
+  year_taxable numeric(14, 2) not null default 0,
+  year_isr numeric(14, 2) not null default 0,
+  year_subsidy numeric(14, 2) not null default 0,
+  -- For PTU and the aguinaldo. Null if not given.
+  year_wage_pay numeric(14, 2),
+  year_absence_count integer not null default 0,
+  exempt_vacation_premium numeric(14, 2) not null default 0,
+  exempt_aguinaldo numeric(14, 2) not null default 0,
+  exempt_ptu numeric(14, 2) not null default 0,
+  exempt_welfare numeric(14, 2) not null default 0,
+  exempt_savings_fund numeric(14, 2) not null default 0,
+  month_taxable numeric(14, 2) not null default 0,
+  month_isr numeric(14, 2) not null default 0,
+  month_tax_days numeric not null default 0,
+  month_subsidy numeric(14, 2) not null default 0,
+  month_subsidy_applied numeric(14, 2) not null default 0,
+  bimester_variable_pay numeric(14, 2) not null default 0,
+  bimester_wage_days integer not null default 0,
+  -- The SBC that IMSS has on record.
+  registered_sbc numeric(14, 2),
+  primary key (company_id, id),
+  foreign key (company_id, id) references employees on delete cascade
+);
+
+alter table payroll_openings enable row level security;
+create policy select_by_level on payroll_openings for select
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
+create policy manage_by_level on payroll_openings
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
+grant select, insert, update, delete on payroll_openings to workforce_app;
+call enable_audit('payroll_openings');
+
+-- Replaces the variable part of the SBC in one bimester, such as the expected one of a new hire.
+create table variable_wages (
+  company_id uuid not null,
+  id uuid not null default gen_random_uuid(),
+  employee_id uuid not null,
+  bimester_start date not null,
+  daily_amount numeric(14, 2) not null check (daily_amount >= 0),
+  primary key (company_id, employee_id, bimester_start),
+  foreign key (company_id, employee_id) references employees on delete cascade
+);
+create index on variable_wages (company_id, id);
+
+alter table variable_wages enable row level security;
+create policy select_by_level on variable_wages for select
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
+create policy manage_by_level on variable_wages
+  using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
+grant select, insert, update (daily_amount), delete on variable_wages to workforce_app;
+call enable_audit('variable_wages');

@@ -1,0 +1,73 @@
+import { addCalendarMonths, addDays, type LocalDate } from '@workforce/domain/calendar';
+import { getBimester } from '@workforce/domain/payroll/engine/periodRules';
+import { isFinalStatus, type PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import { sql } from 'kysely';
+import type { CompanyContext } from '../../../../database/context';
+
+export type RelatedPeriod = Pick<
+  PayrollPeriod,
+  'id' | 'kind' | 'payGroupId' | 'status' | 'start' | 'end' | 'paymentDate'
+>;
+
+/** The ids of the other periods whose lines a period's lines depend on. */
+export interface RelatedPeriodIds {
+  sameMonth: string[];
+  sameYear: string[];
+  /** Those that may share a month or a bimester of days. */
+  nearby: string[];
+  /** Those that are calculated and not yet approved. */
+  open: string[];
+}
+
+/**
+ * The periods whose lines count as paid when `period` is calculated: those that are paid before it,
+ * and those that can no longer change. A draft has no lines.
+ */
+export async function listPrecedingPeriods(
+  { db, companyId }: CompanyContext,
+  { id, start, paymentDate }: PayrollPeriod,
+): Promise<RelatedPeriod[]> {
+  return db
+    .selectFrom('payrollPeriods')
+    .select(['id', 'kind', 'payGroupId', 'status', 'paymentDate'])
+    .select(['startDate as start', 'endDate as end'])
+    .where('companyId', '=', companyId)
+    .where('id', '<>', id)
+    .where(
+      sql<boolean>`(
+        (payment_date, start_date, id) < (${paymentDate}, ${start}, ${id})
+        or status in ('approved', 'closed')
+      )`,
+    )
+    .execute();
+}
+
+export function listPeriodIds(periods: RelatedPeriod[]): string[] {
+  return periods.filter(({ status }) => status !== 'draft').map(({ id }) => id);
+}
+
+export function groupPeriodIds(
+  period: PayrollPeriod,
+  precedingPeriods: RelatedPeriod[],
+): RelatedPeriodIds {
+  const month = period.paymentDate.slice(0, 'YYYY-MM'.length);
+  const year = period.paymentDate.slice(0, 'YYYY'.length);
+  const firstDate = getBimester(period.start).start;
+  const lastDate = addCalendarMonths(getBimester(period.end).start, 2);
+  const selectIds = (isRelated: (other: RelatedPeriod) => boolean): string[] =>
+    listPeriodIds(precedingPeriods.filter(isRelated));
+  return {
+    sameMonth: selectIds(({ paymentDate }) => paymentDate.startsWith(month)),
+    sameYear: selectIds(({ paymentDate }) => paymentDate.startsWith(year)),
+    nearby: selectIds(({ start, end }) => end >= firstDate && start < lastDate),
+    open: selectIds(({ status }) => !isFinalStatus(status)),
+  };
+}
+
+/** The first and last day of the bimester before the one that starts on `bimesterStart`. */
+export function getPreviousBimester(bimesterStart: LocalDate): {
+  start: LocalDate;
+  end: LocalDate;
+} {
+  return { start: addCalendarMonths(bimesterStart, -2), end: addDays(bimesterStart, -1) };
+}

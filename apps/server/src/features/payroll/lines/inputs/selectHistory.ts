@@ -1,0 +1,111 @@
+import type { LocalDate } from '@workforce/domain/calendar';
+import type { LineInput, VariableWageSource } from '@workforce/domain/payroll/engine/lineInput';
+import { monthTotalNames, yearTotalNames } from '@workforce/domain/payroll/engine/totals';
+import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import {
+  getPreviousBimester,
+  listPeriodIds,
+  type RelatedPeriod,
+  type RelatedPeriodIds,
+} from './relatedPeriods';
+
+// Each of these reads the other lines of the enclosing query's row of `employees`.
+
+export interface History extends Pick<
+  LineInput,
+  'monthToDate' | 'yearToDate' | 'otherAbsenceDates'
+> {
+  insuredBimesters: LocalDate[];
+}
+
+const openingMonthColumns = {
+  taxable: 'monthTaxable',
+  isr: 'monthIsr',
+  taxDays: 'monthTaxDays',
+  subsidy: 'monthSubsidy',
+  netSubsidyApplied: 'monthSubsidyApplied',
+};
+
+export function matchOwnLines(periodIds: string[]): Expression<boolean> {
+  return sql`
+    company_id = employees.company_id and employee_id = employees.id and period_id = any (${periodIds})
+  `;
+}
+
+interface SumSource {
+  /** By the name of a line's column, the column of `payroll_openings` that adds to it. */
+  columns: [name: string, openingColumn: string][];
+  periodIds: string[];
+  isOpeningIncluded: Expression<boolean>;
+}
+
+function selectSums({ columns, periodIds, isOpeningIncluded }: SumSource): RawBuilder<unknown> {
+  const sums = columns.map(
+    ([name]) => sql`${sql.lit(name)}, coalesce(sum(${sql.ref(name)}), 0)::text`,
+  );
+  return sql`(
+    select json_build_object(${sql.join(sums)})
+    from (
+      select ${sql.join(columns.map(([name]) => sql.ref(name)))}
+      from payroll_lines
+      where ${matchOwnLines(periodIds)}
+      union all
+      select ${sql.join(columns.map(([, openingColumn]) => sql.ref(openingColumn)))}
+      from payroll_openings
+      where company_id = employees.company_id and id = employees.id and ${isOpeningIncluded}
+    ) as amounts
+  )`;
+}
+
+export function selectHistory(
+  { paymentDate }: PayrollPeriod,
+  periodIds: RelatedPeriodIds,
+): RawBuilder<History> {
+  const monthToDate = selectSums({
+    columns: monthTotalNames.map((name) => [name, openingMonthColumns[name]]),
+    periodIds: periodIds.sameMonth,
+    isOpeningIncluded: sql`date_trunc('month', as_of) = date_trunc('month', ${paymentDate}::date)`,
+  });
+  const yearToDate = selectSums({
+    columns: yearTotalNames.map((name) => [name, name]),
+    periodIds: periodIds.sameYear,
+    isOpeningIncluded: sql`date_trunc('year', as_of) = date_trunc('year', ${paymentDate}::date)`,
+  });
+  const isNearby = matchOwnLines(periodIds.nearby);
+  return sql`json_build_object(
+    'monthToDate', ${monthToDate},
+    'yearToDate', ${yearToDate},
+    'otherAbsenceDates', array(select unnest(absence_dates) from payroll_lines where ${isNearby} order by 1),
+    'insuredBimesters', array(select unnest(insured_bimesters) from payroll_lines where ${isNearby} order by 1)
+  )`;
+}
+
+/** The variable pay belongs to the bimester in which one of `periods` pays it. */
+export function selectVariableWage(
+  bimesterStart: LocalDate,
+  periods: RelatedPeriod[],
+): RawBuilder<VariableWageSource> {
+  const { start, end } = getPreviousBimester(bimesterStart);
+  const sums = selectSums({
+    columns: [
+      ['variablePay', 'bimesterVariablePay'],
+      ['wageDays', 'bimesterWageDays'],
+    ],
+    periodIds: listPeriodIds(
+      periods.filter(
+        ({ kind, paymentDate }) =>
+          kind === 'ordinary' && paymentDate >= start && paymentDate <= end,
+      ),
+    ),
+    isOpeningIncluded: sql`as_of between ${start} and ${end}`,
+  });
+  return sql`${sums}::jsonb || jsonb_build_object(
+    'bimesterStart', ${bimesterStart}::text,
+    'enteredAmount', (
+      select daily_amount::text from variable_wages
+      where company_id = employees.company_id and employee_id = employees.id
+        and bimester_start = ${bimesterStart}
+    )
+  )`;
+}

@@ -1,0 +1,18 @@
+import type { PayrollPeriod, PeriodKind } from '@workforce/domain/payroll/periodSchemas';
+import type { InputScope } from './inputs/scope';
+import type { LineCalculator } from './lineCalculator';
+import { ordinaryCalculator } from './ordinaryCalculator';
+
+export const lineCalculators: Record<PeriodKind, LineCalculator> = {
+  ordinary: ordinaryCalculator,
+
+  aguinaldo: ordinaryCalculator,
+  ptu: ordinaryCalculator,
+
+  settlement: ordinaryCalculator,
+};
+
+/** Everyone who gets a line in `period`. */
+export function getPeriodScope(period: PayrollPeriod): InputScope {
+  return { period, condition: lineCalculators[period.kind].matchEmployees(period) };
+}

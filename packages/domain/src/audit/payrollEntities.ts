@@ -1,0 +1,73 @@
+/** The part of `auditedEntities` for payroll. */
+export const payrollEntities = {
+  payroll_parameters: {
+    nameFields: ['name'],
+    fields: { name: 'parameterName', value: 'parameterValue', validFrom: 'date' },
+  },
+  payroll_settings: {
+    nameFields: ['id'],
+    fields: { id: 'company', deductsRestDayShare: 'boolean' },
+  },
+  payroll_periods: {
+    nameFields: ['startDate', 'endDate'],
+    fields: {
+      startDate: 'date',
+      endDate: 'date',
+      status: 'periodStatus',
+      paymentDate: 'date',
+      attendanceCutoffDate: 'date',
+      employeeId: 'employee',
+      reopenReason: 'text',
+      netTotal: 'money',
+      grossTotal: 'money',
+      imssTotal: 'money',
+      isrTotal: 'money',
+      infonavitTotal: 'money',
+      otherDeductionsTotal: 'money',
+      employerCostTotal: 'money',
+      lineCount: 'number',
+      enteredCount: 'number',
+      shortfallCount: 'number',
+      belowMinimumWageCount: 'number',
+      expiredParameters: 'expiredParameters',
+    },
+    hiddenFields: ['employerName', 'employerRfc', 'ruleSource', 'wageStartDate'],
+  },
+  // The log has no values of a calculated table, so only columns that never change can be shown.
+  payroll_lines: {
+    nameFields: ['periodId', 'employeeId'],
+    fields: { periodId: 'period', employeeId: 'employee' },
+  },
+  payroll_entered_values: {
+    nameFields: ['employeeId', 'periodId'],
+    fields: {
+      employeeId: 'employee',
+      periodId: 'period',
+      daysWorked: 'number',
+      imss: 'money',
+      isr: 'money',
+      infonavit: 'money',
+      waivesAdjustment: 'boolean',
+    },
+  },
+  payroll_changes: {
+    nameFields: ['periodId', 'employeeId'],
+    fields: { periodId: 'period', employeeId: 'employee' },
+  },
+
+  pay_groups: { nameFields: [], fields: {} },
+
+  pay_group_members: { nameFields: [], fields: {} },
+
+  employer_registrations: { nameFields: [], fields: {} },
+
+  registration_rates: { nameFields: [], fields: {} },
+
+  registration_members: { nameFields: [], fields: {} },
+
+  payroll_entries: { nameFields: [], fields: {} },
+
+  payroll_openings: { nameFields: [], fields: {} },
+
+  variable_wages: { nameFields: [], fields: {} },
+} as const;

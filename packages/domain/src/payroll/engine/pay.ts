@@ -1,0 +1,88 @@
+import { getServiceYear } from '../../attendance/leaves/vacationDays';
+import { clampToEmployment, findEmployment } from '../../employees/employment';
+import { ZERO, type Decimal } from '../../money';
+import { calculateAdjustment } from './adjustment';
+import { calculateDeductionCaps, type DeductionCaps } from './deductionCaps';
+import { createEntryItem, selectEntries } from './entryAmounts';
+import { calculateEntryEarnings, listNonCashOffsets } from './entryEarnings';
+import { isDeduction, sumTaxableIncome, type Item } from './item';
+import type { LineInput } from './lineInput';
+import type { PeriodRules } from './periodRules';
+import { calculateTimeEarnings, type TimeEarnings } from './timeEarnings';
+import { getWageTerms, type WageTerms } from './wageTerms';
+import { withholdDeductions } from './withholding';
+
+/** A line before its taxes and deductions. */
+export interface Pay {
+  timeEarnings: TimeEarnings;
+  /** On the line's last day. */
+  terms: WageTerms;
+  /** Earnings and other payments, and the deductions that take some of them back. */
+  items: Item[];
+  /** What those deductions have left of each cap. */
+  caps: DeductionCaps;
+  shortfall: Decimal;
+  /** The part of a negative adjustment that later lines deduct. */
+  carriedDebt: Decimal;
+}
+
+/** What a final settlement adds to a line. */
+export interface PayExtras {
+  earnings: Item[];
+  /** These replace the caps that follow from the wage. */
+  caps?: DeductionCaps;
+}
+
+/** For a line that covers no day: those of the period's last day, or of the employment's. */
+function getFinalTerms({ days }: PeriodRules, input: LineInput): WageTerms {
+  const lastDay = days.at(-1);
+  const employment =
+    lastDay && (findEmployment(input.employments, '', lastDay.date) ?? input.employments.at(-1));
+  if (!employment) throw new RangeError('days and employments must not be empty');
+
+  const date = clampToEmployment(employment, lastDay.date);
+  const serviceYear = getServiceYear(employment.hireDate, date);
+  return getWageTerms(input, { ...lastDay, date, serviceYear });
+}
+
+/** The debt was taxed when it was paid, so repaying it reduces the taxable income. */
+function listOverpayments({ entries }: LineInput): Item[] {
+  return selectEntries(entries, 'overpayment').map((entry) => {
+    const item = createEntryItem(entry, ZERO);
+    return { ...item, taxable: item.amount };
+  });
+}
+
+/** Time earnings, entries, `extras` and the adjustment for final periods. */
+export function calculatePay(
+  rules: PeriodRules,
+  input: LineInput,
+  extras: PayExtras = { earnings: [] },
+): Pay {
+  const timeEarnings = calculateTimeEarnings(rules, input);
+  const terms = timeEarnings.days.at(-1)?.terms ?? getFinalTerms(rules, input);
+  const { uma } = rules.paymentParameters.values;
+  const adjustment = calculateAdjustment(input);
+  const recovery = adjustment && isDeduction(adjustment) ? adjustment : undefined;
+  const earnings = [
+    ...timeEarnings.items,
+    ...(adjustment && !recovery ? [adjustment] : []),
+    ...calculateEntryEarnings({ ...timeEarnings, input, terms, uma }),
+    ...extras.earnings,
+  ];
+
+  // Recoveries come before ISR, so they take at most the taxable pay in cash.
+  const recoveries = withholdDeductions(
+    [...(recovery ? [recovery] : []), ...listOverpayments(input)],
+    sumTaxableIncome(earnings.filter((item) => listNonCashOffsets([item]).length === 0)),
+    extras.caps ?? calculateDeductionCaps(timeEarnings.wagePay, terms),
+  );
+  return {
+    timeEarnings,
+    terms,
+    items: [...earnings, ...listNonCashOffsets(earnings), ...recoveries.items],
+    caps: recoveries.remainingCaps,
+    shortfall: recoveries.shortfall,
+    carriedDebt: recovery ? recovery.amount.minus(recoveries.items[0]?.amount ?? ZERO) : ZERO,
+  };
+}

@@ -1,0 +1,38 @@
+/** Summed over the employee's other lines that are paid in the same month. */
+export const monthTotalNames = [
+  'taxable',
+  'isr',
+  'taxDays',
+  'subsidy',
+  'netSubsidyApplied',
+] as const;
+
+/** Summed over those that are paid in the same year, because the exemptions have yearly limits. */
+export const yearTotalNames = [
+  'exemptVacationPremium',
+  'exemptAguinaldo',
+  'exemptPtu',
+  'exemptWelfare',
+  'exemptSavingsFund',
+] as const;
+
+export type MonthToDate = Record<(typeof monthTotalNames)[number], string>;
+export type YearToDate = Record<(typeof yearTotalNames)[number], string>;
+
+/**
+ * The figures of a line that later calculations add up. `taxable` leaves out `taxableSeverance`.
+ * `netSubsidyApplied` is the subsidy that reduced a tax, less what has been reversed.
+ */
+export interface LineTotals extends MonthToDate, YearToDate {
+  taxableSeverance: string;
+  /** The pay that enters the next bimester's SBC, and the days with earned wage that divide it. */
+  variablePay: string;
+  wageDays: string;
+}
+
+function createZeroTotals<Name extends string>(names: readonly Name[]): Record<Name, string> {
+  return Object.fromEntries(names.map((name) => [name, '0'])) as Record<Name, string>;
+}
+
+export const EMPTY_MONTH: MonthToDate = createZeroTotals(monthTotalNames);
+export const EMPTY_YEAR: YearToDate = createZeroTotals(yearTotalNames);

@@ -1,0 +1,84 @@
+export type FactUnit = 'money' | 'days' | 'hours' | 'percent' | 'number' | 'date' | 'dates';
+
+/** The figures from which an amount is reached. Stored lines keep these names. */
+export const factUnits = {
+  from: 'date',
+  to: 'date',
+  dates: 'dates',
+  absenceDates: 'dates',
+  sickDates: 'dates',
+  vacationDates: 'dates',
+
+  days: 'days',
+  periodDays: 'days',
+  absenceDays: 'days',
+  paidDays: 'days',
+  enteredDays: 'days',
+  bimesterDays: 'days',
+  taxDays: 'days',
+  hours: 'hours',
+  shiftHours: 'hours',
+  percent: 'percent',
+  multiplier: 'number',
+  umiFactor: 'number',
+
+  dailyWage: 'money',
+  dailyAmount: 'money',
+  monthlyFee: 'money',
+  minimumWage: 'money',
+  sbc: 'money',
+  uma: 'money',
+  umi: 'money',
+  base: 'money',
+  exemptAmount: 'money',
+  exemptionLimit: 'money',
+
+  taxableIncome: 'money',
+  lowerLimit: 'money',
+  fixedFee: 'money',
+  monthlySubsidy: 'money',
+  earlierSubsidy: 'money',
+  subsidy: 'money',
+  monthIncome: 'money',
+  incomeCap: 'money',
+
+  owedAmount: 'money',
+  paidAmount: 'money',
+  totalAmount: 'money',
+  balance: 'money',
+  calculatedAmount: 'money',
+  enteredAmount: 'money',
+  requestedAmount: 'money',
+  cap: 'money',
+  availablePay: 'money',
+} as const satisfies Record<string, FactUnit>;
+
+export type FactName = keyof typeof factUnits;
+
+/** In the order in which they are shown. Only the unit `dates` has a list. */
+export type Facts = Partial<Record<FactName, string | string[]>>;
+
+/** The IMSS branches to which the employee contributes. */
+export const imssBranches = [
+  'excessOver3Uma',
+  'cashBenefits',
+  'pensionersMedical',
+  'disabilityAndLife',
+  'oldAge',
+] as const;
+export type ImssBranch = (typeof imssBranches)[number];
+
+/** The steps into which an item's amount can be split. */
+export const partNames = [
+  'wageInForce',
+  'week',
+  'revisedPeriod',
+  'tax',
+  'subsidyApplied',
+  'subsidyReversed',
+  ...imssBranches,
+  'creditPayment',
+  'excessOverCap',
+  'damageInsurance',
+] as const;
+export type PartName = (typeof partNames)[number];
