@@ -11,7 +11,7 @@ export function DaysAndWage({ line }: { line: PayrollLine }): ReactNode {
   const { formatMoney } = useFormatter();
   const count = roundHalfUp(new Decimal(line.daysWorked), 4).toNumber();
   const days = t('payroll.lines.days', { count });
-  const hasOneWage = line.breakdown.wages.length === 1;
+  const hasOneWage = line.items[0]?.parts === undefined;
   return (
     <AppText variant="secondary">
       {hasOneWage ? `${days} × ${formatMoney(line.dailyWage)}` : days}
