@@ -1,4 +1,5 @@
 import { imssBranches } from '@workforce/domain/payroll/items/facts';
+import { employerPercentNames } from '@workforce/domain/payroll/parameters/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
@@ -11,13 +12,21 @@ import { ParameterRow } from './ParameterRow';
 import { useParameterEntries, usePayrollSettings } from './queries';
 
 const groups = [
+  { key: 'benefits', names: ['aguinaldoDays', 'vacationPremiumPercent', 'sundayPremiumPercent'] },
   { key: 'units', names: ['minimumWageGeneral', 'minimumWageNorthernBorder', 'uma'] },
   { key: 'infonavit', names: ['umi', 'damageInsurance'] },
   {
     key: 'isr',
-    names: ['isrTableDaily', 'isrTableMonthly', 'subsidyUmaPercent', 'subsidyIncomeCap'],
+    names: [
+      'isrTableDaily',
+      'isrTableMonthly',
+      'isrTableAnnual',
+      'subsidyUmaPercent',
+      'subsidyIncomeCap',
+    ],
   },
   { key: 'imss', names: imssBranches.map((branch) => `${branch}Percent` as const) },
+  { key: 'employer', names: Object.values(employerPercentNames) },
 ] as const;
 
 export function ParametersScreen({ navigation }: ScreenProps<'PayrollParameters'>): ReactNode {
