@@ -3,6 +3,7 @@ import { LineFormScreen } from './lines/LineFormScreen';
 import { LineScreen } from './lines/LineScreen';
 import { LineSearchScreen } from './lines/LineSearchScreen';
 import { PayrollToolsScreen } from './PayrollToolsScreen';
+import { PayrollPeriodToolsScreen } from './periods/PayrollPeriodToolsScreen';
 import { PeriodFormScreen } from './periods/PeriodFormScreen';
 import { PeriodScreen } from './periods/PeriodScreen';
 
@@ -13,6 +14,7 @@ declare module '../../navigation/screenParams' {
     PayrollLineSearch: { periodId: string; filter?: LineFilter };
     PayrollPeriod: { periodId: string };
     PayrollPeriodForm: undefined;
+    PayrollPeriodTools: { periodId: string };
     PayrollTools: undefined;
   }
 }
@@ -23,5 +25,6 @@ export const payrollScreens = {
   PayrollLineSearch: LineSearchScreen,
   PayrollPeriod: PeriodScreen,
   PayrollPeriodForm: PeriodFormScreen,
+  PayrollPeriodTools: PayrollPeriodToolsScreen,
   PayrollTools: PayrollToolsScreen,
 };

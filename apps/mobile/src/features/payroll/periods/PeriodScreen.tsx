@@ -1,7 +1,5 @@
-import { isFinalStatus } from '@workforce/domain/payroll/periodSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/layout/Screen';
@@ -11,16 +9,16 @@ import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { LineRow } from '../lines/LineRow';
 import { useLines } from '../lines/queries';
-import { DeletePeriodButton } from './DeletePeriodButton';
 import { PeriodActions } from './PeriodActions';
 import { PeriodNotices } from './PeriodNotices';
 import { PeriodSummary } from './PeriodSummary';
 import { usePeriod } from './queries';
+import { usePeriodTitle } from './usePeriodTitle';
 
 export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>): ReactNode {
   const { periodId } = route.params;
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatter();
+  const formatTitle = usePeriodTitle();
   const canAddEmployee = useHasAccess({ employees: 'write' });
   const periodQuery = usePeriod(periodId);
   const linesQuery = useLines(periodId);
@@ -36,7 +34,7 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
 
   return (
     <Screen
-      title={formatDateRange(period.start, period.end)}
+      title={formatTitle(period)}
       footer={period.status !== 'closed' && <PeriodActions period={period} />}
       actions={
         <>
@@ -45,7 +43,11 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
             label={t('payroll.lines.search')}
             onPress={() => navigation.navigate('PayrollLineSearch', { periodId })}
           />
-          {!isFinalStatus(period.status) && <DeletePeriodButton period={period} />}
+          <IconButton
+            icon="dots-vertical"
+            label={t('payroll.periods.tools.title')}
+            onPress={() => navigation.navigate('PayrollPeriodTools', { periodId })}
+          />
         </>
       }
     >

@@ -9,6 +9,12 @@ export const en = {
     currentHalfMonth: 'This half-month',
     currentWeek: 'This week',
   },
+  titles: {
+    aguinaldo: 'Aguinaldo {{year}}',
+    ptu: 'PTU {{year}}',
+    settlement: 'Settlement · {{date}}',
+  },
+  tools: { title: 'Period options', reports: 'Reports', payment: 'Payment' },
   start: 'First day',
   end: 'Last day',
   paymentDate: 'Payment date',
@@ -58,7 +64,7 @@ export const en = {
   closeMessage: 'Close it once the {{amount}} has been paid. It cannot be reopened.',
   delete: 'Delete period',
   deleteTitle: 'Delete this period?',
-  deleteMessage: '{{dates}} will be deleted, with any values entered in it.',
+  deleteMessage: '{{title}} will be deleted, with any values entered in it.',
 };
 
 export const es: typeof en = {
@@ -72,6 +78,12 @@ export const es: typeof en = {
     currentHalfMonth: 'Esta quincena',
     currentWeek: 'Esta semana',
   },
+  titles: {
+    aguinaldo: 'Aguinaldo {{year}}',
+    ptu: 'PTU {{year}}',
+    settlement: 'Finiquito · {{date}}',
+  },
+  tools: { title: 'Opciones del periodo', reports: 'Reportes', payment: 'Pago' },
   start: 'Primer día',
   end: 'Último día',
   paymentDate: 'Fecha de pago',
@@ -121,5 +133,5 @@ export const es: typeof en = {
   closeMessage: 'Ciérralo cuando ya se hayan pagado los {{amount}}. No se puede reabrir.',
   delete: 'Eliminar periodo',
   deleteTitle: '¿Eliminar este periodo?',
-  deleteMessage: 'Se eliminará el periodo {{dates}}, con los valores capturados en él.',
+  deleteMessage: 'Se eliminará el periodo {{title}}, con los valores capturados en él.',
 };
