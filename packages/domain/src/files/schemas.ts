@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { SizeLimitError } from '../errors';
+import { spreadsheetMimeTypes } from '../spreadsheets/schemas';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
-/** The only file types that the store holds. A CSV file is an export, never an upload. */
-export const fileExtensions = ['pdf', 'xml', 'jpg', 'png', 'csv'] as const;
+/** The only file types that the store holds. Those after `png` are exports, never uploads. */
+export const fileExtensions = ['pdf', 'xml', 'jpg', 'png', 'csv', 'txt', 'xlsx'] as const;
 export type FileExtension = (typeof fileExtensions)[number];
 
 export const mimeTypesByExtension: Record<FileExtension, string> = {
@@ -12,7 +13,8 @@ export const mimeTypesByExtension: Record<FileExtension, string> = {
   xml: 'application/xml',
   jpg: 'image/jpeg',
   png: 'image/png',
-  csv: 'text/csv',
+  ...spreadsheetMimeTypes,
+  txt: 'text/plain',
 };
 
 /** The kinds of uploaded file. A record holds at most one of each kind. */

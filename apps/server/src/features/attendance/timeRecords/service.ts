@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { assertAccessRule } from '@workforce/domain/access';
 import { getEpochMinute } from '@workforce/domain/attendance/results/records';
 import {
@@ -15,10 +14,9 @@ import type { CompanyContext } from '../../../database/context';
 import { createQuota } from '../../../quota';
 import type { Services } from '../../../services';
 import { getCompany } from '../../companies/repository';
-import { createDownloadUrl, formatFileKey } from '../../files/service';
+import { saveExportFile } from '../../files/exportFiles';
 import { getPlant } from '../../projects/plants/repository';
 import { loadLocations, streamEmployeeRecords } from './employeeRecords';
-import { scheduleFileDeletion } from './fileExpiry';
 import { renderTimeRecordPdf } from './pdf/renderTimeRecordPdf';
 import { assertEmployeeIsVisible, getCallerName, listRecordedEmployees } from './repository';
 import type { TimeRecord } from './types';
@@ -70,10 +68,7 @@ export function exportTimeRecord(
   return runWithQuota(async (reserve) => {
     reserve(1);
     const record = await openTimeRecord(context, request);
-    const id = randomUUID();
-    const key = formatFileKey({ companyId, entity: 'timeRecords', id, extension: format });
-    await scheduleFileDeletion(services, key);
-    await services.fileStore.writeFile(key, writersByFormat[format](record));
-    return createDownloadUrl(services, key);
+    const file = { companyId, entity: 'timeRecords', extension: format };
+    return saveExportFile(services, file, writersByFormat[format](record));
   });
 }
