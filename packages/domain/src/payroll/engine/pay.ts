@@ -34,7 +34,7 @@ export interface PayExtras {
 }
 
 /** For a line that covers no day: those of the period's last day, or of the employment's. */
-function getFinalTerms({ days }: PeriodRules, input: LineInput): WageTerms {
+export function getFinalTerms({ days }: PeriodRules, input: LineInput): WageTerms {
   const lastDay = days.at(-1);
   const employment =
     lastDay && (findEmployment(input.employments, '', lastDay.date) ?? input.employments.at(-1));

@@ -1,0 +1,47 @@
+import type { AguinaldoHistory } from '@workforce/domain/payroll/aguinaldo/aguinaldo';
+import { getYear, getYearRange } from '@workforce/domain/payroll/aguinaldo/workedDays';
+import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import { sql, type RawBuilder } from 'kysely';
+import { matchLinesOfPeriods, selectUnworkedDays } from './selectUnworkedDays';
+
+type Period = Pick<PayrollPeriod, 'companyId' | 'id' | 'start' | 'end' | 'paymentDate'>;
+
+/** The last day of the employment before the one that `end` falls in or follows. */
+function selectPreviousTermination(end: string): RawBuilder<string> {
+  return sql`coalesce((
+    select termination_date from past_employments
+    where company_id = employees.company_id and employee_id = employees.id and hire_date <= ${end}
+    order by hire_date desc
+    offset case when employees.hire_date <= ${end} then 0 else 1 end
+    limit 1
+  ), '-infinity')`;
+}
+
+/** As in `listPrecedingPeriods`, another period counts if it is final or is paid before this one. */
+function selectPaidAmount({ companyId, id, start, end, paymentDate }: Period): RawBuilder<string> {
+  const year = getYearRange(getYear(end));
+  const paysAguinaldo = sql<boolean>`
+    kind in ('aguinaldo', 'settlement') and end_date between ${year.start} and ${year.end} and id <> ${id}
+    and (
+      (payment_date, start_date, id) < (${paymentDate}, ${start}, ${id}) or status in ('approved', 'closed')
+    )
+  `;
+  return sql`(
+    select coalesce(sum((item ->> 'amount')::numeric), 0)::text
+    from payroll_lines, json_array_elements(items) as item
+    where ${matchLinesOfPeriods(companyId, paysAguinaldo)} and item ->> 'concept' = 'aguinaldo'
+      and hire_date > ${selectPreviousTermination(end)}
+  )`;
+}
+
+/**
+ * For the enclosing query's row of `employees`: the year of `period.end`, and the latest employment
+ * that has begun by then.
+ */
+export function selectAguinaldoHistory(period: Period): RawBuilder<AguinaldoHistory> {
+  const { companyId, end } = period;
+  const range = { start: getYearRange(getYear(end)).start, end };
+  const hireDate = sql<string>`${selectPreviousTermination(end)} + 1`;
+  return sql`${selectUnworkedDays(companyId, range, hireDate)}::jsonb
+    || jsonb_build_object('paidAmount', ${selectPaidAmount(period)})`;
+}
