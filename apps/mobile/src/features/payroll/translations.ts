@@ -1,7 +1,13 @@
+import { selectLabels } from '@workforce/domain/language';
+import { conceptLabels, periodKindLabels } from '@workforce/domain/payroll/items/conceptLabels';
+import * as explanations from './lines/explanations/translations';
 import * as lines from './lines/translations';
 import * as periods from './periods/translations';
 
 export const en = {
+  concepts: selectLabels(conceptLabels, 'en'),
+  kinds: selectLabels(periodKindLabels, 'en'),
+  explanations: explanations.en,
   lines: lines.en,
   periods: periods.en,
   tools: {
@@ -27,6 +33,9 @@ export const en = {
 };
 
 export const es: typeof en = {
+  concepts: selectLabels(conceptLabels, 'es'),
+  kinds: selectLabels(periodKindLabels, 'es'),
+  explanations: explanations.es,
   lines: lines.es,
   periods: periods.es,
   tools: {

@@ -9,8 +9,7 @@ import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { MoneyText } from '../../../ui/MoneyText';
 import { Notice } from '../../../ui/Notice';
-import { DeductionsSection } from './DeductionsSection';
-import { EarningsSection } from './EarningsSection';
+import { ItemSections } from './ItemSections';
 
 const identifierNames = ['employeeName', 'employeeNumber', 'rfc', 'curp', 'nss'] as const;
 
@@ -40,8 +39,7 @@ export function LineBreakdown({
           message={t('payroll.lines.shortfall', { amount: formatMoney(line.shortfall) })}
         />
       )}
-      <EarningsSection line={line} />
-      <DeductionsSection line={line} />
+      <ItemSections line={line} />
       <Section title={t('payroll.lines.details')}>
         {identifierNames.map(
           (name) =>

@@ -34,7 +34,10 @@ export function LineFormScreen({ route }: ScreenProps<'PayrollLineForm'>): React
           hint={t('payroll.lines.calculated', { value: formatNumber(calculated.daysWorked) })}
         />
       </Section>
-      <Section title={t('payroll.lines.deductions')} footnote={t('payroll.lines.emptyFieldHint')}>
+      <Section
+        title={t('payroll.lines.itemKinds.deduction')}
+        footnote={t('payroll.lines.emptyFieldHint')}
+      >
         {deductionNames.map((name) => (
           <TextField
             key={name}
