@@ -5,10 +5,16 @@ create table employer_registrations (
   id uuid not null,
   -- Null for the main one, whose number is `companies.employer_reg`.
   number text check ((number is null) = (id = company_id)),
+  name text,
+  -- An ISO 3166-2 code, without `MX-`.
+  state text,
+  -- IDSE's "guía": the IMSS subdelegation and a suffix.
+  guide_number text check (guide_number ~ '^[0-9]{5}$'),
   -- The earnings that its state leaves out of the payroll tax.
   untaxed_concepts text[] not null default
     '{groceryVouchers,savingsFund,ptu,seniorityPremium,threeMonthsIndemnity,serviceIndemnity,separationPayment}',
-  primary key (company_id, id)
+  primary key (company_id, id),
+  unique (company_id, number)
 );
 
 alter table employer_registrations enable row level security;
@@ -16,8 +22,8 @@ create policy select_by_level on employer_registrations for select
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
 create policy manage_by_level on employer_registrations
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
-grant select, insert, update (number, untaxed_concepts), delete on employer_registrations
-  to workforce_app;
+grant select, insert, update (number, name, state, guide_number, untaxed_concepts), delete
+  on employer_registrations to workforce_app;
 call enable_audit('employer_registrations');
 
 create function insert_main_registration() returns trigger

@@ -2,9 +2,11 @@ import type { Api } from '../../http/api';
 import { registerLineRoutes } from './lines/routes';
 import { registerParameterRoutes } from './parameters/routes';
 import { registerPeriodRoutes } from './periods/routes';
+import { registerRegistrationRoutes } from './registrations/routes';
 
 export function registerPayrollRoutes(api: Api): void {
   registerLineRoutes(api);
   registerParameterRoutes(api);
   registerPeriodRoutes(api);
+  registerRegistrationRoutes(api);
 }
