@@ -23,12 +23,15 @@ create table payroll_entries (
   is_paid_off boolean not null generated always as ((paid_amount = total_amount) is true) stored,
   -- The period whose pay did not cover a negative adjustment, which this overpayment carries on.
   source_period_id uuid,
+  -- The balance came with the opening figures, and a corrected file replaces it.
+  is_opening boolean not null default false,
   primary key (company_id, id),
   foreign key (company_id, employee_id) references employees on delete cascade,
   foreign key (company_id, source_period_id) references payroll_periods,
   check (num_nonnulls(amount, percent) = 1)
 );
 create index on payroll_entries (company_id, employee_id, start_date) where not is_paid_off;
+create index on payroll_entries (company_id, employee_id);
 
 alter table payroll_entries enable row level security;
 create policy select_by_level on payroll_entries for select
@@ -38,7 +41,7 @@ create policy manage_by_level on payroll_entries
 grant select, delete,
   insert (
     company_id, id, employee_id, concept, description, start_date, end_date, amount, percent,
-    total_amount
+    total_amount, is_opening
   ),
   update (description, start_date, end_date, amount, percent, total_amount)
   on payroll_entries to workforce_app;
@@ -46,6 +49,27 @@ call enable_audit('payroll_entries');
 
 create trigger reject_paid_delete before delete on payroll_entries
   for each row when (old.paid_amount > 0) execute function reject_change();
+
+-- Serializes a company's writes to entries. It follows the locks on periods.
+create function lock_payroll_entries(company_id uuid) returns void
+language sql
+return pg_advisory_xact_lock(hashtextextended('payroll entries ' || company_id::text, 0));
+
+-- The latest approved or closed period that pays the employee's wages. The planner inlines it.
+create function get_last_final_period(target_company_id uuid, target_employee_id uuid)
+returns table (start_date date, end_date date)
+language sql stable as $$
+  select period.start_date, period.end_date
+  from payroll_lines as line, lateral (
+    select start_date, end_date from payroll_periods
+    where company_id = line.company_id and id = line.period_id
+      and status in ('approved', 'closed') and kind in ('ordinary', 'settlement')
+    limit 1
+  ) as period
+  where line.company_id = target_company_id and line.employee_id = target_employee_id
+  order by period.end_date desc
+  limit 1
+$$;
 
 -- Adds `sign` times what the lines of `period` pay or deduct to each entry.
 create function add_entry_payments(period payroll_periods, sign integer) returns void
@@ -87,6 +111,8 @@ create trigger record_entry_payments after update of status on payroll_periods
 create function revert_entry_payments() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+  -- A concurrent edit would move a row between its lookup and its update.
+  perform lock_payroll_entries(new.company_id);
   if exists (
     select from payroll_entries
     where company_id = new.company_id and source_period_id = new.id and paid_amount > 0

@@ -1,10 +1,12 @@
 import type { Api } from '../../http/api';
+import { registerEntryRoutes } from './entries/routes';
 import { registerLineRoutes } from './lines/routes';
 import { registerParameterRoutes } from './parameters/routes';
 import { registerPeriodRoutes } from './periods/routes';
 import { registerRegistrationRoutes } from './registrations/routes';
 
 export function registerPayrollRoutes(api: Api): void {
+  registerEntryRoutes(api);
   registerLineRoutes(api);
   registerParameterRoutes(api);
   registerPeriodRoutes(api);
