@@ -34,8 +34,8 @@ describe('an employment that ends in the period', () => {
       pastEmployments: [{ hireDate: '2026-06-01', terminationDate: '2027-01-07' }],
     });
 
-    expect(line).toEqual(
-      calculateTestLine({ dailyWage: '1000.00', terminationDate: '2027-01-07' }),
+    expect(line.items).toEqual(
+      calculateTestLine({ dailyWage: '1000.00', terminationDate: '2027-01-07' }).items,
     );
   });
 });

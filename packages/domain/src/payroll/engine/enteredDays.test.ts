@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
-import { calculateTestLine } from '../../../test/payroll';
+import { calculateTestLine, sumParts } from '../../../test/payroll';
 
 const credit = { type: 'percentage', value: '20' };
 
 it('discounts a percentage credit only for the entered days', () => {
   const line = calculateTestLine({ credit, entered: { daysWorked: '4' } });
 
-  expect(line.breakdown.creditPayment).toBe('335.78'); // 419.72 × 20% × 4
+  expect(sumParts(line).creditPayment).toBe('335.78'); // 419.72 × 20% × 4
 });
 
 it('reduces IMSS for 13 entered days as for two absences', () => {

@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { calculateTestLine } from '../../../test/payroll';
+import { calculateTestLine, createPayEntry, findItem, sumParts } from '../../../test/payroll';
 import { listDates } from '../../calendar';
 import { legalEntries } from '../parameters/legalEntries';
 
 function calculateBranches(fields) {
-  const { imssBranches } = calculateTestLine(fields).breakdown;
-  return Object.fromEntries(imssBranches.map(({ branch, amount }) => [branch, amount]));
+  return sumParts({ items: [findItem(calculateTestLine(fields), 'imss')] });
 }
 
 describe('SBC', () => {
@@ -23,6 +22,35 @@ describe('SBC', () => {
     ['5000.00', '2932.75'], // 25 × 117.31
   ])('limits that of dailyWage %s to %s', (dailyWage, sbc) => {
     expect(calculateTestLine({ dailyWage }).sbc).toBe(sbc);
+  });
+
+  it('integrates the aguinaldo days that the company grants', () => {
+    const aguinaldo = {
+      id: 'own',
+      name: 'aguinaldoDays',
+      validFrom: '2026-01-01',
+      validTo: null,
+      value: '30',
+    };
+
+    // 400 × (365 + 30 + 3) / 365, the factor 1.0904
+    expect(calculateTestLine({ entries: [...legalEntries, aguinaldo] }).sbc).toBe('436.16');
+  });
+
+  it('adds a daily allowance to the fixed part', () => {
+    const payEntries = [createPayEntry('dailyAllowance', { amount: '20.00' })];
+
+    expect(calculateTestLine({ payEntries }).sbc).toBe('439.72');
+  });
+
+  it.each([
+    [{ variablePay: '1830.00', wageDays: '61' }, '449.72'],
+    [{ variablePay: '1830.00', wageDays: '61', enteredAmount: '10.00' }, '429.72'],
+    [{ variablePay: '500.00', wageDays: '0' }, '419.72'],
+  ])('adds the variable part of %j', (source, sbc) => {
+    const variableWages = [{ bimesterStart: '2027-01-01', enteredAmount: null, ...source }];
+
+    expect(calculateTestLine({ variableWages }).sbc).toBe(sbc);
   });
 });
 
@@ -52,9 +80,12 @@ describe('IMSS', () => {
   });
 
   it('subtracts at most 7 absences a month, counting those before the period', () => {
-    const absenceDates = listDates('2027-01-11', '2027-01-20');
-
-    const branches = calculateBranches({ start: '2027-01-16', end: '2027-01-31', absenceDates });
+    const branches = calculateBranches({
+      start: '2027-01-16',
+      end: '2027-01-31',
+      otherAbsenceDates: listDates('2027-01-11', '2027-01-15'),
+      absenceDates: listDates('2027-01-16', '2027-01-20'),
+    });
 
     expect(branches.oldAge).toBe('66.11'); // 419.72 × (16 − 2) × 1.125%
   });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { calculateTestLine } from '../../../test/payroll';
+import { calculateTestLine, sumParts } from '../../../test/payroll';
 
 it('takes the subsidy of the payment date', () => {
   const december = { start: '2026-12-16', end: '2026-12-31' };
@@ -31,10 +31,10 @@ describe("on the month's last payment", () => {
   it("reverses the earlier subsidy if the month's income passes the cap", () => {
     const monthToDate = { ...subsidizedHalf, taxable: '6225.00' }; // + 6750 = 12975
 
-    expect(calculateTestLine({ ...secondHalf, dailyWage: '450.00', monthToDate })).toMatchObject({
-      breakdown: { tax: '584.61', subsidyApplied: '0.00', subsidyReversed: '313.57' },
-      isr: '898.18',
-    });
+    const line = calculateTestLine({ ...secondHalf, dailyWage: '450.00', monthToDate });
+
+    expect(sumParts(line)).toMatchObject({ tax: '584.61', subsidyReversed: '313.57' });
+    expect(line.isr).toBe('898.18');
   });
 
   it("grants the whole month's subsidy if its income stays within the cap", () => {

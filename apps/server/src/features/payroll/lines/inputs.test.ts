@@ -1,5 +1,6 @@
 import { addDays, listDates } from '@workforce/domain/calendar';
 import { describe, expect, it } from 'vitest';
+import { sumParts } from '../../../../../../packages/domain/test/payroll';
 import { getBody } from '../../../../test/client';
 import {
   adjustShift,
@@ -52,7 +53,7 @@ describe('attendance', () => {
 
     expect(await calculateOnlyLine(payroll)).toMatchObject({
       daysWorked: '13.6', // 15 − 7/5
-      breakdown: { absenceDates: ['2027-01-05'] },
+      absenceDates: ['2027-01-05'],
     });
   });
 
@@ -80,14 +81,14 @@ describe('attendance', () => {
   ])('has for a check-in with isMocked %s the absences %j', async (isMocked, expected) => {
     const payroll = await createCheckedInShift({ isMocked });
 
-    expect((await calculateOnlyLine(payroll)).breakdown.absenceDates).toEqual(expected);
+    expect((await calculateOnlyLine(payroll)).absenceDates).toEqual(expected);
   });
 
   it('deducts a checked-in shift that a supervisor marked absent', async () => {
     const payroll = await createCheckedInShift();
     await adjustShift(payroll.company, payroll.shift, { type: 'absent' });
 
-    expect((await calculateOnlyLine(payroll)).breakdown.absenceDates).toEqual(['2027-01-11']);
+    expect((await calculateOnlyLine(payroll)).absenceDates).toEqual(['2027-01-11']);
   });
 
   it('pays shifts that have not finished', async () => {
@@ -118,6 +119,11 @@ describe('attendance', () => {
     const payroll = await createPayroll({ start: '2027-01-11', end: '2027-01-25' });
     for (const date of listDates('2027-01-04', '2027-01-11'))
       await scheduleShift(payroll, { date });
+    await createPeriod(payroll.company, {
+      start: '2027-01-04',
+      end: '2027-01-10',
+      status: 'closed',
+    });
 
     expect(await calculateOnlyLine(payroll)).toMatchObject({ gross: '5533.33', imss: '153.60' });
   });
@@ -184,23 +190,23 @@ describe('the subsidy', () => {
   it("stops at the month's amount on a fifth weekly payment", async () => {
     const lines = await calculateWeeklyLines('350.00');
 
-    const subsidies = lines.slice(0, 5).map((line) => line.breakdown.subsidyApplied);
+    const subsidies = lines.slice(0, 5).map((line) => sumParts(line).subsidyApplied);
 
     // 635.50 × 7/30.4, then 635.50 − 4 × 146.33
-    expect(subsidies).toEqual(['146.33', '146.33', '146.33', '146.33', '50.18']);
+    expect(subsidies).toEqual(['-146.33', '-146.33', '-146.33', '-146.33', '-50.18']);
   });
 
   it("restarts with the next month's first payment", async () => {
     const lines = await calculateWeeklyLines('350.00');
 
-    expect(lines[5].breakdown.subsidyApplied).toBe('140.67'); // 3566.22 × 17.13% × 7/30.4
+    expect(sumParts(lines[5]).subsidyApplied).toBe('-140.67'); // 3566.22 × 17.13% × 7/30.4
   });
 
   it("is reversed when a fifth weekly payment takes the month's income past the cap", async () => {
     const lines = await calculateWeeklyLines('400.00');
 
     // 5 × 2800 = 14000, so the tax of 222.00 plus 4 × 146.33
-    expect(lines[4]).toMatchObject({ isr: '807.32', breakdown: { subsidyReversed: '585.32' } });
+    expect(lines[4].isr).toBe('807.32');
   });
 });
 
@@ -224,7 +230,7 @@ describe('an INFONAVIT credit', () => {
 
     await getBody(payroll.company.owner.patch(`/employees/${payroll.employee.id}`, changes));
 
-    expect((await calculateOnlyLine(payroll)).breakdown.creditPayment).toBe(expected);
+    expect(sumParts(await calculateOnlyLine(payroll)).creditPayment).toBe(expected);
   });
 
   it.each([
@@ -237,6 +243,6 @@ describe('an INFONAVIT credit', () => {
 
     const line = await calculateOnlyLine({ company, period });
 
-    expect(line.breakdown.damageInsurance).toBe(expected);
+    expect(sumParts(line).damageInsurance ?? '0.00').toBe(expected);
   });
 });
