@@ -5,7 +5,14 @@ create table pay_groups (
   id uuid not null,
   -- Null until the main group is given one.
   name text check (name is not null or id = company_id),
-  primary key (company_id, id)
+  -- Null leaves the main group's to the dates of each period.
+  frequency text check (frequency in ('weekly', 'tenDay', 'biweekly', 'semimonthly', 'monthly')),
+  -- The usual payment date and attendance cutoff, counted from a period's last day.
+  payment_delay_days integer not null default 0,
+  cutoff_lead_days integer not null default 0 check (cutoff_lead_days >= 0),
+  primary key (company_id, id),
+  unique (company_id, name),
+  check (frequency is not null or id = company_id)
 );
 
 alter table pay_groups enable row level security;
@@ -13,7 +20,8 @@ create policy select_by_level on pay_groups for select
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
 create policy manage_by_level on pay_groups
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
-grant select, insert, update (name), delete on pay_groups to workforce_app;
+grant select, insert, update (name, frequency, payment_delay_days, cutoff_lead_days), delete
+  on pay_groups to workforce_app;
 call enable_audit('pay_groups');
 
 create function insert_main_pay_group() returns trigger
@@ -45,5 +53,5 @@ create policy select_by_level on pay_group_members for select
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
 create policy manage_by_level on pay_group_members
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
-grant select, insert, update (pay_group_id), delete on pay_group_members to workforce_app;
+grant select, insert, delete on pay_group_members to workforce_app;
 call enable_audit('pay_group_members');

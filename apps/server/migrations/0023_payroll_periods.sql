@@ -5,6 +5,8 @@ create table payroll_periods (
   id uuid not null,
   kind text not null default 'ordinary' check (kind in ('ordinary', 'aguinaldo', 'ptu', 'settlement')),
   pay_group_id uuid check (pay_group_id is not null or kind <> 'ordinary'),
+  -- That of the group when the period was created.
+  frequency text,
   employee_id uuid check ((employee_id is not null) = (kind = 'settlement')),
   start_date date not null,
   end_date date not null,
@@ -12,7 +14,7 @@ create table payroll_periods (
   -- The period pays the wages from this day through `end_date`. Null if it pays none.
   wage_start_date date check (wage_start_date between start_date and end_date),
   -- The shifts of later dates are paid as scheduled.
-  attendance_cutoff_date date,
+  attendance_cutoff_date date check (attendance_cutoff_date between start_date - 1 and end_date),
   status text not null default 'draft' check (status in ('draft', 'calculated', 'approved', 'closed')),
   -- Sums and counts of the period's lines, written in the transaction that changes those.
   gross_total numeric(24, 2) not null default 0,
@@ -29,7 +31,7 @@ create table payroll_periods (
   expired_parameters jsonb not null default '[]',
   -- The parameters, settings and registrations from which the lines were calculated.
   rule_source jsonb,
-  -- Why the period was last reopened.
+  -- Why the period was reopened. Approval clears it, so the audit log also shows a repeated reason.
   reopen_reason text,
   -- Copied from the company on approval, for the payslips.
   employer_name text,
@@ -42,7 +44,7 @@ create table payroll_periods (
   exclude using gist (company_id with =, pay_group_id with =, daterange(start_date, end_date, '[]') with &&)
     where (kind = 'ordinary')
 );
-create index on payroll_periods (company_id, start_date, id);
+create index on payroll_periods (company_id, payment_date, start_date, id);
 create index on payroll_periods (company_id, employee_id) where employee_id is not null;
 
 alter table payroll_periods enable row level security;
@@ -58,7 +60,7 @@ create policy finalize_as_approver on payroll_periods as restrictive for update
 grant select, delete,
   insert (
     company_id, id, kind, pay_group_id, employee_id, start_date, end_date, payment_date,
-    wage_start_date, attendance_cutoff_date
+    wage_start_date, attendance_cutoff_date, frequency
   ),
   update (
     status, payment_date, attendance_cutoff_date, gross_total, imss_total, isr_total, infonavit_total,
@@ -68,18 +70,19 @@ grant select, delete,
   on payroll_periods to workforce_app;
 call enable_audit('payroll_periods');
 
-create function copy_employer() returns trigger
+create function prepare_approval() returns trigger
 language plpgsql as $$
 begin
   select name, rfc into new.employer_name, new.employer_rfc
   from companies
   where id = new.company_id;
+  new.reopen_reason := null;
   return new;
 end $$;
 
-create trigger copy_employer before update on payroll_periods
+create trigger prepare_approval before update on payroll_periods
   for each row when (old.status = 'calculated' and new.status = 'approved')
-  execute function copy_employer();
+  execute function prepare_approval();
 
 -- Closing or reopening an approved period is the only change to a final one.
 create trigger reject_final_update before update on payroll_periods

@@ -32,6 +32,7 @@ export const referencedEntities = {
   employee: 'employees',
   invoice: 'invoices',
   pattern: 'shift_patterns',
+  payGroup: 'pay_groups',
   period: 'payroll_periods',
   plant: 'plants',
   project: 'projects',

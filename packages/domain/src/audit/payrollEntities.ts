@@ -13,6 +13,9 @@ export const payrollEntities = {
     fields: {
       startDate: 'date',
       endDate: 'date',
+      kind: 'periodKind',
+      payGroupId: 'payGroup',
+      frequency: 'payFrequency',
       status: 'periodStatus',
       paymentDate: 'date',
       attendanceCutoffDate: 'date',
@@ -55,9 +58,20 @@ export const payrollEntities = {
     fields: { periodId: 'period', employeeId: 'employee' },
   },
 
-  pay_groups: { nameFields: [], fields: {} },
+  pay_groups: {
+    nameFields: ['name'],
+    fields: {
+      name: 'text',
+      frequency: 'payFrequency',
+      paymentDelayDays: 'number',
+      cutoffLeadDays: 'number',
+    },
+  },
 
-  pay_group_members: { nameFields: [], fields: {} },
+  pay_group_members: {
+    nameFields: ['employeeId'],
+    fields: { employeeId: 'employee', payGroupId: 'payGroup', validFrom: 'date' },
+  },
 
   employer_registrations: { nameFields: [], fields: {} },
 

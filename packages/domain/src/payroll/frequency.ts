@@ -1,11 +1,27 @@
 import { countDays, parseLocalDate, type LocalDate } from '../calendar';
 
-export type Frequency =
-  'daily' | 'weekly' | 'tenDay' | 'biweekly' | 'semimonthly' | 'monthly' | 'other';
+/** Those that a pay group can have. */
+export const payFrequencies = ['weekly', 'tenDay', 'biweekly', 'semimonthly', 'monthly'] as const;
+export type PayFrequency = (typeof payFrequencies)[number];
+
+export type Frequency = PayFrequency | 'daily' | 'other';
+
+export const baseDaysByFrequency: Record<PayFrequency, number> = {
+  weekly: 7,
+  tenDay: 10,
+  biweekly: 14,
+  semimonthly: 15,
+  monthly: 30,
+};
 
 export interface DateRange {
   start: LocalDate;
   end: LocalDate;
+}
+
+export interface PeriodRange extends DateRange {
+  /** That of the period's pay group. Without one, the dates alone decide. */
+  frequency?: PayFrequency | null;
 }
 
 export interface PeriodLength {
@@ -29,13 +45,25 @@ const monthEndLengths: Record<number, PeriodLength> = {
   21: { frequency: 'tenDay', baseDays: 10 },
 };
 
-/** LFT arts. 88 and 89: a month pays 30 days, and each of its halves 15. */
-export function getPeriodLength({ start, end }: DateRange): PeriodLength {
-  const dayCount = countDays(start, end);
+function findMonthEndLength({ start, end, frequency }: PeriodRange): PeriodLength | undefined {
   const { day: startDay, daysInMonth } = parseLocalDate(start);
-  const endsWithMonth = startDay + dayCount - 1 === daysInMonth;
-  const monthEndLength = endsWithMonth ? monthEndLengths[startDay] : undefined;
+  const length = monthEndLengths[startDay];
+  if (!length || startDay + countDays(start, end) - 1 !== daysInMonth) return undefined;
+  const consistsOfWholePeriods =
+    !frequency || length.baseDays % baseDaysByFrequency[frequency] === 0;
+  return consistsOfWholePeriods ? length : undefined;
+}
+
+/**
+ * LFT arts. 88 and 89: a month pays 30 days, and each of its halves 15. In a group of another
+ * frequency, the same dates pay their calendar days.
+ */
+export function getPeriodLength(period: PeriodRange): PeriodLength {
+  const dayCount = countDays(period.start, period.end);
   return (
-    monthEndLength ?? { frequency: frequenciesByDayCount[dayCount] ?? 'other', baseDays: dayCount }
+    findMonthEndLength(period) ?? {
+      frequency: frequenciesByDayCount[dayCount] ?? 'other',
+      baseDays: dayCount,
+    }
   );
 }

@@ -1,12 +1,21 @@
 import {
   addDays,
   countDays,
+  getWeekStart,
   parseLocalDate,
   serializeLocalDate,
   type LocalDate,
 } from '../calendar';
-import { getPeriodLength, type DateRange } from './frequency';
+import {
+  baseDaysByFrequency,
+  getPeriodLength,
+  type DateRange,
+  type PayFrequency,
+  type PeriodRange,
+} from './frequency';
 import type { PeriodDates } from './periodSchemas';
+
+export type PaidPeriod = PeriodDates & PeriodRange;
 
 const BASE_DAYS_PER_MONTH = 30;
 
@@ -26,16 +35,39 @@ function findMonthPart(date: LocalDate, baseDays: number): DateRange | undefined
   return [10, 15, 30].includes(baseDays) ? getMonthPart(date, baseDays) : undefined;
 }
 
-export function getNextPeriod(period: DateRange): DateRange {
-  const { baseDays } = getPeriodLength(period);
+/** One that starts inside a third, half or whole of a month ends with it, and is shorter. */
+export function getPeriodFrom(start: LocalDate, frequency: PayFrequency): DateRange {
+  const baseDays = baseDaysByFrequency[frequency];
+  return { start, end: findMonthPart(start, baseDays)?.end ?? addDays(start, baseDays - 1) };
+}
+
+function getPeriodThrough(end: LocalDate, frequency: PayFrequency): DateRange {
+  const baseDays = baseDaysByFrequency[frequency];
+  return { start: findMonthPart(end, baseDays)?.start ?? addDays(end, 1 - baseDays), end };
+}
+
+/** A period of 7 or 14 days starts on the Monday of this week. */
+export function getCurrentPeriod(today: LocalDate, frequency: PayFrequency): DateRange {
+  return (
+    findMonthPart(today, baseDaysByFrequency[frequency]) ??
+    getPeriodFrom(getWeekStart(today), frequency)
+  );
+}
+
+export function getNextPeriod(period: PeriodRange): DateRange {
   const start = addDays(period.end, 1);
+  if (period.frequency) return getPeriodFrom(start, period.frequency);
+
+  const { baseDays } = getPeriodLength(period);
   const monthPart = findMonthPart(start, baseDays);
   return monthPart?.start === start ? monthPart : { start, end: addDays(period.end, baseDays) };
 }
 
-function getPreviousPeriod(period: DateRange): DateRange {
-  const { baseDays } = getPeriodLength(period);
+function getPreviousPeriod(period: PeriodRange): DateRange {
   const end = addDays(period.start, -1);
+  if (period.frequency) return getPeriodThrough(end, period.frequency);
+
+  const { baseDays } = getPeriodLength(period);
   const monthPart = findMonthPart(end, baseDays);
   return monthPart?.end === end ? monthPart : { start: addDays(period.start, -baseDays), end };
 }
@@ -45,22 +77,22 @@ export function inferPaymentDate(period: PeriodDates, other: DateRange): LocalDa
   return addDays(period.paymentDate, countDays(period.end, other.end) - 1);
 }
 
-function isPaidInSameMonth(period: PeriodDates, other: DateRange): boolean {
+function isPaidInSameMonth(period: PaidPeriod, other: DateRange): boolean {
   const paymentDate = inferPaymentDate(period, other);
   return parseLocalDate(paymentDate).hasSame(parseLocalDate(period.paymentDate), 'month');
 }
 
-export function isLastPaymentOfMonth(period: PeriodDates): boolean {
+export function isLastPaymentOfMonth(period: PaidPeriod): boolean {
   return !isPaidInSameMonth(period, getNextPeriod(period));
 }
 
 /** The periods of the same frequency that are paid earlier in the month that `period` is paid in. */
-export function listEarlierPeriodsOfMonth(period: PeriodDates): DateRange[] {
+export function listEarlierPeriodsOfMonth(period: PaidPeriod): DateRange[] {
   const earlierPeriods: DateRange[] = [];
   let earlierPeriod = getPreviousPeriod(period);
   while (isPaidInSameMonth(period, earlierPeriod)) {
     earlierPeriods.push(earlierPeriod);
-    earlierPeriod = getPreviousPeriod(earlierPeriod);
+    earlierPeriod = getPreviousPeriod({ ...earlierPeriod, frequency: period.frequency });
   }
   return earlierPeriods;
 }

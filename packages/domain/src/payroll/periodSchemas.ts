@@ -1,15 +1,18 @@
 import { z } from 'zod';
-import { countDays, dateSchema } from '../calendar';
+import { addDays, countDays, dateSchema } from '../calendar';
+import type { FieldErrors } from '../errors';
 import { moneySchema } from '../money';
-import { idSchema } from '../text';
+import { pageQuerySchema } from '../pagination';
+import { createTextSchema, idSchema } from '../text';
 import { canTransition, type Transitions } from '../transitions';
-import { describeIssue } from '../validation';
+import { createFieldCheck, describeIssue } from '../validation';
+import { payFrequencies, type DateRange } from './frequency';
 import { FIRST_SUPPORTED_DATE } from './parameters/legalEntries';
 import { expiredParameterSchema } from './parameters/schemas';
 
 const MAX_PERIOD_DAY_COUNT = 31;
 
-const periodStatuses = ['draft', 'calculated', 'approved', 'closed'] as const;
+export const periodStatuses = ['draft', 'calculated', 'approved', 'closed'] as const;
 export type PeriodStatus = (typeof periodStatuses)[number];
 
 export const periodKinds = ['ordinary', 'aguinaldo', 'ptu', 'settlement'] as const;
@@ -22,12 +25,45 @@ export const periodTransitions: Transitions<PeriodStatus> = {
   closed: [],
 };
 
+/** Reopen has its own table, because Calculate must not take an approved period back. */
+export const reopenTransitions: Transitions<PeriodStatus> = {
+  draft: [],
+  calculated: [],
+  approved: ['calculated'],
+  closed: [],
+};
+
 /** A final period's lines no longer change, and its employees see them as payslips. */
 export function isFinalStatus(status: PeriodStatus): boolean {
   return !canTransition(periodTransitions, status, 'calculated');
 }
 
-/** `paymentDate` defaults to `end`. */
+export const periodChangesSchema = z.object({
+  paymentDate: dateSchema.optional(),
+  /** The shifts of later dates are paid as scheduled. */
+  attendanceCutoffDate: dateSchema.nullable().optional(),
+});
+export type PeriodChanges = z.infer<typeof periodChangesSchema>;
+
+/** A cutoff on the day before `start` pays the whole period as scheduled. */
+export function findPeriodDateErrors(period: DateRange & PeriodChanges): FieldErrors {
+  const { start, end, paymentDate = start, attendanceCutoffDate } = period;
+  const errors: FieldErrors = {};
+  if (paymentDate < start) {
+    errors.paymentDate = { code: 'BEFORE_PERIOD_START', detail: 'must not be before start' };
+  }
+  const firstCutoffDate = addDays(start, -1);
+  if (
+    attendanceCutoffDate &&
+    (attendanceCutoffDate < firstCutoffDate || attendanceCutoffDate > end)
+  ) {
+    const detail = `must be from ${firstCutoffDate} through ${end}`;
+    errors.attendanceCutoffDate = { code: 'CUTOFF_OUTSIDE_PERIOD', detail };
+  }
+  return errors;
+}
+
+/** The payment date and the cutoff default to the group's usual ones: at first, `end` and none. */
 export const newPeriodSchema = z
   .object({
     id: idSchema.optional(),
@@ -36,11 +72,9 @@ export const newPeriodSchema = z
       describeIssue('PERIOD_TOO_EARLY', `must be ${FIRST_SUPPORTED_DATE} or later`),
     ),
     end: dateSchema,
-    paymentDate: dateSchema.optional(),
     /** The company's main group by default. */
     payGroupId: idSchema.optional(),
-    /** The shifts of later dates are paid as scheduled. */
-    attendanceCutoffDate: dateSchema.nullable().optional(),
+    ...periodChangesSchema.shape,
   })
   .refine(
     ({ start, end }) => start <= end,
@@ -53,15 +87,22 @@ export const newPeriodSchema = z
       parameters: { maximum: MAX_PERIOD_DAY_COUNT },
     }),
   )
-  .refine(
-    ({ start, paymentDate = start }) => start <= paymentDate,
-    describeIssue('BEFORE_PERIOD_START', 'must not be before start', { path: ['paymentDate'] }),
-  );
+  .check(createFieldCheck(findPeriodDateErrors));
 export type NewPeriod = z.infer<typeof newPeriodSchema>;
 
 /** `netTotal` is the total that the approver saw. Someone may have recalculated it since. */
 export const approvalQuerySchema = z.object({ netTotal: moneySchema.optional() });
 export type ApprovalQuery = z.infer<typeof approvalQuerySchema>;
+
+export const reopeningSchema = z.object({ reason: createTextSchema(500) });
+export type Reopening = z.infer<typeof reopeningSchema>;
+
+export const periodQuerySchema = pageQuerySchema.extend({
+  kind: z.enum(periodKinds).optional(),
+  payGroupId: idSchema.optional(),
+  status: z.enum(periodStatuses).optional(),
+});
+export type PeriodQuery = z.infer<typeof periodQuerySchema>;
 
 export const periodDatesSchema = z.object({
   start: z.string(),
@@ -77,12 +118,16 @@ export const periodSchema = periodDatesSchema.extend({
   kind: z.enum(periodKinds),
   /** Null for a run that covers the whole company, or one employee. */
   payGroupId: z.string().nullable(),
+  /** That of its group when the period was created. */
+  frequency: z.enum(payFrequencies).nullable(),
   /** Only a settlement has one. */
   employeeId: z.string().nullable(),
   /** The period pays the wages from this day through `end`. Null if it pays none. */
   wageStartDate: z.string().nullable(),
   attendanceCutoffDate: z.string().nullable(),
   status: z.enum(periodStatuses),
+  /** From Reopen until the next approval. */
+  reopenReason: z.string().nullable(),
   grossTotal: z.string(),
   imssTotal: z.string(),
   isrTotal: z.string(),
@@ -100,3 +145,6 @@ export const periodSchema = periodDatesSchema.extend({
   expiredParameters: z.array(expiredParameterSchema),
 });
 export type PayrollPeriod = z.infer<typeof periodSchema>;
+
+export const listedPeriodSchema = periodSchema.extend({ employeeName: z.string().nullable() });
+export type ListedPeriod = z.infer<typeof listedPeriodSchema>;

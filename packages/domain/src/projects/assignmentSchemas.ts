@@ -4,7 +4,7 @@ import { dateSchema } from '../calendar';
 import { idSchema } from '../text';
 
 /** This many ids fit in the server's 1 MB limit for a JSON body. */
-const MAX_ASSIGNMENT_SIZE = 20_000;
+export const MAX_ASSIGNMENT_SIZE = 20_000;
 
 /** Who may change one employee's project. */
 export const assignmentWriteRule: AccessRule = {

@@ -119,6 +119,8 @@ export function createValueFormatters(
     module: createOptionFormatter(t('members.modules', allOptions)),
     operationType: createOptionFormatter(t('compliance.diot.operationTypes', allOptions)),
     parameterName: createOptionFormatter(t('payrollParameters.names', allOptions)),
+    payFrequency: createOptionFormatter(t('payroll.periods.frequencies', allOptions)),
+    periodKind: createOptionFormatter(t('payroll.kinds', allOptions)),
     periodStatus: createOptionFormatter(t('payroll.periods.statuses', allOptions)),
     settlementKind: createOptionFormatter(t('invoices.detail.settlementKinds', allOptions)),
     sickLeaveKind: createOptionFormatter(t('leaves.certificate.kinds', allOptions)),

@@ -2,6 +2,7 @@ import type { Api } from '../../http/api';
 import { registerEntryRoutes } from './entries/routes';
 import { registerLineRoutes } from './lines/routes';
 import { registerParameterRoutes } from './parameters/routes';
+import { registerPayGroupRoutes } from './payGroups/routes';
 import { registerPeriodRoutes } from './periods/routes';
 import { registerRegistrationRoutes } from './registrations/routes';
 
@@ -9,6 +10,7 @@ export function registerPayrollRoutes(api: Api): void {
   registerEntryRoutes(api);
   registerLineRoutes(api);
   registerParameterRoutes(api);
+  registerPayGroupRoutes(api);
   registerPeriodRoutes(api);
   registerRegistrationRoutes(api);
 }

@@ -9,6 +9,7 @@ import {
 import { getPeriodLength } from '../frequency';
 import type { ParameterEntry, PayrollSettings } from '../parameters/schemas';
 import { resolveParameters, type ResolvedParameters } from '../parameters/validity';
+import type { PaidPeriod } from '../payCalendar';
 import type { PeriodDates } from '../periodSchemas';
 import { getMonthlyTaxTable, getTaxTable, type TaxTable } from './isr';
 import type { Registration } from './registrations';
@@ -69,7 +70,7 @@ function listPeriodDays({ start, end }: PeriodDates, entries: ParameterEntry[]):
 
 /** ISR and the subsidy follow the payment date. IMSS and INFONAVIT follow each day covered. */
 export function derivePeriodRules(
-  period: PeriodDates,
+  period: PaidPeriod,
   { entries, settings, registrations }: RuleSource,
 ): PeriodRules {
   const periodLength = getPeriodLength(period);

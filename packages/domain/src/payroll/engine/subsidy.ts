@@ -4,8 +4,7 @@ import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
 import { getPeriodLength, type DateRange } from '../frequency';
 import type { Facts } from '../items/facts';
 import type { ResolvedParameters } from '../parameters/validity';
-import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth } from '../payCalendar';
-import type { PeriodDates } from '../periodSchemas';
+import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth, type PaidPeriod } from '../payCalendar';
 import { applyPercent, calculateExcess } from './arithmetic';
 import { calculateMonthlyUma, DAYS_PER_MONTH } from './exemptions';
 import type { LineInput } from './lineInput';
@@ -36,7 +35,7 @@ function prorateMonthlyAmount(monthlyAmount: Decimal, taxDays: Decimal): Decimal
 }
 
 /** Decree of DOF 2024-05-01: a percentage of the monthly UMA, prorated over 30.4 days. */
-export function getSubsidyRule({ values }: ResolvedParameters, period: PeriodDates): SubsidyRule {
+export function getSubsidyRule({ values }: ResolvedParameters, period: PaidPeriod): SubsidyRule {
   const { frequency, baseDays } = getPeriodLength(period);
   const taxDays = frequency === 'monthly' ? DAYS_PER_MONTH : new Decimal(baseDays);
   const monthlyAmount = applyPercent(calculateMonthlyUma(values.uma), values.subsidyUmaPercent);

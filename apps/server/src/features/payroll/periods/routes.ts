@@ -1,8 +1,12 @@
-import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
+import { createPageSchema } from '@workforce/domain/pagination';
 import {
   approvalQuerySchema,
+  listedPeriodSchema,
   newPeriodSchema,
+  periodChangesSchema,
+  periodQuerySchema,
   periodSchema,
+  reopeningSchema,
 } from '@workforce/domain/payroll/periodSchemas';
 import {
   companyParamsSchema,
@@ -10,6 +14,7 @@ import {
   recordParamsSchema,
   type Api,
 } from '../../../http/api';
+import { editPeriod } from './editService';
 import { deletePeriod, insertPeriod } from './repository';
 import {
   approvePeriod,
@@ -17,6 +22,7 @@ import {
   closePeriod,
   getPeriodDetail,
   listPeriodDetails,
+  reopenPeriod,
 } from './service';
 
 const periodRouteSchema = { params: recordParamsSchema, response: { 200: periodSchema } };
@@ -26,8 +32,8 @@ export function registerPeriodRoutes(api: Api): void {
     config: { access: { payroll: 'read' } },
     schema: {
       params: companyParamsSchema,
-      querystring: pageQuerySchema,
-      response: { 200: createPageSchema(periodSchema) },
+      querystring: periodQuerySchema,
+      response: { 200: createPageSchema(listedPeriodSchema) },
     },
     handler: ({ context, query }) => listPeriodDetails(context, query),
   });
@@ -42,6 +48,12 @@ export function registerPeriodRoutes(api: Api): void {
     config: { access: { payroll: 'read' } },
     schema: periodRouteSchema,
     handler: ({ context, params }) => getPeriodDetail(context, params.id),
+  });
+
+  api.patch('/companies/:companyId/payroll-periods/:id', {
+    config: { access: { payroll: 'write' } },
+    schema: { ...periodRouteSchema, body: periodChangesSchema },
+    handler: ({ context, params, body }) => editPeriod(context, params.id, body),
   });
 
   api.delete('/companies/:companyId/payroll-periods/:id', {
@@ -60,6 +72,12 @@ export function registerPeriodRoutes(api: Api): void {
     config: { access: { payroll: 'approve' }, isolationLevel: 'repeatable read' },
     schema: { ...periodRouteSchema, querystring: approvalQuerySchema },
     handler: ({ context, params, query }) => approvePeriod(context, params.id, query),
+  });
+
+  api.post('/companies/:companyId/payroll-periods/:id/reopen', {
+    config: { access: { payroll: 'approve' } },
+    schema: { ...periodRouteSchema, body: reopeningSchema },
+    handler: ({ context, params, body }) => reopenPeriod(context, params.id, body),
   });
 
   api.post('/companies/:companyId/payroll-periods/:id/close', {
