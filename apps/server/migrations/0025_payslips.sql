@@ -2,11 +2,11 @@
 
 -- The dates and employer of those periods, without their totals, for employees and payroll.
 create function get_payslip_periods() returns table (
-  company_id uuid, id uuid, kind text, start_date date, end_date date, payment_date date,
+  company_id uuid, id uuid, kind text, frequency text, start_date date, end_date date, payment_date date,
   employer_name text, employer_rfc text
 )
 language sql stable security definer set search_path = public, pg_temp rows 50 as $$
-  select company_id, id, kind, start_date, end_date, payment_date, employer_name, employer_rfc
+  select company_id, id, kind, frequency, start_date, end_date, payment_date, employer_name, employer_rfc
   from payroll_periods
   where status in ('approved', 'closed')
     and company_id = any (

@@ -111,3 +111,11 @@ export function isLikelyTypo(kind: IdentifierKind, identifier: string): boolean 
     calculateCheckDigit(kind, identifier.slice(0, -1)) !== identifier.slice(-1)
   );
 }
+
+/** The 17th character of a CURP is a digit for a birth before 2000, and a letter afterwards. */
+export function findCurpBirthDate(curp: string): string | undefined {
+  const [, year, month, day] = structurePatterns.curp.exec(curp) ?? [];
+  const century = /\d/.test(curp.charAt(16)) ? '19' : '20';
+  const birthDate = `${century}${year}-${month}-${day}`;
+  return z.regexes.date.test(birthDate) ? birthDate : undefined;
+}

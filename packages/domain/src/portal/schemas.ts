@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { lineSchema } from '../payroll/lineSchemas';
-import { periodDatesSchema, periodKinds } from '../payroll/periodSchemas';
+import { periodDatesSchema, periodKinds, periodSchema } from '../payroll/periodSchemas';
 
 /** An approved line with its period's dates and employer, and none of the period's totals. */
 export const payslipSchema = lineSchema.extend({
   ...periodDatesSchema.shape,
+  frequency: periodSchema.shape.frequency,
   kind: z.enum(periodKinds),
   employerName: z.string(),
   employerRfc: z.string(),

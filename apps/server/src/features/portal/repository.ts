@@ -18,7 +18,7 @@ function selectPayslips({ db, companyId }: CompanyContext): PayslipQuery {
         .onRef('payslipPeriods.id', '=', 'periodId'),
     )
     .select(lineColumns)
-    .select(['kind', 'startDate as start', 'endDate as end', 'paymentDate'])
+    .select(['kind', 'frequency', 'startDate as start', 'endDate as end', 'paymentDate'])
     .select(['employerName', 'employerRfc', 'employerReg'])
     .where('payrollLines.companyId', '=', companyId)
     .$castTo();

@@ -8,12 +8,14 @@ import {
   periodSchema,
   reopeningSchema,
 } from '@workforce/domain/payroll/periodSchemas';
+import { conceptTotalsSchema } from '@workforce/domain/payroll/periodTotals';
 import {
   companyParamsSchema,
   emptyResponseSchema,
   recordParamsSchema,
   type Api,
 } from '../../../http/api';
+import { getConceptTotals } from './conceptTotalRepository';
 import { editPeriod } from './editService';
 import { deletePeriod, insertPeriod } from './repository';
 import {
@@ -48,6 +50,12 @@ export function registerPeriodRoutes(api: Api): void {
     config: { access: { payroll: 'read' } },
     schema: periodRouteSchema,
     handler: ({ context, params }) => getPeriodDetail(context, params.id),
+  });
+
+  api.get('/companies/:companyId/payroll-periods/:id/concept-totals', {
+    config: { access: { payroll: 'read' } },
+    schema: { params: recordParamsSchema, response: { 200: conceptTotalsSchema } },
+    handler: ({ context, params }) => getConceptTotals(context, params.id),
   });
 
   api.patch('/companies/:companyId/payroll-periods/:id', {
