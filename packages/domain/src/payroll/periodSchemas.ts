@@ -10,7 +10,7 @@ import { payFrequencies, type DateRange } from './frequency';
 import { FIRST_SUPPORTED_DATE } from './parameters/legalEntries';
 import { expiredParameterSchema } from './parameters/schemas';
 
-const MAX_PERIOD_DAY_COUNT = 31;
+export const MAX_PERIOD_DAY_COUNT = 31;
 
 export const periodStatuses = ['draft', 'calculated', 'approved', 'closed'] as const;
 export type PeriodStatus = (typeof periodStatuses)[number];

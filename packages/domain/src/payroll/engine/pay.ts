@@ -5,7 +5,7 @@ import { calculateAdjustment } from './adjustment';
 import { calculateDeductionCaps, type DeductionCaps } from './deductionCaps';
 import { createEntryItem, selectEntries } from './entryAmounts';
 import { calculateEntryEarnings, listNonCashOffsets } from './entryEarnings';
-import { isDeduction, sumTaxableIncome, type Item } from './item';
+import { isDeduction, sumAmounts, sumTaxableIncome, type Item } from './item';
 import type { LineInput } from './lineInput';
 import type { PeriodRules } from './periodRules';
 import { calculateTimeEarnings, type TimeEarnings } from './timeEarnings';
@@ -31,6 +31,8 @@ export interface PayExtras {
   earnings: Item[];
   /** These replace the caps that follow from the wage. */
   caps?: DeductionCaps;
+  /** No later line can take anything back, so recoveries may use the exempt pay too. */
+  isFinalPay?: boolean;
 }
 
 /** For a line that covers no day: those of the period's last day, or of the employment's. */
@@ -72,9 +74,10 @@ export function calculatePay(
   ];
 
   // Recoveries come before ISR, so they take at most the taxable pay in cash.
+  const cashEarnings = earnings.filter((item) => listNonCashOffsets([item]).length === 0);
   const recoveries = withholdDeductions(
     [...(recovery ? [recovery] : []), ...listOverpayments(input)],
-    sumTaxableIncome(earnings.filter((item) => listNonCashOffsets([item]).length === 0)),
+    extras.isFinalPay ? sumAmounts(cashEarnings) : sumTaxableIncome(cashEarnings),
     extras.caps ?? calculateDeductionCaps(timeEarnings.wagePay, terms),
   );
   return {

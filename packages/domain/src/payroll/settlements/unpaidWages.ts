@@ -1,0 +1,82 @@
+import { addDays, countDays, type LocalDate } from '../../calendar';
+import { getPeriodLength, type DateRange } from '../frequency';
+import { getMonthPart } from '../payCalendar';
+import { MAX_PERIOD_DAY_COUNT } from '../periodSchemas';
+
+const HALF_MONTH_DAYS = 15;
+
+/** What shows up to which day the wages of one employment have been paid. */
+export interface WageHistory {
+  hireDate: LocalDate;
+  terminationDate: LocalDate;
+  /** The end of the latest final ordinary period in which the employment has a line. */
+  lastPaidDate: LocalDate | null;
+  /** The date of the employee's opening figures. */
+  openingDate: LocalDate | null;
+  /** The start of the first ordinary period of the employee's pay group. */
+  firstPeriodStart: LocalDate | null;
+  /** A period of that group, from which its other periods follow. Half-months without one. */
+  referencePeriod: DateRange | null;
+}
+
+export interface UnpaidWages {
+  /** Null if no day is unpaid. */
+  wageStartDate: LocalDate | null;
+  wageDayCount: number;
+}
+
+function getPayPeriod({ referencePeriod }: WageHistory, date: LocalDate): DateRange {
+  if (!referencePeriod) return getMonthPart(date, HALF_MONTH_DAYS);
+
+  const { frequency, baseDays } = getPeriodLength(referencePeriod);
+  const isMonthPart =
+    ['tenDay', 'semimonthly', 'monthly'].includes(frequency) &&
+    getMonthPart(referencePeriod.start, baseDays).start === referencePeriod.start;
+  if (isMonthPart) return getMonthPart(date, baseDays);
+
+  const periodCount = Math.floor((countDays(referencePeriod.start, date) - 1) / baseDays);
+  const start = addDays(referencePeriod.start, periodCount * baseDays);
+  return { start, end: addDays(start, baseDays - 1) };
+}
+
+/** LFT art. 89: a complete pay period counts for its base days, and a partial one for its dates. */
+function countWageDays(history: WageHistory, start: LocalDate): number {
+  const { terminationDate } = history;
+  if (start > terminationDate) return 0;
+
+  const period = getPayPeriod(history, start);
+  const end = period.end < terminationDate ? period.end : terminationDate;
+  const { baseDays } = getPeriodLength(history.referencePeriod ?? period);
+  const isComplete = start === period.start && end === period.end;
+  const dayCount = isComplete ? baseDays : Math.min(countDays(start, end), baseDays);
+  return dayCount + countWageDays(history, addDays(end, 1));
+}
+
+/** For an employment without a payslip: the last day that was presumably paid by other means. */
+export function inferPaidThroughDate(history: WageHistory): LocalDate {
+  const { openingDate, firstPeriodStart, terminationDate } = history;
+  return (
+    openingDate ?? addDays(firstPeriodStart ?? getPayPeriod(history, terminationDate).start, -1)
+  );
+}
+
+/**
+ * The days after `paidThroughDate`. Earlier pay periods are left to the ordinary payroll if the
+ * termination is still ahead, so that no payday is skipped, or if the days exceed one period's limit.
+ */
+export function findUnpaidWages(
+  history: WageHistory,
+  paidThroughDate: LocalDate,
+  today: LocalDate,
+): UnpaidWages {
+  const { hireDate, terminationDate } = history;
+  let start = paidThroughDate < hireDate ? hireDate : addDays(paidThroughDate, 1);
+  if (start > terminationDate) return { wageStartDate: null, wageDayCount: 0 };
+
+  const lastPeriodStart = getPayPeriod(history, terminationDate).start;
+  if (terminationDate > today && start < lastPeriodStart) start = lastPeriodStart;
+  while (countDays(start, terminationDate) > MAX_PERIOD_DAY_COUNT) {
+    start = addDays(getPayPeriod(history, start).end, 1);
+  }
+  return { wageStartDate: start, wageDayCount: countWageDays(history, start) };
+}
