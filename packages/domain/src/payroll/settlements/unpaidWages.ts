@@ -52,12 +52,19 @@ function countWageDays(history: WageHistory, start: LocalDate): number {
   return dayCount + countWageDays(history, addDays(end, 1));
 }
 
-/** For an employment without a payslip: the last day that was presumably paid by other means. */
-export function inferPaidThroughDate(history: WageHistory): LocalDate {
-  const { openingDate, firstPeriodStart, terminationDate } = history;
-  return (
-    openingDate ?? addDays(firstPeriodStart ?? getPayPeriod(history, terminationDate).start, -1)
-  );
+/** False if the employment has no payslip here, and began before the first period of its pay group. */
+export function isPaidThroughDateKnown(history: WageHistory): boolean {
+  const { lastPaidDate, firstPeriodStart, hireDate } = history;
+  return lastPaidDate !== null || (firstPeriodStart !== null && firstPeriodStart <= hireDate);
+}
+
+/** The last day whose wage has been paid. `enteredDate` applies only where that is not known. */
+export function getPaidThroughDate(history: WageHistory, enteredDate: LocalDate | null): LocalDate {
+  const { lastPaidDate, hireDate, openingDate, firstPeriodStart, terminationDate } = history;
+  if (isPaidThroughDateKnown(history)) return lastPaidDate ?? addDays(hireDate, -1);
+
+  const firstUnpaidDate = firstPeriodStart ?? getPayPeriod(history, terminationDate).start;
+  return enteredDate ?? openingDate ?? addDays(firstUnpaidDate, -1);
 }
 
 /**
