@@ -52,6 +52,7 @@ export const entityEventRules = {
   payroll_settings: { payroll: 'read' },
   payroll_periods: { anyOf: [requireReadInAny('payroll', 'treasury', 'cfo'), 'employee'] },
   payroll_lines: { payroll: 'read' },
+  payroll_settlements: { payroll: 'read' },
   payroll_entered_values: { payroll: 'read' },
   pay_groups: { payroll: 'read' },
   pay_group_members: { payroll: 'read' },

@@ -33,6 +33,7 @@ import * as invoices from '../features/invoices/translations';
 import * as members from '../features/members/translations';
 import * as notifications from '../features/notifications/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
+import * as payrollSettlements from '../features/payroll/settlements/translations';
 import * as payroll from '../features/payroll/translations';
 import * as portal from '../features/portal/translations';
 import * as projects from '../features/projects/translations';
@@ -73,6 +74,7 @@ const translationFiles = {
   overtime,
   payroll,
   payrollParameters,
+  payrollSettlements,
   portal,
   projects,
   recruitment,

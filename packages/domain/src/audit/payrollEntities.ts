@@ -53,6 +53,16 @@ export const payrollEntities = {
       waivesAdjustment: 'boolean',
     },
   },
+  payroll_settlements: {
+    nameFields: ['periodId'],
+    fields: {
+      periodId: 'period',
+      reason: 'settlementReason',
+      includesServiceIndemnity: 'boolean',
+      separationPayment: 'money',
+    },
+    hiddenFields: ['wageDayCount'],
+  },
   payroll_changes: {
     nameFields: ['periodId', 'employeeId'],
     fields: { periodId: 'period', employeeId: 'employee' },

@@ -39,6 +39,11 @@ export const en = {
     singular: 'a variable SBC',
     plural: 'variable SBC amounts',
   },
+  payroll_settlements: {
+    name: 'Settlement terms',
+    singular: 'the terms of a settlement',
+    plural: 'terms of settlements',
+  },
   payroll_changes: {
     name: 'Payslips to revise',
     singular: 'a payslip to revise',
@@ -86,6 +91,11 @@ export const es = {
     name: 'SBC variable',
     singular: 'un SBC variable',
     plural: 'importes de SBC variable',
+  },
+  payroll_settlements: {
+    name: 'Condiciones de finiquitos',
+    singular: 'las condiciones de un finiquito',
+    plural: 'condiciones de finiquitos',
   },
   payroll_changes: {
     name: 'Recibos por revisar',

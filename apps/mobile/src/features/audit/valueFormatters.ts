@@ -123,6 +123,7 @@ export function createValueFormatters(
     periodKind: createOptionFormatter(t('payroll.kinds', allOptions)),
     periodStatus: createOptionFormatter(t('payroll.periods.statuses', allOptions)),
     settlementKind: createOptionFormatter(t('invoices.detail.settlementKinds', allOptions)),
+    settlementReason: createOptionFormatter(t('payrollSettlements.reasons', allOptions)),
     sickLeaveKind: createOptionFormatter(t('leaves.certificate.kinds', allOptions)),
     statementLineStatus: createOptionFormatter(t('statements.statuses', allOptions)),
     terminationCause: createOptionFormatter(t('employment.causes', allOptions)),

@@ -6,6 +6,7 @@ import { registerPayGroupRoutes } from './payGroups/routes';
 import { registerPeriodRoutes } from './periods/routes';
 import { registerRegistrationRoutes } from './registrations/routes';
 import { registerPayrollReviewRoutes } from './review/routes';
+import { registerSettlementRoutes } from './settlements/routes';
 
 export function registerPayrollRoutes(api: Api): void {
   registerEntryRoutes(api);
@@ -15,4 +16,5 @@ export function registerPayrollRoutes(api: Api): void {
   registerPayrollReviewRoutes(api);
   registerPeriodRoutes(api);
   registerRegistrationRoutes(api);
+  registerSettlementRoutes(api);
 }

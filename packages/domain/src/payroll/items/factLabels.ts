@@ -52,7 +52,10 @@ export const factLabels: Labels<FactName> = {
   exemptionYears: { en: 'Years at 90 UMA exempt', es: 'Años a 90 UMA exentas' },
   integrationFactor: { en: 'Integration factor', es: 'Factor de integración' },
   dailyAllowance: { en: 'Daily allowance', es: 'Compensación diaria' },
-  averageVariablePay: { en: 'Variable pay a day, last 30 days', es: 'Variable diario, últimos 30 días' },
+  averageVariablePay: {
+    en: 'Variable pay a day, last 30 days',
+    es: 'Variable diario, últimos 30 días',
+  },
   integratedWage: { en: 'Integrated daily wage (SDI)', es: 'Salario diario integrado (SDI)' },
   limitedWage: { en: 'Wage within 1 to 2 minimum wages', es: 'Salario topado (1 a 2 mínimos)' },
   monthlyWageTax: { en: 'Tax on the monthly wage', es: 'Impuesto del sueldo mensual' },

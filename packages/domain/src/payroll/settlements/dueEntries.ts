@@ -1,6 +1,10 @@
 import type { LocalDate } from '../../calendar';
 import { Decimal, ZERO } from '../../money';
-import { calculateDebtCap, calculateDeductionCaps, type DeductionCaps } from '../engine/deductionCaps';
+import {
+  calculateDebtCap,
+  calculateDeductionCaps,
+  type DeductionCaps,
+} from '../engine/deductionCaps';
 import type { PayEntry } from '../engine/lineInput';
 import type { Pay } from '../engine/pay';
 import type { EntryConcept } from '../items/concepts';

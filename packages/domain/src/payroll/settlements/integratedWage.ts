@@ -35,7 +35,9 @@ export function calculateIntegratedWage(
   exactFactor: Decimal,
   averageVariablePay: Decimal,
 ): IntegratedWage {
-  const amount = calculateFixedWage(dailyWage, exactFactor, dailyAllowance).plus(averageVariablePay);
+  const amount = calculateFixedWage(dailyWage, exactFactor, dailyAllowance).plus(
+    averageVariablePay,
+  );
   const facts = {
     dailyWage: serializeMoney(dailyWage),
     integrationFactor: serializeQuantity(exactFactor),

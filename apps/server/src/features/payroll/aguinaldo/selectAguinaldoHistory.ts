@@ -2,9 +2,8 @@ import type { AguinaldoHistory } from '@workforce/domain/payroll/aguinaldo/aguin
 import { getYear, getYearRange } from '@workforce/domain/payroll/aguinaldo/workedDays';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type RawBuilder } from 'kysely';
+import { matchPrecedingPeriods } from '../lines/inputs/relatedPeriods';
 import { matchLinesOfPeriods, selectUnworkedDays } from './selectUnworkedDays';
-
-type Period = Pick<PayrollPeriod, 'companyId' | 'id' | 'start' | 'end' | 'paymentDate'>;
 
 /** The last day of the employment before the one that `end` falls in or follows. */
 function selectPreviousTermination(end: string): RawBuilder<string> {
@@ -17,14 +16,12 @@ function selectPreviousTermination(end: string): RawBuilder<string> {
   ), '-infinity')`;
 }
 
-/** As in `listPrecedingPeriods`, another period counts if it is final or is paid before this one. */
-function selectPaidAmount({ companyId, id, start, end, paymentDate }: Period): RawBuilder<string> {
+function selectPaidAmount(period: PayrollPeriod): RawBuilder<string> {
+  const { companyId, end } = period;
   const year = getYearRange(getYear(end));
   const paysAguinaldo = sql<boolean>`
-    kind in ('aguinaldo', 'settlement') and end_date between ${year.start} and ${year.end} and id <> ${id}
-    and (
-      (payment_date, start_date, id) < (${paymentDate}, ${start}, ${id}) or status in ('approved', 'closed')
-    )
+    kind in ('aguinaldo', 'settlement') and end_date between ${year.start} and ${year.end}
+    and ${matchPrecedingPeriods(period)}
   `;
   return sql`(
     select coalesce(sum((item ->> 'amount')::numeric), 0)::text
@@ -38,7 +35,7 @@ function selectPaidAmount({ companyId, id, start, end, paymentDate }: Period): R
  * For the enclosing query's row of `employees`: the year of `period.end`, and the latest employment
  * that has begun by then.
  */
-export function selectAguinaldoHistory(period: Period): RawBuilder<AguinaldoHistory> {
+export function selectAguinaldoHistory(period: PayrollPeriod): RawBuilder<AguinaldoHistory> {
   const { companyId, end } = period;
   const range = { start: getYearRange(getYear(end)).start, end };
   const hireDate = sql<string>`${selectPreviousTermination(end)} + 1`;

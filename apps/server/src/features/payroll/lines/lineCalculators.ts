@@ -1,4 +1,5 @@
 import type { PayrollPeriod, PeriodKind } from '@workforce/domain/payroll/periodSchemas';
+import { settlementCalculator } from '../settlements/settlementCalculator';
 import type { InputScope } from './inputs/scope';
 import type { LineCalculator } from './lineCalculator';
 import { ordinaryCalculator } from './ordinaryCalculator';
@@ -9,7 +10,7 @@ export const lineCalculators: Record<PeriodKind, LineCalculator> = {
   aguinaldo: ordinaryCalculator,
   ptu: ordinaryCalculator,
 
-  settlement: ordinaryCalculator,
+  settlement: settlementCalculator,
 };
 
 /** Everyone who gets a line in `period`. */

@@ -33,10 +33,15 @@ function listAffectedPeriods(
 }
 
 /** The parts of `range` before `firstDate`, and after `lastDate` unless that is null. */
-function removeDates(range: DateRange, firstDate: LocalDate, lastDate: LocalDate | null): DateRange[] {
+function removeDates(
+  range: DateRange,
+  firstDate: LocalDate,
+  lastDate: LocalDate | null,
+): DateRange[] {
   const { start, end } = range;
   const ranges = [{ start, end: end < firstDate ? end : addDays(firstDate, -1) }];
-  if (lastDate !== null) ranges.push({ start: start > lastDate ? start : addDays(lastDate, 1), end });
+  if (lastDate !== null)
+    ranges.push({ start: start > lastDate ? start : addDays(lastDate, 1), end });
   return ranges.filter((part) => part.start <= part.end);
 }
 

@@ -1,7 +1,7 @@
 import { addCalendarMonths, addDays, type LocalDate } from '@workforce/domain/calendar';
 import { getBimester } from '@workforce/domain/payroll/engine/periodRules';
 import { isFinalStatus, type PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 
 export type RelatedPeriod = Pick<
@@ -20,25 +20,35 @@ export interface RelatedPeriodIds {
 }
 
 /**
+ * A condition on `payroll_periods`: paid before `period`, or final. For a settlement, an open period
+ * does not count if it may hold a line from before the termination, which it will not pay.
+ */
+export function matchPrecedingPeriods(period: PayrollPeriod): RawBuilder<boolean> {
+  const { id, kind, start, end, paymentDate } = period;
+  const isSuperseded =
+    kind === 'settlement'
+      ? sql`kind = 'ordinary' and end_date >= ${start} or kind = 'aguinaldo' and payment_date >= ${end}`
+      : sql`false`;
+  return sql`id <> ${id} and (
+    (payment_date, start_date, id) < (${paymentDate}, ${start}, ${id}) and not (${isSuperseded})
+    or status in ('approved', 'closed')
+  )`;
+}
+
+/**
  * The periods whose lines count as paid when `period` is calculated: those that are paid before it,
  * and those that can no longer change. A draft has no lines.
  */
 export async function listPrecedingPeriods(
   { db, companyId }: CompanyContext,
-  { id, start, paymentDate }: PayrollPeriod,
+  period: PayrollPeriod,
 ): Promise<RelatedPeriod[]> {
   return db
     .selectFrom('payrollPeriods')
     .select(['id', 'kind', 'payGroupId', 'status', 'paymentDate'])
     .select(['startDate as start', 'endDate as end'])
     .where('companyId', '=', companyId)
-    .where('id', '<>', id)
-    .where(
-      sql<boolean>`(
-        (payment_date, start_date, id) < (${paymentDate}, ${start}, ${id})
-        or status in ('approved', 'closed')
-      )`,
-    )
+    .where(matchPrecedingPeriods(period))
     .execute();
 }
 

@@ -12,6 +12,12 @@ function matchDueEntries(period: PayrollPeriod, openPeriods: RelatedPeriod[]): E
       and start_date <= ${paymentDate} and (end_date < ${paymentDate}) is not true`;
   }
 
+  // No payslip follows a settlement, so it also takes the totals that are dated after it.
+  if (kind === 'settlement') {
+    return sql`(end_date < ${start}) is not true and (start_date <= ${end}
+      or total_amount is not null and (employees.hire_date <= ${end} or start_date < employees.hire_date))`;
+  }
+
   // An entry that is due once waits for the draft in which it is dated.
   const draftRanges = openPeriods
     .filter((other) => other.status === 'draft' && payGroupId && other.payGroupId === payGroupId)
