@@ -20,7 +20,9 @@ create table disbursements (
   timeline jsonb not null default '[]',
   primary key (company_id, id),
   foreign key (company_id, bank_account_id) references bank_accounts,
+  -- A period that was reopened can be deleted. Its rejected disbursements stay.
   foreign key (company_id, payroll_period_id) references payroll_periods
+    on delete set null (payroll_period_id)
 );
 create index on disbursements (company_id, sequence_number);
 create index on disbursements (company_id, status, sequence_number);
@@ -45,7 +47,10 @@ grant select, update (status, reject_reason), insert (
 call enable_audit('disbursements');
 
 create trigger reject_change before update on disbursements
-  for each row when (old.status in ('paid', 'rejected') or (old.status, new.status) = ('requested', 'paid'))
+  for each row when (
+    old.status = 'paid' or (old.status, new.status) = ('requested', 'paid')
+    or old.status = 'rejected' and (old.payroll_period_id is null or new.payroll_period_id is not null)
+  )
   execute function reject_change();
 
 create function extend_timeline() returns trigger

@@ -54,7 +54,7 @@ export function registerRoutes(api: Api, services: Services): void {
   registerMemberRoutes(api);
   registerNotificationRoutes(api, services);
   registerOnboardingRoutes(api);
-  registerPayrollRoutes(api);
+  registerPayrollRoutes(api, services);
   registerPlantRoutes(api);
   registerPortalRoutes(api, services);
   registerProjectRoutes(api);

@@ -1,6 +1,7 @@
 import type { Entity } from '../entities';
 import { attendanceEntities } from './attendanceEntities';
 import { financeEntities } from './financeEntities';
+import { paymentEntities } from './paymentEntities';
 import { payrollEntities } from './payrollEntities';
 import { scheduleEntities } from './scheduleEntities';
 import { workforceEntities } from './workforceEntities';
@@ -18,6 +19,7 @@ interface AuditedEntity {
 export const auditedEntities = {
   ...workforceEntities,
   ...payrollEntities,
+  ...paymentEntities,
   ...attendanceEntities,
   ...scheduleEntities,
   ...financeEntities,

@@ -20,7 +20,16 @@ const bankNamesByCode: Record<string, string> = {
 
 export const bankNames = Object.values(bankNamesByCode);
 
+export function getBankCode(clabe: string): string {
+  return clabe.slice(0, 3);
+}
+
+/** The 11 digits between the plaza and the check digit. */
+export function getAccountNumber(clabe: string): string {
+  return clabe.slice(6, 17);
+}
+
 /** `clabe` may be incomplete. */
 export function findBankName(clabe: string): string | undefined {
-  return bankNamesByCode[normalizeIdentifier(clabe).slice(0, 3)];
+  return bankNamesByCode[getBankCode(normalizeIdentifier(clabe))];
 }

@@ -1,19 +1,22 @@
 import type { Api } from '../../http/api';
+import type { Services } from '../../services';
 import { registerEntryRoutes } from './entries/routes';
 import { registerLineRoutes } from './lines/routes';
 import { registerParameterRoutes } from './parameters/routes';
 import { registerPayGroupRoutes } from './payGroups/routes';
+import { registerPaymentRoutes } from './payments/routes';
 import { registerPeriodRoutes } from './periods/routes';
 import { registerRegistrationRoutes } from './registrations/routes';
 import { registerPayrollReviewRoutes } from './review/routes';
 import { registerSettlementRoutes } from './settlements/routes';
 
-export function registerPayrollRoutes(api: Api): void {
+export function registerPayrollRoutes(api: Api, services: Services): void {
   registerEntryRoutes(api);
   registerLineRoutes(api);
   registerParameterRoutes(api);
   registerPayGroupRoutes(api);
   registerPayrollReviewRoutes(api);
+  registerPaymentRoutes(api, services);
   registerPeriodRoutes(api);
   registerRegistrationRoutes(api);
   registerSettlementRoutes(api);

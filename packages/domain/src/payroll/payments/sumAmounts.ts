@@ -1,0 +1,5 @@
+import { serializeMoney, sumValues } from '../../money';
+
+export function sumAmounts(payments: { amount: string }[]): string {
+  return serializeMoney(sumValues(payments.map(({ amount }) => amount)));
+}
