@@ -11,6 +11,7 @@ function createHistory(fields) {
     lastPaidDate: null,
     openingDate: null,
     firstPeriodStart: null,
+    frequency: null,
     referencePeriod: null,
     ...fields,
   };
@@ -53,6 +54,7 @@ it.each([
   [{ openingDate: '2026-12-31' }, '2027-01-10', '2027-01-10'],
   [{ openingDate: '2026-12-31', firstPeriodStart: '2027-01-16' }, null, '2026-12-31'],
   [{ firstPeriodStart: '2027-01-04' }, null, '2027-01-03'],
+  [{ frequency: 'weekly' }, null, '2027-01-17'],
   [{}, null, '2027-01-15'],
 ])('with %j and the entered date %s, wages are paid through %s', (fields, date, expected) => {
   expect(getPaidThroughDate(createHistory(fields), date)).toBe(expected);

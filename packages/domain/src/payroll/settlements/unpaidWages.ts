@@ -1,9 +1,13 @@
 import { addDays, countDays, type LocalDate } from '../../calendar';
-import { getPeriodLength, type DateRange } from '../frequency';
-import { getMonthPart } from '../payCalendar';
+import {
+  baseDaysByFrequency,
+  getPeriodLength,
+  type DateRange,
+  type Frequency,
+  type PayFrequency,
+} from '../frequency';
+import { getCurrentPeriod, getMonthPart } from '../payCalendar';
 import { MAX_PERIOD_DAY_COUNT } from '../periodSchemas';
-
-const HALF_MONTH_DAYS = 15;
 
 /** What shows up to which day the wages of one employment have been paid. */
 export interface WageHistory {
@@ -15,7 +19,8 @@ export interface WageHistory {
   openingDate: LocalDate | null;
   /** The start of the first ordinary period of the employee's pay group. */
   firstPeriodStart: LocalDate | null;
-  /** A period of that group, from which its other periods follow. Half-months without one. */
+  /** That group's frequency and one of its periods give its calendar. Half-months without either. */
+  frequency: PayFrequency | null;
   referencePeriod: DateRange | null;
 }
 
@@ -25,18 +30,25 @@ export interface UnpaidWages {
   wageDayCount: number;
 }
 
-function getPayPeriod({ referencePeriod }: WageHistory, date: LocalDate): DateRange {
-  if (!referencePeriod) return getMonthPart(date, HALF_MONTH_DAYS);
+type PayPeriod = DateRange & { baseDays: number };
 
-  const { frequency, baseDays } = getPeriodLength(referencePeriod);
+const monthPartFrequencies: Frequency[] = ['tenDay', 'semimonthly', 'monthly'];
+
+/** The period of the employee's pay calendar that contains `date`, whether or not it exists yet. */
+function getPayPeriod({ frequency, referencePeriod }: WageHistory, date: LocalDate): PayPeriod {
+  const reference = referencePeriod ?? getCurrentPeriod(date, frequency ?? 'semimonthly');
+  const length = frequency
+    ? { frequency, baseDays: baseDaysByFrequency[frequency] }
+    : getPeriodLength(reference);
+  const { baseDays } = length;
   const isMonthPart =
-    ['tenDay', 'semimonthly', 'monthly'].includes(frequency) &&
-    getMonthPart(referencePeriod.start, baseDays).start === referencePeriod.start;
-  if (isMonthPart) return getMonthPart(date, baseDays);
+    monthPartFrequencies.includes(length.frequency) &&
+    (frequency !== null || getMonthPart(reference.end, baseDays).end === reference.end);
+  if (isMonthPart) return { ...getMonthPart(date, baseDays), baseDays };
 
-  const periodCount = Math.floor((countDays(referencePeriod.start, date) - 1) / baseDays);
-  const start = addDays(referencePeriod.start, periodCount * baseDays);
-  return { start, end: addDays(start, baseDays - 1) };
+  const periodCount = Math.ceil((countDays(reference.end, date) - 1) / baseDays);
+  const end = addDays(reference.end, periodCount * baseDays);
+  return { start: addDays(end, 1 - baseDays), end, baseDays };
 }
 
 /** LFT art. 89: a complete pay period counts for its base days, and a partial one for its dates. */
@@ -46,7 +58,7 @@ function countWageDays(history: WageHistory, start: LocalDate): number {
 
   const period = getPayPeriod(history, start);
   const end = period.end < terminationDate ? period.end : terminationDate;
-  const { baseDays } = getPeriodLength(history.referencePeriod ?? period);
+  const { baseDays } = period;
   const isComplete = start === period.start && end === period.end;
   const dayCount = isComplete ? baseDays : Math.min(countDays(start, end), baseDays);
   return dayCount + countWageDays(history, addDays(end, 1));

@@ -28,6 +28,8 @@ const draftFields = {
   kind: 'settlement',
   status: 'draft',
   payGroupId: null,
+  frequency: null,
+  reopenReason: null,
   attendanceCutoffDate: null,
   grossTotal: '0.00',
   imssTotal: '0.00',

@@ -32,26 +32,6 @@ export function findSettlementPeriod(
     .executeTakeFirst();
 }
 
-/**
- * Waits for the approvals in progress. The update changes no value, but makes an approval fail whose
- * snapshot lacks this transaction's settlement, and which would thus pay the same days.
- */
-export async function lockOpenOrdinaryPeriods(context: CompanyContext): Promise<void> {
-  const openPeriodIds = selectPeriods(context)
-    .clearSelect()
-    .select('id')
-    .where('kind', '=', 'ordinary')
-    .where('status', 'in', ['draft', 'calculated'])
-    .orderBy('id')
-    .forNoKeyUpdate();
-  await context.db
-    .updateTable('payrollPeriods')
-    .set(({ ref }) => ({ paymentDate: ref('paymentDate') }))
-    .where('companyId', '=', context.companyId)
-    .where('id', 'in', openPeriodIds)
-    .execute();
-}
-
 /** Inserts nothing if the employment has a settlement. A trigger rejects one that has not ended. */
 export async function insertSettlement(
   { db, companyId }: CompanyContext,

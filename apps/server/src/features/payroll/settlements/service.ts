@@ -7,16 +7,12 @@ import type {
 } from '@workforce/domain/payroll/settlements/schemas';
 import type { CompanyContext } from '../../../database/context';
 import { loadRuleSource } from '../parameters/service';
+import { excludeApprovals } from '../periods/approvalLock';
 import { lockPeriod } from '../periods/repository';
 import { calculatePeriod } from '../periods/service';
 import { planSettlement } from './planSettlement';
 import { previewRevisions } from './previewRevisions';
-import {
-  findSettlementPeriod,
-  insertSettlement,
-  lockOpenOrdinaryPeriods,
-  updateSettlementOptions,
-} from './repository';
+import { findSettlementPeriod, insertSettlement, updateSettlementOptions } from './repository';
 import { calculateSettlementLines, settlementCalculator } from './settlementCalculator';
 
 class SettlementExistsError extends BusinessRuleError {
@@ -54,7 +50,7 @@ export async function createSettlement(
   employeeId: string,
   settlement: NewSettlement,
 ): Promise<PayrollPeriod> {
-  await lockOpenOrdinaryPeriods(context);
+  await excludeApprovals(context);
   const plan = await planSettlement(context, employeeId, settlement);
   await insertSettlement(context, plan.period, plan.terms);
 

@@ -2,6 +2,7 @@ import type { LocalDate } from '@workforce/domain/calendar';
 import type { WageHistory } from '@workforce/domain/payroll/settlements/unpaidWages';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
+import { getPayGroup } from '../payGroups/repository';
 import { selectPeriods } from '../periods/repository';
 
 export interface SettledEmployment {
@@ -56,6 +57,7 @@ export async function getWageHistory(
     ...employment,
     ...dates,
     firstPeriodStart: firstPeriod?.start ?? null,
+    frequency: (await getPayGroup(context, payGroupId)).frequency,
     referencePeriod: latestPeriod ?? firstPeriod ?? null,
   };
 }
