@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../ui/AppText';
-import { spacing } from '../../../../ui/theme';
+import { spacing, useAppTheme } from '../../../../ui/theme';
 import { useFactFormatter } from './useFactFormatter';
 
 export function listFactNames(facts: Facts): FactName[] {
@@ -12,13 +12,14 @@ export function listFactNames(facts: Facts): FactName[] {
 
 export function FactLines({ facts }: { facts: Facts }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const formatFact = useFactFormatter();
   return listFactNames(facts).map((name) => (
     <View key={name} accessible style={styles.line}>
       <AppText variant="secondary" style={styles.label}>
         {t(`payroll.explanations.facts.${name}`)}
       </AppText>
-      <AppText variant="secondary" style={styles.value}>
+      <AppText variant="secondary" style={[styles.value, { color: colors.onSurface }]}>
         {formatFact(name, facts[name] ?? [])}
       </AppText>
     </View>

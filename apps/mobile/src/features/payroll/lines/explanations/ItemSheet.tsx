@@ -2,31 +2,59 @@ import type { PayItem } from '@workforce/domain/payroll/items/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../../../ui/AmountLine';
-import { AppText } from '../../../../ui/AppText';
 import { Section } from '../../../../ui/layout/Section';
+import { Notice } from '../../../../ui/Notice';
+import { Arithmetic } from './Arithmetic';
 import { ExplanationSheet } from './ExplanationSheet';
-import { FactLines } from './FactLines';
+import { FactLines, listFactNames } from './FactLines';
+import { legalBases } from './legalBases';
+import { getExemptionName, listNoteNames } from './notes';
+import { PartGroup } from './PartGroup';
+import { TaxSection } from './TaxSection';
+import { hasRoundedFacts } from './useFactFormatter';
 
 export function ItemSheet({ item, onClose }: { item: PayItem; onClose: () => void }): ReactNode {
+  const { concept, parts = [] } = item;
+  const { exemptionLimit, ...facts } = item.facts;
   const { t } = useTranslation();
+  const hasFacts = listFactNames(facts).length > 0;
+
   return (
     <ExplanationSheet
-      title={t(`payroll.concepts.${item.concept}`)}
+      title={t(`payroll.concepts.${concept}`)}
       amount={item.amount}
-      summary={t('payroll.lines.satKey', { key: item.satKey })}
+      summary={t(`payroll.explanations.concepts.${concept}`)}
+      legalBasis={legalBases[concept] ?? undefined}
       onClose={onClose}
     >
-      <Section>
-        <AmountGroup>
-          <FactLines facts={item.facts} />
-        </AmountGroup>
-        {item.parts?.map((part, index) => (
-          <AmountGroup key={index}>
-            <AppText>{t(`payroll.lines.parts.${part.name}`)}</AppText>
-            <FactLines facts={part.facts} />
-          </AmountGroup>
-        ))}
-      </Section>
+      {listNoteNames(item).map((name) => (
+        <Notice key={name} tone="info" message={t(`payroll.explanations.notes.${name}`)} />
+      ))}
+      {(hasFacts || parts.length > 0) && (
+        <Section
+          title={t('payroll.explanations.calculation')}
+          footnote={hasRoundedFacts(facts) ? t('payroll.explanations.rounded') : undefined}
+        >
+          {hasFacts && (
+            <AmountGroup>
+              <Arithmetic name={concept} facts={facts} />
+              <FactLines facts={facts} />
+            </AmountGroup>
+          )}
+          {parts.map((part, index) => (
+            <PartGroup key={index} part={part} itemFacts={facts} />
+          ))}
+        </Section>
+      )}
+      {item.kind === 'earning' && (
+        <TaxSection
+          taxable={item.taxable}
+          exempt={item.exempt}
+          note={t(`payroll.explanations.exemptions.${getExemptionName(concept)}`)}
+        >
+          <FactLines facts={{ exemptionLimit }} />
+        </TaxSection>
+      )}
     </ExplanationSheet>
   );
 }

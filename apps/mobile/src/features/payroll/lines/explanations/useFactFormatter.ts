@@ -1,16 +1,22 @@
-import { factUnits, type FactName, type FactUnit } from '@workforce/domain/payroll/items/facts';
+import { factUnits, type FactName, type Facts, type FactUnit } from '@workforce/domain/payroll/items/facts';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../../i18n/useFormatter';
 
-export type FormatFact = (name: FactName, value: string | string[]) => string;
+type FormatFact = (name: FactName, value: string | string[]) => string;
 
-// Rates such as 0.375% and days such as 13.8333 need more than 2 decimals to reproduce an amount.
-const figureFormat = new Intl.NumberFormat('es-MX', { maximumFractionDigits: 6 });
+/** For rates such as 0.375%, and days such as 13.8333. */
+const DECIMAL_COUNT = 4;
+
+const figureFormat = new Intl.NumberFormat('es-MX', { maximumFractionDigits: DECIMAL_COUNT });
 const rateFormat = new Intl.NumberFormat('es-MX', {
   style: 'currency',
   currency: 'MXN',
-  maximumFractionDigits: 4,
+  maximumFractionDigits: DECIMAL_COUNT,
 });
+
+export function hasRoundedFacts(facts: Facts): boolean {
+  return Object.values(facts).some((value) => typeof value === 'string' && (value.split('.')[1]?.length ?? 0) > DECIMAL_COUNT);
+}
 
 export function useFactFormatter(): FormatFact {
   const { t } = useTranslation();
