@@ -7,6 +7,8 @@ export interface OutputColumn {
 
 export interface OutputSheet {
   name: string;
+  /** The rows above the header, in XLSX only. */
+  titles?: string[];
   columns: OutputColumn[];
   /** Numbers are decimal strings, and dates are `YYYY-MM-DD`. */
   rows: (string | null)[][];

@@ -5,14 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Row } from '../../ui/layout/Row';
 import { MoneyText } from '../../ui/MoneyText';
+import { usePeriodTitle } from '../payroll/periods/usePeriodTitle';
 
 export function PayslipRow({ payslip }: { payslip: Payslip }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDateRange } = useFormatter();
+  const { formatDate } = useFormatter();
+  const formatTitle = usePeriodTitle();
   return (
     <Row
-      title={formatDateRange(payslip.start, payslip.end)}
+      title={formatTitle(payslip)}
       subtitle={t('portal.paymentDate', { date: formatDate(payslip.paymentDate) })}
       trailing={<MoneyText variant="strong" amount={payslip.net} />}
       onPress={() => navigation.navigate('Payslip', { payslip })}

@@ -1,10 +1,13 @@
 import type { AccessRule } from '@workforce/domain/access';
+import { sbcResponseSchema } from '@workforce/domain/employees/sbcSchemas';
 import { signedUrlSchema } from '@workforce/domain/files/schemas';
 import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
 import { payslipSchema } from '@workforce/domain/portal/schemas';
+import { idSchema } from '@workforce/domain/text';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
 import type { Services } from '../../services';
 import { getPayslip, listPayslips } from './repository';
+import { getLineSbc, getPayslipSbc } from './sbc/service';
 import { createPayslipPdfUrl } from './service';
 
 const payslipReadRule: AccessRule = { anyOf: ['employee', { payroll: 'read' }] };
@@ -40,5 +43,17 @@ export function registerPortalRoutes(api: Api, services: Services): void {
     config: { access: payslipReadRule },
     schema: { params: recordParamsSchema, response: { 200: signedUrlSchema } },
     handler: ({ context, params }) => createPayslipPdfUrl(services, context, params.id),
+  });
+
+  api.get('/companies/:companyId/payslips/:id/sbc', {
+    config: { access: payslipReadRule },
+    schema: { params: recordParamsSchema, response: { 200: sbcResponseSchema } },
+    handler: ({ context, params }) => getPayslipSbc(context, params.id),
+  });
+
+  api.get('/companies/:companyId/payroll-periods/:id/lines/:lineId/sbc', {
+    config: { access: { payroll: 'read' } },
+    schema: { params: recordParamsSchema.extend({ lineId: idSchema }), response: { 200: sbcResponseSchema } },
+    handler: ({ context, params }) => getLineSbc(context, params.id, params.lineId),
   });
 }

@@ -1,7 +1,9 @@
+import { buffer } from 'node:stream/consumers';
 import type { SignedUrl } from '@workforce/domain/files/schemas';
 import type { CompanyContext } from '../../database/context';
 import type { Services } from '../../services';
 import { createDownloadUrl, saveFile, type FileReference } from '../files/service';
+import { getTitle } from './pdf/payslipContent';
 import { renderPayslipPdf } from './pdf/renderPayslipPdf';
 import { getPayslip } from './repository';
 
@@ -14,6 +16,7 @@ export async function createPayslipPdfUrl(
   const { companyId } = context;
   const payslip = await getPayslip(context, id);
   const file: FileReference = { companyId, entity: 'payslips', id, extension: 'pdf' };
-  const key = await saveFile(services, file, await renderPayslipPdf(payslip));
+  const info = { Title: `${getTitle(payslip)}: ${payslip.employeeName}`, Author: payslip.employerName };
+  const key = await saveFile(services, file, await buffer(renderPayslipPdf([payslip], info)));
   return createDownloadUrl(services, key);
 }

@@ -11,15 +11,16 @@ const cellFactories: Record<OutputColumn['type'], (value: string | undefined) =>
   date: (value) => value && { value: new Date(value), format: 'dd/mm/yyyy' },
 };
 
-function writeXlsx({ name, columns, rows }: OutputSheet): Promise<Buffer> {
+function writeXlsx({ name, titles = [], columns, rows }: OutputSheet): Promise<Buffer> {
+  const titleRows: Cell[][] = titles.map((value) => [{ value, fontWeight: 'bold' }]);
   const header: Cell[] = columns.map(({ label }) => ({ value: label, fontWeight: 'bold' }));
   const body = rows.map((row) =>
     columns.map(({ type }, index) => cellFactories[type](row[index] ?? undefined)),
   );
-  return writeXlsxFile([header, ...body], {
+  return writeXlsxFile([...titleRows, header, ...body], {
     sheet: name,
     columns: columns.map(({ width }) => ({ width })),
-    stickyRowsCount: 1,
+    stickyRowsCount: titles.length + 1,
   }).toBuffer();
 }
 

@@ -51,8 +51,11 @@ export function calculateIsr(
   if (!subsidyReversed.isZero()) {
     parts.push({ name: 'subsidyReversed', amount: serializeMoney(subsidyReversed), facts });
   }
+  // Above the income cap there is no part for the subsidy, so the item says why.
+  const isAboveCap = facts.subsidy === undefined && subsidyReversed.isZero();
+  const details = { facts: isAboveCap ? facts : {}, parts };
   return {
-    item: createUntaxedItem('isr', remainingTax.plus(subsidyReversed), { parts }),
+    item: createUntaxedItem('isr', remainingTax.plus(subsidyReversed), details),
     taxDays,
     subsidy,
     netSubsidyApplied: subsidyApplied.minus(subsidyReversed),

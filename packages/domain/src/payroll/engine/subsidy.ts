@@ -27,8 +27,6 @@ export interface Subsidy {
   facts: Facts;
 }
 
-const NO_SUBSIDY: Subsidy = { subsidy: ZERO, subsidyReversed: ZERO, facts: {} };
-
 function prorateMonthlyAmount(monthlyAmount: Decimal, taxDays: Decimal): Decimal {
   const days = Decimal.min(taxDays, DAYS_PER_MONTH);
   return roundMoney(monthlyAmount.times(days).dividedBy(DAYS_PER_MONTH));
@@ -80,7 +78,9 @@ function calculateProvisionalSubsidy(
 ): Subsidy {
   const { taxDays } = rule;
   const monthIncome = roundMoney(taxableIncome.times(DAYS_PER_MONTH).dividedBy(taxDays));
-  if (monthIncome.gt(rule.monthlyIncomeCap)) return NO_SUBSIDY;
+  if (monthIncome.gt(rule.monthlyIncomeCap)) {
+    return { subsidy: ZERO, subsidyReversed: ZERO, facts: describeIncome(rule, monthIncome) };
+  }
 
   const remainingAmount = calculateExcess(
     roundMoney(rule.monthlyAmount),

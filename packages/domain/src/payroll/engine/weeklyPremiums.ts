@@ -153,6 +153,7 @@ function describeWeek(input: LineInput, { rule, days, exempt, exemptionLimit }: 
   const minutes = days.reduce((sum, day) => sum + rule.countMinutes(day), 0);
   return {
     dates: listDatesOf(days),
+    ...(rule.concept === 'restDayWork' && { days: String(days.length) }),
     ...(rule.concept !== 'restDayWork' && {
       hours: serializeHours(minutes),
       shiftHours: findCommonValue(days.map(({ shiftMinutes }) => serializeHours(shiftMinutes))),

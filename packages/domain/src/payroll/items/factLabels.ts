@@ -4,7 +4,7 @@ import type { FactName, PartName } from './facts';
 export const factLabels: Labels<FactName> = {
   from: { en: 'From', es: 'Desde' },
   to: { en: 'To', es: 'Hasta' },
-  dates: { en: 'Days', es: 'Días' },
+  dates: { en: 'Dates', es: 'Fechas' },
   absenceDates: { en: 'Absences', es: 'Faltas' },
   sickDates: { en: 'Sick leave', es: 'Incapacidad' },
   vacationDates: { en: 'Vacation', es: 'Vacaciones' },

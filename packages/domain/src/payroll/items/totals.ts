@@ -12,3 +12,8 @@ export function sumEarnings(items: PayItem[], part: 'taxable' | 'exempt'): strin
   const earnings = items.filter(({ kind }) => kind === 'earning');
   return serializeMoney(sumValues(earnings.map((item) => item[part])));
 }
+
+/** False for a run such as the aguinaldo, which has no days, SBC or contributions. */
+export function paysWages({ items }: Pick<LineAmounts, 'items'>): boolean {
+  return items.some(({ concept }) => concept === 'wage');
+}

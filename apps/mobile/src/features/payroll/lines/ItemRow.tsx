@@ -6,6 +6,7 @@ import { AppText } from '../../../ui/AppText';
 import { StatusChip } from '../../../ui/StatusChip';
 import { AmountRow } from './AmountRow';
 import { ItemSheet } from './explanations/ItemSheet';
+import { ItemQuantity } from './ItemQuantity';
 import { LineChip, lineFilterStyles } from './LineChip';
 
 export function ItemRow({ item }: { item: PayItem }): ReactNode {
@@ -25,6 +26,7 @@ export function ItemRow({ item }: { item: PayItem }): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       >
         {description && <AppText variant="secondary">{description}</AppText>}
+        <ItemQuantity item={item} />
         <AppText variant="caption">
           {[t('payroll.lines.satKey', { key: item.satKey }), ...taxParts].join(' · ')}
         </AppText>

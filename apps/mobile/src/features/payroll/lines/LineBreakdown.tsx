@@ -1,38 +1,35 @@
+import { paysWages } from '@workforce/domain/payroll/items/totals';
 import type { PayrollLine } from '@workforce/domain/payroll/lineSchemas';
-import type { PeriodDates } from '@workforce/domain/payroll/periodSchemas';
-import type { ReactNode } from 'react';
+import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { AmountGroup } from '../../../ui/AmountLine';
-import { AppText } from '../../../ui/AppText';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
-import { MoneyText } from '../../../ui/MoneyText';
 import { Notice } from '../../../ui/Notice';
+import { usePeriodTitle } from '../periods/usePeriodTitle';
+import { AmountRow } from './AmountRow';
+import { SbcSheet } from './explanations/SbcSheet';
 import { ItemSections } from './ItemSections';
+import { NetCard } from './NetCard';
 
 const identifierNames = ['employeeName', 'employeeNumber', 'rfc', 'curp', 'nss'] as const;
 
-/** One employee's pay, the same for the clerk and for that employee. */
-export function LineBreakdown({
-  line,
-  period,
-}: {
+interface LineBreakdownProps {
   line: PayrollLine;
-  period: PeriodDates;
-}): ReactNode {
+  period: Pick<PayrollPeriod, 'kind' | 'start' | 'end' | 'paymentDate'>;
+}
+
+/** One employee's pay, the same for the clerk and for that employee. */
+export function LineBreakdown({ line, period }: LineBreakdownProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, formatDateRange } = useFormatter();
+  const { formatMoney, formatDate } = useFormatter();
+  const formatTitle = usePeriodTitle();
+  const [isSbcSheetOpen, setIsSbcSheetOpen] = useState(false);
 
   return (
     <>
-      <Section>
-        <AmountGroup>
-          <AppText variant="secondary">{t('payroll.lines.net')}</AppText>
-          <MoneyText variant="figure" amount={line.net} />
-          <AppText variant="secondary">{formatDateRange(period.start, period.end)}</AppText>
-        </AmountGroup>
-      </Section>
+      <NetCard line={line} caption={formatTitle(period)} />
       {Number(line.shortfall) > 0 && (
         <Notice
           tone="warning"
@@ -41,13 +38,16 @@ export function LineBreakdown({
       )}
       <ItemSections line={line} />
       <Section title={t('payroll.lines.details')}>
+        {paysWages(line) && (
+          <AmountRow label={t('payroll.lines.sbc')} amount={line.sbc} onPress={() => setIsSbcSheetOpen(true)} />
+        )}
+        <Row title={t('payroll.periods.paymentDate')} value={formatDate(period.paymentDate)} />
         {identifierNames.map(
           (name) =>
             line[name] && <Row key={name} title={t(`payroll.lines.${name}`)} value={line[name]} />,
         )}
-        <Row title={t('payroll.lines.sbc')} value={formatMoney(line.sbc)} />
-        <Row title={t('payroll.periods.paymentDate')} value={formatDate(period.paymentDate)} />
       </Section>
+      {isSbcSheetOpen && <SbcSheet line={line} onClose={() => setIsSbcSheetOpen(false)} />}
     </>
   );
 }

@@ -51,6 +51,7 @@ export function LineScreen({ route, navigation }: ScreenProps<'PayrollLine'>): R
           <Notice tone="neutral" message={t('payroll.lines.preview')} />
         )}
         <MinimumWageNotice line={line} />
+        {line.entered.waivesAdjustment && <Notice tone="info" message={t('payroll.lines.adjustmentWaived')} />}
         <LineBreakdown line={line} period={period} />
       </ScrollContent>
     </Screen>

@@ -4,11 +4,12 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { SbcResponse } from '@workforce/domain/employees/sbcSchemas';
 import type { Entity } from '@workforce/domain/entities';
 import type { LineChanges, LineQuery, PayrollLine } from '@workforce/domain/payroll/lineSchemas';
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
-import { useCompanyApi } from '../../companies/companyContext';
+import { useCompanyApi, useHasAccess } from '../../companies/companyContext';
 
 const LINES_PATH = '/companies/{companyId}/payroll-periods/{id}/lines';
 const LINE_PATH = `${LINES_PATH}/{lineId}`;
@@ -20,6 +21,7 @@ const entities: Entity[] = [
   'employees',
   'employee_identities',
   'employee_wages',
+  'payroll_entries',
 ];
 
 export function useLines(
@@ -46,6 +48,20 @@ export function useLine(line: PayrollLine): UseQueryResult<PayrollLine> {
     queryFn: () => getData(api.GET(LINE_PATH, { params: { path } })),
     initialData: line,
     staleTime: 0,
+  });
+}
+
+/** An employee has no payroll level, and reads it from their payslip. */
+export function useLineSbc({ id, periodId }: PayrollLine): UseQueryResult<SbcResponse> {
+  const { api, companyId } = useCompanyApi();
+  const canReadPayroll = useHasAccess({ payroll: 'read' });
+  return useQuery({
+    queryKey: [companyId, 'payrollLines', periodId, id, 'sbc'],
+    meta: { entities },
+    queryFn: () =>
+      canReadPayroll
+        ? getData(api.GET(`${LINE_PATH}/sbc`, { params: { path: { companyId, id: periodId, lineId: id } } }))
+        : getData(api.GET('/companies/{companyId}/payslips/{id}/sbc', { params: { path: { companyId, id } } })),
   });
 }
 

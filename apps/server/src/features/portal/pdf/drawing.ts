@@ -26,7 +26,15 @@ export interface Column {
 
 const COLUMN_GAP = 24;
 const LINE_GAP = 3;
-const AMOUNT_WIDTH = 90;
+
+function applyStyle(document: PDFKit.PDFDocument, style: TextStyle): void {
+  const { font, size, color } = textStyles[style];
+  document.font(font).fontSize(size).fillColor(color);
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
 
 export function drawText(
   document: PDFKit.PDFDocument,
@@ -35,9 +43,27 @@ export function drawText(
   text: string,
   align: 'left' | 'center' | 'right' = 'left',
 ): void {
-  const { font, size, color } = textStyles[style];
-  document.font(font).fontSize(size).fillColor(color);
-  document.text(text.replace(/\s+/g, ' '), x, document.y, { width, align, lineGap: LINE_GAP });
+  applyStyle(document, style);
+  document.text(collapseWhitespace(text), x, document.y, { width, align, lineGap: LINE_GAP });
+}
+
+/** The height that `drawText` takes. */
+export function measureText(document: PDFKit.PDFDocument, { width }: Column, style: TextStyle, text: string): number {
+  applyStyle(document, style);
+  return document.heightOfString(collapseWhitespace(text), { width, lineGap: LINE_GAP });
+}
+
+/** Unlike the other functions, it never wraps and leaves `document.y` as it is. */
+export function drawLine(
+  document: PDFKit.PDFDocument,
+  { x, width }: Column,
+  style: TextStyle,
+  text: string,
+  align: 'left' | 'right' = 'left',
+): void {
+  applyStyle(document, style);
+  const left = align === 'left' ? x : x + width - document.widthOfString(text);
+  document.text(text, left, document.y, { lineBreak: false });
 }
 
 export function drawSeparator(
@@ -51,7 +77,7 @@ export function drawSeparator(
 }
 
 /** Starts each of `drawParts` at the same height, and continues below the tallest. */
-function drawSideBySide(document: PDFKit.PDFDocument, drawParts: (() => void)[]): void {
+export function drawSideBySide(document: PDFKit.PDFDocument, drawParts: (() => void)[]): void {
   const top = document.y;
   const bottoms = drawParts.map((drawPart) => {
     document.y = top;
@@ -76,15 +102,3 @@ export function drawColumns<Item>(
   );
 }
 
-export function drawAmountRow(
-  document: PDFKit.PDFDocument,
-  column: Column,
-  style: TextStyle,
-  { label, amount }: { label: string; amount?: string },
-): void {
-  const labelColumn = { x: column.x, width: column.width - (amount ? AMOUNT_WIDTH : 0) };
-  drawSideBySide(document, [
-    () => drawText(document, labelColumn, style, label),
-    () => drawText(document, column, style, amount ?? '', 'right'),
-  ]);
-}

@@ -1,20 +1,15 @@
-import { Decimal, serializeMoney } from '@workforce/domain/money';
 import { getPeriodLength, type Frequency } from '@workforce/domain/payroll/frequency';
+import { paysWages } from '@workforce/domain/payroll/items/totals';
+import type { PeriodKind } from '@workforce/domain/payroll/periodSchemas';
 import type { Payslip } from '@workforce/domain/portal/schemas';
 import { formatDate, formatDayCount, formatMoney } from './formatting';
 
-export interface FieldGroup {
-  heading: string;
-  name: string;
-  /** Each row maps labels to values. */
-  rows: Record<string, string | null>[];
-}
-
-export interface ConceptTable {
-  heading: string;
-  concepts: { label: string; amount: string; details: { label: string; amount?: string }[] }[];
-  total: { label: string; amount: string };
-}
+const titles: Record<PeriodKind, string> = {
+  ordinary: 'Recibo de nómina',
+  aguinaldo: 'Recibo de aguinaldo',
+  ptu: 'Recibo de reparto de utilidades',
+  settlement: 'Recibo de finiquito',
+};
 
 const frequencyLabels: Record<Frequency, string> = {
   daily: 'Diaria',
@@ -26,89 +21,48 @@ const frequencyLabels: Record<Frequency, string> = {
   other: 'Otra',
 };
 
-const deductionLabels: Record<string, string> = {
-  wage: 'Sueldo',
-  isr: 'ISR',
-  tax: 'Impuesto según tarifa',
-  subsidyApplied: 'Subsidio para el empleo',
-  subsidyReversed: 'Ajuste mensual del subsidio',
-  imss: 'IMSS',
-  excessOver3Uma: 'Excedente de 3 UMA',
-  cashBenefits: 'Prestaciones en dinero',
-  pensionersMedical: 'Gastos médicos de pensionados',
-  disabilityAndLife: 'Invalidez y vida',
-  oldAge: 'Cesantía y vejez',
-  infonavit: 'INFONAVIT',
-  creditPayment: 'Amortización del crédito',
-  damageInsurance: 'Seguro de daños',
-};
-
-export function listFieldGroups(payslip: Payslip): FieldGroup[] {
-  const { sbc, absenceDates } = payslip;
-  return [
-    {
-      heading: 'Patrón',
-      name: payslip.employerName,
-      rows: [{ RFC: payslip.employerRfc, 'Registro patronal': payslip.employerReg }],
-    },
-    {
-      heading: 'Persona trabajadora',
-      name: payslip.employeeName,
-      rows: [
-        {
-          'Número de empleado': payslip.employeeNumber,
-          RFC: payslip.rfc,
-          NSS: payslip.nss,
-          'Fecha de ingreso': formatDate(payslip.hireDate),
-        },
-        { CURP: payslip.curp, 'Salario base de cotización': formatMoney(sbc) },
-      ],
-    },
-    {
-      heading: 'Periodo',
-      name: `Del ${formatDate(payslip.start)} al ${formatDate(payslip.end)}`,
-      rows: [
-        {
-          Periodicidad: frequencyLabels[getPeriodLength(payslip).frequency],
-          'Fecha de pago': formatDate(payslip.paymentDate),
-          'Días pagados': formatDayCount(payslip.daysWorked),
-          'Faltas registradas': String(absenceDates.length),
-        },
-      ],
-    },
-  ];
+export function getTitle({ kind, items }: Payslip): string {
+  const hasIndemnity = items.some(
+    ({ concept }) => concept === 'threeMonthsIndemnity' || concept === 'serviceIndemnity',
+  );
+  return hasIndemnity ? `${titles[kind]} y liquidación` : titles[kind];
 }
 
-function listConcepts(items: Payslip['items']): ConceptTable['concepts'] {
-  return items.map(({ concept, amount, parts = [] }) => ({
-    label: deductionLabels[concept] ?? concept,
-    amount: formatMoney(amount),
-    details: parts.map((part) => ({
-      label: deductionLabels[part.name] ?? part.name,
-      amount: formatMoney(part.amount ?? '0'),
-    })),
-  }));
+export function formatPeriod({ kind, start, end }: Pick<Payslip, 'kind' | 'start' | 'end'>): string {
+  if (kind === 'ordinary') return `Del ${formatDate(start)} al ${formatDate(end)}`;
+  return kind === 'settlement' ? `Baja el ${formatDate(end)}` : `Ejercicio ${start.slice(0, 'YYYY'.length)}`;
 }
 
-export function getEarningsTable({ gross, items }: Payslip): ConceptTable {
+/** Maps labels to values. */
+export function getFields(payslip: Payslip): Record<string, string | null> {
   return {
-    heading: 'Percepciones',
-    concepts: listConcepts(items.filter(({ kind }) => kind !== 'deduction')),
-    total: { label: 'Total de percepciones', amount: formatMoney(gross) },
+    'Número de empleado': payslip.employeeNumber,
+    RFC: payslip.rfc,
+    CURP: payslip.curp,
+    NSS: payslip.nss,
+    'Fecha de ingreso': formatDate(payslip.hireDate),
+    'Fecha de pago': formatDate(payslip.paymentDate),
+    'Salario diario': formatMoney(payslip.dailyWage),
+    ...(paysWages(payslip) && {
+      'Salario base de cotización': formatMoney(payslip.sbc),
+      'Días pagados': formatDayCount(payslip.daysWorked),
+      'Faltas registradas': String(payslip.absenceDates.length),
+    }),
+    ...(payslip.kind === 'ordinary' && {
+      Periodicidad: frequencyLabels[getPeriodLength(payslip).frequency],
+    }),
   };
 }
 
-export function getDeductionsTable({ gross, net, items }: Payslip): ConceptTable {
-  const amount = formatMoney(serializeMoney(Decimal.sub(gross, net)));
-  return {
-    heading: 'Deducciones',
-    concepts: listConcepts(items.filter(({ kind }) => kind === 'deduction')),
-    total: { label: 'Total de deducciones', amount },
-  };
+/** What the employee signs. It waives no right, since LFT art. 33 makes such a waiver void. */
+export function formatAcknowledgment({ kind, employerName, net, hireDate, end }: Payslip): string {
+  const receipt = `Recibí de ${employerName} la cantidad neta de ${formatMoney(net)} por los conceptos que detalla este recibo`;
+  if (kind !== 'settlement') return `${receipt}.`;
+  return `${receipt}, como finiquito de la relación de trabajo que inició el ${formatDate(hireDate)} y terminó el ${formatDate(end)}.`;
 }
 
 export function listNotes({ id, shortfall }: Payslip): string[] {
-  const shortfallNote = `El pago no cubrió ${formatMoney(shortfall)} de deducciones, que no se retuvieron.`;
+  const shortfallNote = `No se retuvieron ${formatMoney(shortfall)} de deducciones, por un tope legal o porque el pago no alcanzó.`;
   return [
     ...(Number(shortfall) > 0 ? [shortfallNote] : []),
     'Importes en pesos mexicanos. Este recibo no es un CFDI timbrado ni sustituye al comprobante fiscal de nómina.',
