@@ -1,5 +1,6 @@
 import { selectLabels } from '@workforce/domain/language';
 import { conceptLabels, periodKindLabels } from '@workforce/domain/payroll/items/conceptLabels';
+import * as periodExports from './exports/translations';
 import * as explanations from './lines/explanations/translations';
 import * as lines from './lines/translations';
 import * as periods from './periods/translations';
@@ -8,6 +9,7 @@ export const en = {
   concepts: selectLabels(conceptLabels, 'en'),
   kinds: selectLabels(periodKindLabels, 'en'),
   explanations: explanations.en,
+  exports: periodExports.en,
   lines: lines.en,
   periods: periods.en,
   tools: {
@@ -36,6 +38,7 @@ export const es: typeof en = {
   concepts: selectLabels(conceptLabels, 'es'),
   kinds: selectLabels(periodKindLabels, 'es'),
   explanations: explanations.es,
+  exports: periodExports.es,
   lines: lines.es,
   periods: periods.es,
   tools: {

@@ -30,7 +30,7 @@ it('lists a payslip when its period is approved, without a refresh', async () =>
   expect(await screen.findByText('$5,684.26')).toBeVisible();
 });
 
-it('shows the breakdown of a listed payslip, offline too', async () => {
+it('explains an amount of a listed payslip, offline too', async () => {
   const { device } = await openPayslips();
   await screen.findByText(PERIOD_TITLE);
   await setDeviceValue(device.isConnected, false);
@@ -38,7 +38,17 @@ it('shows the breakdown of a listed payslip, offline too', async () => {
   await pressText(PERIOD_TITLE);
 
   expect(await screen.findByText('15 days × $400.00')).toBeVisible();
-  expect(screen.getByText('-$313.57')).toBeVisible();
+  await pressText('ISR');
+  expect(await screen.findByText('-$313.57')).toBeVisible();
+});
+
+it('shows the employee the steps to their SBC', async () => {
+  await openPayslips();
+
+  await pressText(PERIOD_TITLE);
+  await pressText('Contribution base (SBC)');
+
+  expect(await screen.findByText(/1\.0493/)).toBeVisible();
 });
 
 it('gives the viewer a URL that serves the PDF', async () => {

@@ -1,6 +1,7 @@
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { registerEntryRoutes } from './entries/routes';
+import { registerExportRoutes } from './exports/routes';
 import { registerLineRoutes } from './lines/routes';
 import { registerParameterRoutes } from './parameters/routes';
 import { registerPayGroupRoutes } from './payGroups/routes';
@@ -12,6 +13,7 @@ import { registerSettlementRoutes } from './settlements/routes';
 
 export function registerPayrollRoutes(api: Api, services: Services): void {
   registerEntryRoutes(api);
+  registerExportRoutes(api, services);
   registerLineRoutes(api);
   registerParameterRoutes(api);
   registerPayGroupRoutes(api);

@@ -53,7 +53,10 @@ export function registerPortalRoutes(api: Api, services: Services): void {
 
   api.get('/companies/:companyId/payroll-periods/:id/lines/:lineId/sbc', {
     config: { access: { payroll: 'read' } },
-    schema: { params: recordParamsSchema.extend({ lineId: idSchema }), response: { 200: sbcResponseSchema } },
+    schema: {
+      params: recordParamsSchema.extend({ lineId: idSchema }),
+      response: { 200: sbcResponseSchema },
+    },
     handler: ({ context, params }) => getLineSbc(context, params.id, params.lineId),
   });
 }

@@ -16,7 +16,10 @@ export async function createPayslipPdfUrl(
   const { companyId } = context;
   const payslip = await getPayslip(context, id);
   const file: FileReference = { companyId, entity: 'payslips', id, extension: 'pdf' };
-  const info = { Title: `${getTitle(payslip)}: ${payslip.employeeName}`, Author: payslip.employerName };
+  const info = {
+    Title: `${getTitle(payslip)}: ${payslip.employeeName}`,
+    Author: payslip.employerName,
+  };
   const key = await saveFile(services, file, await buffer(renderPayslipPdf([payslip], info)));
   return createDownloadUrl(services, key);
 }

@@ -28,7 +28,8 @@ export function listExportParts(lineCount: number): ExportPart[] {
 export function getExportPart(lineCount: number, { part: partNumber }: ExportQuery): ExportPart {
   const parts = listExportParts(lineCount);
   const partCount = parts.length;
-  if (partCount === 0) throw new BusinessRuleError('PERIOD_IS_EMPTY', 'the period has no calculated line');
+  if (partCount === 0)
+    throw new BusinessRuleError('PERIOD_IS_EMPTY', 'the period has no calculated line');
   if (partNumber === undefined && partCount > 1) {
     const detail = `lineCount ${lineCount} exceeds ${MAX_EXPORT_LINE_COUNT}; set part to a number from 1 to ${partCount}`;
     throw new SizeLimitError('PAYROLL_EXPORT_TOO_LARGE', detail, { partCount });
@@ -37,5 +38,7 @@ export function getExportPart(lineCount: number, { part: partNumber }: ExportQue
   const part = parts[(partNumber ?? 1) - 1];
   if (part) return part;
   const detail = `${partNumber} exceeds partCount ${partCount}`;
-  throw new ValidationError({ part: { code: 'TOO_BIG', detail, parameters: { maximum: partCount } } });
+  throw new ValidationError({
+    part: { code: 'TOO_BIG', detail, parameters: { maximum: partCount } },
+  });
 }

@@ -16,7 +16,9 @@ export function ItemQuantity({ item }: { item: PayItem }): ReactNode {
 
   const hasOneWage = concept === 'wage' && !parts;
   const texts = [
-    hasOneWage ? formatArithmetic(concept, facts, formatFact) : formatFact(quantity.unit, quantity.value),
+    hasOneWage
+      ? formatArithmetic(concept, facts, formatFact)
+      : formatFact(quantity.unit, quantity.value),
     facts.absenceDates && t('payroll.lines.absences', { count: facts.absenceDates.length }),
   ];
   return <AppText variant="secondary">{texts.filter(Boolean).join(' · ')}</AppText>;

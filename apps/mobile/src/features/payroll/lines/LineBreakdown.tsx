@@ -39,7 +39,11 @@ export function LineBreakdown({ line, period }: LineBreakdownProps): ReactNode {
       <ItemSections line={line} />
       <Section title={t('payroll.lines.details')}>
         {paysWages(line) && (
-          <AmountRow label={t('payroll.lines.sbc')} amount={line.sbc} onPress={() => setIsSbcSheetOpen(true)} />
+          <AmountRow
+            label={t('payroll.lines.sbc')}
+            amount={line.sbc}
+            onPress={() => setIsSbcSheetOpen(true)}
+          />
         )}
         <Row title={t('payroll.periods.paymentDate')} value={formatDate(period.paymentDate)} />
         {identifierNames.map(

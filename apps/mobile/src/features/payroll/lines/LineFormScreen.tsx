@@ -1,5 +1,9 @@
 import { paysWages } from '@workforce/domain/payroll/items/totals';
-import { deductionNames, enteredValuesSchema, type PayrollLine } from '@workforce/domain/payroll/lineSchemas';
+import {
+  deductionNames,
+  enteredValuesSchema,
+  type PayrollLine,
+} from '@workforce/domain/payroll/lineSchemas';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,16 +42,18 @@ export function LineFormScreen({ route }: ScreenProps<'PayrollLineForm'>): React
       form={form}
       onSubmit={(values) => updateLine.mutateAsync(getChangedFields(line.entered, values))}
     >
-      {paysWages(line) && (<Section footnote={t('payroll.lines.daysHint')}>
-        <TextField
-          form={form}
-          name="daysWorked"
-          kind="decimal"
-          isNullable
-          label={t('payroll.lines.daysWorked')}
-          hint={t('payroll.lines.calculated', { value: formatNumber(calculated.daysWorked) })}
-        />
-      </Section>)}
+      {paysWages(line) && (
+        <Section footnote={t('payroll.lines.daysHint')}>
+          <TextField
+            form={form}
+            name="daysWorked"
+            kind="decimal"
+            isNullable
+            label={t('payroll.lines.daysWorked')}
+            hint={t('payroll.lines.calculated', { value: formatNumber(calculated.daysWorked) })}
+          />
+        </Section>
+      )}
       <Section
         title={t('payroll.lines.itemKinds.deduction')}
         footnote={t('payroll.lines.emptyFieldHint')}

@@ -19,7 +19,9 @@ function PreviewSummary({ line }: { line: PayrollLine }): ReactNode {
   const { t } = useTranslation();
   const wageItem = line.items.find(({ concept }) => concept === 'wage');
   if (wageItem) return <ItemQuantity item={wageItem} />;
-  return <AmountLine variant="secondary" label={t('payroll.lines.amounts.gross')} amount={line.gross} />;
+  return (
+    <AmountLine variant="secondary" label={t('payroll.lines.amounts.gross')} amount={line.gross} />
+  );
 }
 
 /** A line that pays no wages has no IMSS or INFONAVIT, so only its other amounts are listed. */
@@ -45,7 +47,12 @@ function AmountSummary({ line }: { line: PayrollLine }): ReactNode {
         </View>
       )}
       {listedNames.map((name) => (
-        <AmountLine key={name} variant="caption" label={t(`payroll.lines.amounts.${name}`)} amount={line[name]} />
+        <AmountLine
+          key={name}
+          variant="caption"
+          label={t(`payroll.lines.amounts.${name}`)}
+          amount={line[name]}
+        />
       ))}
     </>
   );

@@ -51,7 +51,9 @@ export function LineScreen({ route, navigation }: ScreenProps<'PayrollLine'>): R
           <Notice tone="neutral" message={t('payroll.lines.preview')} />
         )}
         <MinimumWageNotice line={line} />
-        {line.entered.waivesAdjustment && <Notice tone="info" message={t('payroll.lines.adjustmentWaived')} />}
+        {line.entered.waivesAdjustment && (
+          <Notice tone="info" message={t('payroll.lines.adjustmentWaived')} />
+        )}
         <LineBreakdown line={line} period={period} />
       </ScrollContent>
     </Screen>

@@ -60,8 +60,16 @@ export function useLineSbc({ id, periodId }: PayrollLine): UseQueryResult<SbcRes
     meta: { entities },
     queryFn: () =>
       canReadPayroll
-        ? getData(api.GET(`${LINE_PATH}/sbc`, { params: { path: { companyId, id: periodId, lineId: id } } }))
-        : getData(api.GET('/companies/{companyId}/payslips/{id}/sbc', { params: { path: { companyId, id } } })),
+        ? getData(
+            api.GET(`${LINE_PATH}/sbc`, {
+              params: { path: { companyId, id: periodId, lineId: id } },
+            }),
+          )
+        : getData(
+            api.GET('/companies/{companyId}/payslips/{id}/sbc', {
+              params: { path: { companyId, id } },
+            }),
+          ),
   });
 }
 

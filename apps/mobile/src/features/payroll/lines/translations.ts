@@ -34,9 +34,11 @@ export const en = {
   parts: selectLabels(partLabels, 'en'),
   absences_one: '1 absence',
   absences_other: '{{count}} absences',
-  shortfall: '{{amount}} of the deductions was not withheld, because of a legal limit or too little pay.',
+  shortfall:
+    '{{amount}} of the deductions was not withheld, because of a legal limit or too little pay.',
   waivesAdjustment: 'Waive the adjustment',
-  waivesAdjustmentHint: 'For a difference in earlier periods that was settled some other way. It does not come back later.',
+  waivesAdjustmentHint:
+    'For a difference in earlier periods that was settled some other way. It does not come back later.',
   adjustmentWaived: 'The adjustment for earlier periods was waived.',
   noWage: 'This employee has no daily wage yet. Enter it, then calculate the period again.',
   belowMinimumWage:
@@ -90,9 +92,11 @@ export const es: typeof en = {
   parts: selectLabels(partLabels, 'es'),
   absences_one: '1 falta',
   absences_other: '{{count}} faltas',
-  shortfall: 'No se retuvieron {{amount}} de las deducciones, por un tope legal o porque el pago no alcanzó.',
+  shortfall:
+    'No se retuvieron {{amount}} de las deducciones, por un tope legal o porque el pago no alcanzó.',
   waivesAdjustment: 'Omitir el ajuste',
-  waivesAdjustmentHint: 'Para una diferencia de periodos anteriores que se saldó de otra forma. No vuelve a aparecer después.',
+  waivesAdjustmentHint:
+    'Para una diferencia de periodos anteriores que se saldó de otra forma. No vuelve a aparecer después.',
   adjustmentWaived: 'Se omitió el ajuste de periodos anteriores.',
   noWage: 'Este empleado aún no tiene salario diario. Captúralo y vuelve a calcular el periodo.',
   belowMinimumWage:

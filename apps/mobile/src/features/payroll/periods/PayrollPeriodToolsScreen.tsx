@@ -6,6 +6,7 @@ import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
+import { ExportRows } from '../exports/ExportRows';
 import { DeletePeriodButton } from './DeletePeriodButton';
 import { usePeriod } from './queries';
 import { usePeriodTitle } from './usePeriodTitle';
@@ -25,7 +26,10 @@ export function PayrollPeriodToolsScreen({ route }: ScreenProps<'PayrollPeriodTo
         {(period) => (
           <ScrollContent>
             {period.status !== 'draft' && (
-              <Section title={t('payroll.periods.tools.reports')}>{null}</Section>
+              <Section title={t('payroll.periods.tools.reports')}>
+                <ExportRows period={period} name="register" />
+                {isFinalStatus(period.status) && <ExportRows period={period} name="payslips" />}
+              </Section>
             )}
             {isFinalStatus(period.status) && (
               <Section title={t('payroll.periods.tools.payment')}>{null}</Section>

@@ -55,6 +55,8 @@ export async function buildRegister(source: PeriodExport): Promise<OutputSheet> 
     columns: registerColumns
       .filter((_, index) => isShown[index])
       .map(({ label, type, width }) => ({ label, type, width })),
-    rows: await mapInBatches([...rows, totalRow], (row) => row.filter((_, index) => isShown[index])),
+    rows: await mapInBatches([...rows, totalRow], (row) =>
+      row.filter((_, index) => isShown[index]),
+    ),
   };
 }

@@ -1,5 +1,10 @@
 import { conceptLabels } from '@workforce/domain/payroll/items/conceptLabels';
-import { concepts, getItemKind, satKeys, type Concept } from '@workforce/domain/payroll/items/concepts';
+import {
+  concepts,
+  getItemKind,
+  satKeys,
+  type Concept,
+} from '@workforce/domain/payroll/items/concepts';
 import { getTotalDeductions, sumEarnings } from '@workforce/domain/payroll/items/totals';
 import { serializeMoney, sumValues } from '@workforce/domain/money';
 import type { OutputColumn } from '../../../spreadsheets/outputSheet';
@@ -20,10 +25,13 @@ function createSumColumn(label: string, getValue: RegisterColumn['getValue']): R
 }
 
 function createConceptColumn(concept: Concept): RegisterColumn {
-  const column = createSumColumn(`${conceptLabels[concept].es} (${satKeys[concept]})`, ({ items }) => {
-    const amounts = items.filter((item) => item.concept === concept).map(({ amount }) => amount);
-    return amounts.length > 0 ? serializeMoney(sumValues(amounts)) : null;
-  });
+  const column = createSumColumn(
+    `${conceptLabels[concept].es} (${satKeys[concept]})`,
+    ({ items }) => {
+      const amounts = items.filter((item) => item.concept === concept).map(({ amount }) => amount);
+      return amounts.length > 0 ? serializeMoney(sumValues(amounts)) : null;
+    },
+  );
   return { ...column, isOptional: true };
 }
 
@@ -37,7 +45,12 @@ export const registerColumns: RegisterColumn[] = [
   { label: 'RFC', type: 'identifier', width: 16, getValue: (line) => line.rfc },
   { label: 'CURP', type: 'identifier', width: 22, getValue: (line) => line.curp },
   { label: 'NSS', type: 'identifier', width: 14, getValue: (line) => line.nss },
-  { label: 'Registro patronal', type: 'identifier', width: 17, getValue: (line) => line.employerReg },
+  {
+    label: 'Registro patronal',
+    type: 'identifier',
+    width: 17,
+    getValue: (line) => line.employerReg,
+  },
   { label: 'Días pagados', type: 'number', width: 14, getValue: (line) => line.daysWorked },
   { label: 'Salario diario', type: 'amount', width: 14, getValue: (line) => line.dailyWage },
   { label: 'SBC', type: 'amount', width: 12, getValue: (line) => line.sbc },

@@ -33,7 +33,10 @@ export function streamLines(
 }
 
 /** As it was when the period was approved, or as it is now until then. */
-export function getEmployer({ db, companyId }: CompanyContext, periodId: string): Promise<Employer> {
+export function getEmployer(
+  { db, companyId }: CompanyContext,
+  periodId: string,
+): Promise<Employer> {
   return db
     .selectFrom('payrollPeriods')
     .innerJoin('companies', 'companies.id', 'companyId')

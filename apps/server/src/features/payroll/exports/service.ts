@@ -38,7 +38,11 @@ export async function exportRegister(
   const { companyId } = context;
   const source = await openExport(context, await getPeriod(context, periodId), query);
   const content = await runLazyTask<Buffer>('writeXlsx', () => buildRegister(source));
-  return saveExportFile(services, { companyId, entity: 'payrollRegisters', extension: 'xlsx' }, content);
+  return saveExportFile(
+    services,
+    { companyId, entity: 'payrollRegisters', extension: 'xlsx' },
+    content,
+  );
 }
 
 async function* streamPayslips({ period, employer, lines }: PeriodExport): AsyncGenerator<Payslip> {
@@ -63,6 +67,10 @@ export async function exportPayslips(
   return runWithQuota((reserve) => {
     reserve(1);
     const content = renderPayslipPdf(streamPayslips(source), info);
-    return saveExportFile(services, { companyId, entity: 'periodPayslips', extension: 'pdf' }, content);
+    return saveExportFile(
+      services,
+      { companyId, entity: 'periodPayslips', extension: 'pdf' },
+      content,
+    );
   });
 }

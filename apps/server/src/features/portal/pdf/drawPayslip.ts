@@ -1,10 +1,25 @@
 import type { Payslip } from '@workforce/domain/portal/schemas';
-import { colors, drawColumns, drawLine, drawSeparator, drawSideBySide, drawText, measureText, type Column } from './drawing';
+import {
+  colors,
+  drawColumns,
+  drawLine,
+  drawSeparator,
+  drawSideBySide,
+  drawText,
+  measureText,
+  type Column,
+} from './drawing';
 import { drawItemTable } from './drawItemTable';
 import { formatMoney } from './formatting';
 import { listItemRows } from './itemRows';
 import { body, PAGE_BOTTOM, PAGE_TOP, type ReserveHeight } from './layout';
-import { formatAcknowledgment, formatPeriod, getFields, getTitle, listNotes } from './payslipContent';
+import {
+  formatAcknowledgment,
+  formatPeriod,
+  getFields,
+  getTitle,
+  listNotes,
+} from './payslipContent';
 
 /** The third is as wide as a CURP. */
 const fieldColumns: Column[] = [
@@ -64,7 +79,11 @@ function drawNetPay(document: PDFKit.PDFDocument, { x, width }: Column, net: str
   drawText(document, textColumn, 'title', formatMoney(net), 'right');
 }
 
-function drawClosing(document: PDFKit.PDFDocument, payslip: Payslip, reserveHeight: ReserveHeight): void {
+function drawClosing(
+  document: PDFKit.PDFDocument,
+  payslip: Payslip,
+  reserveHeight: ReserveHeight,
+): void {
   const acknowledgment = formatAcknowledgment(payslip);
   reserveHeight(CLOSING_HEIGHT + measureText(document, body, 'body', acknowledgment));
   document.y += 12;
@@ -82,7 +101,11 @@ export function drawPayslip(document: PDFKit.PDFDocument, payslip: Payslip): voi
   function reserveHeight(height: number): void {
     if (document.y + height <= PAGE_BOTTOM) return;
     addPage(document);
-    const texts = [`${getTitle(payslip)} (continuación)`, payslip.employeeName, formatPeriod(payslip)];
+    const texts = [
+      `${getTitle(payslip)} (continuación)`,
+      payslip.employeeName,
+      formatPeriod(payslip),
+    ];
     drawText(document, body, 'caption', texts.join(' · '));
     drawSeparator(document, body);
   }

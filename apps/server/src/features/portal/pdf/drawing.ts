@@ -48,7 +48,12 @@ export function drawText(
 }
 
 /** The height that `drawText` takes. */
-export function measureText(document: PDFKit.PDFDocument, { width }: Column, style: TextStyle, text: string): number {
+export function measureText(
+  document: PDFKit.PDFDocument,
+  { width }: Column,
+  style: TextStyle,
+  text: string,
+): number {
   applyStyle(document, style);
   return document.heightOfString(collapseWhitespace(text), { width, lineGap: LINE_GAP });
 }
@@ -101,4 +106,3 @@ export function drawColumns<Item>(
     items.map((item, index) => () => drawItem(item, { x: column.x + index * step, width })),
   );
 }
-

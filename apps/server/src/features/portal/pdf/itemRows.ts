@@ -4,7 +4,11 @@ import type { ItemKind } from '@workforce/domain/payroll/items/concepts';
 import { partLabels } from '@workforce/domain/payroll/items/factLabels';
 import { findQuantity } from '@workforce/domain/payroll/items/quantity';
 import type { PayItem } from '@workforce/domain/payroll/items/schemas';
-import { getTotalDeductions, sumEarnings, type ItemizedLine } from '@workforce/domain/payroll/items/totals';
+import {
+  getTotalDeductions,
+  sumEarnings,
+  type ItemizedLine,
+} from '@workforce/domain/payroll/items/totals';
 import { formatDayCount, formatMoney } from './formatting';
 
 export type CellName = 'satKey' | 'label' | 'quantity' | 'taxable' | 'exempt' | 'amount';
@@ -23,7 +27,6 @@ function formatQuantity(item: PayItem): string | undefined {
   return `${formatDayCount(quantity.value)} ${quantity.unit === 'hours' ? 'h' : dayUnit}`;
 }
 
-
 function listDetails({ concept, amount, description, facts, parts = [] }: PayItem): string[] {
   const { requestedAmount, balance, enteredAmount } = facts;
   const showsParts = ['isr', 'infonavit'].includes(concept) && parts.length > 1;
@@ -34,7 +37,8 @@ function listDetails({ concept, amount, description, facts, parts = [] }: PayIte
     description,
     ...partTexts,
     requestedAmount && `Retención parcial de ${formatMoney(String(requestedAmount))}`,
-    balance && `Saldo pendiente ${formatMoney(serializeMoney(Decimal.sub(String(balance), amount)))}`,
+    balance &&
+      `Saldo pendiente ${formatMoney(serializeMoney(Decimal.sub(String(balance), amount)))}`,
   ].filter((text) => text !== undefined);
 }
 
@@ -71,7 +75,10 @@ export function listItemRows(line: ItemizedLine): ItemRow[] {
     exempt: formatMoney(sumEarnings(items, 'exempt')),
     amount: formatMoney(gross),
   };
-  const deductionCells = { label: 'Total de deducciones', amount: formatMoney(getTotalDeductions(line)) };
+  const deductionCells = {
+    label: 'Total de deducciones',
+    amount: formatMoney(getTotalDeductions(line)),
+  };
   return [
     ...listKindRows(items, 'earning'),
     ...listKindRows(items, 'otherPayment'),

@@ -28,9 +28,15 @@ export function getTitle({ kind, items }: Payslip): string {
   return hasIndemnity ? `${titles[kind]} y liquidación` : titles[kind];
 }
 
-export function formatPeriod({ kind, start, end }: Pick<Payslip, 'kind' | 'start' | 'end'>): string {
+export function formatPeriod({
+  kind,
+  start,
+  end,
+}: Pick<Payslip, 'kind' | 'start' | 'end'>): string {
   if (kind === 'ordinary') return `Del ${formatDate(start)} al ${formatDate(end)}`;
-  return kind === 'settlement' ? `Baja el ${formatDate(end)}` : `Ejercicio ${start.slice(0, 'YYYY'.length)}`;
+  return kind === 'settlement'
+    ? `Baja el ${formatDate(end)}`
+    : `Ejercicio ${start.slice(0, 'YYYY'.length)}`;
 }
 
 /** Maps labels to values. */

@@ -26,7 +26,9 @@ export async function getPayslipParameters(
   periodId: string,
 ): Promise<ParameterEntry[]> {
   const { entries } = await db
-    .selectNoFrom(sql<ParameterEntry[]>`get_payslip_parameters(${companyId}, ${periodId})`.as('entries'))
+    .selectNoFrom(
+      sql<ParameterEntry[]>`get_payslip_parameters(${companyId}, ${periodId})`.as('entries'),
+    )
     .executeTakeFirstOrThrow();
   return entries;
 }

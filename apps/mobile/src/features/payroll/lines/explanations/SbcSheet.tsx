@@ -17,7 +17,9 @@ export function SbcSheet({ line, onClose }: { line: PayrollLine; onClose: () => 
       legalBasis="LSS arts. 27, 28, 30"
       onClose={onClose}
     >
-      <QueryView query={sbcQuery}>{({ derivation }) => <SbcSection derivation={derivation} />}</QueryView>
+      <QueryView query={sbcQuery}>
+        {({ derivation }) => <SbcSection derivation={derivation} />}
+      </QueryView>
     </ExplanationSheet>
   );
 }

@@ -16,7 +16,10 @@ interface TaxSectionProps {
 export function TaxSection({ taxable, exempt, note, children }: TaxSectionProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t('payroll.explanations.incomeTax')} footnote={note.includes('UMA') ? t('payroll.explanations.uma') : undefined}>
+    <Section
+      title={t('payroll.explanations.incomeTax')}
+      footnote={note.includes('UMA') ? t('payroll.explanations.uma') : undefined}
+    >
       <AmountGroup>
         <AmountLine label={t('payroll.explanations.taxable')} amount={taxable} />
         <AmountLine label={t('payroll.explanations.exempt')} amount={exempt} />

@@ -93,7 +93,8 @@ export const es: typeof en = {
     'Un periodo ya aprobado pagó tiempo que después se registró como no trabajado. Aquí se descuenta la diferencia.',
   overpayment: 'Antes se pagó más de lo que correspondía. Aquí se descuenta la diferencia.',
   isr: 'El impuesto que la empresa retiene y entrega al SAT. Se calcula sobre la parte gravada del pago.',
-  annualIsr: 'El impuesto de todo el año resultó mayor que lo retenido. Aquí se cubre la diferencia.',
+  annualIsr:
+    'El impuesto de todo el año resultó mayor que lo retenido. Aquí se cubre la diferencia.',
   priorYearIsr:
     'El impuesto del año pasado resultó mayor que lo retenido. Aquí se cubre la diferencia.',
   imss: 'La cuota del trabajador al Seguro Social. Cada seguro es un porcentaje del salario base de cotización (SBC) por cada día cotizado.',

@@ -1,5 +1,10 @@
 import type { Concept } from '@workforce/domain/payroll/items/concepts';
-import { imssBranches, type FactName, type Facts, type PartName } from '@workforce/domain/payroll/items/facts';
+import {
+  imssBranches,
+  type FactName,
+  type Facts,
+  type PartName,
+} from '@workforce/domain/payroll/items/facts';
 
 const FACT_NAME_PATTERN = /[a-z]+/gi;
 

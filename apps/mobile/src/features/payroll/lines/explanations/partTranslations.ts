@@ -37,7 +37,8 @@ export const es: typeof en = {
   subsidyReversed:
     'El ingreso del mes terminó arriba del límite, así que se devuelve el subsidio de los recibos anteriores.',
   taxWithPayment: 'El impuesto de la tarifa sobre el sueldo de un mes más este pago.',
-  taxOnWage: 'El impuesto del sueldo del mes por sí solo, que se retiene en los recibos ordinarios.',
+  taxOnWage:
+    'El impuesto del sueldo del mes por sí solo, que se retiene en los recibos ordinarios.',
   shareByDays: 'La mitad del reparto, en proporción a los días trabajados entre los de todos.',
   shareByWages: 'La otra mitad, en proporción a los salarios ganados entre los de todos.',
   excessOverPtuCap:

@@ -12,21 +12,24 @@ export const en = {
   sbc: 'The daily wage as IMSS counts it, with benefits added. IMSS and INFONAVIT are calculated on it. It is not an amount that is paid.',
   notes: {
     enteredDays: 'The payroll office entered the days by hand, in place of the calculated ones.',
-    enteredAmount: 'The payroll office entered this amount by hand, in place of the calculated one.',
+    enteredAmount:
+      'The payroll office entered this amount by hand, in place of the calculated one.',
     averageWage: 'The wage changed during the period, so the daily wage is an average.',
     restDayShare: 'An absence also takes away its share of the weekly rest days.',
     sickLeave: 'IMSS, and not the company, pays the benefit for sick leave.',
     isrAtMinimumWage: 'No ISR is withheld from someone who earns only the minimum wage.',
     imssAtMinimumWage: 'At the minimum wage, the company pays this share (LSS art. 36).',
     noSubsidy: 'There is no employment subsidy, because the monthly income is above its limit.',
-    fonacotCap: 'It was reduced: FONACOT takes at most 20% of the wage, or 10% at the minimum wage.',
+    fonacotCap:
+      'It was reduced: FONACOT takes at most 20% of the wage, or 10% at the minimum wage.',
     unionDuesCap: 'The law allows no union dues to be taken from the minimum wage.',
     debtsCap:
       'It was reduced: debts to the company together take at most 30% of what the wage exceeds the minimum by.',
     savingsBankCap:
       'It was reduced: the savings bank takes at most 30% of what the wage exceeds the minimum by.',
     insufficientPay: 'It was reduced, because the pay that was left did not cover all of it.',
-    reducesTaxableIncome: 'This money was taxed when it was paid, so it now lowers the base of ISR.',
+    reducesTaxableIncome:
+      'This money was taxed when it was paid, so it now lowers the base of ISR.',
   },
   exemptions: {
     none: 'All of it counts for ISR.',
@@ -79,7 +82,8 @@ export const es: typeof en = {
     savingsBankCap:
       'Se redujo: la caja de ahorro toma a lo más el 30% de lo que el sueldo excede al mínimo.',
     insufficientPay: 'Se redujo, porque el pago que quedaba no alcanzó para cubrirlo todo.',
-    reducesTaxableIncome: 'Este dinero pagó impuesto cuando se entregó; ahora baja la base del ISR.',
+    reducesTaxableIncome:
+      'Este dinero pagó impuesto cuando se entregó; ahora baja la base del ISR.',
   },
   exemptions: {
     none: 'Todo el importe cuenta para el ISR.',

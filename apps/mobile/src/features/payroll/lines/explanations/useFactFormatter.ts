@@ -1,4 +1,9 @@
-import { factUnits, type FactName, type Facts, type FactUnit } from '@workforce/domain/payroll/items/facts';
+import {
+  factUnits,
+  type FactName,
+  type Facts,
+  type FactUnit,
+} from '@workforce/domain/payroll/items/facts';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../../i18n/useFormatter';
 
@@ -15,7 +20,9 @@ const rateFormat = new Intl.NumberFormat('es-MX', {
 });
 
 export function hasRoundedFacts(facts: Facts): boolean {
-  return Object.values(facts).some((value) => typeof value === 'string' && (value.split('.')[1]?.length ?? 0) > DECIMAL_COUNT);
+  return Object.values(facts).some(
+    (value) => typeof value === 'string' && (value.split('.')[1]?.length ?? 0) > DECIMAL_COUNT,
+  );
 }
 
 export function useFactFormatter(): FormatFact {
