@@ -27,6 +27,7 @@ export const factLabels: Labels<FactName> = {
   totalDays: { en: "Everyone's days", es: 'Días de todo el personal' },
   monthlyWage: { en: 'Ordinary monthly wage', es: 'Sueldo mensual ordinario' },
   monthlyPortion: { en: 'Monthly portion of the payment', es: 'Parte mensual del pago' },
+  tax: { en: 'Tax', es: 'Impuesto' },
   halfOfFund: { en: 'Half of the fund', es: 'Mitad del reparto' },
   yearWages: { en: 'Wages of the year', es: 'Salarios del año' },
   wageCap: { en: 'Wage cap for trusted staff', es: 'Tope de salario de confianza' },

@@ -39,12 +39,12 @@ export function getEmployer(
 ): Promise<Employer> {
   return db
     .selectFrom('payrollPeriods')
-    .innerJoin('companies', 'companies.id', 'companyId')
+    .innerJoin('companies', 'companies.id', 'payrollPeriods.companyId')
     .select(({ fn }) => [
       fn.coalesce('employerName', 'companies.name').as('employerName'),
       fn.coalesce('employerRfc', 'companies.rfc').as('employerRfc'),
     ])
-    .where('companyId', '=', companyId)
+    .where('payrollPeriods.companyId', '=', companyId)
     .where('payrollPeriods.id', '=', periodId)
     .executeTakeFirstOrThrow();
 }

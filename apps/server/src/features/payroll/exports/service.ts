@@ -46,8 +46,9 @@ export async function exportRegister(
 }
 
 async function* streamPayslips({ period, employer, lines }: PeriodExport): AsyncGenerator<Payslip> {
-  const { kind, start, end, paymentDate } = period;
-  for await (const line of lines) yield { ...line, ...employer, kind, start, end, paymentDate };
+  const { kind, frequency, start, end, paymentDate } = period;
+  for await (const line of lines)
+    yield { ...line, ...employer, kind, frequency, start, end, paymentDate };
 }
 
 export async function exportPayslips(
