@@ -13,3 +13,20 @@ it.each([
 ])('reads %s to %s as %s with %i base days', (start, end, frequency, baseDays) => {
   expect(getPeriodLength({ start, end })).toEqual({ frequency, baseDays });
 });
+
+it.each([
+  ['biweekly', '2028-02-16', '2028-02-29', 'biweekly', 14],
+  ['semimonthly', '2028-02-16', '2028-02-29', 'semimonthly', 15],
+  ['tenDay', '2027-01-21', '2027-01-31', 'tenDay', 10],
+  ['semimonthly', '2027-01-21', '2027-01-31', 'other', 11],
+  ['weekly', '2027-02-21', '2027-02-28', 'other', 8],
+  ['semimonthly', '2027-01-01', '2027-01-31', 'monthly', 30],
+])(
+  'in a %s group, %s to %s is %s with %i days',
+  (groupFrequency, start, end, frequency, baseDays) => {
+    expect(getPeriodLength({ start, end, frequency: groupFrequency })).toEqual({
+      frequency,
+      baseDays,
+    });
+  },
+);

@@ -20,3 +20,21 @@ it("lists a week of December among January's payments", () => {
     { start: '2026-12-28', end: '2027-01-03' },
   ]);
 });
+
+it('steps back 14 days from 16 February in a biweekly group', () => {
+  const period = { start: '2028-02-16', end: '2028-02-29', paymentDate: '2028-02-29' };
+
+  expect(listEarlierPeriodsOfMonth({ ...period, frequency: 'biweekly' })).toEqual([
+    { start: '2028-02-02', end: '2028-02-15' },
+    { start: '2028-01-19', end: '2028-02-01' },
+  ]);
+});
+
+it.each([
+  [null, true],
+  ['semimonthly', false],
+])('with the frequency %s, 16 to 25 January is the last payment: %s', (frequency, expected) => {
+  const period = { start: '2027-01-16', end: '2027-01-25', paymentDate: '2027-01-25', frequency };
+
+  expect(isLastPaymentOfMonth(period)).toBe(expected);
+});

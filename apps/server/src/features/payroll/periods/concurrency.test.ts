@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { createTestCompany } from '../../../../test/factories/companies';
 import { setWage } from '../../../../test/factories/employees';
 import {
@@ -9,32 +9,12 @@ import {
   sendLineChanges,
   sendPeriodAction,
 } from '../../../../test/factories/payroll';
-import { queryAsSystem } from '../../../../test/sql';
+import {
+  BLOCKED_BACKENDS,
+  sendOverlappingRequests,
+  waitForBlockedRequests,
+} from '../../../../test/overlappingRequests';
 import { testServer } from '../../../../test/testServer';
-
-const BLOCKED_BACKENDS =
-  "pg_stat_activity where datname = current_database() and pg_blocking_pids(pid) <> '{}'";
-
-function waitForBlockedRequests(requestCount) {
-  return vi.waitUntil(
-    async () =>
-      (await queryAsSystem(`select pid from ${BLOCKED_BACKENDS}`)).length === requestCount,
-    { timeout: 10_000 },
-  );
-}
-
-/** Starts both requests while the period is locked, so that they overlap and then run in order. */
-async function sendOverlappingRequests(period, sendFirst, sendSecond) {
-  const pendingResponses = await testServer.services.transactions.runAsSystem(async ({ db }) => {
-    await sql`select from payroll_periods where id = ${period.id} for no key update`.execute(db);
-    const firstResponse = sendFirst();
-    await waitForBlockedRequests(1);
-    const secondResponse = sendSecond();
-    await waitForBlockedRequests(2);
-    return [firstResponse, secondResponse];
-  });
-  return (await Promise.all(pendingResponses)).map((response) => response.status);
-}
 
 it.each([
   ['calculate', 'calculate', [200, 200], 'draft', 'calculated'],
@@ -47,7 +27,7 @@ it.each([
   const { company, period } = await createPayroll({ status });
 
   const statuses = await sendOverlappingRequests(
-    period,
+    { table: 'payroll_periods', id: period.id },
     () => sendPeriodAction(company.owner, period, first),
     () => sendPeriodAction(company.owner, period, second),
   );
@@ -63,7 +43,7 @@ it('rejects an entered value that overlaps Approve', async () => {
   const { company, period, line } = await createPayroll({ status: 'calculated' });
 
   const statuses = await sendOverlappingRequests(
-    period,
+    { table: 'payroll_periods', id: period.id },
     () => sendPeriodAction(company.owner, period, 'approve'),
     () => sendLineChanges(company.owner, line, { isr: '0' }),
   );
