@@ -28,7 +28,8 @@ create table payroll_entries (
   primary key (company_id, id),
   foreign key (company_id, employee_id) references employees on delete cascade,
   foreign key (company_id, source_period_id) references payroll_periods,
-  check (num_nonnulls(amount, percent) = 1)
+  check (num_nonnulls(amount, percent) = 1),
+  check (concept <> 'dailyAllowance' or num_nonnulls(percent, total_amount) = 0)
 );
 create index on payroll_entries (company_id, employee_id, start_date) where not is_paid_off;
 create index on payroll_entries (company_id, employee_id);

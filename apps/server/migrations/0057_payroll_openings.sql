@@ -26,6 +26,10 @@ create table payroll_openings (
   bimester_wage_days integer not null default 0,
   -- The SBC that IMSS has on record.
   registered_sbc numeric(14, 2),
+  -- What the file gave, with its balances. A corrected file is compared with it.
+  given_figures jsonb not null default '{}',
+  -- What the import added for the cells that were empty.
+  derived_figures jsonb not null default '{}',
   primary key (company_id, id),
   foreign key (company_id, id) references employees on delete cascade
 );
@@ -37,6 +41,36 @@ create policy manage_by_level on payroll_openings
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
 grant select, insert, update, delete on payroll_openings to workforce_app;
 call enable_audit('payroll_openings');
+
+-- The last `as_of` of sums that do not include `period`: the day on which the period before is paid.
+create function get_latest_opening_date(period payroll_periods) returns date
+language sql immutable
+return period.start_date - 1 + greatest(period.payment_date - period.end_date, 0);
+
+create function reject_opening_overlap() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  overlap record;
+begin
+  select line.employee_name, as_of into overlap
+  from payroll_openings as opening, lateral (
+    select employee_name from payroll_lines
+    where (company_id, employee_id, period_id) = (new.company_id, opening.id, new.id)
+    limit 1
+  ) as line
+  where opening.company_id = new.company_id and as_of > get_latest_opening_date(new)
+  limit 1;
+  if found then
+    raise exception 'PERIOD_OVERLAPS_OPENING' using
+      detail = format('opening figures as of %s include period %s', overlap.as_of, new.id),
+      hint = json_build_object('employeeName', overlap.employee_name, 'date', overlap.as_of);
+  end if;
+  return null;
+end $$;
+
+create trigger reject_opening_overlap after update of status on payroll_periods
+  for each row when (old.status = 'calculated' and new.status = 'approved' and new.kind = 'ordinary')
+  execute function reject_opening_overlap();
 
 -- Replaces the variable part of the SBC in one bimester, such as the expected one of a new hire.
 create table variable_wages (

@@ -11,7 +11,7 @@ import type { RosterEmployee, RosterRow, RosterValues } from './types';
 /** Loose, because a roster has columns that are not fields of an employee. */
 const rowSchema = employeeChangesSchema.loose();
 
-const EXTRA_CELLS_ERROR = {
+export const EXTRA_CELLS_ERROR = {
   code: 'EXTRA_CELLS',
   detail: 'has more cells than the header; quote the value that contains the separator',
 };

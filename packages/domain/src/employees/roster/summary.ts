@@ -1,3 +1,4 @@
+import { mergeMissingColumns } from '../../spreadsheets/missingColumns';
 import type { ImportReport } from '../../spreadsheets/schemas';
 import type { Table } from '../../spreadsheets/table';
 import { rosterColumns, type RosterField } from './columns';
@@ -41,31 +42,12 @@ export function summarizePlans(
   };
 }
 
-/** A required column that the file lacks is one error at the header, and not one for each row. */
-export function listPlanErrors(
-  plans: RowPlan[],
-  { columnNames, headerRowNumber }: Table<RosterField>,
-): RosterIssue[] {
-  const rowErrors: RosterIssue[] = [];
-  const firstRowsByMissingField = new Map<RosterField, number>();
-  for (const error of plans.flatMap((plan) => plan.errors)) {
-    const isFullName = error.field === 'givenNames' && !columnNames.givenNames && columnNames.name;
-    const field = isFullName ? 'name' : error.field;
-    if (!field || columnNames[field] || error.code !== 'REQUIRED')
-      rowErrors.push({ ...error, field });
-    else if (!firstRowsByMissingField.has(field))
-      firstRowsByMissingField.set(field, error.rowNumber);
-  }
-
-  const columnErrors = [...firstRowsByMissingField].map(([field, firstRow]) => {
-    const { es, en } = rosterColumns[field];
-    return {
-      code: 'MISSING_COLUMN',
-      detail: `is missing: row ${firstRow} requires a column named "${es}" or "${en}"`,
-      parameters: { es, en, firstRow },
-      rowNumber: headerRowNumber,
-      field,
-    };
-  });
-  return [...columnErrors, ...rowErrors];
+export function listPlanErrors(plans: RowPlan[], table: Table<RosterField>): RosterIssue[] {
+  const hasFullName = !table.columnNames.givenNames && table.columnNames.name;
+  const errors = plans
+    .flatMap((plan) => plan.errors)
+    .map((error): RosterIssue =>
+      hasFullName && error.field === 'givenNames' ? { ...error, field: 'name' } : error,
+    );
+  return mergeMissingColumns(errors, table, rosterColumns);
 }

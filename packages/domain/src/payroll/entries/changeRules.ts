@@ -24,7 +24,7 @@ export function assertIsManualEntry(entry: PayrollEntry): asserts entry is Manua
 }
 
 /** The fields from which `resolveTerms` gives the entry's terms, with `changes` applied. */
-export function mergeChanges(entry: ManualEntry, changes: EntryChanges = {}): EntryFields {
+export function mergeChanges(entry: ManualEntry, changes: EntryChanges): EntryFields {
   const { concept, description, startDate } = entry;
   const recurrence = changes.recurrence ?? entry.recurrence;
   return {
@@ -46,7 +46,7 @@ function findPaidEntryErrors(entry: PayrollEntry, terms: EntryTerms): FieldError
   if (new Decimal(paidAmount).isZero()) return {};
 
   const detail = `conflicts with paidAmount ${paidAmount}`;
-  const error = { code: 'ENTRY_ALREADY_PAID', detail, parameters: { paidAmount } };
+  const error = { code: 'ENTRY_ALREADY_PAID', detail, parameters: { paidAmount, currency: 'MXN' } };
   if (entry.state === 'paidOff') {
     const changedName = termNames.find(
       (name) => name !== 'description' && terms[name] !== entry[name],
@@ -73,19 +73,20 @@ function findEndErrors(
   return { endDate: { code: 'ENDS_IN_FINAL_PERIOD', detail, parameters: { date: end } } };
 }
 
+export function calculateAddedDebt(entry: ManualEntry, terms: EntryTerms): Decimal {
+  const { concept, paidAmount } = entry;
+  return calculateDebt(concept, terms, paidAmount).minus(calculateDebt(concept, entry, paidAmount));
+}
+
 export function findChangeErrors(
   entry: ManualEntry,
   terms: EntryTerms,
   standing: EmployeeStanding,
 ): FieldErrors {
-  const { concept, paidAmount } = entry;
-  const addedDebt = calculateDebt(concept, terms, paidAmount).minus(
-    calculateDebt(concept, entry, paidAmount),
-  );
   const isRescheduled =
     terms.startDate !== entry.startDate || getRecurrence(terms) !== entry.recurrence;
   return {
-    ...findDebtErrors(getTotalField(terms), addedDebt, standing),
+    ...findDebtErrors(getTotalField(terms), calculateAddedDebt(entry, terms), standing),
     ...(isRescheduled && findStartErrors(terms, standing)),
     ...findEndErrors(entry, terms, standing),
     ...findPaidEntryErrors(entry, terms),

@@ -36,7 +36,7 @@ export function findDebtErrors(
   if (addedDebt.lte(0) || new Decimal(debt).lte(limit)) return {};
 
   const detail = `raises the debt of employee ${employeeId} to ${debt}, above the limit ${limit}`;
-  const parameters = { employeeName, debt, limit };
+  const parameters = { employeeName, debt, limit, currency: 'MXN' };
   return { [field]: { code: 'DEBT_EXCEEDS_MONTHLY_WAGE', detail, parameters } };
 }
 

@@ -15,7 +15,7 @@ const percentSchema = z
   .trim()
   .refine(
     (text) => /^\d{1,3}(\.\d{1,4})?$/.test(text) && Number(text) > 0 && Number(text) <= 100,
-    describeIssue('INVALID_PERCENT', 'must be above 0 and at most 100, with at most 4 decimals'),
+    describeIssue('INVALID_ENTRY_PERCENT', 'must be above 0 and at most 100, with at most 4 decimals'),
   )
   .transform((text) => new Decimal(text).toFixed());
 
@@ -93,7 +93,7 @@ function findAmountErrors(fields: EntryFields, recurrence: Recurrence): FieldErr
     };
   }
   if (!totalAmount || new Decimal(amount).lte(totalAmount)) return {};
-  return { amount: { code: 'EXCEEDS_TOTAL', detail: `exceeds totalAmount ${totalAmount}` } };
+  return { amount: { code: 'INSTALLMENT_EXCEEDS_TOTAL', detail: `exceeds totalAmount ${totalAmount}` } };
 }
 
 export function findFieldErrors(fields: EntryFields): FieldErrors {
@@ -115,7 +115,7 @@ export function findFieldErrors(fields: EntryFields): FieldErrors {
   const errors = findAmountErrors(fields, recurrence);
   if (rule.requiresDescription && !description) errors.description = REQUIRED;
   if (endDate && endDate < startDate) {
-    errors.endDate = { code: 'END_BEFORE_START', detail: `is before startDate ${startDate}` };
+    errors.endDate = { code: 'ENTRY_END_BEFORE_START', detail: `is before startDate ${startDate}` };
   }
   return errors;
 }

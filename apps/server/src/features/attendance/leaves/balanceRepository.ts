@@ -101,3 +101,17 @@ export function insertVacationAdjustment(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+/** One statement. The caller is the author. */
+export async function insertVacationAdjustments(
+  { db, companyId }: CompanyContext,
+  adjustments: { employeeId: string; date: LocalDate; dayCount: number }[],
+  reason: string,
+): Promise<void> {
+  await sql`
+    insert into vacation_adjustments (company_id, reason, employee_id, date, day_count)
+    select ${companyId}, ${reason}, *
+    from json_to_recordset(${JSON.stringify(adjustments)})
+      as adjustments ("employeeId" uuid, date date, "dayCount" integer)
+  `.execute(db);
+}

@@ -3,10 +3,10 @@ import {
   rosterImportQuerySchema,
   rosterImportSchema,
 } from '@workforce/domain/employees/roster/schemas';
-import { spreadsheetMimeTypes } from '@workforce/domain/spreadsheets/schemas';
 import { companyParamsSchema, type Api } from '../../../http/api';
 import { readUploadedFile } from '../../../http/requestBodies';
 import { uploadSchema } from '../../../http/uploadSchema';
+import { setSpreadsheetHeaders } from '../../../spreadsheets/responseHeaders';
 import { exportRoster } from './exportService';
 import { importRoster } from './importService';
 
@@ -29,10 +29,7 @@ export function registerRosterRoutes(api: Api): void {
     schema: { params: companyParamsSchema, querystring: rosterExportQuerySchema },
     async handler({ context, query }, reply) {
       const content = await exportRoster(context, query);
-      reply.headers({
-        'content-type': spreadsheetMimeTypes[query.format],
-        'content-disposition': `attachment; filename="employees.${query.format}"`,
-      });
+      setSpreadsheetHeaders(reply, 'employees', query.format);
       return content;
     },
   });

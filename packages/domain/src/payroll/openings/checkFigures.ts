@@ -1,0 +1,72 @@
+import { countDays, parseLocalDate } from '../../calendar';
+import type { FieldErrors } from '../../errors';
+import { Decimal, serializeMoney } from '../../money';
+import { getBimester } from '../engine/periodRules';
+import { sumYearIncome } from './deriveFigures';
+import { openingFigures, type FigureName } from './figures';
+import type { GivenOpening, OpeningRecords, ResolvedOpening } from './types';
+
+/** Three biweekly payments. */
+const MAX_MONTH_TAX_DAYS = 42;
+
+/** The first of each pair is a part of the second. */
+const partsAndWholes: [FigureName, FigureName][] = [
+  ['yearWagePay', 'yearGross'],
+  ['yearIsr', 'yearTaxable'],
+  ['monthTaxable', 'yearTaxable'],
+  ['monthIsr', 'monthTaxable'],
+  ['monthIsr', 'yearIsr'],
+  ['monthSubsidy', 'monthTaxable'],
+  ['monthSubsidy', 'yearSubsidy'],
+  ['monthSubsidyApplied', 'monthSubsidy'],
+];
+
+export function findDateErrors(
+  { asOf }: GivenOpening,
+  { firstHireDate, latestAsOf }: OpeningRecords,
+): FieldErrors {
+  if (asOf < firstHireDate) {
+    const detail = `is before hireDate ${firstHireDate}`;
+    return { asOf: { code: 'OPENING_BEFORE_HIRE', detail, parameters: { date: firstHireDate } } };
+  }
+  if (latestAsOf === null || asOf <= latestAsOf) return {};
+
+  const detail = `overlaps an approved period; must be ${latestAsOf} or earlier`;
+  return { asOf: { code: 'OPENING_OVERLAPS_PERIOD', detail, parameters: { date: latestAsOf } } };
+}
+
+function findDayCountErrors({ asOf, figures }: ResolvedOpening): FieldErrors {
+  const maximums = {
+    yearAbsenceCount: parseLocalDate(asOf).ordinal,
+    monthTaxDays: MAX_MONTH_TAX_DAYS,
+    // A period that is paid in the bimester can start before it.
+    bimesterWageDays: countDays(getBimester(asOf).start, asOf) + 15,
+  };
+  return Object.fromEntries(
+    Object.entries(maximums)
+      .filter(([name, maximum]) => Number(figures[name as FigureName]) > maximum)
+      .map(([name, maximum]) => [
+        name,
+        { code: 'TOO_BIG', detail: `exceeds ${maximum}`, parameters: { maximum } },
+      ]),
+  );
+}
+
+export function findContradictions(opening: ResolvedOpening): FieldErrors {
+  const { figures } = opening;
+  const errors = findDayCountErrors(opening);
+  for (const [part, whole] of partsAndWholes) {
+    const amount = figures[whole] ?? '0.00';
+    if (new Decimal(figures[part] ?? 0).lte(amount)) continue;
+    const { es, en } = openingFigures[whole];
+    const parameters = { es, en, amount, currency: 'MXN' };
+    errors[part] ??= { code: 'EXCEEDS_OTHER_FIGURE', detail: `exceeds ${whole} ${amount}`, parameters };
+  }
+
+  const amount = serializeMoney(sumYearIncome(figures));
+  if (new Decimal(figures.yearGross ?? 0).lt(amount)) {
+    const detail = `is less than the taxable and exempt amounts, which sum to ${amount}`;
+    errors.yearGross = { code: 'GROSS_BELOW_PARTS', detail, parameters: { amount, currency: 'MXN' } };
+  }
+  return errors;
+}
