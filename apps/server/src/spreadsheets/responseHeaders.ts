@@ -1,4 +1,7 @@
-import { spreadsheetMimeTypes, type SpreadsheetFormat } from '@workforce/domain/spreadsheets/schemas';
+import {
+  spreadsheetMimeTypes,
+  type SpreadsheetFormat,
+} from '@workforce/domain/spreadsheets/schemas';
 import type { FastifyReply } from 'fastify';
 
 /** Marks the response as a download named `baseName`. The route returns the content. */

@@ -1,10 +1,14 @@
 import { getBody } from '../client';
 
 /** `content` is the bytes of a file, or the lines of a CSV file. */
-export function sendRoster(client, content: Uint8Array | string[], query = {}) {
+export function sendFile(client, path: string, content: Uint8Array | string[], query = {}) {
   const form = new FormData();
   form.append('file', new Blob([Array.isArray(content) ? content.join('\n') : content]));
-  return client.post(`/employee-imports?${new URLSearchParams(query)}`, form);
+  return client.post(`${path}?${new URLSearchParams(query)}`, form);
+}
+
+export function sendRoster(client, content, query = {}) {
+  return sendFile(client, '/employee-imports', content, query);
 }
 
 export function importRoster(company, content, query = {}) {

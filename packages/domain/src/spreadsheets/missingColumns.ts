@@ -11,7 +11,8 @@ export function mergeMissingColumns<Field extends string>(
   for (const error of errors) {
     const { field } = error;
     if (!field || columnNames[field] || error.code !== 'REQUIRED') rowErrors.push(error);
-    else if (!firstRowsByMissingField.has(field)) firstRowsByMissingField.set(field, error.rowNumber);
+    else if (!firstRowsByMissingField.has(field))
+      firstRowsByMissingField.set(field, error.rowNumber);
   }
 
   const columnErrors = [...firstRowsByMissingField].map(([field, firstRow]) => {

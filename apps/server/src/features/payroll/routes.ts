@@ -1,8 +1,10 @@
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
+import { registerEntryImportRoutes } from './entries/import/routes';
 import { registerEntryRoutes } from './entries/routes';
 import { registerExportRoutes } from './exports/routes';
 import { registerLineRoutes } from './lines/routes';
+import { registerOpeningRoutes } from './openings/routes';
 import { registerParameterRoutes } from './parameters/routes';
 import { registerPayGroupRoutes } from './payGroups/routes';
 import { registerPaymentRoutes } from './payments/routes';
@@ -12,9 +14,12 @@ import { registerPayrollReviewRoutes } from './review/routes';
 import { registerSettlementRoutes } from './settlements/routes';
 
 export function registerPayrollRoutes(api: Api, services: Services): void {
+export function registerPayrollRoutes(api: Api): void {
+  registerEntryImportRoutes(api);
   registerEntryRoutes(api);
   registerExportRoutes(api, services);
   registerLineRoutes(api);
+  registerOpeningRoutes(api);
   registerParameterRoutes(api);
   registerPayGroupRoutes(api);
   registerPayrollReviewRoutes(api);

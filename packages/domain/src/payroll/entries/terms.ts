@@ -15,7 +15,10 @@ const percentSchema = z
   .trim()
   .refine(
     (text) => /^\d{1,3}(\.\d{1,4})?$/.test(text) && Number(text) > 0 && Number(text) <= 100,
-    describeIssue('INVALID_ENTRY_PERCENT', 'must be above 0 and at most 100, with at most 4 decimals'),
+    describeIssue(
+      'INVALID_ENTRY_PERCENT',
+      'must be above 0 and at most 100, with at most 4 decimals',
+    ),
   )
   .transform((text) => new Decimal(text).toFixed());
 
@@ -93,7 +96,9 @@ function findAmountErrors(fields: EntryFields, recurrence: Recurrence): FieldErr
     };
   }
   if (!totalAmount || new Decimal(amount).lte(totalAmount)) return {};
-  return { amount: { code: 'INSTALLMENT_EXCEEDS_TOTAL', detail: `exceeds totalAmount ${totalAmount}` } };
+  return {
+    amount: { code: 'INSTALLMENT_EXCEEDS_TOTAL', detail: `exceeds totalAmount ${totalAmount}` },
+  };
 }
 
 export function findFieldErrors(fields: EntryFields): FieldErrors {

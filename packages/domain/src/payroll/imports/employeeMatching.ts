@@ -40,7 +40,10 @@ function isSimilarName(first: string, second: string): boolean {
   return 3 * sharedCount >= 2 * Math.min(firstWords.size, secondWords.size);
 }
 
-function describeConflict(field: KeyField, { name, employeeNumber }: IdentifiedEmployee): FieldErrors {
+function describeConflict(
+  field: KeyField,
+  { name, employeeNumber }: IdentifiedEmployee,
+): FieldErrors {
   const detail = `belongs to employee ${employeeNumber} (${name}), whose other fields differ from this row`;
   const parameters = { name, employeeNumber };
   return { [field]: { code: 'BELONGS_TO_OTHER_EMPLOYEE', detail, parameters } };
@@ -77,7 +80,10 @@ export function createEmployeeMatcher<Employee extends IdentifiedEmployee>(
       const holder = findHolder(name, cells[name]);
       return holder ? holder !== employee : employee[name] !== null;
     });
-    const hasOtherName = cells.name !== undefined && !isSimilarName(String(cells.name), employee.name);
-    return hasOtherIdentifier || hasOtherName ? { errors: describeConflict(field, employee) } : { employee };
+    const hasOtherName =
+      cells.name !== undefined && !isSimilarName(String(cells.name), employee.name);
+    return hasOtherIdentifier || hasOtherName
+      ? { errors: describeConflict(field, employee) }
+      : { employee };
   };
 }

@@ -60,13 +60,21 @@ export function findContradictions(opening: ResolvedOpening): FieldErrors {
     if (new Decimal(figures[part] ?? 0).lte(amount)) continue;
     const { es, en } = openingFigures[whole];
     const parameters = { es, en, amount, currency: 'MXN' };
-    errors[part] ??= { code: 'EXCEEDS_OTHER_FIGURE', detail: `exceeds ${whole} ${amount}`, parameters };
+    errors[part] ??= {
+      code: 'EXCEEDS_OTHER_FIGURE',
+      detail: `exceeds ${whole} ${amount}`,
+      parameters,
+    };
   }
 
   const amount = serializeMoney(sumYearIncome(figures));
   if (new Decimal(figures.yearGross ?? 0).lt(amount)) {
     const detail = `is less than the taxable and exempt amounts, which sum to ${amount}`;
-    errors.yearGross = { code: 'GROSS_BELOW_PARTS', detail, parameters: { amount, currency: 'MXN' } };
+    errors.yearGross = {
+      code: 'GROSS_BELOW_PARTS',
+      detail,
+      parameters: { amount, currency: 'MXN' },
+    };
   }
   return errors;
 }

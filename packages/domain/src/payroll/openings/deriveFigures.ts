@@ -36,11 +36,16 @@ export function deriveMonthTaxDays(
 
 /** The year's taxable and exempt amounts. */
 export function sumYearIncome(figures: Figures): Decimal {
-  return sumValues(exemptFigureNames.map((name) => figures[name] ?? 0)).plus(figures.yearTaxable ?? 0);
+  return sumValues(exemptFigureNames.map((name) => figures[name] ?? 0)).plus(
+    figures.yearTaxable ?? 0,
+  );
 }
 
 /** Adds the figures that follow from the given ones, where the file leaves them out. */
-export function deriveFigures({ asOf, givenFigures }: GivenOpening, records: OpeningRecords): Figures {
+export function deriveFigures(
+  { asOf, givenFigures }: GivenOpening,
+  records: OpeningRecords,
+): Figures {
   const figures = { ...givenFigures };
   const yearIncome = sumYearIncome(figures);
   if (yearIncome.gt(0)) figures.yearGross ??= serializeMoney(yearIncome);

@@ -17,7 +17,11 @@ const storedFigures = {
   yearSubsidy: { group: 'year', es: 'Subsidio causado del año', en: 'Year subsidy' },
   yearWagePay: { group: 'year', es: 'Sueldos del año', en: 'Year wages' },
   yearAbsenceCount: { group: 'year', unit: 'days', es: 'Faltas del año', en: 'Year absences' },
-  exemptVacationPremium: { group: 'exempt', es: 'Prima vacacional exenta', en: 'Exempt vacation premium' },
+  exemptVacationPremium: {
+    group: 'exempt',
+    es: 'Prima vacacional exenta',
+    en: 'Exempt vacation premium',
+  },
   exemptAguinaldo: { group: 'exempt', es: 'Aguinaldo exento', en: 'Exempt aguinaldo' },
   exemptPtu: { group: 'exempt', es: 'PTU exenta', en: 'Exempt PTU' },
   exemptWelfare: { group: 'exempt', es: 'Previsión social exenta', en: 'Exempt welfare benefits' },
@@ -25,16 +29,35 @@ const storedFigures = {
   monthTaxable: { group: 'month', es: 'Gravado del mes', en: 'Month taxable' },
   monthIsr: { group: 'month', es: 'ISR retenido del mes', en: 'Month ISR withheld' },
   monthSubsidy: { group: 'month', es: 'Subsidio causado del mes', en: 'Month subsidy' },
-  monthSubsidyApplied: { group: 'month', es: 'Subsidio aplicado del mes', en: 'Month subsidy applied' },
-  monthTaxDays: { group: 'month', unit: 'taxDays', es: 'Días pagados del mes', en: 'Month tax days' },
+  monthSubsidyApplied: {
+    group: 'month',
+    es: 'Subsidio aplicado del mes',
+    en: 'Month subsidy applied',
+  },
+  monthTaxDays: {
+    group: 'month',
+    unit: 'taxDays',
+    es: 'Días pagados del mes',
+    en: 'Month tax days',
+  },
   registeredSbc: { group: 'imss', es: 'SBC registrado', en: 'Registered SBC', fallbacks: ['SBC'] },
   bimesterVariablePay: { group: 'imss', es: 'Variables del bimestre', en: 'Bimester variable pay' },
-  bimesterWageDays: { group: 'imss', unit: 'days', es: 'Días devengados del bimestre', en: 'Bimester wage days' },
+  bimesterWageDays: {
+    group: 'imss',
+    unit: 'days',
+    es: 'Días devengados del bimestre',
+    en: 'Bimester wage days',
+  },
 } satisfies Record<string, Figure>;
 
 /** These become a vacation adjustment and entries. */
 const balanceFigures = {
-  vacationDays: { group: 'balances', unit: 'days', es: 'Saldo de vacaciones', en: 'Vacation balance' },
+  vacationDays: {
+    group: 'balances',
+    unit: 'days',
+    es: 'Saldo de vacaciones',
+    en: 'Vacation balance',
+  },
   loanBalance: { group: 'balances', es: 'Saldo de préstamo', en: 'Loan balance' },
   loanInstallment: { group: 'balances', es: 'Abono de préstamo', en: 'Loan installment' },
   fonacotBalance: { group: 'balances', es: 'Saldo FONACOT', en: 'FONACOT balance' },
@@ -49,11 +72,18 @@ export const storedFigureNames = Object.keys(storedFigures) as (keyof typeof sto
 /** Decimal strings. A figure that is left out is zero or unknown. */
 export type Figures = Partial<Record<FigureName, string>>;
 
-export const exemptFigureNames = figureNames.filter((name) => openingFigures[name].group === 'exempt');
+export const exemptFigureNames = figureNames.filter(
+  (name) => openingFigures[name].group === 'exempt',
+);
 
 export const openingColumns = {
   ...employeeColumns,
-  asOf: { es: 'Fecha de corte', en: 'As-of date', aliases: ['Corte'], fallbacks: ['Fecha', 'Date'] },
+  asOf: {
+    es: 'Fecha de corte',
+    en: 'As-of date',
+    aliases: ['Corte'],
+    fallbacks: ['Fecha', 'Date'],
+  },
   ...openingFigures,
 } satisfies Record<string, ColumnNames>;
 export type OpeningField = keyof typeof openingColumns;

@@ -15,7 +15,13 @@ import {
   parseIntegerCell,
 } from '../imports/parseCells';
 import { FIRST_SUPPORTED_DATE } from '../parameters/legalEntries';
-import { figureNames, openingFigures, type FigureName, type Figures, type OpeningField } from './figures';
+import {
+  figureNames,
+  openingFigures,
+  type FigureName,
+  type Figures,
+  type OpeningField,
+} from './figures';
 
 export interface OpeningRow {
   rowNumber: number;
@@ -92,6 +98,9 @@ export function createRowParser(
     rowNumbersByEmployeeId.set(employee.id, rowNumber);
 
     const { asOf, ...figures } = value;
-    return { row: { rowNumber, employeeId: employee.id, asOf, figures: omitZeros(figures) }, errors };
+    return {
+      row: { rowNumber, employeeId: employee.id, asOf, figures: omitZeros(figures) },
+      errors,
+    };
   };
 }

@@ -25,13 +25,16 @@ function repeatsSavedFigures(
   { saved }: OpeningSource,
   names: FigureName[],
 ): boolean {
-  return saved?.asOf === asOf && names.every((name) => givenFigures[name] === saved.givenFigures[name]);
+  return (
+    saved?.asOf === asOf && names.every((name) => givenFigures[name] === saved.givenFigures[name])
+  );
 }
 
 /** The days to add so that the balance on `asOf` equals the given one. */
 export function calculateVacationAdjustment(opening: GivenOpening, source: OpeningSource): number {
   const { asOf, givenFigures } = opening;
-  if (!givenFigures.vacationDays || repeatsSavedFigures(opening, source, ['vacationDays'])) return 0;
+  if (!givenFigures.vacationDays || repeatsSavedFigures(opening, source, ['vacationDays']))
+    return 0;
 
   const approvedDates = source.vacation.approvedDates.filter((date) => date <= asOf);
   const availableDays = countAvailableDays({ ...source.vacation, approvedDates }, asOf);
@@ -46,9 +49,14 @@ function findRemovalError(entry: ManualEntry | undefined): FieldErrors[string] |
 }
 
 /** Creates, corrects or deletes the entry that deducts the balance from the day after `asOf`. */
-export function planCredit(concept: CreditConcept, opening: GivenOpening, source: OpeningSource): CreditPlan {
+export function planCredit(
+  concept: CreditConcept,
+  opening: GivenOpening,
+  source: OpeningSource,
+): CreditPlan {
   const [balanceName, installmentName] = [`${concept}Balance`, `${concept}Installment`] as const;
-  if (repeatsSavedFigures(opening, source, [balanceName, installmentName])) return { concept, errors: {} };
+  if (repeatsSavedFigures(opening, source, [balanceName, installmentName]))
+    return { concept, errors: {} };
 
   const { [balanceName]: totalAmount, [installmentName]: installment } = opening.givenFigures;
   const entry = source.entries.find((candidate) => candidate.concept === concept);

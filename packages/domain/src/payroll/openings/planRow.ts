@@ -9,7 +9,12 @@ import { findContradictions, findDateErrors } from './checkFigures';
 import { deriveFigures } from './deriveFigures';
 import { figureNames, type FigureName, type Figures, type OpeningField } from './figures';
 import type { OpeningRow } from './parseRow';
-import { calculateVacationAdjustment, creditConcepts, planCredit, type CreditPlan } from './planBalances';
+import {
+  calculateVacationAdjustment,
+  creditConcepts,
+  planCredit,
+  type CreditPlan,
+} from './planBalances';
 import { deriveVariableWage, type VariableWage } from './registeredSbc';
 import type { OpeningSource, ResolvedOpening } from './types';
 
@@ -41,7 +46,10 @@ export function hasFigures(figures: Figures): boolean {
   return Object.keys(figures).length > 0;
 }
 
-function findVacationErrors({ vacationDayCount, source }: OpeningPlan, member: MemberAccess): FieldErrors {
+function findVacationErrors(
+  { vacationDayCount, source }: OpeningPlan,
+  member: MemberAccess,
+): FieldErrors {
   if (vacationDayCount === 0) return {};
   if (!satisfiesAccessRule(member, { attendance: 'approve' })) {
     const detail = 'changes the balance, which requires attendance: approve';
@@ -58,7 +66,11 @@ function findSbcWarnings({ opening, variableWage }: OpeningPlan): FieldErrors {
   return { registeredSbc: { code: 'REGISTERED_SBC_DIFFERS', detail, parameters } };
 }
 
-function getAction(opening: ResolvedOpening, source: OpeningSource, variableWage?: VariableWage): RowAction {
+function getAction(
+  opening: ResolvedOpening,
+  source: OpeningSource,
+  variableWage?: VariableWage,
+): RowAction {
   const { saved, variableWages } = source;
   if (!saved) return 'new';
   const isSame =
@@ -75,7 +87,8 @@ export function planRow(row: OpeningRow, source: OpeningSource, context: PlanCon
   const givenFigures = { ...keptFigures, ...row.figures };
   if (!saved && !hasFigures(givenFigures)) return { errors: [] };
 
-  const locate = (errors: FieldErrors): FieldIssue<OpeningField>[] => listFieldIssues(row.rowNumber, errors);
+  const locate = (errors: FieldErrors): FieldIssue<OpeningField>[] =>
+    listFieldIssues(row.rowNumber, errors);
   const asOf = row.asOf ?? saved?.asOf;
   if (!asOf) return { errors: locate({ asOf: { code: 'REQUIRED', detail: 'is required' } }) };
   const given = { asOf, givenFigures };

@@ -40,7 +40,10 @@ export function deriveVariableWage(
     calculateIntegrationFactor(getServiceYear(records.hireDate, date), parameters),
     new Decimal(records.dailyAllowance),
   );
-  const dailyAmount = calculateExcess(new Decimal(opening.givenFigures.registeredSbc ?? 0), fixedWage);
+  const dailyAmount = calculateExcess(
+    new Decimal(opening.givenFigures.registeredSbc ?? 0),
+    fixedWage,
+  );
   const sbc = Decimal.min(fixedWage.plus(dailyAmount), parameters.uma.times(SBC_CAP_IN_UMA));
   return { bimesterStart, dailyAmount: serializeMoney(dailyAmount), sbc: serializeMoney(sbc) };
 }

@@ -14,7 +14,7 @@ import { matchCompany } from '../../../database/matchCompany';
 import { readPage, type SortColumn } from '../../../database/pagination';
 import { matchSearchWords } from '../../../database/search';
 
-type StoredEntry = Omit<PayrollEntry, 'recurrence'> & { searchText: string};
+type StoredEntry = Omit<PayrollEntry, 'recurrence'> & { searchText: string };
 
 interface EntryScope extends EntryFilter {
   /** Only the balances that came with the opening figures. */

@@ -8,7 +8,10 @@ import { planRow, type PlanContext } from '@workforce/domain/payroll/openings/pl
 import type { OpeningImport, OpeningImportQuery } from '@workforce/domain/payroll/openings/schemas';
 import { sumFigures } from '@workforce/domain/payroll/openings/summary';
 import type { OpeningSource } from '@workforce/domain/payroll/openings/types';
-import { resolveParameters, type ParameterValues } from '@workforce/domain/payroll/parameters/validity';
+import {
+  resolveParameters,
+  type ParameterValues,
+} from '@workforce/domain/payroll/parameters/validity';
 import { mergeMissingColumns } from '@workforce/domain/spreadsheets/missingColumns';
 import { createFileError } from '@workforce/domain/spreadsheets/table';
 import type { CompanyContext } from '../../../database/context';
@@ -36,7 +39,11 @@ async function loadSources(
   const standings = await getStandings(context, employeeIds);
 
   return (id) => {
-    const [record, vacation, standing] = [records.get(id)?.[0], vacations.get(id)?.[0], standings.get(id)];
+    const [record, vacation, standing] = [
+      records.get(id)?.[0],
+      vacations.get(id)?.[0],
+      standings.get(id),
+    ];
     if (!record || !vacation || !standing) throw new RangeError(`employee ${id} was not loaded`);
     return { ...record, vacation, standing, entries: entries.get(id)?.filter(isManualEntry) ?? [] };
   };
@@ -68,13 +75,18 @@ export async function importOpenings(
   const employees = await listIdentifiedEmployees(context);
   const parsedRows = await mapInBatches(table.rows, createRowParser(table, employees));
   const rows = parsedRows.flatMap(({ row }) => row ?? []);
-  const getSource = await loadSources(context, rows.map(({ employeeId }) => employeeId));
+  const getSource = await loadSources(
+    context,
+    rows.map(({ employeeId }) => employeeId),
+  );
   const planContext = {
     member: context.member,
     fileFigureNames: figureNames.filter((name) => name in table.columnNames),
     getParameters: await loadParameters(context),
   };
-  const results = await mapInBatches(rows, (row) => planRow(row, getSource(row.employeeId), planContext));
+  const results = await mapInBatches(rows, (row) =>
+    planRow(row, getSource(row.employeeId), planContext),
+  );
 
   const plans = results.flatMap(({ plan }) => plan ?? []);
   const errors = [...parsedRows, ...results].flatMap((result) => result.errors);
@@ -82,7 +94,11 @@ export async function importOpenings(
     throw createFileError('EMPTY_SPREADSHEET', 'has no row with a figure');
   }
   const warnings = results.flatMap((result) => result.warnings ?? []);
-  const report = createImportReport(table, mergeMissingColumns(errors, table, openingColumns), warnings);
+  const report = createImportReport(
+    table,
+    mergeMissingColumns(errors, table, openingColumns),
+    warnings,
+  );
   if (!dryRun) {
     assertNoImportErrors(report);
     await savePlans(context, plans, language);

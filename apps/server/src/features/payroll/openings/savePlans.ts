@@ -5,20 +5,33 @@ import { findSbcBimester } from '@workforce/domain/payroll/openings/registeredSb
 import type { CompanyContext } from '../../../database/context';
 import { insertVacationAdjustments } from '../../attendance/leaves/balanceRepository';
 import { deleteEntries, insertEntries, updateEntries } from '../entries/writeRepository';
-import { deleteOpenings, deleteVariableWages, upsertOpenings, upsertVariableWages } from './writeRepository';
+import {
+  deleteOpenings,
+  deleteVariableWages,
+  upsertOpenings,
+  upsertVariableWages,
+} from './writeRepository';
 
 const adjustmentReasons: Record<Language, string> = { es: 'Saldo inicial', en: 'Opening balance' };
 
 async function saveOpenings(context: CompanyContext, plans: OpeningPlan[]): Promise<void> {
   const openings = plans.map(({ opening, source }) => ({ ...opening, id: source.employeeId }));
-  await upsertOpenings(context, openings.filter(({ figures }) => hasFigures(figures)));
-  await deleteOpenings(context, openings.flatMap(({ id, figures }) => (hasFigures(figures) ? [] : id)));
+  await upsertOpenings(
+    context,
+    openings.filter(({ figures }) => hasFigures(figures)),
+  );
+  await deleteOpenings(
+    context,
+    openings.flatMap(({ id, figures }) => (hasFigures(figures) ? [] : id)),
+  );
 }
 
 async function saveVariableWages(context: CompanyContext, plans: OpeningPlan[]): Promise<void> {
   const obsoleteKeys = plans.flatMap(({ source: { employeeId, saved }, variableWage }) => {
     const bimesterStart = saved && findSbcBimester(saved);
-    return bimesterStart && bimesterStart !== variableWage?.bimesterStart ? { employeeId, bimesterStart } : [];
+    return bimesterStart && bimesterStart !== variableWage?.bimesterStart
+      ? { employeeId, bimesterStart }
+      : [];
   });
   await deleteVariableWages(context, obsoleteKeys);
   await upsertVariableWages(
@@ -33,7 +46,10 @@ async function saveCredits(context: CompanyContext, plans: OpeningPlan[]): Promi
   const credits = plans.flatMap(({ credits, source: { employeeId } }) =>
     credits.map((credit) => ({ ...credit, employeeId })),
   );
-  await deleteEntries(context, credits.flatMap(({ entry, terms }) => (entry && !terms ? entry.id : [])));
+  await deleteEntries(
+    context,
+    credits.flatMap(({ entry, terms }) => (entry && !terms ? entry.id : [])),
+  );
   await updateEntries(
     context,
     credits.flatMap(({ entry, terms }) => (entry && terms ? { ...terms, id: entry.id } : [])),

@@ -1,5 +1,9 @@
 import type { Language } from '@workforce/domain/language';
-import { figureNames, openingColumns, openingFigures } from '@workforce/domain/payroll/openings/figures';
+import {
+  figureNames,
+  openingColumns,
+  openingFigures,
+} from '@workforce/domain/payroll/openings/figures';
 import type { OpeningTemplateQuery } from '@workforce/domain/payroll/openings/schemas';
 import type { CompanyContext } from '../../../database/context';
 import { mapInBatches } from '../../../spreadsheets/batches';
@@ -34,5 +38,8 @@ export async function createOpeningTemplate(
     const figures = figureNames.map((figureName) => opening?.givenFigures[figureName] ?? null);
     return [employeeNumber, name, opening?.asOf ?? asOf, ...figures];
   });
-  return writeSpreadsheet({ name: sheetNames[language], columns: listColumns(language), rows }, format);
+  return writeSpreadsheet(
+    { name: sheetNames[language], columns: listColumns(language), rows },
+    format,
+  );
 }

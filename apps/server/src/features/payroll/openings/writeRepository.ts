@@ -32,7 +32,10 @@ export async function upsertOpenings(
   `.execute(db);
 }
 
-export async function deleteOpenings({ db, companyId }: CompanyContext, employeeIds: string[]): Promise<void> {
+export async function deleteOpenings(
+  { db, companyId }: CompanyContext,
+  employeeIds: string[],
+): Promise<void> {
   await sql`
     delete from payroll_openings where company_id = ${companyId} and id = any (${employeeIds}::uuid[])
   `.execute(db);

@@ -17,7 +17,11 @@ export const entryColumns = {
   },
   recurrence: { es: 'Frecuencia', en: 'Frequency' },
   percent: { es: 'Porcentaje', en: 'Percentage' },
-  totalAmount: { es: 'Total de la deuda', en: 'Total debt', aliases: ['Monto total', 'Importe total'] },
+  totalAmount: {
+    es: 'Total de la deuda',
+    en: 'Total debt',
+    aliases: ['Monto total', 'Importe total'],
+  },
   installmentCount: { es: 'No. de pagos', en: 'Installments', aliases: ['Pagos', 'Parcialidades'] },
   endDate: { es: 'Fecha final', en: 'End date', aliases: ['Fecha de fin', 'Hasta', 'Until'] },
   description: {

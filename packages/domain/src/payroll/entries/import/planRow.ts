@@ -26,14 +26,17 @@ export function createRowPlanner(
     if (match.isUnchanged) return { ...match, action: 'unchanged', errors: [] };
 
     const action = entry ? 'changed' : 'new';
-    if (otherRow) return { ...match, action, errors: [{ ...describeDuplicateRow(otherRow), rowNumber }] };
+    if (otherRow)
+      return { ...match, action, errors: [{ ...describeDuplicateRow(otherRow), rowNumber }] };
 
     const standing = standings.get(employee.id);
     if (!standing) throw new RangeError(`standings lacks employee ${employee.id}`);
     const errors = entry
       ? findChangeErrors(entry, terms, standing)
       : findNewEntryErrors(fields.concept, terms, standing);
-    const addedDebt = entry ? calculateAddedDebt(entry, terms) : calculateDebt(fields.concept, terms);
+    const addedDebt = entry
+      ? calculateAddedDebt(entry, terms)
+      : calculateDebt(fields.concept, terms);
     const debtBalance = serializeMoney(addedDebt.plus(standing.debtBalance));
     standings.set(employee.id, { ...standing, debtBalance });
     return { ...match, action, errors: listFieldIssues(rowNumber, errors) };

@@ -1,5 +1,8 @@
 import { rosterExportQuerySchema } from '@workforce/domain/employees/roster/schemas';
-import { entryExportQuerySchema, entryImportSchema } from '@workforce/domain/payroll/entries/import/schemas';
+import {
+  entryExportQuerySchema,
+  entryImportSchema,
+} from '@workforce/domain/payroll/entries/import/schemas';
 import { importQuerySchema } from '@workforce/domain/spreadsheets/schemas';
 import { companyParamsSchema, type Api } from '../../../../http/api';
 import { readUploadedFile } from '../../../../http/requestBodies';
