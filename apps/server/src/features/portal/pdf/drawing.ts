@@ -1,4 +1,4 @@
-import { BOLD_FONT, REGULAR_FONT } from './fonts';
+import { BOLD_FONT, REGULAR_FONT, selectFont } from './fonts';
 
 export const colors = {
   text: '#16191D',
@@ -15,7 +15,7 @@ const textStyles = {
   strong: { font: BOLD_FONT, size: 10, color: colors.text },
   body: { font: REGULAR_FONT, size: 10, color: colors.text },
   caption: { font: REGULAR_FONT, size: 8.5, color: colors.secondaryText },
-};
+} as const;
 type TextStyle = keyof typeof textStyles;
 
 /** A horizontal extent in points. Each function draws at `document.y`, and advances it. */
@@ -27,9 +27,9 @@ export interface Column {
 const COLUMN_GAP = 24;
 const LINE_GAP = 3;
 
-function applyStyle(document: PDFKit.PDFDocument, style: TextStyle): void {
+function applyStyle(document: PDFKit.PDFDocument, style: TextStyle, text: string): void {
   const { font, size, color } = textStyles[style];
-  document.font(font).fontSize(size).fillColor(color);
+  document.font(selectFont(font, text)).fontSize(size).fillColor(color);
 }
 
 function collapseWhitespace(text: string): string {
@@ -43,7 +43,7 @@ export function drawText(
   text: string,
   align: 'left' | 'center' | 'right' = 'left',
 ): void {
-  applyStyle(document, style);
+  applyStyle(document, style, text);
   document.text(collapseWhitespace(text), x, document.y, { width, align, lineGap: LINE_GAP });
 }
 
@@ -54,7 +54,7 @@ export function measureText(
   style: TextStyle,
   text: string,
 ): number {
-  applyStyle(document, style);
+  applyStyle(document, style, text);
   return document.heightOfString(collapseWhitespace(text), { width, lineGap: LINE_GAP });
 }
 
@@ -66,7 +66,7 @@ export function drawLine(
   text: string,
   align: 'left' | 'right' = 'left',
 ): void {
-  applyStyle(document, style);
+  applyStyle(document, style, text);
   const left = align === 'left' ? x : x + width - document.widthOfString(text);
   document.text(text, left, document.y, { lineBreak: false });
 }
