@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { copyRows, readTextBatches, type BulkStatements } from './bulkStatements';
 import { createDatabase, type Database } from './database';
 
 /** Bounds the memory that plans take in each PostgreSQL backend. */
@@ -17,18 +18,41 @@ function getStatementName(text: string): string | undefined {
 export async function withTransactionDatabase<Result>(
   client: pg.PoolClient,
   reusesPlans: boolean,
-  work: (db: Database) => Promise<Result>,
+  work: (db: Database, bulk: BulkStatements) => Promise<Result>,
 ): Promise<Result> {
   let isOpen = true;
+  let isReadingBatches = false;
 
-  const db = createDatabase(async (query) => {
+  function assertIsAvailable(): void {
     // A late query would run outside the transaction, with the owner's privileges.
     if (!isOpen) throw new Error('a query was sent after its transaction ended');
+    // It would wait for the last batch, which its caller would never read.
+    if (isReadingBatches) throw new Error('a query was sent before readTextBatches ended');
+  }
+
+  const db = createDatabase(async (query) => {
+    assertIsAvailable();
     return client.query(reusesPlans ? { ...query, name: getStatementName(query.text) } : query);
   });
 
+  const bulk: BulkStatements = {
+    async *readTextBatches(query, batchSize) {
+      assertIsAvailable();
+      isReadingBatches = true;
+      try {
+        yield* readTextBatches(client, query, batchSize);
+      } finally {
+        isReadingBatches = false;
+      }
+    },
+    async copyRows(query, chunks) {
+      assertIsAvailable();
+      await copyRows(client, query, chunks);
+    },
+  };
+
   try {
-    return await work(db);
+    return await work(db, bulk);
   } finally {
     isOpen = false;
   }

@@ -91,8 +91,8 @@ export function createTransactions(
     try {
       const now = clock.getCurrentTime();
       const access = await beginTransaction(client, scope, now);
-      const result = await withTransactionDatabase(client, scope.reusesPlans ?? false, (db) =>
-        work({ db, now }, access),
+      const result = await withTransactionDatabase(client, scope.reusesPlans ?? false, (db, bulk) =>
+        work({ db, bulk, now }, access),
       );
       if (scope.isReadOnly) await client.query('commit');
       else publishChanges(await commitTransaction(client));

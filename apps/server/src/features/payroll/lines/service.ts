@@ -12,7 +12,7 @@ import { getPeriod, lockPeriod, updatePeriodSummary } from '../periods/repositor
 import { previewLines } from './calculation';
 import { getLineEmployeeId, listEmployeeIds } from './inputs/employeeRepository';
 import { upsertEnteredValues } from './inputs/enteredValueRepository';
-import type { CalculatedLine } from './lineCalculator';
+import { packLines, type CalculatedLine } from './lineBatch';
 import { getPeriodScope } from './lineCalculators';
 import { getStoredLine, listStoredLines } from './repository';
 import { upsertLines } from './writeRepository';
@@ -85,7 +85,7 @@ export async function updateLine(
   const line = await previewLine(context, period, employeeId);
   if (period.status === 'calculated') {
     const expiredParameters = [...period.expiredParameters, ...line.expiredParameters];
-    await upsertLines(context, [line]);
+    await upsertLines(context, [packLines([line])]);
     await updatePeriodSummary(context, periodId, mergeExpiredParameters(expiredParameters));
   }
   return line;

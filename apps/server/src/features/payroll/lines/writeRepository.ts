@@ -1,58 +1,24 @@
-import { sql } from 'kysely';
+import { promisify } from 'node:util';
+import { inflateRaw } from 'node:zlib';
+import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
-import type { InputScope } from './inputs/scope';
-import type { CalculatedLine } from './lineCalculator';
+import { lineColumnTypes, valueColumnTypes, type LineBatch } from './lineBatch';
 
-/** The columns that a recalculation rewrites. */
-const valueColumnTypes = {
-  employeeName: 'text',
-  employeeNumber: 'text',
-  searchText: 'text',
-  curp: 'text',
-  rfc: 'text',
-  nss: 'text',
-  hireDate: 'date',
-  registrationId: 'uuid',
-  employerReg: 'text',
-  daysWorked: 'numeric',
-  dailyWage: 'numeric',
-  otherEarnings: 'numeric',
-  gross: 'numeric',
-  imss: 'numeric',
-  isr: 'numeric',
-  infonavit: 'numeric',
-  otherDeductions: 'numeric',
-  net: 'numeric',
-  shortfall: 'numeric',
-  sbc: 'numeric',
-  unmetMinimumWage: 'numeric',
-  exceedsMaximum: 'boolean',
-  taxable: 'numeric',
-  taxableSeverance: 'numeric',
-  taxDays: 'numeric',
-  subsidy: 'numeric',
-  netSubsidyApplied: 'numeric',
-  exemptVacationPremium: 'numeric',
-  exemptAguinaldo: 'numeric',
-  exemptPtu: 'numeric',
-  exemptWelfare: 'numeric',
-  exemptSavingsFund: 'numeric',
-  variablePay: 'numeric',
-  wageDays: 'integer',
-  absenceDates: 'date[]',
-  insuredBimesters: 'date[]',
-  timePay: 'jsonb',
-  revisions: 'jsonb',
-  carriedDebt: 'numeric',
-  entryAmounts: 'jsonb',
-  employerCost: 'numeric',
-  employerCosts: 'jsonb',
-  projectDays: 'jsonb',
-  entered: 'jsonb',
-  calculated: 'jsonb',
-  items: 'json',
-  input: 'json',
-} satisfies Partial<Record<keyof CalculatedLine, string>>;
+const inflateData = promisify(inflateRaw);
+
+function joinColumns(columnTypes: Record<string, string>, prefix = ''): RawBuilder<unknown> {
+  return sql.join(Object.keys(columnTypes).map((name) => sql.ref(prefix + name)));
+}
+
+/** The type `json` has no equality operator. */
+function joinComparableValues(table: string): RawBuilder<unknown> {
+  return sql.join(
+    Object.entries(valueColumnTypes).map(([name, type]) => {
+      const column = sql.ref(`${table}.${name}`);
+      return type === 'json' ? sql`${column}::text` : column;
+    }),
+  );
+}
 
 /** A foreign-key check planned while `employees` was small would scan it once for each new line. */
 export async function discardCachedPlans({ db }: CompanyContext): Promise<void> {
@@ -61,42 +27,38 @@ export async function discardCachedPlans({ db }: CompanyContext): Promise<void> 
 
 /** Writes only the lines that are new or have changed. */
 export async function upsertLines(
-  { db, companyId }: CompanyContext,
-  lines: CalculatedLine[],
+  { db, bulk, companyId }: CompanyContext,
+  batches: LineBatch[],
 ): Promise<void> {
-  const columnTypes = Object.entries(valueColumnTypes);
-  const [columns, newValues] = ['', 'excluded.'].map((prefix) =>
-    sql.join(columnTypes.map(([name]) => sql.ref(prefix + name))),
-  );
-  // The type `json` has no equality operator.
-  const [storedRow, newRow] = ['payrollLines.', 'excluded.'].map((prefix) =>
-    sql.join(
-      columnTypes.map(([name, type]) =>
-        type === 'json' ? sql`${sql.ref(prefix + name)}::text` : sql.ref(prefix + name),
-      ),
-    ),
-  );
-  const fields = columnTypes.map(([name, type]) => `"${name}" ${type}`);
+  async function* inflateBatches(): AsyncGenerator<Buffer> {
+    for (const { data } of batches) yield inflateData(data, { chunkSize: 2 ** 18 });
+  }
+
+  const columns = joinColumns(lineColumnTypes);
+  // COPY cannot write to a table with row-level security. The target keeps these rows uncompressed.
   await sql`
-    insert into payroll_lines (company_id, id, period_id, employee_id, ${columns})
-    select ${companyId}, *
-    from json_to_recordset(${JSON.stringify(lines)})
-      as (id uuid, "periodId" uuid, "employeeId" uuid, ${sql.raw(fields.join())})
-    on conflict (company_id, id) do update set (${columns}) = (${newValues})
-    where (${storedRow}) is distinct from (${newRow})
+    create temporary table new_lines with (toast_tuple_target = 8160)
+    as select ${columns} from payroll_lines with no data
   `.execute(db);
+  await bulk.copyRows(sql`copy new_lines from stdin`.compile(db), inflateBatches());
+  await sql`
+    insert into payroll_lines (company_id, ${columns})
+    select ${companyId}, * from new_lines
+    on conflict (company_id, id) do update
+    set (${joinColumns(valueColumnTypes)}) = (${joinColumns(valueColumnTypes, 'excluded.')})
+    where (${joinComparableValues('payrollLines')}) is distinct from (${joinComparableValues('excluded')})
+  `.execute(db);
+  await sql`drop table new_lines`.execute(db);
 }
 
 /** Removes the line of an employee whose hire date has moved past the period, for example. */
-export async function deleteObsoleteLines(
+export async function deleteOtherLines(
   { db, companyId }: CompanyContext,
-  { period, condition }: InputScope,
+  periodId: string,
+  employeeIds: string[],
 ): Promise<void> {
   await sql`
     delete from payroll_lines
-    where company_id = ${companyId} and period_id = ${period.id} and (
-      select ${condition} from employees
-      where company_id = payroll_lines.company_id and id = payroll_lines.employee_id
-    ) is not true
+    where company_id = ${companyId} and period_id = ${periodId} and employee_id <> all (${employeeIds})
   `.execute(db);
 }

@@ -32,22 +32,6 @@ export function selectPeriods({
     .$castTo();
 }
 
-/** The final periods in which the pay of some employee may have changed, oldest first. */
-export function listChangedPeriods(context: CompanyContext): Promise<PayrollPeriod[]> {
-  return selectPeriods(context)
-    .where('status', 'in', ['approved', 'closed'])
-    .where(
-      sql<boolean>`(
-        select true from payroll_changes
-        where company_id = payroll_periods.company_id and period_id = payroll_periods.id
-        limit 1
-      )`,
-    )
-    .orderBy('startDate')
-    .orderBy('id')
-    .execute();
-}
-
 export async function getPeriod(context: CompanyContext, periodId: string): Promise<PayrollPeriod> {
   const period = await selectPeriods(context).where('id', '=', periodId).executeTakeFirst();
   if (!period) throw new NotFoundError('payroll period', periodId);

@@ -21,6 +21,19 @@ export async function listEmployeeIds(
   return mapPage(await fetchPage(query, pageQuery, ['searchText', 'id']), ({ id }) => id);
 }
 
+export async function listAllEmployeeIds(
+  { db, companyId }: CompanyContext,
+  { condition }: InputScope,
+): Promise<string[]> {
+  const employees = await db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where(condition)
+    .execute();
+  return employees.map(({ id }) => id);
+}
+
 /** Works for a draft too, whose lines are not stored. */
 export async function getLineEmployeeId(
   { db, companyId }: CompanyContext,

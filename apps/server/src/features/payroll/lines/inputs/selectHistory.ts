@@ -1,5 +1,5 @@
 import type { LocalDate } from '@workforce/domain/calendar';
-import type { LineInput, VariableWageSource } from '@workforce/domain/payroll/engine/lineInput';
+import type { VariableWageSource } from '@workforce/domain/payroll/engine/lineInput';
 import { monthTotalNames, yearTotalNames } from '@workforce/domain/payroll/engine/totals';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
@@ -9,15 +9,9 @@ import {
   type RelatedPeriod,
   type RelatedPeriodIds,
 } from './relatedPeriods';
+import type { History } from './sourceRow';
 
 // Each of these reads the other lines of the enclosing query's row of `employees`.
-
-export interface History extends Pick<
-  LineInput,
-  'monthToDate' | 'yearToDate' | 'otherAbsenceDates'
-> {
-  insuredBimesters: LocalDate[];
-}
 
 const openingMonthColumns = {
   taxable: 'monthTaxable',

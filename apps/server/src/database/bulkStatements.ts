@@ -1,0 +1,47 @@
+import { pipeline } from 'node:stream/promises';
+import type { CompiledQuery } from 'kysely';
+import type pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+import Cursor from 'pg-cursor';
+
+/** Statements that stream their rows. Until one ends, its transaction accepts no other. */
+export interface BulkStatements {
+  /** The only column of `query`, as unparsed text. PostgreSQL runs one batch ahead of the caller. */
+  readTextBatches(query: CompiledQuery, batchSize: number): AsyncGenerator<string[]>;
+  /** `query` is a `COPY … FROM STDIN`, which a table with row-level security rejects. */
+  copyRows(query: CompiledQuery, chunks: AsyncIterable<Buffer>): Promise<void>;
+}
+
+const textTypes = { getTypeParser: () => String } as pg.CustomTypesConfig;
+
+export async function* readTextBatches(
+  client: pg.PoolClient,
+  { sql, parameters }: CompiledQuery,
+  batchSize: number,
+): AsyncGenerator<string[]> {
+  const cursor = new Cursor<[string]>(sql, [...parameters], { rowMode: 'array', types: textTypes });
+  let hasFailed = false;
+  client.query(cursor).on('error', () => (hasFailed = true));
+
+  let nextRows = cursor.read(batchSize);
+  try {
+    for (let rows = await nextRows; rows.length > 0; rows = await nextRows) {
+      nextRows = cursor.read(batchSize);
+      // The rejection is thrown by the next `await`, and must not count as unhandled until then.
+      nextRows.catch(() => undefined);
+      yield rows.map(([text]) => text);
+    }
+  } finally {
+    await Promise.allSettled([nextRows]);
+    // After an error, `close` waits for a response that never comes.
+    if (!hasFailed) await cursor.close();
+  }
+}
+
+export function copyRows(
+  client: pg.PoolClient,
+  { sql }: CompiledQuery,
+  chunks: AsyncIterable<Buffer>,
+): Promise<void> {
+  return pipeline(chunks, client.query(copyFrom(sql)));
+}

@@ -1,0 +1,41 @@
+import { availableParallelism } from 'node:os';
+import pMap from 'p-map';
+import { Piscina } from 'piscina';
+import type { LineBatch } from '../lineBatch';
+import type { OrdinarySetup } from '../ordinaryLines';
+import type { LineTask } from './task';
+
+/** One core is left for PostgreSQL and the event loop. More threads would only wait for their rows. */
+const THREAD_COUNT = Math.max(1, Math.min(3, availableParallelism() - 1));
+/** Lets PostgreSQL read ahead while the threads start. */
+const MAX_PENDING_TASK_COUNT = 32;
+
+/** Shared by all calculations. It starts a thread only for a task. */
+const pool = new Piscina<LineTask, LineBatch>({
+  filename: new URL('entryPoint.js', import.meta.url).href,
+  execArgv: [],
+  minThreads: 0,
+  maxThreads: THREAD_COUNT,
+  concurrentTasksPerWorker: 2,
+  // Approve often follows Calculate, and then finds the engine compiled.
+  idleTimeout: 60_000,
+  // On Linux, requests get a busy core first.
+  niceIncrement: 10,
+  recordTiming: false,
+  resourceLimits: { maxYoungGenerationSizeMb: 32 },
+});
+
+export async function calculateInThreads(
+  setup: OrdinarySetup,
+  rowBatches: AsyncGenerator<string[]>,
+  onBatch: (batch: LineBatch) => void,
+): Promise<void> {
+  try {
+    await pMap(rowBatches, async (rows) => onBatch(await pool.run({ setup, rows })), {
+      concurrency: MAX_PENDING_TASK_COUNT,
+    });
+  } finally {
+    // After a failed task, this ends the statement, so that the transaction can roll back.
+    await rowBatches.return(undefined);
+  }
+}

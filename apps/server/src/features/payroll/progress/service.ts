@@ -1,0 +1,1 @@
+export type ReportProgress = (progress: { doneCount: number; totalCount: number }) => void;
