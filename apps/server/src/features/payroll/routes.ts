@@ -14,7 +14,6 @@ import { registerPayrollReviewRoutes } from './review/routes';
 import { registerSettlementRoutes } from './settlements/routes';
 
 export function registerPayrollRoutes(api: Api, services: Services): void {
-export function registerPayrollRoutes(api: Api): void {
   registerEntryImportRoutes(api);
   registerEntryRoutes(api);
   registerExportRoutes(api, services);
