@@ -33,6 +33,8 @@ import * as invoices from '../features/invoices/translations';
 import * as members from '../features/members/translations';
 import * as notifications from '../features/notifications/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
+import * as payGroups from '../features/payroll/payGroups/translations';
+import * as payrollReview from '../features/payroll/review/translations';
 import * as payrollSettlements from '../features/payroll/settlements/translations';
 import * as payroll from '../features/payroll/translations';
 import * as portal from '../features/portal/translations';
@@ -72,8 +74,10 @@ const translationFiles = {
   notifications,
   onboarding,
   overtime,
+  payGroups,
   payroll,
   payrollParameters,
+  payrollReview,
   payrollSettlements,
   portal,
   projects,

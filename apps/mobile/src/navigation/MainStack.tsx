@@ -22,6 +22,7 @@ import { NotificationOffer } from '../features/notifications/NotificationOffer';
 import { notificationScreens } from '../features/notifications/screens';
 import { NotificationTapHandler } from '../features/notifications/taps/NotificationTapHandler';
 import { payrollParameterScreens } from '../features/payroll/parameters/screens';
+import { payGroupScreens } from '../features/payroll/payGroups/screens';
 import { payrollScreens } from '../features/payroll/screens';
 import { portalScreens } from '../features/portal/screens';
 import { projectScreens } from '../features/projects/screens';
@@ -50,6 +51,7 @@ const selectedCompanyScreens = {
   ...memberScreens,
   ...notificationScreens,
   ...onboardingScreens,
+  ...payGroupScreens,
   ...payrollParameterScreens,
   ...payrollScreens,
   ...portalScreens,

@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
+import { getNextPeriod } from './payCalendar';
 import { suggestPeriods } from './suggestPeriods';
 
 it('suggests the current half-month and week to a company without periods', () => {
-  expect(suggestPeriods('2027-01-31')).toEqual([
+  expect(suggestPeriods('2027-01-31', { frequency: null, nextPeriod: null })).toEqual([
     { kind: 'currentHalfMonth', start: '2027-01-16', end: '2027-01-31' },
     { kind: 'currentWeek', start: '2027-01-25', end: '2027-01-31' },
   ]);
@@ -18,7 +19,9 @@ it.each([
 ])(
   'suggests only the period after %s to %s while that one runs',
   (lastStart, lastEnd, start, end) => {
-    expect(suggestPeriods(lastEnd, { start: lastStart, end: lastEnd })).toEqual([
+    const nextPeriod = getNextPeriod({ start: lastStart, end: lastEnd });
+
+    expect(suggestPeriods(lastEnd, { frequency: null, nextPeriod })).toEqual([
       { kind: 'next', start, end },
     ]);
   },

@@ -1,23 +1,25 @@
-import { addDays, parseLocalDate, serializeLocalDate, type LocalDate } from '../calendar';
+import type { LocalDate } from '../calendar';
 import type { DateRange } from './frequency';
-import { getMonthPart, getNextPeriod } from './payCalendar';
+import { getCurrentPeriod } from './payCalendar';
+import type { ListedPayGroup } from './payGroups/schemas';
 
 export interface PeriodSuggestion extends DateRange {
   kind: 'next' | 'currentHalfMonth' | 'currentWeek';
 }
 
 /** The periods that a clerk most likely wants to create, none of which overlaps an existing one. */
-export function suggestPeriods(today: LocalDate, lastPeriod?: DateRange): PeriodSuggestion[] {
-  const monday = serializeLocalDate(parseLocalDate(today).startOf('week'));
-  const currentPeriods: PeriodSuggestion[] = [
-    { kind: 'currentHalfMonth', ...getMonthPart(today, 15) },
-    { kind: 'currentWeek', start: monday, end: addDays(monday, 6) },
+export function suggestPeriods(
+  today: LocalDate,
+  { frequency, nextPeriod }: Pick<ListedPayGroup, 'frequency' | 'nextPeriod'>,
+): [PeriodSuggestion, ...PeriodSuggestion[]] {
+  const currentPeriods: [PeriodSuggestion, PeriodSuggestion] = [
+    { kind: 'currentHalfMonth', ...getCurrentPeriod(today, 'semimonthly') },
+    { kind: 'currentWeek', ...getCurrentPeriod(today, 'weekly') },
   ];
-  if (!lastPeriod) return currentPeriods;
+  if (!nextPeriod) return currentPeriods;
 
-  const nextPeriod = getNextPeriod(lastPeriod);
   return [
-    { kind: 'next', ...nextPeriod },
-    ...currentPeriods.filter(({ start }) => start > nextPeriod.start),
+    { kind: 'next', start: nextPeriod.start, end: nextPeriod.end },
+    ...(frequency ? [] : currentPeriods.filter(({ start }) => start > nextPeriod.start)),
   ];
 }

@@ -20,6 +20,11 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
         </Section>
         <Section title={t('payroll.tools.setup')}>
           <Row
+            icon="account-group-outline"
+            title={t('payGroups.title')}
+            onPress={() => navigation.navigate('PayGroups')}
+          />
+          <Row
             icon="tune-variant"
             title={t('payrollParameters.title')}
             onPress={() => navigation.navigate('PayrollParameters')}

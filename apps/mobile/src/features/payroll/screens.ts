@@ -1,11 +1,17 @@
 import type { LineFilter, PayrollLine } from '@workforce/domain/payroll/lineSchemas';
+import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import type { EmployeeIssue } from '@workforce/domain/payroll/review/schemas';
 import { LineFormScreen } from './lines/LineFormScreen';
 import { LineScreen } from './lines/LineScreen';
 import { LineSearchScreen } from './lines/LineSearchScreen';
 import { PayrollToolsScreen } from './PayrollToolsScreen';
 import { PayrollPeriodToolsScreen } from './periods/PayrollPeriodToolsScreen';
+import { PeriodEditScreen } from './periods/PeriodEditScreen';
 import { PeriodFormScreen } from './periods/PeriodFormScreen';
 import { PeriodScreen } from './periods/PeriodScreen';
+import { PeriodTotalsScreen } from './periods/PeriodTotalsScreen';
+import { ReopenPeriodScreen } from './periods/ReopenPeriodScreen';
+import { ReviewIssueScreen } from './review/ReviewIssueScreen';
 
 declare module '../../navigation/screenParams' {
   interface ScreenParams {
@@ -13,8 +19,12 @@ declare module '../../navigation/screenParams' {
     PayrollLineForm: { line: PayrollLine };
     PayrollLineSearch: { periodId: string; filter?: LineFilter };
     PayrollPeriod: { periodId: string };
+    PayrollPeriodEdit: { period: PayrollPeriod };
     PayrollPeriodForm: undefined;
+    PayrollPeriodReopen: { period: PayrollPeriod };
     PayrollPeriodTools: { periodId: string };
+    PayrollPeriodTotals: { periodId: string };
+    PayrollReviewIssue: { periodId: string; issue: EmployeeIssue };
     PayrollTools: undefined;
   }
 }
@@ -24,7 +34,11 @@ export const payrollScreens = {
   PayrollLineForm: LineFormScreen,
   PayrollLineSearch: LineSearchScreen,
   PayrollPeriod: PeriodScreen,
+  PayrollPeriodEdit: PeriodEditScreen,
   PayrollPeriodForm: PeriodFormScreen,
+  PayrollPeriodReopen: ReopenPeriodScreen,
   PayrollPeriodTools: PayrollPeriodToolsScreen,
+  PayrollPeriodTotals: PeriodTotalsScreen,
+  PayrollReviewIssue: ReviewIssueScreen,
   PayrollTools: PayrollToolsScreen,
 };

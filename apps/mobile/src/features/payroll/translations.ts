@@ -23,6 +23,9 @@ export const en = {
     PERIOD_TOO_EARLY: 'Payroll can be calculated from May 2024 on.',
     PERIOD_TOO_LONG: 'A period has at most {{maximum}} days.',
     BEFORE_PERIOD_START: 'Cannot be before the first day.',
+    CUTOFF_OUTSIDE_PERIOD: 'Choose a day of the period, or the day before it.',
+    PERIOD_ALREADY_ADJUSTED:
+      'A later approved period has an adjustment for this one. Reopen that one first.',
     PERIOD_IS_EMPTY: 'This period has no employees.',
     RECALCULATION_REQUIRED: 'Some amounts have changed. Calculate again, then approve.',
     PARAMETER_EXPIRED: 'A legal value has expired. Calculate again to see which.',
@@ -52,6 +55,9 @@ export const es: typeof en = {
     PERIOD_TOO_EARLY: 'La nómina se puede calcular desde mayo de 2024.',
     PERIOD_TOO_LONG: 'Un periodo tiene como máximo {{maximum}} días.',
     BEFORE_PERIOD_START: 'No puede ser antes del primer día.',
+    CUTOFF_OUTSIDE_PERIOD: 'Elige un día del periodo o el día anterior.',
+    PERIOD_ALREADY_ADJUSTED:
+      'Un periodo posterior ya aprobado tiene un ajuste de este. Reabre aquel primero.',
     PERIOD_IS_EMPTY: 'Este periodo no tiene personal.',
     RECALCULATION_REQUIRED: 'Algunos importes cambiaron. Vuelve a calcular y luego aprueba.',
     PARAMETER_EXPIRED: 'Un valor legal venció. Vuelve a calcular para ver cuál.',

@@ -73,6 +73,11 @@ export function useLineSbc({ id, periodId }: PayrollLine): UseQueryResult<SbcRes
   });
 }
 
+export function useFetchLine(id: string): (lineId: string) => Promise<PayrollLine> {
+  const { api, companyId } = useCompanyApi();
+  return (lineId) => getData(api.GET(LINE_PATH, { params: { path: { companyId, id, lineId } } }));
+}
+
 export function useUpdateLine(
   line: PayrollLine,
 ): UseMutationResult<PayrollLine, Error, LineChanges> {

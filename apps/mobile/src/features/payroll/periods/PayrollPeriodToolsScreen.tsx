@@ -7,7 +7,7 @@ import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { ExportRows } from '../exports/ExportRows';
-import { DeletePeriodButton } from './DeletePeriodButton';
+import { PeriodManagement } from './PeriodManagement';
 import { usePeriod } from './queries';
 import { usePeriodTitle } from './usePeriodTitle';
 
@@ -34,7 +34,7 @@ export function PayrollPeriodToolsScreen({ route }: ScreenProps<'PayrollPeriodTo
             {isFinalStatus(period.status) && (
               <Section title={t('payroll.periods.tools.payment')}>{null}</Section>
             )}
-            {!isFinalStatus(period.status) && <DeletePeriodButton period={period} />}
+            <PeriodManagement period={period} />
           </ScrollContent>
         )}
       </QueryView>

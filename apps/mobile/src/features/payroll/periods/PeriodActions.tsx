@@ -9,6 +9,7 @@ import { Button } from '../../../ui/Button';
 import { useFeedback } from '../../../ui/feedback/feedbackContext';
 import { spacing } from '../../../ui/theme';
 import { useHasAccess } from '../../companies/companyContext';
+import { useApprovalMessage } from '../review/useApprovalMessage';
 import { useApprovePeriod, useCalculatePeriod, useClosePeriod } from './queries';
 
 /** The steps that remain for a period that is not closed. The next one is the filled button. */
@@ -21,21 +22,24 @@ export function PeriodActions({ period }: { period: PayrollPeriod }): ReactNode 
   const calculatePeriod = useCalculatePeriod();
   const approvePeriod = useApprovePeriod();
   const closePeriod = useClosePeriod();
+  const loadApprovalMessage = useApprovalMessage(period);
 
-  function confirmAction(action: 'approve' | 'close'): Promise<boolean> {
+  function confirmAction(action: 'approve' | 'close', message: string): Promise<boolean> {
     return requestConfirmation({
       title: t(`payroll.periods.${action}Title`),
-      message: t(`payroll.periods.${action}Message`, { amount: formatMoney(period.netTotal) }),
+      message,
       confirmLabel: t(`payroll.periods.${action}`),
     });
   }
 
   async function handleApprove(): Promise<void> {
-    if (await confirmAction('approve')) await approvePeriod.mutateAsync(period);
+    const message = await loadApprovalMessage();
+    if (await confirmAction('approve', message)) await approvePeriod.mutateAsync(period);
   }
 
   async function handleClose(): Promise<void> {
-    if (await confirmAction('close')) await closePeriod.mutateAsync(period.id);
+    const message = t('payroll.periods.closeMessage', { amount: formatMoney(period.netTotal) });
+    if (await confirmAction('close', message)) await closePeriod.mutateAsync(period.id);
   }
 
   if (canTransition(periodTransitions, period.status, 'closed')) {

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import type { ListedPeriod } from '@workforce/domain/payroll/periodSchemas';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../../i18n/useFormatter';
 import { Row } from '../../../ui/layout/Row';
 import { MoneyText } from '../../../ui/MoneyText';
+import { usePayGroupName } from '../payGroups/usePayGroupOptions';
 import { PeriodStatusChip } from './PeriodStatusChip';
+import { usePeriodTitle } from './usePeriodTitle';
 
-export function PeriodRow({ period }: { period: PayrollPeriod }): ReactNode {
+export function PeriodRow({ period }: { period: ListedPeriod }): ReactNode {
   const navigation = useNavigation();
-  const { formatDateRange } = useFormatter();
+  const formatTitle = usePeriodTitle();
+  const groupName = usePayGroupName(period.payGroupId);
   return (
     <Row
-      title={formatDateRange(period.start, period.end)}
+      title={formatTitle(period)}
+      subtitle={period.employeeName ?? groupName}
       onPress={() => navigation.navigate('PayrollPeriod', { periodId: period.id })}
     >
       <View style={styles.details}>

@@ -9,6 +9,7 @@ import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { LineRow } from '../lines/LineRow';
 import { useLines } from '../lines/queries';
+import { useRefreshReview } from '../review/queries';
 import { PeriodActions } from './PeriodActions';
 import { PeriodNotices } from './PeriodNotices';
 import { PeriodSummary } from './PeriodSummary';
@@ -22,6 +23,7 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
   const canAddEmployee = useHasAccess({ employees: 'write' });
   const periodQuery = usePeriod(periodId);
   const linesQuery = useLines(periodId);
+  const refreshReview = useRefreshReview(periodId);
   const period = getVisibleData(periodQuery);
 
   if (!period) {
@@ -52,10 +54,11 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
       }
     >
       <PagedList
-        // A pull refreshes the totals too.
+        // A pull refreshes the totals and the review too.
         query={{
           ...linesQuery,
-          refetch: () => periodQuery.refetch().then(() => linesQuery.refetch()),
+          refetch: () =>
+            Promise.all([periodQuery.refetch(), refreshReview()]).then(() => linesQuery.refetch()),
         }}
         renderRow={(line) => <LineRow line={line} status={period.status} />}
         header={

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { getPeriodLength } from '@workforce/domain/payroll/frequency';
-import { deductionNames } from '@workforce/domain/payroll/lineSchemas';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import { itemTotalNames } from '@workforce/domain/payroll/periodTotals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,15 +11,23 @@ import { AppText } from '../../../ui/AppText';
 import { Section } from '../../../ui/layout/Section';
 import { MoneyText } from '../../../ui/MoneyText';
 import { spacing } from '../../../ui/theme';
+import { AmountRow } from '../lines/AmountRow';
+import { usePayGroupName } from '../payGroups/usePayGroupOptions';
 import { PeriodStatusChip } from './PeriodStatusChip';
+import { usePeriodSchedule } from './usePeriodSchedule';
 
-const totalNames = ['gross', ...deductionNames] as const;
+const [, ...deductionTotalNames] = itemTotalNames;
 
 export function PeriodSummary({ period }: { period: PayrollPeriod }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
-  const { lineCount } = period;
+  const navigation = useNavigation();
+  const { formatNumber } = useFormatter();
+  const { id: periodId, lineCount } = period;
+  const groupName = usePayGroupName(period.payGroupId);
+  const schedule = usePeriodSchedule(period);
+  const frequency = t(`payroll.periods.frequencies.${getPeriodLength(period).frequency}`);
   const hasTotals = period.status !== 'draft';
+  const openTotals = (): void => navigation.navigate('PayrollPeriodTotals', { periodId });
 
   return (
     <Section>
@@ -26,33 +35,26 @@ export function PeriodSummary({ period }: { period: PayrollPeriod }): ReactNode 
         <View style={styles.heading}>
           <AppText variant="secondary" style={styles.label}>
             {hasTotals
-              ? t('payroll.periods.netTotal', {
-                  count: lineCount,
-                  lineCount: formatNumber(lineCount),
-                })
+              ? t('payroll.periods.netTotal', { count: lineCount, lineCount: formatNumber(lineCount) })
               : t('payroll.periods.notCalculated')}
           </AppText>
           <PeriodStatusChip status={period.status} />
         </View>
         {hasTotals && <MoneyText variant="figure" amount={period.netTotal} />}
-        <AppText variant="secondary">
-          {t('payroll.periods.schedule', {
-            frequency: t(`payroll.periods.frequencies.${getPeriodLength(period).frequency}`),
-            date: formatDate(period.paymentDate),
-          })}
-        </AppText>
+        {period.kind === 'ordinary' && (
+          <AppText variant="secondary">{groupName ? `${groupName} · ${frequency}` : frequency}</AppText>
+        )}
+        <AppText variant="secondary">{schedule}</AppText>
       </AmountGroup>
       {hasTotals && (
-        <AmountGroup>
-          {totalNames.map((name) => (
-            <AmountLine
-              key={name}
-              variant="secondary"
-              label={t(`payroll.lines.amounts.${name}`)}
-              amount={period[`${name}Total`]}
-            />
+        <AmountRow label={t('payroll.periods.totals.gross')} amount={period.grossTotal} onPress={openTotals}>
+          {deductionTotalNames.map((name) => (
+            <AmountLine key={name} variant="secondary" label={t(`payroll.periods.totals.${name}`)} amount={period[`${name}Total`]} />
           ))}
-        </AmountGroup>
+        </AmountRow>
+      )}
+      {hasTotals && (
+        <AmountRow label={t('payroll.periods.totals.employerCost')} amount={period.employerCostTotal} onPress={openTotals} />
       )}
     </Section>
   );

@@ -6,7 +6,15 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { NewPeriod, PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import type {
+  ListedPeriod,
+  NewPeriod,
+  PayrollPeriod,
+  PeriodChanges,
+  PeriodQuery,
+  Reopening,
+} from '@workforce/domain/payroll/periodSchemas';
+import type { ConceptTotals } from '@workforce/domain/payroll/periodTotals';
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi } from '../../companies/companyContext';
@@ -14,17 +22,21 @@ import { useCompanyApi } from '../../companies/companyContext';
 const PERIODS_PATH = '/companies/{companyId}/payroll-periods';
 const PERIOD_PATH = `${PERIODS_PATH}/{id}`;
 
+export type PeriodFilter = Pick<PeriodQuery, 'kind' | 'payGroupId' | 'status'>;
+
 function getPeriodKey(companyId: string, id: string): QueryKey {
   return [companyId, 'payrollPeriods', id];
 }
 
-export function usePeriods(): PagedQuery<PayrollPeriod> {
+export function usePeriods(filter: PeriodFilter): PagedQuery<ListedPeriod> {
   const { api, companyId } = useCompanyApi();
   return usePagedQuery({
-    queryKey: [companyId, 'payrollPeriods'],
+    queryKey: [companyId, 'payrollPeriods', filter],
     meta: { entities: ['payroll_periods'] },
     fetchPage: (cursor) =>
-      getData(api.GET(PERIODS_PATH, { params: { path: { companyId }, query: { cursor } } })),
+      getData(
+        api.GET(PERIODS_PATH, { params: { path: { companyId }, query: { ...filter, cursor } } }),
+      ),
   });
 }
 
@@ -34,6 +46,16 @@ export function usePeriod(id: string): UseQueryResult<PayrollPeriod> {
     queryKey: getPeriodKey(companyId, id),
     meta: { entities: ['payroll_periods', 'payroll_parameters'] },
     queryFn: () => getData(api.GET(PERIOD_PATH, { params: { path: { companyId, id } } })),
+  });
+}
+
+export function useConceptTotals(id: string): UseQueryResult<ConceptTotals> {
+  const { api, companyId } = useCompanyApi();
+  return useQuery({
+    queryKey: [...getPeriodKey(companyId, id), 'conceptTotals'],
+    meta: { entities: ['payroll_periods', 'payroll_lines'] },
+    queryFn: () =>
+      getData(api.GET(`${PERIOD_PATH}/concept-totals`, { params: { path: { companyId, id } } })),
   });
 }
 
@@ -56,6 +78,15 @@ export function useCreatePeriod(): UseMutationResult<PayrollPeriod, Error, NewPe
   );
 }
 
+export function useUpdatePeriod(
+  id: string,
+): UseMutationResult<PayrollPeriod, Error, PeriodChanges> {
+  const { api, companyId } = useCompanyApi();
+  return usePeriodMutation((body) =>
+    getData(api.PATCH(PERIOD_PATH, { params: { path: { companyId, id } }, body })),
+  );
+}
+
 export function useCalculatePeriod(): UseMutationResult<PayrollPeriod, Error, string> {
   const { api, companyId } = useCompanyApi();
   return usePeriodMutation((id) =>
@@ -71,6 +102,13 @@ export function useApprovePeriod(): UseMutationResult<PayrollPeriod, Error, Payr
         params: { path: { companyId, id }, query: { netTotal } },
       }),
     ),
+  );
+}
+
+export function useReopenPeriod(id: string): UseMutationResult<PayrollPeriod, Error, Reopening> {
+  const { api, companyId } = useCompanyApi();
+  return usePeriodMutation((body) =>
+    getData(api.POST(`${PERIOD_PATH}/reopen`, { params: { path: { companyId, id } }, body })),
   );
 }
 
