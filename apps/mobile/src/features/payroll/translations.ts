@@ -4,6 +4,7 @@ import * as periodExports from './exports/translations';
 import * as explanations from './lines/explanations/translations';
 import * as lines from './lines/translations';
 import * as periods from './periods/translations';
+import * as progress from './progress/translations';
 
 export const en = {
   concepts: selectLabels(conceptLabels, 'en'),
@@ -12,6 +13,7 @@ export const en = {
   exports: periodExports.en,
   lines: lines.en,
   periods: periods.en,
+  progress: progress.en,
   tools: {
     title: 'Payroll tools',
     everyPeriod: 'Every period',
@@ -44,6 +46,7 @@ export const es: typeof en = {
   exports: periodExports.es,
   lines: lines.es,
   periods: periods.es,
+  progress: progress.es,
   tools: {
     title: 'Herramientas de nómina',
     everyPeriod: 'Cada periodo',

@@ -9,6 +9,7 @@ import { registerParameterRoutes } from './parameters/routes';
 import { registerPayGroupRoutes } from './payGroups/routes';
 import { registerPaymentRoutes } from './payments/routes';
 import { registerPeriodRoutes } from './periods/routes';
+import { registerProgressRoutes } from './progress/routes';
 import { registerRegistrationRoutes } from './registrations/routes';
 import { registerPayrollReviewRoutes } from './review/routes';
 import { registerSettlementRoutes } from './settlements/routes';
@@ -23,7 +24,8 @@ export function registerPayrollRoutes(api: Api, services: Services): void {
   registerPayGroupRoutes(api);
   registerPayrollReviewRoutes(api);
   registerPaymentRoutes(api, services);
-  registerPeriodRoutes(api);
+  registerPeriodRoutes(api, services);
+  registerProgressRoutes(api, services);
   registerRegistrationRoutes(api);
   registerSettlementRoutes(api);
 }

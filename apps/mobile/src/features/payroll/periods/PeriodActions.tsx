@@ -10,6 +10,7 @@ import { useFeedback } from '../../../ui/feedback/feedbackContext';
 import { spacing } from '../../../ui/theme';
 import { useHasAccess } from '../../companies/companyContext';
 import { useApprovalMessage } from '../review/useApprovalMessage';
+import { CalculationProgress } from '../progress/CalculationProgress';
 import { useApprovePeriod, useCalculatePeriod, useClosePeriod } from './queries';
 
 /** The steps that remain for a period that is not closed. The next one is the filled button. */
@@ -56,23 +57,29 @@ export function PeriodActions({ period }: { period: PayrollPeriod }): ReactNode 
   const isApprovable =
     canTransition(periodTransitions, period.status, 'approved') && !findApprovalError(period);
   return (
-    <View style={styles.row}>
-      <View style={styles.cell}>
-        <Button
-          label={t('payroll.periods.calculate')}
-          variant={isApprovable ? 'tonal' : 'filled'}
-          isDisabled={!canWrite || approvePeriod.isPending}
-          requiresConnection
-          onPress={() => calculatePeriod.mutateAsync(period.id)}
-        />
-      </View>
-      <View style={styles.cell}>
-        <Button
-          label={t('payroll.periods.approve')}
-          isDisabled={!canApprove || !isApprovable || calculatePeriod.isPending}
-          requiresConnection
-          onPress={handleApprove}
-        />
+    <View>
+      <CalculationProgress
+        periodId={period.id}
+        isRequested={calculatePeriod.isPending || approvePeriod.isPending}
+      />
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <Button
+            label={t('payroll.periods.calculate')}
+            variant={isApprovable ? 'tonal' : 'filled'}
+            isDisabled={!canWrite || approvePeriod.isPending}
+            requiresConnection
+            onPress={() => calculatePeriod.mutateAsync(period.id)}
+          />
+        </View>
+        <View style={styles.cell}>
+          <Button
+            label={t('payroll.periods.approve')}
+            isDisabled={!canApprove || !isApprovable || calculatePeriod.isPending}
+            requiresConnection
+            onPress={handleApprove}
+          />
+        </View>
       </View>
     </View>
   );

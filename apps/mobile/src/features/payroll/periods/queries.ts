@@ -15,12 +15,14 @@ import type {
   Reopening,
 } from '@workforce/domain/payroll/periodSchemas';
 import type { ConceptTotals } from '@workforce/domain/payroll/periodTotals';
-import { getData } from '../../../api/client';
+import { createTimeoutHeaders, getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi } from '../../companies/companyContext';
 
 const PERIODS_PATH = '/companies/{companyId}/payroll-periods';
 const PERIOD_PATH = `${PERIODS_PATH}/{id}`;
+/** A period of 100,000 employees can take over the default minute. */
+const calculationHeaders = createTimeoutHeaders(600);
 
 export type PeriodFilter = Pick<PeriodQuery, 'kind' | 'payGroupId' | 'status'>;
 
@@ -90,7 +92,12 @@ export function useUpdatePeriod(
 export function useCalculatePeriod(): UseMutationResult<PayrollPeriod, Error, string> {
   const { api, companyId } = useCompanyApi();
   return usePeriodMutation((id) =>
-    getData(api.POST(`${PERIOD_PATH}/calculate`, { params: { path: { companyId, id } } })),
+    getData(
+      api.POST(`${PERIOD_PATH}/calculate`, {
+        params: { path: { companyId, id } },
+        headers: calculationHeaders,
+      }),
+    ),
   );
 }
 
@@ -100,6 +107,7 @@ export function useApprovePeriod(): UseMutationResult<PayrollPeriod, Error, Payr
     getData(
       api.POST(`${PERIOD_PATH}/approve`, {
         params: { path: { companyId, id }, query: { netTotal } },
+        headers: calculationHeaders,
       }),
     ),
   );

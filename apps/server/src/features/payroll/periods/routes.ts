@@ -15,6 +15,8 @@ import {
   recordParamsSchema,
   type Api,
 } from '../../../http/api';
+import type { Services } from '../../../services';
+import { withProgress } from '../progress/service';
 import { getConceptTotals } from './conceptTotalRepository';
 import { editPeriod } from './editService';
 import { deletePeriod, insertPeriod } from './repository';
@@ -29,7 +31,7 @@ import {
 
 const periodRouteSchema = { params: recordParamsSchema, response: { 200: periodSchema } };
 
-export function registerPeriodRoutes(api: Api): void {
+export function registerPeriodRoutes(api: Api, services: Services): void {
   api.get('/companies/:companyId/payroll-periods', {
     config: { access: { payroll: 'read' } },
     schema: {
@@ -73,13 +75,19 @@ export function registerPeriodRoutes(api: Api): void {
   api.post('/companies/:companyId/payroll-periods/:id/calculate', {
     config: { access: { payroll: 'write' } },
     schema: periodRouteSchema,
-    handler: ({ context, params }) => calculatePeriod(context, params.id),
+    handler: ({ context, params }) =>
+      withProgress(services, context, params.id, (reportProgress) =>
+        calculatePeriod(context, params.id, reportProgress),
+      ),
   });
 
   api.post('/companies/:companyId/payroll-periods/:id/approve', {
     config: { access: { payroll: 'approve' }, isolationLevel: 'repeatable read' },
     schema: { ...periodRouteSchema, querystring: approvalQuerySchema },
-    handler: ({ context, params, query }) => approvePeriod(context, params.id, query),
+    handler: ({ context, params, query }) =>
+      withProgress(services, context, params.id, (reportProgress) =>
+        approvePeriod(context, params.id, query, reportProgress),
+      ),
   });
 
   api.post('/companies/:companyId/payroll-periods/:id/reopen', {

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { AppText } from '../../../ui/AppText';
+import { spacing } from '../../../ui/theme';
+import { useCalculationProgress } from './queries';
+
+interface CalculationProgressProps {
+  periodId: string;
+  /** This phone is waiting for Calculate or Approve. */
+  isRequested: boolean;
+}
+
+/** Shows only while a calculation runs for long, whoever started it. */
+export function CalculationProgress({
+  periodId,
+  isRequested,
+}: CalculationProgressProps): ReactNode {
+  const { t } = useTranslation();
+  const { data, isError } = useCalculationProgress(periodId, isRequested);
+  if (!data?.progress || isError) return null;
+
+  const { doneCount, totalCount } = data.progress;
+  const isSaving = doneCount >= totalCount;
+  const label = isSaving
+    ? t('payroll.progress.saving', { totalCount })
+    : t('payroll.progress.calculating', { doneCount, totalCount });
+  return (
+    <View style={styles.container}>
+      <AppText variant="caption">{label}</AppText>
+      <View>
+        <ProgressBar
+          accessibilityLabel={label}
+          indeterminate={isSaving}
+          progress={isSaving ? undefined : doneCount / totalCount}
+          style={styles.bar}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs, paddingBottom: spacing.sm },
+  bar: { height: spacing.sm, borderRadius: spacing.xs },
+});
