@@ -30,7 +30,7 @@ export function ItemRow({ item }: { item: PayItem }): ReactNode {
         <AppText variant="caption">
           {[t('payroll.lines.satKey', { key: item.satKey }), ...taxParts].join(' · ')}
         </AppText>
-        {(facts.enteredAmount ?? facts.enteredDays) && <LineChip filter="entered" />}
+        {(facts.calculatedAmount ?? facts.enteredDays) && <LineChip filter="entered" />}
         {facts.requestedAmount && (
           <StatusChip {...lineFilterStyles.shortfall} label={t('payroll.lines.reduced')} />
         )}

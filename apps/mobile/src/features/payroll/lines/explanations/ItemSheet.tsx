@@ -15,7 +15,7 @@ import { hasRoundedFacts } from './useFactFormatter';
 
 export function ItemSheet({ item, onClose }: { item: PayItem; onClose: () => void }): ReactNode {
   const { concept, parts = [] } = item;
-  const { exemptionLimit, ...facts } = item.facts;
+  const { exemptionYears, exemptionLimit, ...facts } = item.facts;
   const { t } = useTranslation();
   const hasFacts = listFactNames(facts).length > 0;
 
@@ -52,7 +52,7 @@ export function ItemSheet({ item, onClose }: { item: PayItem; onClose: () => voi
           exempt={item.exempt}
           note={t(`payroll.explanations.exemptions.${getExemptionName(concept)}`)}
         >
-          <FactLines facts={{ exemptionLimit }} />
+          <FactLines facts={{ exemptionYears, exemptionLimit }} />
         </TaxSection>
       )}
     </ExplanationSheet>

@@ -8,7 +8,7 @@ export const en: Record<Concept, string> = {
   restDayWork: 'Working on a rest day pays two daily wages, on top of the normal one.',
   holidayWork: 'Working on a holiday pays twice the wage for that time, on top of the normal one.',
   sundayPremium: "Each Sunday worked adds a percentage of that day's wage.",
-  vacationPremium: "Each day of vacation adds a percentage of that day's wage.",
+  vacationPremium: 'A percentage of the wage for the days of vacation.',
   retroactivePay:
     'The wage or attendance of an approved period was corrected. This is the difference still owed.',
   bonus: 'A bonus that the company grants.',
@@ -62,7 +62,7 @@ export const es: typeof en = {
   restDayWork: 'Trabajar en día de descanso paga dos salarios diarios, además del normal.',
   holidayWork: 'Trabajar en día festivo paga el doble por ese tiempo, además del salario normal.',
   sundayPremium: 'Cada domingo trabajado agrega un porcentaje del salario de ese día.',
-  vacationPremium: 'Cada día de vacaciones agrega un porcentaje del salario de ese día.',
+  vacationPremium: 'Un porcentaje del salario de los días de vacaciones.',
   retroactivePay:
     'Se corrigió el salario o la asistencia de un periodo ya aprobado. Esta es la diferencia que faltaba pagar.',
   bonus: 'Un bono que otorga la empresa.',

@@ -30,12 +30,13 @@ export function listNoteNames({ concept, kind, facts, parts, taxable }: PayItem)
   const capName = capNames[concept];
   const conditions: Partial<Record<NoteName, unknown>> = {
     enteredDays: facts.enteredDays,
-    enteredAmount: facts.enteredAmount,
+    enteredAmount: facts.calculatedAmount,
     averageWage: concept === 'wage' && parts,
     restDayShare: Number(facts.absenceDays) > (facts.absenceDates?.length ?? Infinity),
     sickLeave: concept === 'wage' && facts.sickDates,
     isrAtMinimumWage: concept === 'isr' && facts.minimumWage,
     imssAtMinimumWage: concept === 'imss' && facts.minimumWage,
+    article174: facts.monthlyPortion,
     noSubsidy: concept === 'isr' && facts.incomeCap,
     ...(capName && { [`${capName}Cap`]: facts.cap }),
     insufficientPay: facts.availablePay && kind === 'deduction',

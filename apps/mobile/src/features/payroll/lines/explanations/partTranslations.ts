@@ -14,6 +14,10 @@ export const en: Record<DescribedPart, string> = {
     'Government support for lower incomes. It reduces the tax, at most to zero, and the rest is not paid out.',
   subsidyReversed:
     "The month's income ended above the limit, so the subsidy of its earlier payslips is taken back.",
+  withheldEarlier:
+    'The tax is that of the whole month, so what its earlier payslips withheld is subtracted.',
+  severanceTax:
+    'Severance pay is taxed apart, at the rate of the last monthly wage, or by the table if it is less than that wage (LISR art. 95).',
   taxWithPayment: "The table's tax on a month's wage plus this payment.",
   taxOnWage: "The tax on the month's wage alone, which the regular payslips withhold.",
   shareByDays: "Half of the fund, in proportion to the days worked out of everyone's.",
@@ -36,6 +40,10 @@ export const es: typeof en = {
     'Un apoyo del gobierno para los ingresos más bajos. Reduce el impuesto, a lo más hasta cero; lo que sobra no se entrega.',
   subsidyReversed:
     'El ingreso del mes terminó arriba del límite, así que se devuelve el subsidio de los recibos anteriores.',
+  withheldEarlier:
+    'El impuesto es el de todo el mes, así que se resta lo retenido en sus recibos anteriores.',
+  severanceTax:
+    'Los pagos por separación se gravan aparte, a la tasa del último sueldo mensual, o con la tarifa si son menores que ese sueldo (LISR art. 95).',
   taxWithPayment: 'El impuesto de la tarifa sobre el sueldo de un mes más este pago.',
   taxOnWage:
     'El impuesto del sueldo del mes por sí solo, que se retiene en los recibos ordinarios.',

@@ -19,6 +19,8 @@ export const en = {
     sickLeave: 'IMSS, and not the company, pays the benefit for sick leave.',
     isrAtMinimumWage: 'No ISR is withheld from someone who earns only the minimum wage.',
     imssAtMinimumWage: 'At the minimum wage, the company pays this share (LSS art. 36).',
+    article174:
+      'The payment is spread over twelve months. Its rate is the tax that one such portion adds to the monthly wage, divided by the portion (RLISR art. 174).',
     noSubsidy: 'There is no employment subsidy, because the monthly income is above its limit.',
     fonacotCap:
       'It was reduced: FONACOT takes at most 20% of the wage, or 10% at the minimum wage.',
@@ -74,6 +76,8 @@ export const es: typeof en = {
     sickLeave: 'El subsidio por incapacidad lo paga el IMSS, no la empresa.',
     isrAtMinimumWage: 'A quien gana solo el salario mínimo no se le retiene ISR.',
     imssAtMinimumWage: 'Con salario mínimo, la empresa paga esta cuota (LSS art. 36).',
+    article174:
+      'El pago se reparte entre doce meses. Su porcentaje es el impuesto que una de esas partes agrega al sueldo mensual, dividido entre esa parte (RLISR art. 174).',
     noSubsidy: 'No hay subsidio para el empleo, porque el ingreso mensual pasa del límite.',
     fonacotCap: 'Se redujo: FONACOT toma a lo más el 20% del sueldo, o el 10% con salario mínimo.',
     unionDuesCap: 'La ley no permite descontar cuota sindical del salario mínimo.',
