@@ -114,7 +114,7 @@ it('rejects an edit that waited for the approval which paid the entry', async ()
   const { company, entry, period } = await createEntryInPeriod({ amount: '500' }, 'calculated');
 
   const statuses = await sendOverlappingRequests(
-    period,
+    { table: 'payroll_periods', id: period.id },
     () => sendPeriodAction(company.owner, period, 'approve'),
     () => sendEntryChanges(company.owner, entry, { amount: '100' }),
   );
@@ -130,7 +130,7 @@ it('rejects an approval that waited for the deletion of an entry which it pays',
   const { company, entry, period } = await createEntryInPeriod({ amount: '500' }, 'calculated');
 
   const statuses = await sendOverlappingRequests(
-    period,
+    { table: 'payroll_periods', id: period.id },
     () => company.owner.delete(`/payroll-entries/${entry.id}`),
     () => sendPeriodAction(company.owner, period, 'approve'),
   );

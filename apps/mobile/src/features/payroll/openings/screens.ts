@@ -1,0 +1,9 @@
+import { OpeningImportScreen } from './OpeningImportScreen';
+
+declare module '../../../navigation/screenParams' {
+  interface ScreenParams {
+    PayrollOpeningImport: undefined;
+  }
+}
+
+export const payrollOpeningScreens = { PayrollOpeningImport: OpeningImportScreen };
