@@ -32,6 +32,9 @@ import * as invoiceImports from '../features/invoices/imports/translations';
 import * as invoices from '../features/invoices/translations';
 import * as members from '../features/members/translations';
 import * as notifications from '../features/notifications/translations';
+import * as payrollEntries from '../features/payroll/entries/translations';
+import * as payrollImports from '../features/payroll/imports/translations';
+import * as payrollOpenings from '../features/payroll/openings/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
 import * as payGroups from '../features/payroll/payGroups/translations';
 import * as payrollReview from '../features/payroll/review/translations';
@@ -76,6 +79,9 @@ const translationFiles = {
   overtime,
   payGroups,
   payroll,
+  payrollEntries,
+  payrollImports,
+  payrollOpenings,
   payrollParameters,
   payrollReview,
   payrollSettlements,

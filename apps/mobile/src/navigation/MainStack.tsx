@@ -21,6 +21,8 @@ import { memberScreens } from '../features/members/screens';
 import { NotificationOffer } from '../features/notifications/NotificationOffer';
 import { notificationScreens } from '../features/notifications/screens';
 import { NotificationTapHandler } from '../features/notifications/taps/NotificationTapHandler';
+import { payrollEntryScreens } from '../features/payroll/entries/screens';
+import { payrollOpeningScreens } from '../features/payroll/openings/screens';
 import { payrollParameterScreens } from '../features/payroll/parameters/screens';
 import { payGroupScreens } from '../features/payroll/payGroups/screens';
 import { payrollScreens } from '../features/payroll/screens';
@@ -52,6 +54,8 @@ const selectedCompanyScreens = {
   ...notificationScreens,
   ...onboardingScreens,
   ...payGroupScreens,
+  ...payrollEntryScreens,
+  ...payrollOpeningScreens,
   ...payrollParameterScreens,
   ...payrollScreens,
   ...portalScreens,

@@ -11,6 +11,7 @@ import { seedCandidates } from './seedCandidates';
 import { seedCheckIns } from './seedCheckIns';
 import { seedCorrections } from './seedCorrections';
 import { seedDocuments, seedNewHire } from './seedDocuments';
+import { seedEntries } from './seedEntries';
 import { seedFinances } from './seedFinances';
 import { seedFormerEmployees } from './seedFormerEmployees';
 import { seedLeaves } from './seedLeaves';
@@ -56,6 +57,7 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
     );
     await runAsMember(scope, (context) => seedFormerEmployees(context, company.name));
     if (index === 0) await runAsMember(scope, (context) => seedNewHire({ ...context, services }));
+    await runAsMember(scope, (context) => seedEntries(context, employeeIds, demoEmployeeId));
     await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
     await runAsMember(scope, (context) =>

@@ -89,9 +89,52 @@ export const payrollEntities = {
 
   registration_members: { nameFields: [], fields: {} },
 
-  payroll_entries: { nameFields: [], fields: {} },
+  payroll_entries: {
+    nameFields: ['concept', 'employeeId'],
+    fields: {
+      employeeId: 'employee',
+      concept: 'concept',
+      description: 'text',
+      startDate: 'date',
+      endDate: 'date',
+      amount: 'money',
+      percent: 'percent',
+      totalAmount: 'money',
+      paidAmount: 'money',
+    },
+    hiddenFields: ['isPaidOff', 'isOpening', 'sourcePeriodId'],
+  },
 
-  payroll_openings: { nameFields: [], fields: {} },
+  payroll_openings: {
+    nameFields: ['id'],
+    fields: {
+      id: 'employee',
+      asOf: 'date',
+      yearGross: 'money',
+      yearTaxable: 'money',
+      yearIsr: 'money',
+      yearSubsidy: 'money',
+      yearWagePay: 'money',
+      yearAbsenceCount: 'number',
+      exemptVacationPremium: 'money',
+      exemptAguinaldo: 'money',
+      exemptPtu: 'money',
+      exemptWelfare: 'money',
+      exemptSavingsFund: 'money',
+      monthTaxable: 'money',
+      monthIsr: 'money',
+      monthSubsidy: 'money',
+      monthSubsidyApplied: 'money',
+      monthTaxDays: 'number',
+      registeredSbc: 'money',
+      bimesterVariablePay: 'money',
+      bimesterWageDays: 'number',
+    },
+    hiddenFields: ['givenFigures', 'derivedFigures'],
+  },
 
-  variable_wages: { nameFields: [], fields: {} },
+  variable_wages: {
+    nameFields: ['employeeId'],
+    fields: { employeeId: 'employee', bimesterStart: 'date', dailyAmount: 'money' },
+  },
 } as const;

@@ -104,6 +104,7 @@ export function createValueFormatters(
     checkInKind: createOptionFormatter(t('attendance.checkIns.kinds', allOptions)),
     checkInSource: createOptionFormatter(t('attendance.checkIns.sources', allOptions)),
     clockLayout: createOptionFormatter(t('timeClocks.layouts', allOptions)),
+    concept: createOptionFormatter(t('payroll.concepts', allOptions)),
     contractKind: createOptionFormatter(t('contracts.kinds', allOptions)),
     correctionStatus: createOptionFormatter(t('corrections.statuses', allOptions)),
     disbursementStatus: createOptionFormatter(t('treasury.disbursements.statuses', allOptions)),

@@ -13,6 +13,11 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
       <ScrollContent>
         <Section title={t('payroll.tools.everyPeriod')}>
           <Row
+            icon="plus-minus-variant"
+            title={t('payrollEntries.title')}
+            onPress={() => navigation.navigate('PayrollEntries', {})}
+          />
+          <Row
             icon="beach"
             title={t('leaves.title')}
             onPress={() => navigation.navigate('Leaves')}
@@ -28,6 +33,11 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
             icon="tune-variant"
             title={t('payrollParameters.title')}
             onPress={() => navigation.navigate('PayrollParameters')}
+          />
+          <Row
+            icon="database-import-outline"
+            title={t('payrollOpenings.title')}
+            onPress={() => navigation.navigate('PayrollOpeningImport')}
           />
         </Section>
       </ScrollContent>

@@ -57,7 +57,12 @@ export const termNames = [
   'totalAmount',
 ] as const satisfies (keyof EntryTerms)[];
 
-export const optionalFieldNames = ['endDate', 'percent', 'totalAmount', 'installmentCount'] as const;
+export const optionalFieldNames = [
+  'endDate',
+  'percent',
+  'totalAmount',
+  'installmentCount',
+] as const;
 type OptionalFieldName = (typeof optionalFieldNames)[number];
 
 const REQUIRED = { code: 'REQUIRED', detail: 'is required' };

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useOpenSection } from '../../../navigation/sections';
 import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
+import { EmployeeEntries } from '../../payroll/entries/EmployeeEntries';
+import { OpeningRow } from '../../payroll/openings/OpeningRow';
 import { PayslipRow } from '../../portal/PayslipRow';
 import { useEmployeePayslips } from '../queries';
 
@@ -13,6 +15,13 @@ export function PayrollTab({ employee }: { employee: EmployeeProfile }): ReactNo
   return (
     <PagedList
       query={useEmployeePayslips(employee.id)}
+      header={
+        <>
+          <EmployeeEntries id={employee.id} name={employee.name} />
+          <OpeningRow employeeId={employee.id} />
+        </>
+      }
+      getGroup={() => ({ key: 'payslips', title: t('payrollEntries.payslips') })}
       renderRow={(payslip) => <PayslipRow payslip={payslip} />}
       emptyState={
         <EmptyState

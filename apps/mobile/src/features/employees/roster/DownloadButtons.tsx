@@ -1,5 +1,9 @@
 import type { RosterExportQuery } from '@workforce/domain/employees/roster/schemas';
-import { spreadsheetFormats, spreadsheetMimeTypes, type SpreadsheetFormat } from '@workforce/domain/spreadsheets/schemas';
+import {
+  spreadsheetFormats,
+  spreadsheetMimeTypes,
+  type SpreadsheetFormat,
+} from '@workforce/domain/spreadsheets/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -9,7 +9,11 @@ import { spacing } from '../../../ui/theme';
 
 const countNames = ['newCount', 'changedCount', 'unchangedCount'] as const;
 
-export function ImportCounts({ result }: { result: Pick<RosterImport, (typeof countNames)[number]> }): ReactNode {
+export function ImportCounts({
+  result,
+}: {
+  result: Pick<RosterImport, (typeof countNames)[number]>;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   return (

@@ -27,7 +27,11 @@ export function RosterOverview({ canImport }: { canImport: boolean }): ReactNode
         />
       </Section>
       <Section title={t('roster.export.title')}>
-        <DownloadButtons hint={t('roster.export.hint')} fileName={t('roster.export.fileName')} fetchFile={exportRoster.mutateAsync} />
+        <DownloadButtons
+          hint={t('roster.export.hint')}
+          fileName={t('roster.export.fileName')}
+          fetchFile={exportRoster.mutateAsync}
+        />
       </Section>
     </ScrollContent>
   );

@@ -7,11 +7,18 @@ import { IconButton } from '../../../ui/IconButton';
 import { useHasAccess } from '../../companies/companyContext';
 
 /** On a line that can still take an entry, opens the form for its employee and period. */
-export function AddEntryButton({ line, period }: { line: PayrollLine; period: PayrollPeriod }): ReactNode {
+export function AddEntryButton({
+  line,
+  period,
+}: {
+  line: PayrollLine;
+  period: PayrollPeriod;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canWrite = useHasAccess({ payroll: 'write' });
-  if (isFinalStatus(period.status) || period.kind === 'aguinaldo' || period.kind === 'ptu') return null;
+  if (isFinalStatus(period.status) || period.kind === 'aguinaldo' || period.kind === 'ptu')
+    return null;
 
   const employee = { id: line.employeeId, name: line.employeeName };
   return (

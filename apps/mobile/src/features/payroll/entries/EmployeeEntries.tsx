@@ -32,7 +32,11 @@ export function EmployeeEntries({ id, name }: { id: string; name: string }): Rea
         icon="plus"
         tone={canWrite ? 'info' : 'neutral'}
         title={t('payrollEntries.add')}
-        onPress={canWrite ? () => navigation.navigate('PayrollEntryForm', { employee: { id, name } }) : undefined}
+        onPress={
+          canWrite
+            ? () => navigation.navigate('PayrollEntryForm', { employee: { id, name } })
+            : undefined
+        }
       />
     </Section>
   );

@@ -40,25 +40,42 @@ export function EntriesScreen({ route, navigation }: ScreenProps<'PayrollEntries
       subtitle={employee?.name}
       actions={
         <>
-          <IconButton icon="file-table-outline" label={t('employees.importOrExport')} onPress={openImport} />
-          <IconButton icon="plus" label={t('payrollEntries.new')} isDisabled={!canWrite} onPress={openForm} />
+          <IconButton
+            icon="file-table-outline"
+            label={t('employees.importOrExport')}
+            onPress={openImport}
+          />
+          <IconButton
+            icon="plus"
+            label={t('payrollEntries.new')}
+            isDisabled={!canWrite}
+            onPress={openForm}
+          />
         </>
       }
     >
       <Toolbar>
-        {!employee && <SearchField onSearch={(search) => setFilter((old) => ({ ...old, search }))} />}
+        {!employee && (
+          <SearchField onSearch={(search) => setFilter((old) => ({ ...old, search }))} />
+        )}
         <FilterChipRow>
           <OptionFilter
             label={t('payrollEntries.state')}
             anyLabel={t('payrollEntries.anyState')}
-            options={entryStates.map((value) => ({ value, label: t(`payrollEntries.states.${value}`) }))}
+            options={entryStates.map((value) => ({
+              value,
+              label: t(`payrollEntries.states.${value}`),
+            }))}
             value={filter.state}
             onChange={(state) => setFilter({ ...filter, state })}
           />
           <OptionFilter
             label={t('payrollEntries.concept')}
             anyLabel={t('payrollEntries.anyConcept')}
-            options={entryConcepts.map((value) => ({ value, label: t(`payroll.concepts.${value}`) }))}
+            options={entryConcepts.map((value) => ({
+              value,
+              label: t(`payroll.concepts.${value}`),
+            }))}
             value={filter.concept}
             onChange={(concept) => setFilter({ ...filter, concept })}
           />

@@ -8,7 +8,13 @@ import { useHasAccess } from '../../companies/companyContext';
 import { useDeleteEntry, useEndEntry, useUpdateEntry } from './queries';
 
 /** Delete until an approved line has paid a part, then End, and Resume for an ended balance. */
-function LifecycleButton({ entry, isDisabled }: { entry: ManualEntry; isDisabled: boolean }): ReactNode {
+function LifecycleButton({
+  entry,
+  isDisabled,
+}: {
+  entry: ManualEntry;
+  isDisabled: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteEntry = useDeleteEntry();
@@ -42,7 +48,8 @@ function LifecycleButton({ entry, isDisabled }: { entry: ManualEntry; isDisabled
     );
   }
   return (
-    entry.state === 'ended' && entry.balance !== null && (
+    entry.state === 'ended' &&
+    entry.balance !== null && (
       <Button
         variant="text"
         label={t('payrollEntries.resume')}

@@ -17,7 +17,8 @@ export function EntryRow({ entry }: { entry: PayrollEntry }): ReactNode {
   const { formatRate, formatSchedule } = useEntryFormatter();
   const { concept, state, balance, recurrence, paidAmount } = entry;
 
-  const hasBalance = balance && state !== 'paidOff' && (recurrence !== 'once' || Number(paidAmount) > 0);
+  const hasBalance =
+    balance && state !== 'paidOff' && (recurrence !== 'once' || Number(paidAmount) > 0);
   const detail = hasBalance
     ? t('payrollEntries.balanceOf', { amount: formatMoney(balance) })
     : formatSchedule(entry);
@@ -35,7 +36,10 @@ export function EntryRow({ entry }: { entry: PayrollEntry }): ReactNode {
       {state === 'active' ? (
         <AppText variant="secondary">{detail}</AppText>
       ) : (
-        <ChipLine chip={<EntryStateChip state={state} />} text={formatDate(entry.endDate ?? entry.startDate)} />
+        <ChipLine
+          chip={<EntryStateChip state={state} />}
+          text={formatDate(entry.endDate ?? entry.startDate)}
+        />
       )}
     </Row>
   );

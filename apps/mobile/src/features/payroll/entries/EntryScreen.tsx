@@ -62,7 +62,9 @@ export function EntryScreen({ route }: ScreenProps<'PayrollEntry'>): ReactNode {
         }
         getGroup={() => ({ key: 'payments', title: t('payrollEntries.payslips') })}
         renderRow={(payment) => <PaymentRow payment={payment} />}
-        emptyState={<EmptyState icon="receipt-text-outline" message={t('payrollEntries.noPayslips')} />}
+        emptyState={
+          <EmptyState icon="receipt-text-outline" message={t('payrollEntries.noPayslips')} />
+        }
       />
     </Screen>
   );

@@ -21,20 +21,26 @@ export function EntrySummary({ entry }: { entry: PayrollEntry }): ReactNode {
   const isOwed = balance !== null && state !== 'paidOff';
   const isStarted = Number(paidAmount) > 0;
   const showsBalance = isOwed && (recurrence === 'installments' || isStarted);
-  const paidLabel = t(`payrollEntries.${getItemKind(concept) === 'deduction' ? 'deducted' : 'paid'}`);
+  const paidLabel = t(
+    `payrollEntries.${getItemKind(concept) === 'deduction' ? 'deducted' : 'paid'}`,
+  );
   return (
     <Section>
       <View style={styles.card}>
         <EntryStateChip state={state} />
         {showsBalance && <AppText variant="label">{t('payrollEntries.balance')}</AppText>}
-        <AppText variant="figure">{showsBalance ? formatMoney(balance) : formatRate(entry)}</AppText>
+        <AppText variant="figure">
+          {showsBalance ? formatMoney(balance) : formatRate(entry)}
+        </AppText>
         <AppText variant="secondary">{formatSchedule(entry)}</AppText>
         {description && <AppText>{description}</AppText>}
       </View>
       {isOwed && recurrence === 'installments' && amount && (
         <Row
           title={t('payrollEntries.form.installment')}
-          subtitle={t('payrollEntries.installmentsLeft', { count: planInstallments(balance, amount).count })}
+          subtitle={t('payrollEntries.installmentsLeft', {
+            count: planInstallments(balance, amount).count,
+          })}
           value={formatMoney(amount)}
         />
       )}

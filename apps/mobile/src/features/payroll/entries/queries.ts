@@ -1,8 +1,17 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Entity } from '@workforce/domain/entities';
 import { mapPage } from '@workforce/domain/pagination';
 import type {
-  EntryBatch, EntryChanges, EntryFilter, EntryPayment, PayrollEntry,
+  EntryBatch,
+  EntryChanges,
+  EntryFilter,
+  EntryPayment,
+  PayrollEntry,
 } from '@workforce/domain/payroll/entries/schemas';
 import type { PayrollLine } from '@workforce/domain/payroll/lineSchemas';
 import { getData } from '../../../api/client';
@@ -21,7 +30,9 @@ export function useEntries(filter: EntryFilter): PagedQuery<PayrollEntry> {
     queryKey: [companyId, 'payrollEntries', filter],
     meta: { entities },
     fetchPage: (cursor) =>
-      getData(api.GET(ENTRIES_PATH, { params: { path: { companyId }, query: { ...filter, cursor } } })),
+      getData(
+        api.GET(ENTRIES_PATH, { params: { path: { companyId }, query: { ...filter, cursor } } }),
+      ),
   });
 }
 
@@ -65,21 +76,32 @@ export function useCreateEntries(): UseMutationResult<PayrollEntry, Error, Entry
   const { api, companyId } = useCompanyApi();
   return useMutation({
     mutationFn: (body) =>
-      getData(api.POST('/companies/{companyId}/payroll-entry-batches', { params: { path: { companyId } }, body })),
+      getData(
+        api.POST('/companies/{companyId}/payroll-entry-batches', {
+          params: { path: { companyId } },
+          body,
+        }),
+      ),
   });
 }
 
-export function useUpdateEntry(): UseMutationResult<PayrollEntry, Error, EntryChanges & { id: string }> {
+export function useUpdateEntry(): UseMutationResult<
+  PayrollEntry,
+  Error,
+  EntryChanges & { id: string }
+> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
-    mutationFn: ({ id, ...body }) => getData(api.PATCH(ENTRY_PATH, { params: { path: { companyId, id } }, body })),
+    mutationFn: ({ id, ...body }) =>
+      getData(api.PATCH(ENTRY_PATH, { params: { path: { companyId, id } }, body })),
   });
 }
 
 export function useEndEntry(): UseMutationResult<PayrollEntry, Error, string> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
-    mutationFn: (id) => getData(api.POST(`${ENTRY_PATH}/end`, { params: { path: { companyId, id } } })),
+    mutationFn: (id) =>
+      getData(api.POST(`${ENTRY_PATH}/end`, { params: { path: { companyId, id } } })),
   });
 }
 

@@ -17,9 +17,12 @@ declare module '../../../navigation/screenParams' {
     PayrollEntry: { entry: PayrollEntry };
     /** Without `entry` or `employee`, the form asks for the employees. */
     PayrollEntryForm: {
- entry?: ManualEntry; employee?: NamedEmployee; startDate?: LocalDate;
- /** The form was opened from a line of a calculated period. */
- needsRecalculation?: boolean };
+      entry?: ManualEntry;
+      employee?: NamedEmployee;
+      startDate?: LocalDate;
+      /** The form was opened from a line of a calculated period. */
+      needsRecalculation?: boolean;
+    };
     PayrollEntryImport: undefined;
   }
 }

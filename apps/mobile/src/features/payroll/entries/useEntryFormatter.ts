@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 
 type Amounts = Pick<PayrollEntry, 'amount' | 'percent'>;
-type Schedule = Pick<PayrollEntry, 'concept' | 'recurrence' | 'startDate' | 'endDate' | 'totalAmount'>;
+type Schedule = Pick<
+  PayrollEntry,
+  'concept' | 'recurrence' | 'startDate' | 'endDate' | 'totalAmount'
+>;
 
 interface EntryFormatter {
   /** `$250.00` or `20%` */
@@ -21,10 +24,17 @@ export function useEntryFormatter(): EntryFormatter {
       const date = formatDate(startDate);
       if (recurrence === 'once') return t('payrollEntries.schedules.once', { date });
       if (totalAmount) {
-        return t('payrollEntries.schedules.installments', { date, total: formatMoney(totalAmount) });
+        return t('payrollEntries.schedules.installments', {
+          date,
+          total: formatMoney(totalAmount),
+        });
       }
-      const dates = endDate ? formatDateRange(startDate, endDate) : t('payrollEntries.since', { date });
-      return t(`payrollEntries.schedules.${concept === 'dailyAllowance' ? 'daily' : 'recurring'}`, { dates });
+      const dates = endDate
+        ? formatDateRange(startDate, endDate)
+        : t('payrollEntries.since', { date });
+      return t(`payrollEntries.schedules.${concept === 'dailyAllowance' ? 'daily' : 'recurring'}`, {
+        dates,
+      });
     },
   };
 }

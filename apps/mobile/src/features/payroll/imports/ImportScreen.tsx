@@ -29,7 +29,9 @@ function countSavedRows(result: PayrollImport | undefined): number {
 }
 
 /** Picks a file, previews it, and imports it. */
-export function ImportScreen<Result extends PayrollImport>(props: ImportScreenProps<Result>): ReactNode {
+export function ImportScreen<Result extends PayrollImport>(
+  props: ImportScreenProps<Result>,
+): ReactNode {
   const { title, sendFile, renderPlan, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -48,7 +50,10 @@ export function ImportScreen<Result extends PayrollImport>(props: ImportScreenPr
 
   if (importFile.data) {
     return (
-      <Screen title={title} footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+      <Screen
+        title={title}
+        footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      >
         <EmptyState
           icon="check-circle-outline"
           title={t('roster.result.title')}
@@ -78,8 +83,18 @@ export function ImportScreen<Result extends PayrollImport>(props: ImportScreenPr
     <Screen title={title} footer={footer}>
       <ScrollContent>
         {!canWrite && <Notice tone="neutral" message={t('common.readOnly')} />}
-        {file ? <PickedFileStatus fileName={file.name} preview={preview} onRetry={() => preview.mutate(file)} /> : children}
-        {preview.data && <ImportPreview result={preview.data}>{renderPlan(preview.data)}</ImportPreview>}
+        {file ? (
+          <PickedFileStatus
+            fileName={file.name}
+            preview={preview}
+            onRetry={() => preview.mutate(file)}
+          />
+        ) : (
+          children
+        )}
+        {preview.data && (
+          <ImportPreview result={preview.data}>{renderPlan(preview.data)}</ImportPreview>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Notice } from '../../../ui/Notice';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { PayslipPdfButton } from '../../portal/PayslipPdfButton';
+import { AddEntryButton } from '../entries/AddEntryButton';
 import { usePeriod } from '../periods/queries';
 import { LineBreakdown } from './LineBreakdown';
 import { MinimumWageNotice } from './MinimumWageNotice';
@@ -34,6 +35,7 @@ export function LineScreen({ route, navigation }: ScreenProps<'PayrollLine'>): R
   return (
     <Screen
       title={line.employeeName}
+      actions={<AddEntryButton line={line} period={period} />}
       footer={
         isFinalStatus(period.status) ? (
           <PayslipPdfButton line={line} period={period} />

@@ -1,4 +1,8 @@
-import { figureGroups, openingFigures, type FigureName } from '@workforce/domain/payroll/openings/figures';
+import {
+  figureGroups,
+  openingFigures,
+  type FigureName,
+} from '@workforce/domain/payroll/openings/figures';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';

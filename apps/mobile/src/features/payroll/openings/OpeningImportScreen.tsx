@@ -32,10 +32,19 @@ export function OpeningImportScreen(): ReactNode {
       )}
     >
       <Section>
-        <Row icon="swap-horizontal" title={t('payrollOpenings.purpose')} subtitle={t('payrollOpenings.purposeHint')} />
+        <Row
+          icon="swap-horizontal"
+          title={t('payrollOpenings.purpose')}
+          subtitle={t('payrollOpenings.purposeHint')}
+        />
       </Section>
       <Section title={t('payrollImports.template')} footnote={t('payrollOpenings.correctionHint')}>
-        <DateField form={form} name="asOf" label={t('payrollOpenings.asOf')} hint={t('payrollOpenings.asOfHint')} />
+        <DateField
+          form={form}
+          name="asOf"
+          label={t('payrollOpenings.asOf')}
+          hint={t('payrollOpenings.asOfHint')}
+        />
         <DownloadButtons
           hint={t('payrollOpenings.templateHint')}
           fileName={t('payrollOpenings.fileName')}

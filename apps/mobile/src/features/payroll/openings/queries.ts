@@ -1,5 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Opening, OpeningImport, OpeningTemplateQuery } from '@workforce/domain/payroll/openings/schemas';
+import type {
+  Opening,
+  OpeningImport,
+  OpeningTemplateQuery,
+} from '@workforce/domain/payroll/openings/schemas';
 import { getData } from '../../../api/client';
 import { createUploadForm } from '../../../api/uploadForm';
 import { useLanguage } from '../../../i18n/useFormatter';
@@ -17,7 +21,11 @@ export function useOpening(id: string): UseQueryResult<{ opening: Opening | null
     queryKey: [companyId, 'payrollOpenings', id],
     meta: { entities: ['payroll_openings'] },
     queryFn: () =>
-      getData(api.GET('/companies/{companyId}/employees/{id}/payroll-opening', { params: { path: { companyId, id } } })),
+      getData(
+        api.GET('/companies/{companyId}/employees/{id}/payroll-opening', {
+          params: { path: { companyId, id } },
+        }),
+      ),
   });
 }
 
@@ -35,6 +43,11 @@ export function useOpeningFiles(): OpeningFiles {
         }),
       ),
     fetchTemplate: (query) =>
-      getData(api.GET('/companies/{companyId}/payroll-opening-template', { params: { path, query }, parseAs: 'arrayBuffer' })),
+      getData(
+        api.GET('/companies/{companyId}/payroll-opening-template', {
+          params: { path, query },
+          parseAs: 'arrayBuffer',
+        }),
+      ),
   };
 }

@@ -16,7 +16,10 @@ interface AmountFieldsProps {
 const rateNames = ['amount', 'percent', 'installmentCount'] as const;
 type RateName = (typeof rateNames)[number];
 
-function getAmountLabel({ concept, recurrence }: AmountFieldsProps): 'amount' | 'installment' | 'dailyAmount' | 'periodAmount' {
+function getAmountLabel({
+  concept,
+  recurrence,
+}: AmountFieldsProps): 'amount' | 'installment' | 'dailyAmount' | 'periodAmount' {
   if (recurrence === 'once') return 'amount';
   if (recurrence === 'installments') return 'installment';
   return concept === 'dailyAllowance' ? 'dailyAmount' : 'periodAmount';
@@ -43,17 +46,26 @@ export function AmountFields(props: AmountFieldsProps): ReactNode {
 
   // An empty field fails its own rule, so the error shows at the field that is in view.
   useEffect(() => {
-    for (const name of rateNames) form.setValue(name, name === rateName ? (form.getValues(name) ?? '') : null);
+    for (const name of rateNames)
+      form.setValue(name, name === rateName ? (form.getValues(name) ?? '') : null);
   }, [form, rateName]);
 
   const moneyProps = { form, kind: 'decimal', unit: 'MXN' } as const;
   return (
     <Section>
       {recurrence === 'installments' && (
-        <TextField {...moneyProps} name="totalAmount" label={t('payrollEntries.form.totalAmount')} />
+        <TextField
+          {...moneyProps}
+          name="totalAmount"
+          label={t('payrollEntries.form.totalAmount')}
+        />
       )}
       {rateName === 'amount' && (
-        <TextField {...moneyProps} name="amount" label={t(`payrollEntries.form.${getAmountLabel(props)}`)} />
+        <TextField
+          {...moneyProps}
+          name="amount"
+          label={t(`payrollEntries.form.${getAmountLabel(props)}`)}
+        />
       )}
       {rateName === 'percent' && (
         <TextField
@@ -65,10 +77,19 @@ export function AmountFields(props: AmountFieldsProps): ReactNode {
         />
       )}
       {rateName === 'installmentCount' && (
-        <TextField form={form} name="installmentCount" kind="integer" label={t('payrollEntries.form.installmentCount')} />
+        <TextField
+          form={form}
+          name="installmentCount"
+          kind="integer"
+          label={t('payrollEntries.form.installmentCount')}
+        />
       )}
       {otherName && (
-        <Row tone="info" title={t(`payrollEntries.form.switchTo.${otherName}`)} onPress={() => switchRate(otherName)} />
+        <Row
+          tone="info"
+          title={t(`payrollEntries.form.switchTo.${otherName}`)}
+          onPress={() => switchRate(otherName)}
+        />
       )}
     </Section>
   );

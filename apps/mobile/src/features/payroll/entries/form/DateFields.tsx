@@ -23,9 +23,15 @@ export function DateFields({ form, recurrence, isStarted }: DateFieldsProps): Re
   return (
     <Section footnote={isStarted ? undefined : t(`payrollEntries.form.dateHints.${recurrence}`)}>
       {!isStarted && (
-        <DateField form={form} name="startDate" label={t(`payrollEntries.form.${recurrence === 'once' ? 'date' : 'startDate'}`)} />
+        <DateField
+          form={form}
+          name="startDate"
+          label={t(`payrollEntries.form.${recurrence === 'once' ? 'date' : 'startDate'}`)}
+        />
       )}
-      {isRecurring && <DateField form={form} name="endDate" label={t('payrollEntries.form.endDate')} />}
+      {isRecurring && (
+        <DateField form={form} name="endDate" label={t('payrollEntries.form.endDate')} />
+      )}
       {endDate && (
         <Row
           tone="info"

@@ -53,7 +53,10 @@ export function EntryFormScreen({ route }: ScreenProps<'PayrollEntryForm'>): Rea
     ...(entry && mergeChanges(entry, {})),
   };
   const form = useZodForm(entryBatchSchema, initialFields);
-  const [concept, recurrence = 'once'] = useWatch({ control: form.control, name: ['concept', 'recurrence'] });
+  const [concept, recurrence = 'once'] = useWatch({
+    control: form.control,
+    name: ['concept', 'recurrence'],
+  });
   const { recurrences, requiresDescription } = conceptRules[concept];
   const isStarted = Number(entry?.paidAmount) > 0;
 
@@ -73,21 +76,37 @@ export function EntryFormScreen({ route }: ScreenProps<'PayrollEntryForm'>): Rea
       isReadOnly={!canWrite}
       onSubmit={saveEntry}
     >
-      {isStarted && <Notice tone="neutral" message={t('payrollEntries.form.appliesToOpenPeriods')} />}
+      {isStarted && (
+        <Notice tone="neutral" message={t('payrollEntries.form.appliesToOpenPeriods')} />
+      )}
       {!entry && (
         <Section>
-          {!employee && <EmployeesField form={form} name="employeeIds" label={t('payrollEntries.form.employees')} />}
+          {!employee && (
+            <EmployeesField
+              form={form}
+              name="employeeIds"
+              label={t('payrollEntries.form.employees')}
+            />
+          )}
           <ConceptField form={form} />
         </Section>
       )}
       {recurrences.length > 1 && !isStarted && (
         <SegmentedControl
-          options={recurrences.map((value) => ({ value, label: t(`payrollEntries.recurrences.${value}`) }))}
+          options={recurrences.map((value) => ({
+            value,
+            label: t(`payrollEntries.recurrences.${value}`),
+          }))}
           value={recurrence}
           onChange={(value) => setEntryKind(form, concept, value)}
         />
       )}
-      <AmountFields key={concept + recurrence} form={form} concept={concept} recurrence={recurrence} />
+      <AmountFields
+        key={concept + recurrence}
+        form={form}
+        concept={concept}
+        recurrence={recurrence}
+      />
       <DateFields form={form} recurrence={recurrence} isStarted={isStarted} />
       <Section>
         <TextField

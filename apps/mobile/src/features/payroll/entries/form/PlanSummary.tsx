@@ -11,7 +11,13 @@ import { AppText } from '../../../../ui/AppText';
 import type { EntryForm } from './entryForm';
 
 /** The installments that the typed values give, or their sum over many employees. */
-export function PlanSummary({ form, paidAmount }: { form: EntryForm; paidAmount: string }): ReactNode {
+export function PlanSummary({
+  form,
+  paidAmount,
+}: {
+  form: EntryForm;
+  paidAmount: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { data: fields } = entryBatchSchema.safeParse(useWatch({ control: form.control }));
@@ -31,9 +37,19 @@ export function PlanSummary({ form, paidAmount }: { form: EntryForm; paidAmount:
     });
   } else if (employeeCount > 1) {
     const total = formatMoney(serializeMoney(new Decimal(amount).times(employeeCount)));
-    text = t('payrollEntries.form.batchTotal', { employeeCount, amount: formatMoney(amount), total });
+    text = t('payrollEntries.form.batchTotal', {
+      employeeCount,
+      amount: formatMoney(amount),
+      total,
+    });
   }
-  return text && <AppText variant="secondary" style={styles.text}>{text}</AppText>;
+  return (
+    text && (
+      <AppText variant="secondary" style={styles.text}>
+        {text}
+      </AppText>
+    )
+  );
 }
 
 const styles = StyleSheet.create({ text: { textAlign: 'center' } });

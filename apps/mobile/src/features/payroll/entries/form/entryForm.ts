@@ -7,7 +7,11 @@ import type { z } from 'zod';
 export type EntryForm = UseFormReturn<z.input<typeof entryBatchSchema>, unknown, EntryBatch>;
 
 /** Also empties the fields that the form then no longer shows. */
-export function setEntryKind(form: EntryForm, concept: ManualConcept, recurrence: Recurrence): void {
+export function setEntryKind(
+  form: EntryForm,
+  concept: ManualConcept,
+  recurrence: Recurrence,
+): void {
   const allowedNames = listAllowedFields(concept, recurrence);
   for (const name of optionalFieldNames) {
     if (!allowedNames.includes(name)) form.setValue(name, null);

@@ -1,4 +1,7 @@
-import type { EntryImport, EntryPreviewRow } from '@workforce/domain/payroll/entries/import/schemas';
+import type {
+  EntryImport,
+  EntryPreviewRow,
+} from '@workforce/domain/payroll/entries/import/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../ui/AppText';
@@ -42,11 +45,18 @@ export function EntryImportPlan({ result }: { result: EntryImport }): ReactNode 
           ))}
         </Section>
       )}
-      <ExpandableSection title={t('payrollEntries.import.changed')} totalCount={result.changedCount}>
-        {result.changedRows.map((row) => <PreviewRow key={row.row} row={row} />)}
+      <ExpandableSection
+        title={t('payrollEntries.import.changed')}
+        totalCount={result.changedCount}
+      >
+        {result.changedRows.map((row) => (
+          <PreviewRow key={row.row} row={row} />
+        ))}
       </ExpandableSection>
       <ExpandableSection title={t('payrollEntries.import.new')} totalCount={result.newCount}>
-        {result.newRows.map((row) => <PreviewRow key={row.row} row={row} />)}
+        {result.newRows.map((row) => (
+          <PreviewRow key={row.row} row={row} />
+        ))}
       </ExpandableSection>
     </>
   );

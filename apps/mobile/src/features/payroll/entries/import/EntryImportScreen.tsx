@@ -12,7 +12,11 @@ export function EntryImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { sendFile, fetchTemplate, fetchActiveEntries } = useEntryFiles();
   return (
-    <ImportScreen title={t('roster.title')} sendFile={sendFile} renderPlan={(result) => <EntryImportPlan result={result} />}>
+    <ImportScreen
+      title={t('roster.title')}
+      sendFile={sendFile}
+      renderPlan={(result) => <EntryImportPlan result={result} />}
+    >
       <Section title={t('payrollImports.template')} footnote={t('roster.overview.previewHint')}>
         <DownloadButtons
           hint={t('payrollEntries.import.templateHint')}

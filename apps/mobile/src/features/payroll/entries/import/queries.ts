@@ -24,7 +24,12 @@ export function useEntryFiles(): EntryFiles {
         }),
       ),
     fetchTemplate: (query) =>
-      getData(api.GET('/companies/{companyId}/payroll-entry-template', { params: { path, query }, parseAs: 'arrayBuffer' })),
+      getData(
+        api.GET('/companies/{companyId}/payroll-entry-template', {
+          params: { path, query },
+          parseAs: 'arrayBuffer',
+        }),
+      ),
     fetchActiveEntries: (query) =>
       getData(
         api.GET('/companies/{companyId}/payroll-entry-export', {
