@@ -7,6 +7,7 @@ import {
   createEntry,
   fetchEntries,
 } from '@workforce/server/test/factories/payrollEntries';
+import { openEmployee, pressRecordTab } from '../../../../test/employees';
 import {
   fillField,
   openSection,
@@ -29,19 +30,18 @@ async function openEntries(company, member = company.owner) {
   return app;
 }
 
-async function openEmployeeForm(company, concept) {
-  await renderSignedInApp(company.owner, company);
-  await openSection('Employees');
-  await pressText(NAME);
-  await pressEmployeePayrollTab();
+async function openEmployeeForm(concept) {
+  const { company, employee } = await createEmployer();
+  await openEmployee(company, employee);
+  await pressRecordTab('Payroll');
   await pressText('Add a bonus or deduction');
   await pressButton('Concept');
   await pressOption(concept);
+  return company;
 }
 
 it('shows the installments of a loan before saving it, and then its balance', async () => {
-  const { company } = await createEmployer();
-  await openEmployeeForm(company, 'Company loan');
+  await openEmployeeForm('Company loan');
 
   await fillField('Total', '1000.01');
   await fillField('Number of installments', '3');
@@ -51,9 +51,8 @@ it('shows the installments of a loan before saving it, and then its balance', as
   expect(await screen.findByText('Balance $1,000.01')).toBeVisible();
 });
 
-it("says how much a debt above one month's wage exceeds", async () => {
-  const { company } = await createEmployer();
-  await openEmployeeForm(company, 'Wage advance');
+it("names the limit of a debt above one month's wage", async () => {
+  await openEmployeeForm('Wage advance');
 
   await fillField('Amount', '13000');
   await pressButton('Save');
@@ -62,8 +61,7 @@ it("says how much a debt above one month's wage exceeds", async () => {
 });
 
 it('saves alimony as a percentage, without the amount that was typed first', async () => {
-  const { company } = await createEmployer();
-  await openEmployeeForm(company, 'Alimony');
+  const company = await openEmployeeForm('Alimony');
 
   await fillField('Amount each period', '900');
   await pressText('Enter a percentage instead');
@@ -84,7 +82,7 @@ it('gives one bonus to many employees', async () => {
   await pressButton('Employees');
   await pressCheckbox(/Ana Ruiz Paz/);
   await pressCheckbox(new RegExp(NAME));
-  await pressButton(SELECTION_BUTTON);
+  await pressButton('Done');
   await fillField('Amount', '250');
   await screen.findByText('2 employees × $250.00 = $500.00');
   await pressButton('Save');

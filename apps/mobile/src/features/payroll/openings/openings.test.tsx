@@ -4,6 +4,7 @@ import {
   createOpeningFile,
   importOpening,
 } from '@workforce/server/test/factories/payrollEntries';
+import { openEmployee, pressRecordTab } from '../../../../test/employees';
 import { openSection, pressButton, pressText } from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 
@@ -56,12 +57,10 @@ it('names the figure that another one contradicts', async () => {
 });
 
 it("shows an employee's figures on their Payroll tab", async () => {
-  const { company } = await createEmployer();
+  const { company, employee } = await createEmployer();
   await importOpening(company, { vacationDays: 9 });
-  await renderSignedInApp(company.owner, company);
-  await openSection('Employees');
-  await pressText('Sofía Treviño Salazar');
-  await pressEmployeePayrollTab();
+  await openEmployee(company, employee);
+  await pressRecordTab('Payroll');
 
   await pressText('Opening figures');
 
