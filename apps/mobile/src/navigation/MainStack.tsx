@@ -26,6 +26,7 @@ import { payrollOpeningScreens } from '../features/payroll/openings/screens';
 import { payrollParameterScreens } from '../features/payroll/parameters/screens';
 import { payGroupScreens } from '../features/payroll/payGroups/screens';
 import { payrollScreens } from '../features/payroll/screens';
+import { settlementScreens } from '../features/payroll/settlements/screens';
 import { portalScreens } from '../features/portal/screens';
 import { projectScreens } from '../features/projects/screens';
 import { recruitmentScreens } from '../features/recruitment/screens';
@@ -58,6 +59,7 @@ const selectedCompanyScreens = {
   ...payrollOpeningScreens,
   ...payrollParameterScreens,
   ...payrollScreens,
+  ...settlementScreens,
   ...portalScreens,
   ...projectScreens,
   ...recruitmentScreens,

@@ -17,6 +17,7 @@ import { seedFormerEmployees } from './seedFormerEmployees';
 import { seedLeaves } from './seedLeaves';
 import { seedPayroll } from './seedPayroll';
 import { seedReviews } from './seedReviews';
+import { seedSettlement } from './seedSettlement';
 import { seedShifts } from './seedShifts';
 import { seedWorkforce } from './seedWorkforce';
 
@@ -59,6 +60,7 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
     if (index === 0) await runAsMember(scope, (context) => seedNewHire({ ...context, services }));
     await runAsMember(scope, (context) => seedEntries(context, employeeIds, demoEmployeeId));
     await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
+    if (index === 0) await runAsMember(scope, (context) => seedSettlement(context, company.name));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
     await runAsMember(scope, (context) =>
       seedFinances({ ...context, services }, employeeIds.length),

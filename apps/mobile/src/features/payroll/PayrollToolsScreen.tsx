@@ -22,6 +22,11 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
             title={t('leaves.title')}
             onPress={() => navigation.navigate('Leaves')}
           />
+          <Row
+            icon="account-arrow-right-outline"
+            title={t('payrollSettlements.pending')}
+            onPress={() => navigation.navigate('PendingSettlements')}
+          />
         </Section>
         <Section title={t('payroll.tools.setup')}>
           <Row

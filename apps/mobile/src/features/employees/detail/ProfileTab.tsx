@@ -2,6 +2,7 @@ import { hasConfidentialFields, type EmployeeProfile } from '@workforce/domain/e
 import type { ReactNode } from 'react';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { useHasAccess } from '../../companies/companyContext';
+import { EmployeeSettlementsSection } from '../../payroll/settlements/EmployeeSettlementsSection';
 import { EmploymentActions } from '../employment/EmploymentActions';
 import { PastEmploymentsSection } from '../employment/PastEmploymentsSection';
 import { TerminationSection } from '../employment/TerminationSection';
@@ -14,12 +15,16 @@ import { PaySection } from './PaySection';
 
 export function ProfileTab({ employee }: { employee: EmployeeProfile }): ReactNode {
   const canReadEmployees = useHasAccess({ employees: 'read' });
+  const canReadPayroll = useHasAccess({ payroll: 'read' });
   return (
     <ScrollContent onRefresh={useEmployee(employee.id).refetch}>
       {canReadEmployees && employee.status === 'onboarding' && (
         <OnboardingRow employee={employee} />
       )}
       <TerminationSection employee={employee} />
+      {canReadPayroll && employee.terminationDate && (
+        <EmployeeSettlementsSection employeeId={employee.id} />
+      )}
       <EmploymentSection employee={employee} />
       {hasConfidentialFields(employee) && (
         <>

@@ -1,5 +1,11 @@
-import { terminationCauses, terminationSchema } from '@workforce/domain/employees/employment';
-import type { ReactNode } from 'react';
+import {
+  terminationCauses,
+  terminationSchema,
+  type Termination,
+} from '@workforce/domain/employees/employment';
+import { defaultReasons } from '@workforce/domain/payroll/settlements/reasons';
+import { useEffect, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
@@ -8,16 +14,42 @@ import { FormScreen } from '../../../ui/form/FormScreen';
 import { SelectField } from '../../../ui/form/SelectField';
 import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
+import { useHasAccess } from '../../companies/companyContext';
 import { useToday } from '../../companies/useToday';
+import { SettlementPreview } from '../../payroll/settlements/SettlementPreview';
+import { useSettlementForm } from '../../payroll/settlements/useSettlementForm';
 import { EmployeeRow } from '../EmployeeRow';
 import { useTerminateEmployee } from './queries';
 
-export function TerminationFormScreen({ route }: ScreenProps<'TerminationForm'>): ReactNode {
+export function TerminationFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'TerminationForm'>): ReactNode {
   const { employee } = route.params;
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const terminateEmployee = useTerminateEmployee(employee.id);
   const form = useZodForm(terminationSchema, { date: useToday() });
+  const [terminationDate, cause] = useWatch({ control: form.control, name: ['date', 'cause'] });
+  const canReadPayroll = useHasAccess({ payroll: 'read' });
+  const canWritePayroll = useHasAccess({ payroll: 'write' });
+  const settlementForm = useSettlementForm({ reason: 'resignation' });
+  const { setValue: setSettlementValue } = settlementForm;
+
+  useEffect(() => {
+    if (cause) setSettlementValue('reason', defaultReasons[cause]);
+  }, [setSettlementValue, cause]);
+
+  async function handleSubmit(termination: Termination): Promise<void> {
+    await terminateEmployee.mutateAsync(termination);
+    if (!canWritePayroll) return;
+    navigation.replace('NewSettlement', {
+      employeeId: employee.id,
+      employeeName: employee.name,
+      terminationDate: termination.date,
+      values: settlementForm.getValues(),
+    });
+  }
 
   return (
     <FormScreen
@@ -30,7 +62,7 @@ export function TerminationFormScreen({ route }: ScreenProps<'TerminationForm'>)
         confirmLabel: t('employment.termination.action'),
         isDestructive: true,
       })}
-      onSubmit={(termination) => terminateEmployee.mutateAsync(termination)}
+      onSubmit={handleSubmit}
     >
       <Section>
         <EmployeeRow employee={employee} />
@@ -47,6 +79,14 @@ export function TerminationFormScreen({ route }: ScreenProps<'TerminationForm'>)
           }))}
         />
       </Section>
+      {canReadPayroll && cause && (
+        <SettlementPreview
+          title={t('payrollSettlements.preview')}
+          form={settlementForm}
+          employeeId={employee.id}
+          terminationDate={terminationDate}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -44,6 +44,8 @@ describe('termination', () => {
     await fillTermination();
 
     await pressDialogButton('Terminate');
+    await screen.findByRole('button', { name: 'Create settlement' });
+    await pressButton('Back');
 
     expect(await screen.findByText('Terminated')).toBeVisible();
     expect(screen.getByText('End of contract')).toBeVisible();

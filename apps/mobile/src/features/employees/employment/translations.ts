@@ -27,7 +27,7 @@ export const en = {
     action: 'Undo termination',
     confirmTitle: 'Undo this termination?',
     confirmMessage:
-      '{{name}} is paid as if they had never left, and keeps their seniority. Schedule their shifts again. If they left and came back, use Rehire instead.',
+      '{{name}} is paid as if they had never left, and keeps their seniority. A settlement that is not approved is deleted. Schedule their shifts again. If they left and came back, use Rehire instead.',
   },
   rehire: {
     title: 'Rehire employee',
@@ -87,7 +87,7 @@ export const es: typeof en = {
     action: 'Deshacer baja',
     confirmTitle: '¿Deshacer esta baja?',
     confirmMessage:
-      'A {{name}} se le paga como si nunca se hubiera ido y conserva su antigüedad. Vuelve a programar sus turnos. Si se fue y regresó, mejor registra su reingreso.',
+      'A {{name}} se le paga como si nunca se hubiera ido y conserva su antigüedad. Si su finiquito no está aprobado, se elimina. Vuelve a programar sus turnos. Si se fue y regresó, mejor registra su reingreso.',
   },
   rehire: {
     title: 'Reingreso',

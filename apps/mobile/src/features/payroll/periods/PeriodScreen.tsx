@@ -10,6 +10,7 @@ import { useHasAccess } from '../../companies/companyContext';
 import { LineRow } from '../lines/LineRow';
 import { useLines } from '../lines/queries';
 import { useRefreshReview } from '../review/queries';
+import { SettlementOptionsSection } from '../settlements/SettlementOptionsSection';
 import { PeriodActions } from './PeriodActions';
 import { PeriodNotices } from './PeriodNotices';
 import { PeriodSummary } from './PeriodSummary';
@@ -64,6 +65,7 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
         header={
           <>
             <PeriodSummary period={period} />
+            {period.kind === 'settlement' && <SettlementOptionsSection period={period} />}
             {period.status === 'calculated' && <PeriodNotices period={period} />}
           </>
         }
