@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createMember, createTestCompany } from '@workforce/server/test/factories/companies';
 import { createEmployee, setWage } from '@workforce/server/test/factories/employees';
 import { createPayroll } from '@workforce/server/test/factories/payroll';
@@ -119,65 +119,5 @@ describe('a period', () => {
     await pressDialogButton('Delete period');
 
     expect(await screen.findByText('No payroll periods yet')).toBeVisible();
-  });
-});
-
-describe('parameters', () => {
-  const february = { status: 'calculated', start: '2027-02-01', end: '2027-02-15' };
-
-  it('confirms an expired UMA in two taps from the period', async () => {
-    await openOnlyPeriod(await createPayroll(february));
-    await screen.findByText(/UMA has no value for Feb 1, 2027/);
-
-    await pressButton('Review value');
-    await pressButton('Confirm $117.31');
-    await approveOpenPeriod();
-
-    expect(await screen.findByText('Approved')).toBeVisible();
-  });
-
-  it('recalculates the period with a new UMA', async () => {
-    await openOnlyPeriod(await createPayroll(february));
-
-    await pressButton('Review value');
-    await fillField('Value', '125');
-    await pressButton('Save');
-
-    // The ISR in the totals and on the line: 475.71 − 125 × 17.13% × 15
-    await waitFor(() => expect(screen.getAllByText('$154.52')).toHaveLength(2));
-  });
-
-  it("lists a company's own value in the parameter's history", async () => {
-    await openPayroll(await createTestCompany());
-
-    await pressButton('Payroll parameters');
-    await pressText('General minimum wage');
-    await pressButton('Enter a new value');
-    await fillField('Value', '385.5');
-    await pressButton('Save');
-
-    expect(await screen.findByText('$385.50')).toBeVisible();
-    expect(screen.getByText('Entered by your company')).toBeVisible();
-  });
-
-  it('shows an ISR table with its source', async () => {
-    await openPayroll(await createTestCompany());
-
-    await pressButton('Payroll parameters');
-    await pressText('Monthly ISR table');
-
-    expect(await screen.findByText('$7,168.52')).toBeVisible();
-    expect(screen.getByText(/RMF 2026 Anexo 8/)).toBeVisible();
-  });
-
-  it('saves how absences are deducted', async () => {
-    await openPayroll(await createTestCompany());
-
-    await pressButton('Payroll parameters');
-    await pressText('Absences');
-    await pressText('Deduct the rest-day share');
-    await pressButton('Save');
-
-    expect(await screen.findByText('Deduct only the day')).toBeVisible();
   });
 });

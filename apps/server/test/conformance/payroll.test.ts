@@ -59,7 +59,9 @@ function listCaseEntries({ uma, umi, minimumWage } = {}) {
     .map((entry) => ({
       ...entry,
       validFrom: '2000-01-01',
-      value: overrides[entry.name] ?? entry.value,
+      // Every band had one old-age rate until 2023.
+      value:
+        overrides[entry.name] ?? (entry.name.startsWith('employerOldAge') ? '3.150' : entry.value),
     }));
   return [...legalEntries, ...backdatedEntries];
 }

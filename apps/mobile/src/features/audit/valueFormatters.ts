@@ -9,7 +9,7 @@ import { getMonthStart } from '@workforce/domain/compliance/months';
 import type { InfonavitCreditType } from '@workforce/domain/employees/infonavitCredit';
 import type { InvoiceDirection } from '@workforce/domain/invoices/schemas';
 import {
-  isPercentParameter,
+  getParameterUnit,
   type ExpiredParameter,
   type ParameterName,
   type TaxBracket,
@@ -53,7 +53,9 @@ export function createValueFormatters(
 
   function formatParameterValue(value: string | TaxBracket[], row: AuditValues): string {
     if (Array.isArray(value)) return value.map(formatBracket).join('\n');
-    return isPercentParameter(row.name as ParameterName) ? `${value}%` : formatMoney(value);
+    const unit = getParameterUnit(row.name as ParameterName);
+    if (unit === 'days') return t('payrollParameters.dayCount', { value });
+    return unit === 'percent' ? `${value}%` : formatMoney(value);
   }
 
   function formatObligation(kind: ObligationKind): string {

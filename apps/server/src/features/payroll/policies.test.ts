@@ -19,7 +19,7 @@ it.each([
   await sendPeriodAction(company.owner, period, 'approve');
   await company.owner.post('/payroll-parameters', {
     name: 'umi',
-    validFrom: '2027-02-01',
+    validFrom: '2027-01-01',
     value: '101.00',
   });
   await company.owner.patch('/payroll-settings', { deductsRestDayShare: false });

@@ -42,7 +42,7 @@ export function calculateDailyContributions(
     workRiskPercent,
   ]);
   const bimonthlyPercent = sumValues([
-    values.oldAgePercent.plus(getEmployerOldAgePercent({ sbc, minimumWage, uma }, date)),
+    values.oldAgePercent.plus(getEmployerOldAgePercent({ sbc, minimumWage }, values)),
     values.employerRetirementPercent,
     values.employerHousingPercent,
   ]);

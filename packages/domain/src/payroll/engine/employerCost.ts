@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../calendar';
 import { Decimal, roundMoney, serializeMoney, sumValues, ZERO } from '../../money';
 import type { EarningConcept } from '../items/concepts';
-import { employerPercentNames } from '../parameters/schemas';
+import { employerOldAgeNames, employerPercentNames } from '../parameters/schemas';
 import { applyPercent } from './arithmetic';
 import {
   branches,
@@ -35,13 +35,13 @@ export interface EmployerCost {
   stateTax: StateTax;
 }
 
-const percentNames = Object.values(employerPercentNames);
+const percentNames = [...Object.values(employerPercentNames), ...employerOldAgeNames];
 
 function getEmployerPercent(branch: Branch, day: EmployedDay, workRiskPercent: string): Decimal {
   const { values } = day.parameters;
   if (branch === 'workRisk') return new Decimal(workRiskPercent);
   if (branch !== 'oldAge') return values[employerPercentNames[branch]];
-  return new Decimal(getEmployerOldAgePercent({ ...day.terms, uma: values.uma }, day.date));
+  return getEmployerOldAgePercent(day.terms, values);
 }
 
 /** LSS arts. 25, 71, 106, 107, 147, 168 and 211, and Ley del INFONAVIT art. 29-II. */

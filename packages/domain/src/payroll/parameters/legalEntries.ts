@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../calendar';
+import { legalOldAgeEntries } from './legalOldAgeRates';
 import { legalTableEntries } from './legalTables';
-import { scalarParameterNames, type ParameterEntry, type ScalarParameterName } from './schemas';
+import type { EmployerOldAgeName, ParameterEntry, ScalarParameterName } from './schemas';
 
 /** The employment subsidy had another formula before this date. */
 export const FIRST_SUPPORTED_DATE = '2024-05-01';
@@ -14,8 +15,10 @@ export const statutoryBenefits = {
 
 type LegalValue = [validFrom: LocalDate, validTo: LocalDate | null, value: string, source: string];
 
+type ListedName = Exclude<ScalarParameterName, EmployerOldAgeName>;
+
 // Users see the sources, which are therefore cited by their official Spanish names.
-const legalValues: Record<ScalarParameterName, LegalValue[]> = {
+const legalValues: Record<ListedName, LegalValue[]> = {
   uma: [
     ['2024-02-01', '2025-01-31', '108.57', 'INEGI, DOF 2024-01-10'],
     ['2025-02-01', '2026-01-31', '113.14', 'INEGI, DOF 2025-01-10'],
@@ -74,7 +77,7 @@ const legalValues: Record<ScalarParameterName, LegalValue[]> = {
 
 /** The built-in entries, which apply to every company. */
 export const legalEntries: ParameterEntry[] = [
-  ...scalarParameterNames.flatMap((name) =>
+  ...(Object.keys(legalValues) as ListedName[]).flatMap((name) =>
     legalValues[name].map(([validFrom, validTo, value, legalSource]) => ({
       id: null,
       name,
@@ -84,5 +87,6 @@ export const legalEntries: ParameterEntry[] = [
       legalSource,
     })),
   ),
+  ...legalOldAgeEntries,
   ...legalTableEntries,
 ];

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { dateSchema } from '../../calendar';
-import { Decimal, moneySchema, positiveMoneySchema } from '../../money';
-import { describeIssue } from '../../validation';
+import { moneySchema, positiveMoneySchema } from '../../money';
+import { createFieldCheck, describeIssue } from '../../validation';
+import { findTaxTableErrors } from './taxTables';
 
 /** In pesos. The UMA, the UMI and the minimum wages are daily, and the income cap is monthly. */
 const amountParameterNames = [
@@ -31,7 +32,20 @@ export const employerPercentNames = {
   housing: 'employerHousingPercent',
 } as const;
 
-const percentParameterNames = [
+/** The employer's old-age table: an SBC of one minimum wage, and then each band by its limit. */
+export const employerOldAgeNames = [
+  'employerOldAgeMinimumWagePercent',
+  'employerOldAge1Point5UmaPercent',
+  'employerOldAge2UmaPercent',
+  'employerOldAge2Point5UmaPercent',
+  'employerOldAge3UmaPercent',
+  'employerOldAge3Point5UmaPercent',
+  'employerOldAge4UmaPercent',
+  'employerOldAgeOver4UmaPercent',
+] as const;
+export type EmployerOldAgeName = (typeof employerOldAgeNames)[number];
+
+const rateParameterNames = [
   'subsidyUmaPercent',
   'excessOver3UmaPercent',
   'cashBenefitsPercent',
@@ -39,16 +53,19 @@ const percentParameterNames = [
   'disabilityAndLifePercent',
   'oldAgePercent',
   ...Object.values(employerPercentNames),
+  ...employerOldAgeNames,
+] as const;
+
+const benefitParameterNames = [
+  'aguinaldoDays',
   'vacationPremiumPercent',
   'sundayPremiumPercent',
 ] as const;
 
-const dayParameterNames = ['aguinaldoDays'] as const;
-
 export const scalarParameterNames = [
   ...amountParameterNames,
-  ...percentParameterNames,
-  ...dayParameterNames,
+  ...rateParameterNames,
+  ...benefitParameterNames,
 ] as const;
 export type ScalarParameterName = (typeof scalarParameterNames)[number];
 
@@ -57,11 +74,23 @@ type TableParameterName = (typeof tableParameterNames)[number];
 
 export type ParameterName = ScalarParameterName | TableParameterName;
 
-export function isPercentParameter(name: ParameterName): boolean {
-  return percentParameterNames.some((percentName) => percentName === name);
+export function getParameterUnit(name: ParameterName): 'money' | 'percent' | 'days' {
+  if (name === 'aguinaldoDays') return 'days';
+  return name.endsWith('Percent') ? 'percent' : 'money';
 }
 
-const MAX_TAX_BRACKET_COUNT = 30;
+export const MAX_TAX_BRACKET_COUNT = 30;
+
+const benefitSchema = z
+  .string()
+  .trim()
+  .refine(
+    (text) => /^\d{1,3}(\.\d{1,2})?$/.test(text),
+    describeIssue(
+      'INVALID_BENEFIT',
+      'must be a decimal string with at most 3 digits and 2 decimals',
+    ),
+  );
 
 const percentSchema = z
   .string()
@@ -79,36 +108,39 @@ const taxBracketSchema = z.object({
 });
 export type TaxBracket = z.infer<typeof taxBracketSchema>;
 
-function hasAscendingLimits(brackets: TaxBracket[]): boolean {
-  return brackets.every(({ lowerLimit }, index) => {
-    const previous = brackets[index - 1];
-    return previous ? new Decimal(lowerLimit).gt(previous.lowerLimit) : lowerLimit === '0.01';
-  });
-}
+export const publishedBracketSchema = z.object({
+  lowerLimit: moneySchema,
+  /** Only checked against the next row, and not stored. Null means "and above". */
+  upperLimit: moneySchema.nullable().optional(),
+  fixedFee: moneySchema,
+  ratePercent: percentSchema,
+});
 
-const newTaxTableSchema = z
-  .array(z.object({ lowerLimit: moneySchema, fixedFee: moneySchema, ratePercent: percentSchema }))
-  .min(1)
-  .max(MAX_TAX_BRACKET_COUNT)
-  .refine(hasAscendingLimits, {
-    ...describeIssue('INVALID_TAX_TABLE', 'lowerLimit must start at 0.01 and ascend'),
-    when: ({ issues }) => issues.length === 0,
-  });
+const newEntryDates = {
+  validFrom: dateSchema,
+  /** Only checked against the other entries, and not stored. */
+  validTo: dateSchema.nullable().optional(),
+};
 
 export const newScalarEntrySchema = z.discriminatedUnion('name', [
-  z.object({
-    name: z.enum(amountParameterNames),
-    validFrom: dateSchema,
-    value: positiveMoneySchema,
-  }),
-  z.object({ name: z.enum(percentParameterNames), validFrom: dateSchema, value: percentSchema }),
-  z.object({ name: z.enum(dayParameterNames), validFrom: dateSchema, value: percentSchema }),
+  z.object({ name: z.enum(amountParameterNames), ...newEntryDates, value: positiveMoneySchema }),
+  z.object({ name: z.enum(rateParameterNames), ...newEntryDates, value: percentSchema }),
+  z.object({ name: z.enum(benefitParameterNames), ...newEntryDates, value: benefitSchema }),
 ]);
 export type NewScalarEntry = z.infer<typeof newScalarEntrySchema>;
 
+export const newTableEntrySchema = z
+  .object({
+    name: z.enum(tableParameterNames),
+    ...newEntryDates,
+    value: z.array(publishedBracketSchema).min(1).max(MAX_TAX_BRACKET_COUNT),
+  })
+  .check(createFieldCheck(findTaxTableErrors));
+export type NewTableEntry = z.infer<typeof newTableEntrySchema>;
+
 export const newParameterEntrySchema = z.discriminatedUnion('name', [
   ...newScalarEntrySchema.options,
-  z.object({ name: z.enum(tableParameterNames), validFrom: dateSchema, value: newTaxTableSchema }),
+  newTableEntrySchema,
 ]);
 export type NewParameterEntry = z.infer<typeof newParameterEntrySchema>;
 
@@ -139,7 +171,9 @@ export type TableEntry = z.infer<typeof tableEntrySchema>;
 export const parameterEntrySchema = z.union([scalarEntrySchema, tableEntrySchema]);
 export type ParameterEntry = ScalarEntry | TableEntry;
 
-export function isScalarEntry(entry: ParameterEntry): entry is ScalarEntry {
+export function isScalarEntry<Entry extends ParameterEntry | NewParameterEntry>(
+  entry: Entry,
+): entry is Extract<Entry, { value: string }> {
   return typeof entry.value === 'string';
 }
 
@@ -160,3 +194,10 @@ export const payrollSettingsSchema = z.object({
 export type PayrollSettings = z.infer<typeof payrollSettingsSchema>;
 
 export const defaultPayrollSettings: PayrollSettings = { deductsRestDayShare: true };
+
+/** What a period has kept from its calculation. */
+export const periodParametersSchema = z.object({
+  entries: z.array(parameterEntrySchema),
+  settings: payrollSettingsSchema,
+});
+export type PeriodParameters = z.infer<typeof periodParametersSchema>;

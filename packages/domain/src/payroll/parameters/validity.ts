@@ -30,17 +30,12 @@ const renewalDays: Partial<Record<ParameterName, string[]>> = {
   subsidyIncomeCap: ['01-01'],
 };
 
-/** Ascending, from the year before `date` to the year after it. */
+/** Ascending, in the year of `date` and the next. */
 function listRenewalDates(name: ParameterName, date: LocalDate): LocalDate[] {
   const year = Number(date.slice(0, 4));
-  return [year - 1, year, year + 1].flatMap((renewalYear) =>
+  return [year, year + 1].flatMap((renewalYear) =>
     (renewalDays[name] ?? []).map((day) => `${renewalYear}-${day}`),
   );
-}
-
-function getLatestRenewalDate(name: ParameterName, date: LocalDate): LocalDate {
-  const pastDates = listRenewalDates(name, date).filter((renewalDate) => renewalDate <= date);
-  return pastDates.at(-1) ?? date;
 }
 
 /** A company's entry expires at the next renewal, so that it is never carried over unnoticed. */
@@ -79,14 +74,11 @@ export function resolveParameters(entries: ParameterEntry[], date: LocalDate): R
   const values = Object.fromEntries(
     latestEntries.map(({ name, value }) => [name, new Decimal(value)]),
   ) as ParameterValues;
-  const expired = latestEntries
-    .filter((entry) => isExpired(entry, date))
-    .map(({ name, value }) => ({
-      name,
-      date,
-      value,
-      renewalDate: getLatestRenewalDate(name, date),
-    }));
+  const expired = latestEntries.flatMap(({ name, value, validTo }) =>
+    validTo !== null && validTo < date
+      ? { name, date, value, renewalDate: addDays(validTo, 1) }
+      : [],
+  );
   return { values, expired };
 }
 

@@ -14,9 +14,11 @@ import { useParameterFormatter } from './useParameterFormatter';
 export function EntrySection({
   entry,
   isInForce,
+  isOverridden,
 }: {
   entry: ParameterEntry;
   isInForce: boolean;
+  isOverridden: boolean;
 }): ReactNode {
   const { id, value, legalSource } = entry;
   const { t } = useTranslation();
@@ -36,7 +38,11 @@ export function EntrySection({
 
   return (
     <Section>
-      <Row title={formatValue(entry)} subtitle={formatValidity(entry)} trailing={deleteButton}>
+      <Row
+        title={formatValue(entry)}
+        subtitle={isOverridden ? t('payrollParameters.overridden') : formatValidity(entry)}
+        trailing={deleteButton}
+      >
         <AppText variant="secondary">{legalSource ?? t('payrollParameters.companyEntry')}</AppText>
         {isInForce && (
           <StatusChip

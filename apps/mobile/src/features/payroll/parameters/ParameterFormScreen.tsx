@@ -1,5 +1,5 @@
 import {
-  isPercentParameter,
+  getParameterUnit,
   newScalarEntrySchema,
   type NewScalarEntry,
 } from '@workforce/domain/payroll/parameters/schemas';
@@ -63,7 +63,7 @@ export function ParameterFormScreen({ route }: ScreenProps<'PayrollParameterForm
           form={form}
           name="value"
           kind="decimal"
-          unit={isPercentParameter(entry.name) ? '%' : 'MXN'}
+          unit={t(`payrollParameters.units.${getParameterUnit(entry.name)}`)}
           label={t('payrollParameters.value')}
         />
         <DateField form={form} name="validFrom" label={t('payrollParameters.validFrom')} />

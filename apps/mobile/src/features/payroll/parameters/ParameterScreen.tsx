@@ -1,5 +1,6 @@
 import { addDays } from '@workforce/domain/calendar';
-import { isScalarEntry } from '@workforce/domain/payroll/parameters/schemas';
+import { getLastValidDate, isOverridden } from '@workforce/domain/payroll/parameters/continuity';
+import { isScalarEntry, type ParameterEntry } from '@workforce/domain/payroll/parameters/schemas';
 import {
   getLatestEntry,
   isExpired,
@@ -26,15 +27,21 @@ export function ParameterScreen({ route, navigation }: ScreenProps<'PayrollParam
   const query = useParameterEntries();
   const current = query.data && getLatestEntry(query.data, name, date);
 
-  const addButton = current && isScalarEntry(current) && (
+  function openForm(entry: ParameterEntry): void {
+    if (!isScalarEntry(entry)) {
+      navigation.navigate('TaxTableForm', { entry: { ...entry, validFrom: date } });
+      return;
+    }
+    const validFrom = entry.validTo ? addDays(entry.validTo, 1) : date;
+    const value = isExpired(entry, date) ? entry.value : '';
+    navigation.navigate('PayrollParameterForm', { entry: { name: entry.name, validFrom, value } });
+  }
+
+  const addButton = current && (
     <Button
-      label={t('payrollParameters.add')}
+      label={t(isScalarEntry(current) ? 'payrollParameters.add' : 'payrollParameters.table.add')}
       isDisabled={!canApprove}
-      onPress={() => {
-        const validFrom = current.validTo ? addDays(current.validTo, 1) : date;
-        const value = isExpired(current, date) ? current.value : '';
-        navigation.navigate('PayrollParameterForm', { entry: { ...current, validFrom, value } });
-      }}
+      onPress={() => openForm(current)}
     />
   );
 
@@ -46,7 +53,8 @@ export function ParameterScreen({ route, navigation }: ScreenProps<'PayrollParam
             {listEntriesByPrecedence(entries, name).map((entry) => (
               <EntrySection
                 key={entry.id ?? entry.validFrom}
-                entry={entry}
+                entry={{ ...entry, validTo: getLastValidDate(entries, entry) }}
+                isOverridden={isOverridden(entries, entry)}
                 isInForce={entry === current && !isExpired(entry, date)}
               />
             ))}

@@ -8,6 +8,7 @@ import type {
   NewParameterEntry,
   ParameterEntry,
   PayrollSettings,
+  PeriodParameters,
 } from '@workforce/domain/payroll/parameters/schemas';
 import { getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
@@ -42,6 +43,17 @@ export function useDeleteParameterEntry(): UseMutationResult<unknown, Error, str
   return useMutation({
     mutationFn: (id) =>
       getData(api.DELETE(`${PARAMETERS_PATH}/{id}`, { params: { path: { companyId, id } } })),
+  });
+}
+
+export function usePeriodParameters(id: string): UseQueryResult<PeriodParameters> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id } };
+  return useQuery({
+    queryKey: [companyId, 'periodParameters', id],
+    meta: { entities: ['payroll_periods'] },
+    queryFn: () =>
+      getData(api.GET('/companies/{companyId}/payroll-periods/{id}/parameters', { params })),
   });
 }
 

@@ -2,11 +2,15 @@ import type {
   ParameterName,
   PayrollSettings,
   ScalarEntry,
+  TableEntry,
 } from '@workforce/domain/payroll/parameters/schemas';
+import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { ParameterFormScreen } from './ParameterFormScreen';
 import { ParameterScreen } from './ParameterScreen';
 import { ParametersScreen } from './ParametersScreen';
+import { PeriodParametersScreen } from './PeriodParametersScreen';
 import { SettingsFormScreen } from './SettingsFormScreen';
+import { TaxTableFormScreen } from './TaxTableFormScreen';
 
 declare module '../../../navigation/screenParams' {
   interface ScreenParams {
@@ -19,6 +23,9 @@ declare module '../../../navigation/screenParams' {
     };
     PayrollParameters: undefined;
     PayrollSettingsForm: { settings: PayrollSettings };
+    PeriodParameters: { period: PayrollPeriod };
+    /** The form starts from the rows of `entry`. */
+    TaxTableForm: { entry: TableEntry };
   }
 }
 
@@ -27,4 +34,6 @@ export const payrollParameterScreens = {
   PayrollParameterForm: ParameterFormScreen,
   PayrollParameters: ParametersScreen,
   PayrollSettingsForm: SettingsFormScreen,
+  PeriodParameters: PeriodParametersScreen,
+  TaxTableForm: TaxTableFormScreen,
 };

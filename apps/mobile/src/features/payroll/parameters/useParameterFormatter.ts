@@ -1,14 +1,14 @@
 import {
-  isPercentParameter,
+  getParameterUnit,
   type ParameterEntry,
 } from '@workforce/domain/payroll/parameters/schemas';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 
 interface ParameterFormatter {
-  /** `$117.31`, `17.82%` or `11 brackets` */
+  /** `$117.31`, `17.82%`, `15 days` or `11 brackets` */
   formatValue(entry: Pick<ParameterEntry, 'name' | 'value'>): string;
-  formatValidity(entry: ParameterEntry): string;
+  formatValidity(entry: Pick<ParameterEntry, 'validFrom' | 'validTo'>): string;
 }
 
 export function useParameterFormatter(): ParameterFormatter {
@@ -17,7 +17,9 @@ export function useParameterFormatter(): ParameterFormatter {
   return {
     formatValue({ name, value }) {
       if (Array.isArray(value)) return t('payrollParameters.brackets', { count: value.length });
-      return isPercentParameter(name) ? `${value}%` : formatMoney(value);
+      const unit = getParameterUnit(name);
+      if (unit === 'days') return t('payrollParameters.dayCount', { value });
+      return unit === 'percent' ? `${value}%` : formatMoney(value);
     },
     formatValidity: ({ validFrom, validTo }) =>
       validTo

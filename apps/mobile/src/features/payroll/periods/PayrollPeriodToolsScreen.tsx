@@ -29,6 +29,7 @@ export function PayrollPeriodToolsScreen({ route }: ScreenProps<'PayrollPeriodTo
               <Section title={t('payroll.periods.tools.reports')}>
                 <ExportRows period={period} name="register" />
                 {isFinalStatus(period.status) && <ExportRows period={period} name="payslips" />}
+                <PeriodParametersRow period={period} />
               </Section>
             )}
             {isFinalStatus(period.status) && (

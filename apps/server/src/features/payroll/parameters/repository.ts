@@ -1,15 +1,16 @@
-import { NotFoundError } from '@workforce/domain/errors';
 import { legalEntries } from '@workforce/domain/payroll/parameters/legalEntries';
 import {
   defaultPayrollSettings,
-  type NewParameterEntry,
+  type NewTableEntry,
   type ParameterEntry,
   type PayrollSettings,
+  type ScalarEntry,
 } from '@workforce/domain/payroll/parameters/schemas';
 import { calculateValidTo } from '@workforce/domain/payroll/parameters/validity';
 import type { CompanyContext } from '../../../database/context';
 
-type ParameterRow = NewParameterEntry & { id: string };
+type SavedEntry = Pick<ScalarEntry, 'name' | 'validFrom' | 'value'> | NewTableEntry;
+type ParameterRow = SavedEntry & { id: string };
 
 function mapRowToEntry(row: ParameterRow): ParameterEntry {
   return { ...row, validTo: calculateValidTo(row.name, row.validFrom), legalSource: null };
@@ -29,12 +30,21 @@ export async function listParameterEntries(context: CompanyContext): Promise<Par
 /** Replaces the company's entry with the same `name` and `validFrom`, so a repeat changes nothing. */
 export async function upsertParameterEntry(
   { db, companyId }: CompanyContext,
-  entry: NewParameterEntry,
+  entry: SavedEntry,
 ): Promise<ParameterEntry> {
-  const value = JSON.stringify(entry.value);
+  const { name, validFrom } = entry;
+  const value = JSON.stringify(
+    typeof entry.value === 'string'
+      ? entry.value
+      : entry.value.map(({ lowerLimit, fixedFee, ratePercent }) => ({
+          lowerLimit,
+          fixedFee,
+          ratePercent,
+        })),
+  );
   const { id } = await db
     .insertInto('payrollParameters')
-    .values({ ...entry, companyId, value })
+    .values({ companyId, name, validFrom, value })
     .onConflict((conflict) =>
       conflict.columns(['companyId', 'name', 'validFrom']).doUpdateSet({ value }),
     )
@@ -47,12 +57,11 @@ export async function deleteParameterEntry(
   { db, companyId }: CompanyContext,
   entryId: string,
 ): Promise<void> {
-  const { numDeletedRows } = await db
+  await db
     .deleteFrom('payrollParameters')
     .where('companyId', '=', companyId)
     .where('id', '=', entryId)
-    .executeTakeFirst();
-  if (numDeletedRows === 0n) throw new NotFoundError('payroll parameter', entryId);
+    .execute();
 }
 
 export async function getPayrollSettings(context: CompanyContext): Promise<PayrollSettings> {

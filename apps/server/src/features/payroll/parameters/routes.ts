@@ -3,6 +3,7 @@ import {
   newParameterEntrySchema,
   parameterEntrySchema,
   payrollSettingsSchema,
+  periodParametersSchema,
 } from '@workforce/domain/payroll/parameters/schemas';
 import {
   companyParamsSchema,
@@ -10,13 +11,8 @@ import {
   recordParamsSchema,
   type Api,
 } from '../../../http/api';
-import {
-  deleteParameterEntry,
-  getPayrollSettings,
-  listParameterEntries,
-  upsertPayrollSettings,
-} from './repository';
-import { saveParameterEntry } from './service';
+import { getPayrollSettings, listParameterEntries, upsertPayrollSettings } from './repository';
+import { getPeriodParameters, removeParameterEntry, saveParameterEntry } from './service';
 
 export function registerParameterRoutes(api: Api): void {
   // Always one page: which entry applies on a date depends on all the others.
@@ -45,7 +41,13 @@ export function registerParameterRoutes(api: Api): void {
   api.delete('/companies/:companyId/payroll-parameters/:id', {
     config: { access: { payroll: 'approve' } },
     schema: { params: recordParamsSchema, response: { 204: emptyResponseSchema } },
-    handler: ({ context, params }) => deleteParameterEntry(context, params.id),
+    handler: ({ context, params }) => removeParameterEntry(context, params.id),
+  });
+
+  api.get('/companies/:companyId/payroll-periods/:id/parameters', {
+    config: { access: { payroll: 'read' } },
+    schema: { params: recordParamsSchema, response: { 200: periodParametersSchema } },
+    handler: ({ context, params }) => getPeriodParameters(context, params.id),
   });
 
   api.get('/companies/:companyId/payroll-settings', {

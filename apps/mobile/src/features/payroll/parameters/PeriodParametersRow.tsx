@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../ui/layout/Row';
+
+export function PeriodParametersRow({ period }: { period: PayrollPeriod }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row
+      icon="tune-variant"
+      title={t('payrollParameters.used')}
+      onPress={() => navigation.navigate('PeriodParameters', { period })}
+    />
+  );
+}
