@@ -35,11 +35,15 @@ import * as notifications from '../features/notifications/translations';
 import * as payrollEntries from '../features/payroll/entries/translations';
 import * as payrollImports from '../features/payroll/imports/translations';
 import * as payrollOpenings from '../features/payroll/openings/translations';
+import * as aguinaldo from '../features/payroll/aguinaldo/translations';
+import * as annualIsr from '../features/payroll/annualIsr/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
 import * as payGroups from '../features/payroll/payGroups/translations';
 import * as payrollReview from '../features/payroll/review/translations';
 import * as payrollSettlements from '../features/payroll/settlements/translations';
+import * as ptu from '../features/payroll/ptu/translations';
 import * as payroll from '../features/payroll/translations';
+import * as yearlyRuns from '../features/payroll/yearlyRuns/translations';
 import * as portal from '../features/portal/translations';
 import * as projects from '../features/projects/translations';
 import * as recruitment from '../features/recruitment/translations';
@@ -48,6 +52,8 @@ import * as treasury from '../features/treasury/translations';
 import * as common from './translations';
 
 const translationFiles = {
+  aguinaldo,
+  annualIsr,
   approvals,
   attendance,
   attendanceDay,
@@ -87,6 +93,7 @@ const translationFiles = {
   payrollSettlements,
   portal,
   projects,
+  ptu,
   recruitment,
   roster,
   schedules,
@@ -96,6 +103,7 @@ const translationFiles = {
   timeRecords,
   treasury,
   week,
+  yearlyRuns,
 };
 
 type Translation = {

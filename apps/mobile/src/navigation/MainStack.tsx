@@ -27,6 +27,7 @@ import { payrollParameterScreens } from '../features/payroll/parameters/screens'
 import { payGroupScreens } from '../features/payroll/payGroups/screens';
 import { payrollScreens } from '../features/payroll/screens';
 import { settlementScreens } from '../features/payroll/settlements/screens';
+import { yearEndScreens } from '../features/payroll/yearlyRuns/screens';
 import { portalScreens } from '../features/portal/screens';
 import { projectScreens } from '../features/projects/screens';
 import { recruitmentScreens } from '../features/recruitment/screens';
@@ -67,6 +68,7 @@ const selectedCompanyScreens = {
   ...statementScreens,
   ...taxCalendarScreens,
   ...treasuryScreens,
+  ...yearEndScreens,
 };
 
 /** Starts at the tabs or, while no company is selected, at the company picker. */

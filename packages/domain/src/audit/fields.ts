@@ -5,6 +5,7 @@ import { paymentEntities } from './paymentEntities';
 import { payrollEntities } from './payrollEntities';
 import { scheduleEntities } from './scheduleEntities';
 import { workforceEntities } from './workforceEntities';
+import { yearEndEntities } from './yearEndEntities';
 
 interface AuditedEntity {
   /** The fields whose values name a record. */
@@ -20,6 +21,7 @@ export const auditedEntities = {
   ...workforceEntities,
   ...payrollEntities,
   ...paymentEntities,
+  ...yearEndEntities,
   ...attendanceEntities,
   ...scheduleEntities,
   ...financeEntities,

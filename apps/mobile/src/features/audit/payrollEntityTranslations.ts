@@ -44,6 +44,26 @@ export const en = {
     singular: 'the terms of a settlement',
     plural: 'terms of settlements',
   },
+  yearly_runs: {
+    name: 'Aguinaldo and PTU options',
+    singular: 'the options of an aguinaldo or PTU',
+    plural: 'options of an aguinaldo or PTU',
+  },
+  ptu_settings: {
+    name: 'PTU participants',
+    singular: 'a PTU participant',
+    plural: 'PTU participants',
+  },
+  ptu_shares: {
+    name: 'PTU shares',
+    singular: 'a PTU share',
+    plural: 'PTU shares',
+  },
+  own_return_notices: {
+    name: 'Notices of own tax return',
+    singular: 'a notice of own tax return',
+    plural: 'notices of own tax return',
+  },
   payroll_changes: {
     name: 'Payslips to revise',
     singular: 'a payslip to revise',
@@ -96,6 +116,26 @@ export const es = {
     name: 'Condiciones de finiquitos',
     singular: 'las condiciones de un finiquito',
     plural: 'condiciones de finiquitos',
+  },
+  yearly_runs: {
+    name: 'Opciones de aguinaldo y PTU',
+    singular: 'las opciones de un aguinaldo o PTU',
+    plural: 'opciones de aguinaldo o PTU',
+  },
+  ptu_settings: {
+    name: 'Participantes de PTU',
+    singular: 'un participante de PTU',
+    plural: 'participantes de PTU',
+  },
+  ptu_shares: {
+    name: 'Participaciones de PTU',
+    singular: 'una participación de PTU',
+    plural: 'participaciones de PTU',
+  },
+  own_return_notices: {
+    name: 'Avisos de declaración propia',
+    singular: 'un aviso de declaración propia',
+    plural: 'avisos de declaración propia',
   },
   payroll_changes: {
     name: 'Recibos por revisar',

@@ -5,6 +5,7 @@ import { Row } from '../../ui/layout/Row';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Section } from '../../ui/layout/Section';
+import { YearlyToolsSection } from './yearlyRuns/YearlyToolsSection';
 
 export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
             onPress={() => navigation.navigate('PendingSettlements')}
           />
         </Section>
+        <YearlyToolsSection />
         <Section title={t('payroll.tools.setup')}>
           <Row
             icon="account-group-outline"

@@ -11,6 +11,7 @@ import { LineRow } from '../lines/LineRow';
 import { useLines } from '../lines/queries';
 import { useRefreshReview } from '../review/queries';
 import { SettlementOptionsSection } from '../settlements/SettlementOptionsSection';
+import { YearlyRunSummary } from '../yearlyRuns/YearlyRunSummary';
 import { PeriodActions } from './PeriodActions';
 import { PeriodNotices } from './PeriodNotices';
 import { PeriodSummary } from './PeriodSummary';
@@ -65,6 +66,7 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
         header={
           <>
             <PeriodSummary period={period} />
+            <YearlyRunSummary period={period} />
             {period.kind === 'settlement' && <SettlementOptionsSection period={period} />}
             {period.status === 'calculated' && <PeriodNotices period={period} />}
           </>

@@ -16,7 +16,7 @@ function selectPreviousTermination(end: string): RawBuilder<string> {
   ), '-infinity')`;
 }
 
-function selectPaidAmount(period: PayrollPeriod): RawBuilder<string> {
+export function selectPaidAguinaldo(period: PayrollPeriod): RawBuilder<string> {
   const { companyId, end } = period;
   const year = getYearRange(getYear(end));
   const paysAguinaldo = sql<boolean>`
@@ -40,5 +40,5 @@ export function selectAguinaldoHistory(period: PayrollPeriod): RawBuilder<Aguina
   const range = { start: getYearRange(getYear(end)).start, end };
   const hireDate = sql<string>`${selectPreviousTermination(end)} + 1`;
   return sql`${selectUnworkedDays(companyId, range, hireDate)}::jsonb
-    || jsonb_build_object('paidAmount', ${selectPaidAmount(period)})`;
+    || jsonb_build_object('paidAmount', ${selectPaidAguinaldo(period)})`;
 }

@@ -25,7 +25,7 @@ export function matchLinesOfPeriods(
   `;
 }
 
-function selectLeaveDates(
+export function selectLeaveDates(
   { start, end }: DateRange,
   condition: Expression<boolean>,
 ): RawBuilder<unknown> {

@@ -68,6 +68,7 @@ export async function recalculateLines(
   reportProgress?: ReportProgress,
 ): Promise<void> {
   const source = await loadRuleSource(context, period);
+  await lineCalculators[period.kind].prepareLines?.(context, period);
   const employeeIds = await listAllEmployeeIds(context, getPeriodScope(period));
   const batches = await calculateBatches(context, { period, employeeIds }, source, reportProgress);
   const expiredParameters = batches.flatMap((batch) => batch.expiredParameters);

@@ -9,6 +9,8 @@ export type { CalculatedLine };
 
 /** What differs among the kinds of period. */
 export interface LineCalculator {
+  /** Stores what depends on all the employees. It runs before a whole period is calculated. */
+  prepareLines?(context: CompanyContext, period: PayrollPeriod): Promise<void>;
   /** True for the rows of `employees` that get a line in `period`. */
   matchEmployees(period: PayrollPeriod): Expression<boolean>;
   /** The lines of the employees of `scope`, which may be only some of the period's. */

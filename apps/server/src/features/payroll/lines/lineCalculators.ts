@@ -1,4 +1,6 @@
 import type { PayrollPeriod, PeriodKind } from '@workforce/domain/payroll/periodSchemas';
+import { aguinaldoCalculator } from '../aguinaldo/aguinaldoCalculator';
+import { ptuCalculator } from '../ptu/ptuCalculator';
 import { settlementCalculator } from '../settlements/settlementCalculator';
 import type { InputScope } from './inputs/scope';
 import type { LineCalculator } from './lineCalculator';
@@ -7,8 +9,8 @@ import { ordinaryCalculator } from './ordinaryCalculator';
 export const lineCalculators: Record<PeriodKind, LineCalculator> = {
   ordinary: ordinaryCalculator,
 
-  aguinaldo: ordinaryCalculator,
-  ptu: ordinaryCalculator,
+  aguinaldo: aguinaldoCalculator,
+  ptu: ptuCalculator,
 
   settlement: settlementCalculator,
 };
