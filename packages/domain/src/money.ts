@@ -21,7 +21,10 @@ export function roundMoney(amount: Decimal): Decimal {
 
 /** The form of an amount in JSON and SQL parameters, such as `6000.00`. */
 export function serializeMoney(amount: DecimalValue): string {
-  return roundMoney(new Decimal(amount)).toFixed(2);
+  // `toFixed(2)` would copy and round the amount again, and a payroll line has about 100 amounts.
+  const text = roundMoney(typeof amount === 'object' ? amount : new Decimal(amount)).toFixed();
+  const pointIndex = text.indexOf('.');
+  return pointIndex < 0 ? `${text}.00` : text.padEnd(pointIndex + '.00'.length, '0');
 }
 
 /** A non-negative amount that fits `numeric(14, 2)`, normalized to two decimals. */
@@ -43,7 +46,13 @@ export const positiveMoneySchema = moneySchema.refine(
 );
 
 export function sumValues(values: DecimalValue[]): Decimal {
-  return values.reduce<Decimal>((sum, value) => sum.plus(value), ZERO);
+  let sum = ZERO;
+  for (const value of values) {
+    // decimal.js copies both operands also to add zero, and most sums of a payroll line have one term.
+    if (value === ZERO) continue;
+    sum = sum === ZERO && typeof value === 'object' ? value : sum.plus(value);
+  }
+  return sum;
 }
 
 export function negateAmount(amount: DecimalValue): string {
