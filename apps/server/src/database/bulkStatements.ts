@@ -14,6 +14,17 @@ export interface BulkStatements {
 
 const textTypes = { getTypeParser: () => String } as pg.CustomTypesConfig;
 
+/** A cursor that has sent its last message waits forever if the connection is then lost. */
+function rejectOnDisconnect<Result>(
+  client: pg.PoolClient,
+  result: Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    client.once('error', reject);
+    result.then(resolve, reject).finally(() => client.off('error', reject));
+  });
+}
+
 export async function* readTextBatches(
   client: pg.PoolClient,
   { sql, parameters }: CompiledQuery,
@@ -23,10 +34,10 @@ export async function* readTextBatches(
   let hasFailed = false;
   client.query(cursor).on('error', () => (hasFailed = true));
 
-  let nextRows = cursor.read(batchSize);
+  let nextRows = rejectOnDisconnect(client, cursor.read(batchSize));
   try {
     for (let rows = await nextRows; rows.length > 0; rows = await nextRows) {
-      nextRows = cursor.read(batchSize);
+      nextRows = rejectOnDisconnect(client, cursor.read(batchSize));
       // The rejection is thrown by the next `await`, and must not count as unhandled until then.
       nextRows.catch(() => undefined);
       yield rows.map(([text]) => text);
@@ -34,7 +45,7 @@ export async function* readTextBatches(
   } finally {
     await Promise.allSettled([nextRows]);
     // After an error, `close` waits for a response that never comes.
-    if (!hasFailed) await cursor.close();
+    if (!hasFailed) await rejectOnDisconnect(client, cursor.close());
   }
 }
 

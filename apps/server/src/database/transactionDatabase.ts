@@ -21,13 +21,13 @@ export async function withTransactionDatabase<Result>(
   work: (db: Database, bulk: BulkStatements) => Promise<Result>,
 ): Promise<Result> {
   let isOpen = true;
-  let isReadingBatches = false;
+  let openBatches: AsyncGenerator<string[]> | undefined;
 
   function assertIsAvailable(): void {
     // A late query would run outside the transaction, with the owner's privileges.
     if (!isOpen) throw new Error('a query was sent after its transaction ended');
     // It would wait for the last batch, which its caller would never read.
-    if (isReadingBatches) throw new Error('a query was sent before readTextBatches ended');
+    if (openBatches) throw new Error('a query was sent before readTextBatches ended');
   }
 
   const db = createDatabase(async (query) => {
@@ -38,11 +38,11 @@ export async function withTransactionDatabase<Result>(
   const bulk: BulkStatements = {
     async *readTextBatches(query, batchSize) {
       assertIsAvailable();
-      isReadingBatches = true;
+      openBatches = readTextBatches(client, query, batchSize);
       try {
-        yield* readTextBatches(client, query, batchSize);
+        yield* openBatches;
       } finally {
-        isReadingBatches = false;
+        openBatches = undefined;
       }
     },
     async copyRows(query, chunks) {
@@ -55,5 +55,7 @@ export async function withTransactionDatabase<Result>(
     return await work(db, bulk);
   } finally {
     isOpen = false;
+    // Otherwise the commit or rollback would wait behind a statement that `work` has abandoned.
+    await openBatches?.return(undefined);
   }
 }

@@ -30,12 +30,7 @@ export async function calculateInThreads(
   rowBatches: AsyncGenerator<string[]>,
   onBatch: (batch: LineBatch) => void,
 ): Promise<void> {
-  try {
-    await pMap(rowBatches, async (rows) => onBatch(await pool.run({ setup, rows })), {
-      concurrency: MAX_PENDING_TASK_COUNT,
-    });
-  } finally {
-    // After a failed task, this ends the statement, so that the transaction can roll back.
-    await rowBatches.return(undefined);
-  }
+  await pMap(rowBatches, async (rows) => onBatch(await pool.run({ setup, rows })), {
+    concurrency: MAX_PENDING_TASK_COUNT,
+  });
 }
