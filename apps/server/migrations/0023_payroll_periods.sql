@@ -24,6 +24,10 @@ create table payroll_periods (
   other_deductions_total numeric(24, 2) not null default 0,
   net_total numeric(24, 2) not null default 0,
   employer_cost_total numeric(24, 2) not null default 0,
+  -- Parts of the employer cost, by which the cash forecast dates it.
+  bimonthly_cost_total numeric(24, 2) not null default 0,
+  retirement_total numeric(24, 2) not null default 0,
+  state_tax_total numeric(24, 2) not null default 0,
   line_count integer not null default 0,
   entered_count integer not null default 0,
   shortfall_count integer not null default 0,
@@ -66,7 +70,8 @@ grant select, delete,
     status, payment_date, attendance_cutoff_date, gross_total, imss_total, isr_total, infonavit_total,
     other_deductions_total, net_total, employer_cost_total, line_count, entered_count,
     shortfall_count, below_minimum_wage_count, expired_parameters, rule_source, reopen_reason
-  )
+  ),
+  update (bimonthly_cost_total, retirement_total, state_tax_total)
   on payroll_periods to workforce_app;
 call enable_audit('payroll_periods');
 

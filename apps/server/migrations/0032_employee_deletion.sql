@@ -22,6 +22,7 @@ begin
     set status = default, gross_total = default, imss_total = default, isr_total = default,
       infonavit_total = default, other_deductions_total = default, net_total = default,
       employer_cost_total = default, rule_source = default, line_count = default, entered_count = default,
+      bimonthly_cost_total = default, retirement_total = default, state_tax_total = default,
       shortfall_count = default, below_minimum_wage_count = default, expired_parameters = default
     where company_id = employee.company_id and status = 'calculated' and id in (
       select period_id from payroll_lines where company_id = employee.company_id and employee_id = employee.id

@@ -103,13 +103,16 @@ create trigger update_reserved_amounts after update of status on disbursements
   for each row when ((old.status = 'approved') <> (new.status = 'approved'))
   execute function update_reserved_amounts();
 
--- Shows treasury and cfo the dates and net total of each approved period, and no line.
+-- Shows treasury and cfo the kind, dates and net total of each approved period, and no line.
 -- `payable_amount` is what no approved or paid disbursement covers.
 create function list_payroll_payables(target_company_id uuid) returns table (
-  id uuid, start date, "end" date, payment_date date, net_total numeric, payable_amount numeric
+  id uuid, kind text, pay_group_name text, start date, "end" date, payment_date date,
+  net_total numeric, payable_amount numeric
 )
 language sql stable security definer set search_path = public, pg_temp as $$
-  select period.id, start_date, end_date, payment_date, net_total, net_total - (
+  select period.id, kind, (
+    select name from pay_groups where (company_id, id) = (period.company_id, pay_group_id)
+  ), start_date, end_date, payment_date, net_total, net_total - (
     select coalesce(sum(case when status = 'approved' then amount else paid_amount end), 0)
     from disbursements, lateral (
       select -sum(amount) as paid_amount from bank_transactions

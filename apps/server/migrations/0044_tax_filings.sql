@@ -13,8 +13,6 @@ create table compliance_settings (
   state text,
   -- Null means the default.
   isn_due_day integer check (isn_due_day between 1 and 31),
-  isn_percent numeric check (isn_percent >= 0),
-  work_risk_percent numeric check (work_risk_percent >= 0),
   primary key (company_id, id)
 );
 
@@ -24,8 +22,7 @@ create policy select_by_level on compliance_settings for select
 create policy manage_by_level on compliance_settings
   using (company_id = any ((select get_permitted_company_ids('{invoices}', 'write'))::uuid[]));
 grant select, insert, update (
-  start_date, disabled_kinds, repse_start_date, uses_sixth_digit, added_holidays, state,
-  isn_due_day, isn_percent, work_risk_percent
+  start_date, disabled_kinds, repse_start_date, uses_sixth_digit, added_holidays, state, isn_due_day
 ) on compliance_settings to workforce_app;
 call enable_audit('compliance_settings');
 

@@ -58,7 +58,7 @@ export const entityEventRules = {
   payroll_lines: { payroll: 'read' },
   payroll_settlements: { payroll: 'read' },
   payroll_entered_values: { payroll: 'read' },
-  pay_groups: { payroll: 'read' },
+  pay_groups: requireReadInAny('payroll', 'treasury', 'cfo'),
   pay_group_members: { payroll: 'read' },
   employer_registrations: { payroll: 'read' },
   registration_rates: { payroll: 'read' },

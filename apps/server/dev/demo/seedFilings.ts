@@ -12,7 +12,7 @@ import { attachPdf, renderDemoPdf, type SeedContext } from './demoPdf';
 const HISTORY_DAY_COUNT = 45;
 
 const settingsByCompanyName: Record<string, CalendarSettingsChanges> = {
-  'Autopartes Sierra Madre': { state: 'NLE', workRiskPercent: '4.65325' },
+  'Autopartes Sierra Madre': { state: 'NLE' },
   'Ensambles de la Frontera': { state: 'BCN', usesSixthDigit: true },
   'Talento Industrial del Bajío': { state: 'QUE', repseStartDate: '2022-01-01' },
 };

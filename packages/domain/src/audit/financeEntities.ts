@@ -181,8 +181,6 @@ export const financeEntities = {
       id: 'company',
       state: 'state',
       isnDueDay: 'number',
-      isnPercent: 'percent',
-      workRiskPercent: 'percent',
       disabledKinds: 'obligationKinds',
       repseStartDate: 'date',
       startDate: 'date',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema } from '../calendar';
 import { moneySchema } from '../money';
 import { searchQuerySchema } from '../pagination';
-import { periodDatesSchema } from '../payroll/periodSchemas';
+import { periodDatesSchema, periodKinds } from '../payroll/periodSchemas';
 import { createTextSchema, idSchema } from '../text';
 import { createStatusEventSchema } from '../timeline';
 import type { Transitions } from '../transitions';
@@ -79,6 +79,8 @@ export type PendingApproval = z.infer<typeof pendingApprovalSchema>;
 /** An approved or closed period, as treasury sees it. */
 export const payrollPayableSchema = periodDatesSchema.extend({
   id: z.string(),
+  kind: z.enum(periodKinds),
+  payGroupName: z.string().nullable(),
   netTotal: z.string(),
   /** What no approved or paid disbursement covers. */
   payableAmount: z.string(),

@@ -102,7 +102,6 @@ export const fieldLabels = {
   isFromPastEmployment: 'documents.pastEmployment',
   isMocked: 'audit.fields.isMocked',
   isnDueDay: 'audit.fields.isnDueDay',
-  isnPercent: 'audit.fields.isnPercent',
   isOwner: 'members.presets.owner.name',
   isr: 'payroll.lines.amounts.isr',
   isrMethod: 'yearlyRuns.isrMethod',

@@ -2,6 +2,7 @@ import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { registerEntryImportRoutes } from './entries/import/routes';
 import { registerAnnualIsrRoutes } from './annualIsr/routes';
+import { registerEmployerCostRoutes } from './employerCost/routes';
 import { registerEntryRoutes } from './entries/routes';
 import { registerExportRoutes } from './exports/routes';
 import { registerLineRoutes } from './lines/routes';
@@ -27,6 +28,7 @@ export function registerPayrollRoutes(api: Api, services: Services): void {
   registerParameterRoutes(api);
   registerPayGroupRoutes(api);
   registerPayrollReviewRoutes(api);
+  registerEmployerCostRoutes(api, services);
   registerPaymentRoutes(api, services);
   registerPeriodRoutes(api, services);
   registerProgressRoutes(api, services);

@@ -3,8 +3,9 @@ import { listUnfiledObligations, type TaxCalendar } from '../../compliance/calen
 import type { InvoiceDirection } from '../../invoices/schemas';
 import { negateAmount, type DecimalValue } from '../../money';
 import type { DateRange } from '../../payroll/frequency';
-import { getUnpaidNet, type Payroll, type PeriodTotals } from './payrollSchedule';
+import { getUnpaidNet, type Payroll } from './payrollSchedule';
 import { estimateObligation, payrollObligationKinds } from './payrollTaxes';
+import type { PeriodTotals } from './periodTotals';
 import type { CompanyItem, InvoiceItem } from './schemas';
 
 /** What is open and unreserved of the invoices with one due date. */
@@ -92,8 +93,10 @@ export function listCompanyItems(
       payee,
     })),
     ...payrolls.map((payroll) => ({
-      ...createOutflow(payroll.start, payroll.paymentDate, getUnpaidNet(payroll, calendar.today)),
+      ...createOutflow(`${payroll.id}/${payroll.start}`, payroll.paymentDate, getUnpaidNet(payroll, calendar.today)),
       kind: 'payroll' as const,
+      periodKind: payroll.kind,
+      payGroupName: payroll.payGroupName,
       start: payroll.start,
       end: payroll.end,
       periodId: payroll.id,

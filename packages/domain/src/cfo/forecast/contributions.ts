@@ -1,57 +1,56 @@
-import type { LocalDate } from '../../calendar';
-import { sumValues, type Decimal } from '../../money';
-import { applyPercent, calculateExcess } from '../../payroll/engine/arithmetic';
-import { EXCESS_THRESHOLD_IN_UMA } from '../../payroll/engine/contributions';
-import { getEmployerOldAgePercent } from '../../payroll/engine/employerRates';
-import { calculateFixedWage, calculateIntegrationFactor, limitSbc } from '../../payroll/engine/sbc';
+import { countDays } from '../../calendar';
+import { states, type StateCode } from '../../compliance/calendar/states';
+import { Decimal, ZERO } from '../../money';
+import { applyPercent } from '../../payroll/engine/arithmetic';
 import { legalEntries } from '../../payroll/parameters/legalEntries';
-import { resolveParameters, type ResolvedParameters } from '../../payroll/parameters/validity';
+import { resolveParameters } from '../../payroll/parameters/validity';
+import type { PeriodTotals } from './periodTotals';
 
-const ASSUMED_SERVICE_YEAR = 1;
+/** The rate of most states. */
+const ASSUMED_STATE_TAX_PERCENT = '3';
+/** LSS art. 73: the mean premium of class III, the middle one of five. */
+const ASSUMED_WORK_RISK_PERCENT = '2.5984';
 
-/** By the obligation that pays them. */
+export interface AssumedRates {
+  workRiskPercent: string;
+  stateTaxPercent: string;
+}
+
+/** For a period that was calculated before any registration had rates, and so lacks both costs. */
+export function getAssumedRates(state: StateCode | null): AssumedRates {
+  return {
+    workRiskPercent: ASSUMED_WORK_RISK_PERCENT,
+    stateTaxPercent: state ? states[state].isnPercent : ASSUMED_STATE_TAX_PERCENT,
+  };
+}
+
+/** Both shares, by the obligation that pays them. */
 export type Contributions = Record<'imss' | 'rcvAndInfonavit', Decimal>;
 
-interface ContributionRates extends Pick<ResolvedParameters, 'values'> {
-  date: LocalDate;
-  workRiskPercent: string;
+/**
+ * A calculated period's contributions for each of its calendar days. Not rounded.
+ *
+ * The employees' IMSS is stored as one total. Its old-age part, which is paid by bimester, follows
+ * from the retirement contribution, because both are a flat rate of the SBC.
+ */
+export function calculateDailyContributions(period: PeriodTotals): Contributions {
+  const { values } = resolveParameters(legalEntries, period.end);
+  const sbcTotal = Decimal.mul(period.retirementTotal, 100).div(values.employerRetirementPercent);
+  const bimonthlyTotal = applyPercent(sbcTotal, values.oldAgePercent).plus(
+    period.bimonthlyCostTotal,
+  );
+  const monthlyTotal = Decimal.sum(period.employerCostTotal, period.imssTotal)
+    .minus(period.stateTaxTotal)
+    .minus(bimonthlyTotal)
+    .plus(period.hasRates ? ZERO : applyPercent(sbcTotal, new Decimal(ASSUMED_WORK_RISK_PERCENT)));
+
+  const dayCount = countDays(period.start, period.end);
+  return { imss: monthlyTotal.div(dayCount), rcvAndInfonavit: bimonthlyTotal.div(dayCount) };
 }
 
-export function resolveContributionRates(
-  date: LocalDate,
-  workRiskPercent: string,
-): ContributionRates {
-  return { values: resolveParameters(legalEntries, date).values, date, workRiskPercent };
-}
-
-/** The employer's and the employee's shares for one employee and day. Not rounded. */
-export function calculateDailyContributions(
-  dailyWage: Decimal,
-  { values, date, workRiskPercent }: ContributionRates,
-): Contributions {
-  const { uma, minimumWageGeneral: minimumWage } = values;
-  const factor = calculateIntegrationFactor(ASSUMED_SERVICE_YEAR, values);
-  const sbc = limitSbc(calculateFixedWage(dailyWage, factor), { minimumWage, uma });
-  const excess = calculateExcess(sbc, uma.times(EXCESS_THRESHOLD_IN_UMA));
-
-  const monthlyPercent = sumValues([
-    values.cashBenefitsPercent.plus(values.employerCashBenefitsPercent),
-    values.pensionersMedicalPercent.plus(values.employerPensionersMedicalPercent),
-    values.disabilityAndLifePercent.plus(values.employerDisabilityAndLifePercent),
-    values.employerNurseryPercent,
-    workRiskPercent,
-  ]);
-  const bimonthlyPercent = sumValues([
-    values.oldAgePercent.plus(getEmployerOldAgePercent({ sbc, minimumWage }, values)),
-    values.employerRetirementPercent,
-    values.employerHousingPercent,
-  ]);
-  return {
-    imss: sumValues([
-      applyPercent(uma, values.employerFixedQuotaPercent),
-      applyPercent(excess, values.excessOver3UmaPercent.plus(values.employerExcessOver3UmaPercent)),
-      applyPercent(sbc, monthlyPercent),
-    ]),
-    rcvAndInfonavit: applyPercent(sbc, bimonthlyPercent),
-  };
+/** By default a state does not tax PTU. */
+export function getStateTax(period: PeriodTotals, state: StateCode | null): Decimal {
+  if (period.hasRates || period.kind === 'ptu') return new Decimal(period.stateTaxTotal);
+  const { stateTaxPercent } = getAssumedRates(state);
+  return applyPercent(new Decimal(period.grossTotal), new Decimal(stateTaxPercent));
 }

@@ -1,5 +1,4 @@
 import { addDays, type LocalDate } from '../../calendar';
-import { getIsnPercent, getWorkRiskPercent } from '../../compliance/calendar/settings';
 import { serializeMoney, sumValues } from '../../money';
 import type { DateRange } from '../../payroll/frequency';
 import {
@@ -10,7 +9,8 @@ import {
   WEEK_COUNT,
 } from './balances';
 import { listCompanyItems, listInvoiceItems, type CompanyInput } from './companyItems';
-import { schedulePayrolls } from './payrollSchedule';
+import { getAssumedRates } from './contributions';
+import { listLatestPayrolls, schedulePayrolls } from './payrollSchedule';
 import type { Forecast, ForecastItem } from './schemas';
 
 interface CompanyForecast extends Pick<
@@ -46,17 +46,17 @@ function forecastCompany(input: CompanyInput, range: DateRange): CompanyForecast
     paydays: payrolls
       .map(({ paymentDate }) => paymentDate)
       .filter((date) => range.start <= date && date <= range.end),
-    payrollAssumptions: payrolls
-      .filter(({ isRepeated }) => !isRepeated)
-      .slice(-1)
-      .map(({ start, end }) => ({
+    payrollAssumptions: listLatestPayrolls(payrolls.filter(({ isRepeated }) => !isRepeated)).map(
+      ({ id, payGroupName, start, end, hasRates }) => ({
         companyId,
         companyName,
+        periodId: id,
+        payGroupName,
         start,
         end,
-        workRiskPercent: getWorkRiskPercent(calendar.taxpayer),
-        isnPercent: getIsnPercent(calendar.taxpayer),
-      })),
+        assumedRates: hasRates ? null : getAssumedRates(calendar.taxpayer.state),
+      }),
+    ),
   };
 }
 

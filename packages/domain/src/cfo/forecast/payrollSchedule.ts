@@ -1,41 +1,39 @@
 import type { LocalDate } from '../../calendar';
+import { groupItems } from '../../groupItems';
 import { Decimal, serializeMoney } from '../../money';
 import { getPeriodLength } from '../../payroll/frequency';
 import { getNextPeriod, inferPaymentDate } from '../../payroll/payCalendar';
-import type { PayrollPeriod, PeriodDates } from '../../payroll/periodSchemas';
+import type { PeriodDates } from '../../payroll/periodSchemas';
+import { calculateDailyContributions, type Contributions } from './contributions';
+import type { PeriodTotals } from './periodTotals';
 
-type TotalName = 'grossTotal' | 'isrTotal' | 'infonavitTotal' | 'netTotal';
-
-/** A stored period. A draft has dates, and zero in every figure. */
-export interface PeriodTotals
-  extends PeriodDates, Pick<PayrollPeriod, 'id' | 'lineCount' | TotalName> {
-  /** The net pay that no approved or paid disbursement covers. */
-  payableAmount: string;
-  /** The sum of its disbursements that await approval. */
-  requestedAmount: string;
-}
-
-/** If `isRepeated`, its `id` and figures are those of the last calculated period before it. */
+/** If `isRepeated`, its `id` and figures are those of its group's last calculated period before it. */
 export interface Payroll extends PeriodTotals {
   isRepeated: boolean;
+  dailyContributions: Contributions;
 }
 
-function repeatPayroll(source: PeriodTotals, { start, end, paymentDate }: PeriodDates): Payroll {
+function createPayroll(period: PeriodTotals): Payroll {
+  return { ...period, isRepeated: false, dailyContributions: calculateDailyContributions(period) };
+}
+
+function repeatPayroll(source: Payroll, { start, end, paymentDate }: PeriodDates): Payroll {
   const sourceDayCount = getPeriodLength(source).baseDays;
-  const dayCount = getPeriodLength({ start, end }).baseDays;
-  const scaleTotal = (name: TotalName): string =>
-    serializeMoney(Decimal.mul(source[name], dayCount).dividedBy(sourceDayCount));
+  const dayCount = getPeriodLength({ ...source, start, end }).baseDays;
+  const scaleTotal = (total: string): string =>
+    serializeMoney(Decimal.mul(total, dayCount).dividedBy(sourceDayCount));
   return {
     ...source,
     start,
     end,
     paymentDate,
     isRepeated: true,
-    grossTotal: scaleTotal('grossTotal'),
-    isrTotal: scaleTotal('isrTotal'),
-    infonavitTotal: scaleTotal('infonavitTotal'),
-    netTotal: scaleTotal('netTotal'),
-    payableAmount: scaleTotal('netTotal'),
+    grossTotal: scaleTotal(source.grossTotal),
+    isrTotal: scaleTotal(source.isrTotal),
+    infonavitTotal: scaleTotal(source.infonavitTotal),
+    stateTaxTotal: scaleTotal(source.stateTaxTotal),
+    netTotal: scaleTotal(source.netTotal),
+    payableAmount: scaleTotal(source.netTotal),
     requestedAmount: '0.00',
   };
 }
@@ -43,7 +41,7 @@ function repeatPayroll(source: PeriodTotals, { start, end, paymentDate }: Period
 /** Repeats `source` at its own frequency for as long as `isIncluded` holds. */
 function listRepetitions(source: Payroll, isIncluded: (dates: PeriodDates) => boolean): Payroll[] {
   const repetitions: Payroll[] = [];
-  for (let range = getNextPeriod(source); ; range = getNextPeriod(range)) {
+  for (let range = getNextPeriod(source); ; range = getNextPeriod({ ...source, ...range })) {
     const dates = { ...range, paymentDate: inferPaymentDate(source, range) };
     if (!isIncluded(dates)) return repetitions;
     repetitions.push(repeatPayroll(source, dates));
@@ -51,14 +49,10 @@ function listRepetitions(source: Payroll, isIncluded: (dates: PeriodDates) => bo
 }
 
 /**
- * The calculated `periods`, and the last one repeated in each draft, each gap that reaches past
- * today, and each later period through `endDate`. `periods` is in order of date.
+ * One pay group's calculated `periods`, and the last one repeated in each draft, each gap that
+ * reaches past today, and each later period through `endDate`.
  */
-export function schedulePayrolls(
-  periods: PeriodTotals[],
-  today: LocalDate,
-  endDate: LocalDate,
-): Payroll[] {
+function scheduleGroup(periods: PeriodTotals[], today: LocalDate, endDate: LocalDate): Payroll[] {
   const payrolls: Payroll[] = [];
   for (const period of periods) {
     const previous = payrolls.at(-1);
@@ -67,12 +61,35 @@ export function schedulePayrolls(
         ...listRepetitions(previous, ({ start, end }) => end < period.start && start <= endDate),
       );
     }
-    if (period.lineCount > 0) payrolls.push({ ...period, isRepeated: false });
+    if (period.lineCount > 0) payrolls.push(createPayroll(period));
     else if (previous) payrolls.push(repeatPayroll(previous, period));
   }
 
   const last = payrolls.at(-1);
-  return last ? [...payrolls, ...listRepetitions(last, ({ start }) => start <= endDate)] : [];
+  if (!last?.hasMembers) return payrolls;
+  return [...payrolls, ...listRepetitions(last, ({ start }) => start <= endDate)];
+}
+
+/** `periods` is in order of date. Only the ordinary ones repeat. */
+export function schedulePayrolls(
+  periods: PeriodTotals[],
+  today: LocalDate,
+  endDate: LocalDate,
+): Payroll[] {
+  const ordinaryPeriods = periods.filter(({ kind }) => kind === 'ordinary');
+  const groups = [...groupItems(ordinaryPeriods, ({ payGroupId }) => payGroupId).values()];
+  return [
+    ...groups.flatMap((groupPeriods) => scheduleGroup(groupPeriods, today, endDate)),
+    ...periods
+      .filter(({ kind, lineCount }) => kind !== 'ordinary' && lineCount > 0)
+      .map(createPayroll),
+  ];
+}
+
+/** The latest ordinary one of each pay group that still has employees. */
+export function listLatestPayrolls(payrolls: Payroll[]): Payroll[] {
+  const activePayrolls = payrolls.filter(({ kind, hasMembers }) => kind === 'ordinary' && hasMembers);
+  return [...new Map(activePayrolls.map((payroll) => [payroll.payGroupId, payroll])).values()];
 }
 
 /**

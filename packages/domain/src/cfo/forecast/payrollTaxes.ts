@@ -1,20 +1,11 @@
 import { countDays } from '../../calendar';
 import type { Obligation, ObligationKind } from '../../compliance/calendar/schemas';
-import {
-  getIsnPercent,
-  getWorkRiskPercent,
-  type CalendarSettings,
-} from '../../compliance/calendar/settings';
+import type { CalendarSettings } from '../../compliance/calendar/settings';
 import { Decimal, roundMoney, sumValues, ZERO } from '../../money';
-import { applyPercent } from '../../payroll/engine/arithmetic';
-import { statutoryBenefits } from '../../payroll/parameters/legalEntries';
 import { getPeriodLength, type DateRange } from '../../payroll/frequency';
-import {
-  calculateDailyContributions,
-  resolveContributionRates,
-  type Contributions,
-} from './contributions';
-import type { Payroll } from './payrollSchedule';
+import { statutoryBenefits } from '../../payroll/parameters/legalEntries';
+import { getStateTax, type Contributions } from './contributions';
+import { listLatestPayrolls, type Payroll } from './payrollSchedule';
 
 type Estimator = (period: DateRange, payrolls: Payroll[], settings: CalendarSettings) => Decimal;
 
@@ -40,23 +31,16 @@ function listOverlaps(
     .filter(({ start, end }) => start <= end);
 }
 
-/** LSS arts. 29 and 39: contributions accrue by calendar day. Every employee is given the mean wage. */
-function estimateContributions(
+/** LSS arts. 29 and 39: contributions accrue by calendar day. */
+function sumContributions(
   name: keyof Contributions,
   period: DateRange,
   payrolls: Payroll[],
-  settings: CalendarSettings,
 ): Decimal {
-  const overlaps = listOverlaps(period, payrolls);
-  if (overlaps.length === 0) return ZERO;
-
-  const rates = resolveContributionRates(period.end, getWorkRiskPercent(settings));
   return sumValues(
-    overlaps.map(({ payroll, start, end }) => {
-      const meanWage = getDailyGross(payroll).dividedBy(payroll.lineCount);
-      const dailyAmount = calculateDailyContributions(meanWage, rates)[name];
-      return dailyAmount.times(payroll.lineCount * countDays(start, end));
-    }),
+    listOverlaps(period, payrolls).map(({ payroll, start, end }) =>
+      payroll.dailyContributions[name].times(countDays(start, end)),
+    ),
   );
 }
 
@@ -76,22 +60,23 @@ const estimators: Partial<Record<ObligationKind, Estimator>> = {
   federalTaxes: (period, payrolls) =>
     sumValues(listPaidIn(period, payrolls).map(({ isrTotal }) => isrTotal)),
 
-  imss: (period, payrolls, settings) => estimateContributions('imss', period, payrolls, settings),
+  imss: (period, payrolls) => sumContributions('imss', period, payrolls),
 
-  rcvAndInfonavit: (period, payrolls, settings) =>
-    estimateContributions('rcvAndInfonavit', period, payrolls, settings).plus(
+  rcvAndInfonavit: (period, payrolls) =>
+    sumContributions('rcvAndInfonavit', period, payrolls).plus(
       sumCreditDeductions(period, payrolls),
     ),
 
-  isn(period, payrolls, settings) {
-    const gross = sumValues(listPaidIn(period, payrolls).map(({ grossTotal }) => grossTotal));
-    return applyPercent(gross, new Decimal(getIsnPercent(settings)));
-  },
+  isn: (period, payrolls, { state }) =>
+    sumValues(listPaidIn(period, payrolls).map((payroll) => getStateTax(payroll, state))),
 
-  // LFT art. 87, as if every employee had worked the whole year.
+  // LFT art. 87, as if every employee had worked the whole year. A calculated run counts as a
+  // payroll instead.
   aguinaldo(period, payrolls) {
-    const lastPayroll = listOverlaps(period, payrolls).at(-1)?.payroll;
-    return lastPayroll ? getDailyGross(lastPayroll).times(statutoryBenefits.aguinaldoDays) : ZERO;
+    const yearPayrolls = listOverlaps(period, payrolls).map(({ payroll }) => payroll);
+    if (yearPayrolls.some(({ kind }) => kind === 'aguinaldo')) return ZERO;
+    const dailyGross = sumValues(listLatestPayrolls(yearPayrolls).map(getDailyGross));
+    return dailyGross.times(statutoryBenefits.aguinaldoDays);
   },
 };
 

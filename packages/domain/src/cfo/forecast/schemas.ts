@@ -3,6 +3,7 @@ import { dateSchema } from '../../calendar';
 import { obligationSchema } from '../../compliance/calendar/schemas';
 import { directionSchema } from '../../invoices/schemas';
 import { pageQuerySchema } from '../../pagination';
+import { periodKinds } from '../../payroll/periodSchemas';
 import { dashboardScopeSchema } from '../schemas';
 
 export const forecastQuerySchema = dashboardScopeSchema.pick({ companyId: true });
@@ -42,6 +43,8 @@ const companyItemSchema = z.discriminatedUnion('kind', [
     ...companyFields,
     ...dateRangeFields,
     kind: z.literal('payroll'),
+    periodKind: z.enum(periodKinds),
+    payGroupName: z.string().nullable(),
     /** The period whose figures these are: an earlier one if `isRepeated`. */
     periodId: z.string(),
     isRepeated: z.boolean(),
@@ -88,13 +91,15 @@ export const forecastSchema = z.object({
   overdueReceivables: z.string(),
   /** The invoices, accounts and disbursements that are left out for lack of an exchange rate. */
   unconvertedCount: z.number(),
-  /** The period that each company repeats, and the rates of its estimates. */
+  /** The period that each pay group repeats. */
   payrollAssumptions: z.array(
     z.object({
       ...companyFields,
       ...dateRangeFields,
-      workRiskPercent: z.string(),
-      isnPercent: z.string(),
+      periodId: z.string(),
+      payGroupName: z.string().nullable(),
+      /** Null if the period was calculated with the company's own rates. */
+      assumedRates: z.object({ workRiskPercent: z.string(), stateTaxPercent: z.string() }).nullable(),
     }),
   ),
 });

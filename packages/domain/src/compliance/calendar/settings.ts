@@ -10,26 +10,8 @@ const MAX_ADDED_HOLIDAY_COUNT = 150;
 
 /** The earliest day of any state, so that a company that follows it is never late. */
 const FALLBACK_ISN_DUE_DAY = 10;
-/** The rate of most states. */
-const FALLBACK_ISN_PERCENT = '3';
-/** LSS art. 73: the mean premium of class III, the middle one of five. */
-const FALLBACK_WORK_RISK_PERCENT = '2.5984';
-/** LSS art. 74. No state's ISN is near it. */
-const MAX_PERCENT = 15;
 
-const percentSchema = z
-  .string()
-  .trim()
-  .refine(
-    (text) => /^\d{1,2}(\.\d{1,5})?$/.test(text) && Number(text) <= MAX_PERCENT,
-    describeIssue(
-      'INVALID_EMPLOYER_RATE',
-      `must be a decimal string of at most ${MAX_PERCENT} with at most 5 decimals`,
-      { parameters: { maximum: MAX_PERCENT } },
-    ),
-  );
-
-/** A null day or rate means the default. */
+/** A null `isnDueDay` means the default. */
 export const calendarSettingsSchema = z.object({
   /** The calendar has what falls due from this day on. */
   startDate: dateSchema.refine(
@@ -45,8 +27,6 @@ export const calendarSettingsSchema = z.object({
   addedHolidays: z.array(dateSchema).max(MAX_ADDED_HOLIDAY_COUNT),
   state: z.enum(stateCodes).nullable(),
   isnDueDay: z.number().int().min(1).max(31).nullable(),
-  isnPercent: percentSchema.nullable(),
-  workRiskPercent: percentSchema.nullable(),
 });
 export type CalendarSettings = z.infer<typeof calendarSettingsSchema>;
 
@@ -67,8 +47,6 @@ export function createDefaultSettings(creationDate: LocalDate): CalendarSettings
     addedHolidays: [],
     state: null,
     isnDueDay: null,
-    isnPercent: null,
-    workRiskPercent: null,
   };
 }
 
@@ -81,13 +59,4 @@ export function findIsnDueDay({ state, isnDueDay }: IsnDueDaySettings): number |
 
 export function getIsnDueDay(settings: IsnDueDaySettings): number {
   return findIsnDueDay(settings) ?? FALLBACK_ISN_DUE_DAY;
-}
-
-export function getIsnPercent(settings: Pick<CalendarSettings, 'state' | 'isnPercent'>): string {
-  const { state, isnPercent } = settings;
-  return isnPercent ?? (state ? states[state].isnPercent : FALLBACK_ISN_PERCENT);
-}
-
-export function getWorkRiskPercent(settings: Pick<CalendarSettings, 'workRiskPercent'>): string {
-  return settings.workRiskPercent ?? FALLBACK_WORK_RISK_PERCENT;
 }

@@ -9,7 +9,7 @@ import type { WagePay } from './wagePay';
 export function applyEnteredDays(
   days: EmployedDay[],
   input: LineInput,
-  { paidDays, daysWorked }: WagePay,
+  { paidDays, daysWorked }: Pick<WagePay, 'paidDays' | 'daysWorked'>,
 ): EmployedDay[] {
   const dayCount = paidDays.minus(daysWorked).abs().floor().toNumber();
   if (dayCount === 0) return days;

@@ -30,17 +30,18 @@ export function AssumptionsRow({ forecast }: { forecast: Forecast }): ReactNode 
                 />
               ))}
             </Section>
-            {forecast.payrollAssumptions.map((assumptions) => (
-              <Section key={assumptions.companyId} title={assumptions.companyName}>
+            {forecast.payrollAssumptions.map(({ assumedRates, ...payroll }) => (
+              <Section
+                key={`${payroll.companyId}/${payroll.periodId}`}
+                title={[payroll.companyName, payroll.payGroupName].filter(Boolean).join(' · ')}
+                footnote={
+                  assumedRates ? t('forecast.assumptions.assumedRates', assumedRates) : undefined
+                }
+              >
                 <Row
                   title={t('forecast.assumptions.repeatedPayroll')}
-                  value={formatDateRange(assumptions.start, assumptions.end)}
+                  value={formatDateRange(payroll.start, payroll.end)}
                 />
-                <Row
-                  title={t('taxCalendar.kinds.workRiskPremium.name')}
-                  value={`${assumptions.workRiskPercent}%`}
-                />
-                <Row title={t('taxCalendar.kinds.isn.name')} value={`${assumptions.isnPercent}%`} />
               </Section>
             ))}
           </ScrollContent>

@@ -9,6 +9,7 @@ import { AppText } from '../../../ui/AppText';
 import { useCompanySelection } from '../../companies/companyContext';
 import { useOpenInCompany } from '../../companies/useOpenInCompany';
 import { useObligationDescriber } from '../../compliance/calendar/useObligationDescriber';
+import { usePeriodName } from '../../payroll/payments/usePeriodName';
 import { AmountRow } from '../AmountRow';
 import { useDisplayCurrency } from '../displayCurrency';
 
@@ -28,7 +29,7 @@ interface ItemDescription {
 
 function useItemDescription(item: CompanyItem): ItemDescription {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatter();
+  const formatPeriodName = usePeriodName();
   const describeObligation = useObligationDescriber();
   const openInCompany = useOpenInCompany();
   const { companyId } = item;
@@ -51,7 +52,7 @@ function useItemDescription(item: CompanyItem): ItemDescription {
     case 'payroll':
       return {
         title: t('forecast.items.payroll'),
-        period: formatDateRange(item.start, item.end),
+        period: formatPeriodName({ ...item, kind: item.periodKind }),
         note: item.isRepeated ? t('forecast.items.estimate') : undefined,
         openRecord: () => openInCompany(companyId, 'PayrollPeriod', { periodId: item.periodId }),
       };

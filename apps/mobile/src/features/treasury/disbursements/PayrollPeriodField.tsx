@@ -7,6 +7,7 @@ import { Row } from '../../../ui/layout/Row';
 import { Sheet } from '../../../ui/layout/Sheet';
 import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
+import { usePeriodName } from '../../payroll/payments/usePeriodName';
 import { usePayrollPayables } from './queries';
 
 interface PayrollPeriodFieldProps {
@@ -22,7 +23,8 @@ export function PayrollPeriodField({
   onChange,
 }: PayrollPeriodFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
+  const formatPeriodName = usePeriodName();
   const query = usePayrollPayables();
   const label = t('treasury.disbursements.payrollPeriod');
 
@@ -43,7 +45,7 @@ export function PayrollPeriodField({
           }
           renderRow={(item) => (
             <Row
-              title={formatDateRange(item.start, item.end)}
+              title={formatPeriodName(item)}
               subtitle={describeAmounts(item)}
               selection={{ role: 'radio', isSelected: item.id === period?.id }}
               onPress={() => {
@@ -60,7 +62,7 @@ export function PayrollPeriodField({
   return (
     <PickerField
       label={label}
-      valueLabel={period && formatDateRange(period.start, period.end)}
+      valueLabel={period && formatPeriodName(period)}
       hint={period && describeAmounts(period)}
       error={error}
       renderPicker={renderPicker}

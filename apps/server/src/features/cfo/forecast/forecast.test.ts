@@ -43,11 +43,11 @@ it('projects payroll and its taxes for a member who has only cfo', async () => {
     { date: '2027-02-15', amount: `-${NET_TOTAL}` },
     // 2 × 162.14
     { date: '2027-02-17', amount: '-324.28', obligation: { kind: 'federalTaxes' } },
-    // 31 × (117.31 × 20.4% + 67.79 × 1.5% + 419.72 × 8.3484%)
-    { date: '2027-02-17', amount: '-1859.63', obligation: { kind: 'imss' } },
+    // 31 / 15 × (653.48 of the employer + 82.77 of the employee + 6,296 × 2.5984%)
+    { date: '2027-02-17', amount: '-1859.68', obligation: { kind: 'imss' } },
     { date: '2027-02-28', amount: `-${NET_TOTAL}` },
   ]);
-  expect(forecast.lowestBalance).toEqual({ date: '2027-02-28', amount: '74719.05' });
+  expect(forecast.lowestBalance).toEqual({ date: '2027-02-28', amount: '74719.00' });
 });
 
 it.each(['requested', 'approved', 'paid', 'rejected'])(

@@ -4,7 +4,7 @@ import type {
   DueDateTotal,
   PostdatedTransaction,
 } from '@workforce/domain/cfo/forecast/companyItems';
-import type { PeriodTotals } from '@workforce/domain/cfo/forecast/payrollSchedule';
+import type { PeriodTotals } from '@workforce/domain/cfo/forecast/periodTotals';
 import type { ForecastInvoiceQuery } from '@workforce/domain/cfo/forecast/schemas';
 import { figureInvoiceSchema, type FigureInvoice } from '@workforce/domain/cfo/listSchemas';
 import type { Page } from '@workforce/domain/pagination';

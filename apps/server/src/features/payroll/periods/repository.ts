@@ -12,6 +12,7 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import type { DB } from '../../../database/schema.generated';
+import { sumEmployerCosts } from '../employerCost/sumEmployerCosts';
 import { lineConditions } from '../lines/lineConditions';
 import { findPayGroup } from '../payGroups/repository';
 
@@ -135,7 +136,8 @@ export async function updatePeriodSummary(
     update payroll_periods
     set expired_parameters = ${JSON.stringify(expiredParameters)}, (
       gross_total, imss_total, isr_total, infonavit_total, other_deductions_total, net_total,
-      employer_cost_total, line_count, entered_count, shortfall_count, below_minimum_wage_count
+      employer_cost_total, bimonthly_cost_total, retirement_total, state_tax_total,
+      line_count, entered_count, shortfall_count, below_minimum_wage_count
     ) = (
       select
         coalesce(sum(gross), 0),
@@ -145,6 +147,9 @@ export async function updatePeriodSummary(
         coalesce(sum(other_deductions), 0),
         coalesce(sum(net), 0),
         coalesce(sum(employer_cost), 0),
+        ${sumEmployerCosts('oldAge', 'retirement', 'housing')},
+        ${sumEmployerCosts('retirement')},
+        ${sumEmployerCosts('stateTax')},
         count(*),
         count(*) filter (where ${lineConditions.entered}),
         count(*) filter (where ${lineConditions.shortfall}),

@@ -19,7 +19,7 @@ export function listPayrollPayables(
   pageQuery: PageQuery,
 ): Promise<Page<PayrollPayable>> {
   const query = selectPayrollPayables(context).where('payableAmount', '>', '0');
-  return fetchPage(query, pageQuery, ['start', 'id'], 'desc');
+  return fetchPage(query, pageQuery, ['paymentDate', 'id'], 'desc');
 }
 
 /** Null unless the period is approved or closed. */

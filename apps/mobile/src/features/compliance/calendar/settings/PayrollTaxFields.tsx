@@ -1,8 +1,4 @@
-import {
-  getIsnDueDay,
-  getIsnPercent,
-  getWorkRiskPercent,
-} from '@workforce/domain/compliance/calendar/settings';
+import { getIsnDueDay } from '@workforce/domain/compliance/calendar/settings';
 import { stateCodes, states } from '@workforce/domain/compliance/calendar/states';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,47 +13,28 @@ const stateOptions = stateCodes.map((code) => ({ value: code, label: states[code
 export function PayrollTaxFields({ form }: SettingsFieldsProps): ReactNode {
   const { t } = useTranslation();
   const state = useWatch({ control: form.control, name: 'state' });
-  const percentProps = { form, kind: 'decimal', unit: '%', isNullable: true } as const;
-
-  function describeDefault(value: number | string): string {
-    return t('taxCalendar.settings.defaultHint', { value });
-  }
 
   return (
-    <>
-      <Section title={t('taxCalendar.kinds.isn.name')}>
-        <SelectField
-          form={form}
-          name="state"
-          label={t('taxCalendar.settings.state')}
-          options={stateOptions}
-        />
-        <TextField
-          form={form}
-          name="isnDueDay"
-          kind="integer"
-          isNullable
-          label={t('taxCalendar.settings.isnDueDay')}
-          hint={describeDefault(getIsnDueDay({ state, isnDueDay: null }))}
-        />
-        <TextField
-          {...percentProps}
-          name="isnPercent"
-          label={t('taxCalendar.settings.isnPercent')}
-          hint={describeDefault(`${getIsnPercent({ state, isnPercent: null })}%`)}
-        />
-      </Section>
-      <Section
-        title={t('taxCalendar.kinds.workRiskPremium.name')}
-        footnote={t('taxCalendar.settings.workRiskFootnote')}
-      >
-        <TextField
-          {...percentProps}
-          name="workRiskPercent"
-          label={t('taxCalendar.settings.workRiskPercent')}
-          hint={describeDefault(`${getWorkRiskPercent({ workRiskPercent: null })}%`)}
-        />
-      </Section>
-    </>
+    <Section
+      title={t('taxCalendar.kinds.isn.name')}
+      footnote={t('taxCalendar.settings.ratesFootnote')}
+    >
+      <SelectField
+        form={form}
+        name="state"
+        label={t('taxCalendar.settings.state')}
+        options={stateOptions}
+      />
+      <TextField
+        form={form}
+        name="isnDueDay"
+        kind="integer"
+        isNullable
+        label={t('taxCalendar.settings.isnDueDay')}
+        hint={t('taxCalendar.settings.defaultHint', {
+          value: getIsnDueDay({ state, isnDueDay: null }),
+        })}
+      />
+    </Section>
   );
 }

@@ -2,10 +2,8 @@ export const en = {
   title: 'Calendar settings',
   state: 'State',
   isnDueDay: 'Day of the month',
-  isnPercent: 'Rate',
   defaultHint: 'Empty means {{value}}.',
-  workRiskPercent: "Company's premium",
-  workRiskFootnote: 'The cash forecast estimates with this premium and the payroll tax rate.',
+  ratesFootnote: 'The rate and the risk premium are in Payroll, under Employer registrations.',
   obligations: "The company's obligations",
   obligationsFootnote:
     'One that you switch off leaves the calendar and the cash forecast. Its filings stay.',
@@ -28,10 +26,8 @@ export const es: typeof en = {
   title: 'Ajustes del calendario',
   state: 'Estado',
   isnDueDay: 'Día del mes',
-  isnPercent: 'Tasa',
   defaultHint: 'En blanco se usa {{value}}.',
-  workRiskPercent: 'Prima de la empresa',
-  workRiskFootnote: 'La proyección de efectivo estima con esta prima y la tasa del ISN.',
+  ratesFootnote: 'La tasa y la prima de riesgo están en Nómina, en Registros patronales.',
   obligations: 'Obligaciones de la empresa',
   obligationsFootnote:
     'La que apagues sale del calendario y de la proyección de efectivo. Lo ya presentado se conserva.',
