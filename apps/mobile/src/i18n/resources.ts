@@ -37,9 +37,11 @@ import * as payrollImports from '../features/payroll/imports/translations';
 import * as payrollOpenings from '../features/payroll/openings/translations';
 import * as aguinaldo from '../features/payroll/aguinaldo/translations';
 import * as annualIsr from '../features/payroll/annualIsr/translations';
+import * as employerCost from '../features/payroll/employerCost/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
 import * as payGroups from '../features/payroll/payGroups/translations';
 import * as payrollReview from '../features/payroll/review/translations';
+import * as payrollPayments from '../features/payroll/payments/translations';
 import * as payrollSettlements from '../features/payroll/settlements/translations';
 import * as ptu from '../features/payroll/ptu/translations';
 import * as payroll from '../features/payroll/translations';
@@ -71,6 +73,7 @@ const translationFiles = {
   dashboard,
   documents,
   employees,
+  employerCost,
   employment,
   files,
   forecast,
@@ -90,6 +93,7 @@ const translationFiles = {
   payrollOpenings,
   payrollParameters,
   payrollReview,
+  payrollPayments,
   payrollSettlements,
   portal,
   projects,

@@ -23,8 +23,10 @@ import { notificationScreens } from '../features/notifications/screens';
 import { NotificationTapHandler } from '../features/notifications/taps/NotificationTapHandler';
 import { payrollEntryScreens } from '../features/payroll/entries/screens';
 import { payrollOpeningScreens } from '../features/payroll/openings/screens';
+import { employerCostScreens } from '../features/payroll/employerCost/screens';
 import { payrollParameterScreens } from '../features/payroll/parameters/screens';
 import { payGroupScreens } from '../features/payroll/payGroups/screens';
+import { payrollPaymentScreens } from '../features/payroll/payments/screens';
 import { payrollScreens } from '../features/payroll/screens';
 import { settlementScreens } from '../features/payroll/settlements/screens';
 import { yearEndScreens } from '../features/payroll/yearlyRuns/screens';
@@ -48,6 +50,7 @@ const selectedCompanyScreens = {
   ...contractScreens,
   ...documentScreens,
   ...employeeScreens,
+  ...employerCostScreens,
   ...forecastScreens,
   ...invoiceImportScreens,
   ...invoiceScreens,
@@ -59,6 +62,7 @@ const selectedCompanyScreens = {
   ...payrollEntryScreens,
   ...payrollOpeningScreens,
   ...payrollParameterScreens,
+  ...payrollPaymentScreens,
   ...payrollScreens,
   ...settlementScreens,
   ...portalScreens,

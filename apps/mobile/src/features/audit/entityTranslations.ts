@@ -1,5 +1,6 @@
 import type { Entity } from '@workforce/domain/entities';
 import * as finance from './financeEntityTranslations';
+import * as payments from './paymentEntityTranslations';
 import * as payroll from './payrollEntityTranslations';
 
 /** `name` is the filter's option. The other two end a sentence such as "Ana added …". */
@@ -124,6 +125,7 @@ export const en: EntityTranslations = {
     singular: 'entered payroll values',
     plural: 'entered payroll values',
   },
+  ...payments.en,
   ...payroll.en,
   ...finance.en,
 };
@@ -255,6 +257,7 @@ export const es: EntityTranslations = {
     singular: 'una captura de nómina',
     plural: 'capturas de nómina',
   },
+  ...payments.es,
   ...payroll.es,
   ...finance.es,
 };

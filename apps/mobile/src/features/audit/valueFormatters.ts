@@ -125,6 +125,7 @@ export function createValueFormatters(
     parameterName: createOptionFormatter(t('payrollParameters.names', allOptions)),
     payFrequency: createOptionFormatter(t('payroll.periods.frequencies', allOptions)),
     periodKind: createOptionFormatter(t('payroll.kinds', allOptions)),
+    payingAccountRole: createOptionFormatter(t('payrollPayments.accounts.roles', allOptions)),
     periodStatus: createOptionFormatter(t('payroll.periods.statuses', allOptions)),
     ptuRole: createOptionFormatter(t('ptu.roles', allOptions)),
     settlementKind: createOptionFormatter(t('invoices.detail.settlementKinds', allOptions)),

@@ -72,3 +72,8 @@ export function summarizeCosts(
     registrations: sharesByRegistration.map(([number, rows]) => ({ ...sumCosts(rows), number })),
   };
 }
+
+/** LSS art. 74: no risk premium is below 0.5%, so a wage that contributes without one had no rates. */
+export function lacksRates({ costs }: CostAmounts): boolean {
+  return costs.nursery !== '0.00' && costs.workRisk === '0.00';
+}

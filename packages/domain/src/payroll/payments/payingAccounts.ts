@@ -48,8 +48,12 @@ export function resolvePayingAccounts(rows: PayingAccountRow[]): PayingAccountRe
 }
 
 /** Null if the account's file has no customer number. */
-export function getCustomerNumberWidth({ layout }: PayingAccount): number | null {
+function getCustomerNumberWidth({ layout }: PayingAccount): number | null {
   return layout && layouts[layout].customerNumberWidth;
+}
+
+export function isMissingCustomerNumber(account: PayingAccount): boolean {
+  return getCustomerNumberWidth(account) !== null && account.customerNumber === null;
 }
 
 export function assertCustomerNumberFits(account: PayingAccount, number: string | null): void {

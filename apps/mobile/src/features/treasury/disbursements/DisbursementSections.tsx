@@ -10,6 +10,7 @@ import { Notice } from '../../../ui/Notice';
 import { Timeline } from '../../../ui/Timeline';
 import { useCompany, useHasAccess } from '../../companies/companyContext';
 import { ListedSupplierNotice } from '../../compliance/listedTaxpayers/ListedSupplierNotice';
+import { usePeriodName } from '../../payroll/payments/usePeriodName';
 import { AccountRow } from '../accounts/AccountRow';
 import { AllocatedInvoicesSection } from '../allocations/AllocatedInvoicesSection';
 import { DisbursementOverview } from './DisbursementOverview';
@@ -27,9 +28,10 @@ export function DisbursementSections({
 }: DisbursementSectionsProps): ReactNode {
   const { rejectReason, exchangeRate, transactionId, payrollPeriod: period } = disbursement;
   const { t } = useTranslation();
-  const { formatDateRange, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
   const navigation = useNavigation();
   const { timeZone } = useCompany();
+  const formatPeriodName = usePeriodName();
   const canReadPayroll = useHasAccess({ payroll: 'read' });
 
   return (
@@ -60,7 +62,7 @@ export function DisbursementSections({
       {period && (
         <Section title={t('treasury.disbursements.payrollPeriod')}>
           <Row
-            title={formatDateRange(period.start, period.end)}
+            title={formatPeriodName(period)}
             subtitle={t('treasury.disbursements.payrollNet', {
               netTotal: formatMoney(period.netTotal),
             })}
