@@ -34,7 +34,15 @@ export const payrollEntities = {
       belowMinimumWageCount: 'number',
       expiredParameters: 'expiredParameters',
     },
-    hiddenFields: ['employerName', 'employerRfc', 'ruleSource', 'bimonthlyCostTotal', 'retirementTotal', 'stateTaxTotal', 'wageStartDate'],
+    hiddenFields: [
+      'employerName',
+      'employerRfc',
+      'ruleSource',
+      'bimonthlyCostTotal',
+      'retirementTotal',
+      'stateTaxTotal',
+      'wageStartDate',
+    ],
   },
   // The log has no values of a calculated table, so only columns that never change can be shown.
   payroll_lines: {

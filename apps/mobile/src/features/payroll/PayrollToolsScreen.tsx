@@ -5,6 +5,7 @@ import { Row } from '../../ui/layout/Row';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Section } from '../../ui/layout/Section';
+import { PayingAccountsRow } from './payments/accounts/PayingAccountsRow';
 import { YearlyToolsSection } from './yearlyRuns/YearlyToolsSection';
 
 export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>): ReactNode {
@@ -36,6 +37,7 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
             title={t('payGroups.title')}
             onPress={() => navigation.navigate('PayGroups')}
           />
+          <PayingAccountsRow />
           <Row
             icon="tune-variant"
             title={t('payrollParameters.title')}

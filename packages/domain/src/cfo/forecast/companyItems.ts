@@ -93,7 +93,11 @@ export function listCompanyItems(
       payee,
     })),
     ...payrolls.map((payroll) => ({
-      ...createOutflow(`${payroll.id}/${payroll.start}`, payroll.paymentDate, getUnpaidNet(payroll, calendar.today)),
+      ...createOutflow(
+        `${payroll.id}/${payroll.start}`,
+        payroll.paymentDate,
+        getUnpaidNet(payroll, calendar.today),
+      ),
       kind: 'payroll' as const,
       periodKind: payroll.kind,
       payGroupName: payroll.payGroupName,

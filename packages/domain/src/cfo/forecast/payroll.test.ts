@@ -72,13 +72,27 @@ describe('net pay', () => {
 });
 
 describe('pay groups and other kinds of period', () => {
-  const WEEK = { start: '2027-01-04', end: '2027-01-10', paymentDate: '2027-01-13', payGroupId: 'weekly' };
+  const WEEK = {
+    start: '2027-01-04',
+    end: '2027-01-10',
+    paymentDate: '2027-01-13',
+    payGroupId: 'weekly',
+  };
   const NOVEMBER = { start: '2027-11-01', end: '2027-11-15' };
-  const AGUINALDO = { kind: 'aguinaldo', payGroupId: null, end: '2027-12-31', paymentDate: '2027-12-10' };
+  const AGUINALDO = {
+    kind: 'aguinaldo',
+    payGroupId: null,
+    end: '2027-12-31',
+    paymentDate: '2027-12-10',
+  };
 
   it('repeats each group on its own paydays', () => {
     expect(listPaydays([{}, WEEK]).slice(0, 5)).toEqual([
-      '2027-01-13', '2027-01-15', '2027-01-20', '2027-01-27', '2027-01-31',
+      '2027-01-13',
+      '2027-01-15',
+      '2027-01-20',
+      '2027-01-27',
+      '2027-01-31',
     ]);
   });
 
@@ -103,14 +117,19 @@ describe('pay groups and other kinds of period', () => {
     const periods = [{ ...AGUINALDO, payableAmount: '5800.00' }, NOVEMBER];
     const calendarFields = { today: '2027-11-08' };
 
-    expect(listOutflows('payroll', periods, calendarFields)).toContainEqual(['2027-12-10', '-5800.00']);
+    expect(listOutflows('payroll', periods, calendarFields)).toContainEqual([
+      '2027-12-10',
+      '-5800.00',
+    ]);
     expect(listOutflows('aguinaldo', periods, calendarFields)).toEqual([]);
   });
 
   it('keeps the estimate while the aguinaldo is a draft', () => {
     const periods = [{ ...AGUINALDO, lineCount: 0 }, NOVEMBER];
 
-    expect(listOutflows('aguinaldo', periods, { today: '2027-11-08' })).toEqual([['2027-12-19', '-6000.00']]);
+    expect(listOutflows('aguinaldo', periods, { today: '2027-11-08' })).toEqual([
+      ['2027-12-19', '-6000.00'],
+    ]);
   });
 });
 
@@ -128,7 +147,9 @@ describe('obligations', () => {
 
   it("assumes the state's rate for a period that was calculated without rates", () => {
     // 2 × 6,000 × 4.25%
-    expect(listOutflows('isn', [WITHOUT_RATES], { state: 'BCN' })).toEqual([['2027-02-25', '-510.00']]);
+    expect(listOutflows('isn', [WITHOUT_RATES], { state: 'BCN' })).toEqual([
+      ['2027-02-25', '-510.00'],
+    ]);
   });
 
   it("assumes class III's premium for a period that was calculated without rates", () => {

@@ -88,7 +88,9 @@ export function schedulePayrolls(
 
 /** The latest ordinary one of each pay group that still has employees. */
 export function listLatestPayrolls(payrolls: Payroll[]): Payroll[] {
-  const activePayrolls = payrolls.filter(({ kind, hasMembers }) => kind === 'ordinary' && hasMembers);
+  const activePayrolls = payrolls.filter(
+    ({ kind, hasMembers }) => kind === 'ordinary' && hasMembers,
+  );
   return [...new Map(activePayrolls.map((payroll) => [payroll.payGroupId, payroll])).values()];
 }
 

@@ -99,7 +99,9 @@ export const forecastSchema = z.object({
       periodId: z.string(),
       payGroupName: z.string().nullable(),
       /** Null if the period was calculated with the company's own rates. */
-      assumedRates: z.object({ workRiskPercent: z.string(), stateTaxPercent: z.string() }).nullable(),
+      assumedRates: z
+        .object({ workRiskPercent: z.string(), stateTaxPercent: z.string() })
+        .nullable(),
     }),
   ),
 });

@@ -103,8 +103,11 @@ it.each([
     const transfers = payees
       .map((fields) => ({ ...payee, ...fields, amount: Decimal.div(fields.cents, 100).toFixed(2) }))
       .filter((transfer) => findOmissionReason(layout.name, transfer) === null);
-    const records = [...formatDispersal(layout.name, { ...header, companyName }, transfers).records];
-    const readNumber = ([index, ...positions]) => Number(readField(records.at(index), ...positions));
+    const records = [
+      ...formatDispersal(layout.name, { ...header, companyName }, transfers).records,
+    ];
+    const readNumber = ([index, ...positions]) =>
+      Number(readField(records.at(index), ...positions));
     const totalCents = transfers.reduce((sum, { cents }) => sum + cents, 0);
 
     expect(records.map((record) => /^([ -~]*)\r\n$/.exec(record)[1].length)).toEqual([

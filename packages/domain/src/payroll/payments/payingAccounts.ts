@@ -15,7 +15,10 @@ export const payingAccountSettingsSchema = z.object({
   customerNumber: z
     .string()
     .trim()
-    .refine((text) => /^\d+$/.test(text), describeIssue('INVALID_CUSTOMER_NUMBER', 'must be digits'))
+    .refine(
+      (text) => /^\d+$/.test(text),
+      describeIssue('INVALID_CUSTOMER_NUMBER', 'must be digits'),
+    )
     .nullable()
     .default(null),
 });

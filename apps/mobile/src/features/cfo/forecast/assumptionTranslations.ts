@@ -1,7 +1,8 @@
 export const en = {
   title: 'Assumptions',
   repeatedPayroll: 'Repeated payroll',
-  assumedRates: 'Its employer registration had no rates, so the forecast assumes a risk premium of {{workRiskPercent}}% and a state payroll tax of {{stateTaxPercent}}%.',
+  assumedRates:
+    'Its employer registration had no rates, so the forecast assumes a risk premium of {{workRiskPercent}}% and a state payroll tax of {{stateTaxPercent}}%.',
   invoices: {
     title: 'Invoices',
     text: 'Each open invoice counts on its due date, at its own exchange rate. Overdue supplier invoices count today, and overdue customer invoices do not count. The view of all companies leaves out invoices between them.',
@@ -16,7 +17,7 @@ export const en = {
   },
   taxes: {
     title: 'Taxes and contributions',
-    text: "Withheld ISR, IMSS, RCV, INFONAVIT, state payroll tax and aguinaldo count on their dates in the tax calendar until they are marked as filed; overdue ones count today. They come from the calculated payrolls and their repetitions. Until it is calculated, the aguinaldo is 15 days of pay.",
+    text: 'Withheld ISR, IMSS, RCV, INFONAVIT, state payroll tax and aguinaldo count on their dates in the tax calendar until they are marked as filed; overdue ones count today. They come from the calculated payrolls and their repetitions. Until it is calculated, the aguinaldo is 15 days of pay.',
   },
   excluded: {
     title: 'Not included',
@@ -27,7 +28,8 @@ export const en = {
 export const es: typeof en = {
   title: 'Supuestos',
   repeatedPayroll: 'Nómina que se repite',
-  assumedRates: 'Su registro patronal no tenía tasas, así que se supone una prima de riesgo de {{workRiskPercent}}% y un ISN de {{stateTaxPercent}}%.',
+  assumedRates:
+    'Su registro patronal no tenía tasas, así que se supone una prima de riesgo de {{workRiskPercent}}% y un ISN de {{stateTaxPercent}}%.',
   invoices: {
     title: 'Facturas',
     text: 'Cada factura con saldo cuenta en su vencimiento, a su propio tipo de cambio. Las vencidas de proveedores cuentan hoy y las vencidas de clientes no cuentan. La vista de todas las empresas excluye las facturas entre ellas.',

@@ -44,7 +44,6 @@ export const en = {
     FILED_BEFORE_PERIOD: 'That date is before the period starts.',
     CALENDAR_START_TOO_EARLY: 'Choose a date in {{year}} or later.',
     CALENDAR_START_TOO_LATE: 'Choose {{date}}, when the company was added, or an earlier date.',
-    INVALID_EMPLOYER_RATE: 'Enter a percentage from 0 to {{maximum}}, such as 2.5.',
   },
 };
 
@@ -91,6 +90,5 @@ export const es: typeof en = {
     CALENDAR_START_TOO_EARLY: 'Elige una fecha de {{year}} en adelante.',
     CALENDAR_START_TOO_LATE:
       'Elige el {{date}}, cuando se agregó la empresa, o una fecha anterior.',
-    INVALID_EMPLOYER_RATE: 'Escribe un porcentaje de 0 a {{maximum}}, como 2.5.',
   },
 };

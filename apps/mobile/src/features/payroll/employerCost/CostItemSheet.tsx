@@ -35,7 +35,13 @@ function getFacts({ from, base, percent, days }: CostPart): Facts {
   return { from: from ?? undefined, base, percent, days: days?.toString() };
 }
 
-export function CostItemSheet({ item, onClose }: { item: CostItem; onClose: () => void }): ReactNode {
+export function CostItemSheet({
+  item,
+  onClose,
+}: {
+  item: CostItem;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <ExplanationSheet

@@ -10,6 +10,7 @@ import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { PayslipPdfButton } from '../../portal/PayslipPdfButton';
 import { AddEntryButton } from '../entries/AddEntryButton';
+import { LineCostSection } from '../employerCost/LineCostSection';
 import { usePeriod } from '../periods/queries';
 import { LineBreakdown } from './LineBreakdown';
 import { MinimumWageNotice } from './MinimumWageNotice';
@@ -57,6 +58,7 @@ export function LineScreen({ route, navigation }: ScreenProps<'PayrollLine'>): R
           <Notice tone="info" message={t('payroll.lines.adjustmentWaived')} />
         )}
         <LineBreakdown line={line} period={period} />
+        {period.status !== 'draft' && <LineCostSection line={line} />}
       </ScrollContent>
     </Screen>
   );

@@ -6,7 +6,9 @@ import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
+import { EmployerCostRow } from '../employerCost/EmployerCostRow';
 import { ExportRows } from '../exports/ExportRows';
+import { PaymentRow } from '../payments/PaymentRow';
 import { PeriodManagement } from './PeriodManagement';
 import { usePeriod } from './queries';
 import { usePeriodTitle } from './usePeriodTitle';
@@ -30,10 +32,13 @@ export function PayrollPeriodToolsScreen({ route }: ScreenProps<'PayrollPeriodTo
                 <ExportRows period={period} name="register" />
                 {isFinalStatus(period.status) && <ExportRows period={period} name="payslips" />}
                 <PeriodParametersRow period={period} />
+                <EmployerCostRow period={period} />
               </Section>
             )}
             {isFinalStatus(period.status) && (
-              <Section title={t('payroll.periods.tools.payment')}>{null}</Section>
+              <Section title={t('payroll.periods.tools.payment')}>
+                <PaymentRow periodId={period.id} />
+              </Section>
             )}
             <PeriodManagement period={period} />
           </ScrollContent>

@@ -9,6 +9,7 @@ import { Button } from '../../../ui/Button';
 import { useFeedback } from '../../../ui/feedback/feedbackContext';
 import { spacing } from '../../../ui/theme';
 import { useHasAccess } from '../../companies/companyContext';
+import { ApprovedPeriodActions } from '../payments/ApprovedPeriodActions';
 import { useApprovalMessage } from '../review/useApprovalMessage';
 import { CalculationProgress } from '../progress/CalculationProgress';
 import { useApprovePeriod, useCalculatePeriod, useClosePeriod } from './queries';
@@ -44,14 +45,13 @@ export function PeriodActions({ period }: { period: PayrollPeriod }): ReactNode 
   }
 
   if (canTransition(periodTransitions, period.status, 'closed')) {
-    return (
-      <Button
-        label={t('payroll.periods.close')}
-        isDisabled={!canApprove}
-        requiresConnection
-        onPress={handleClose}
-      />
-    );
+    const closeAction = {
+      label: t('payroll.periods.close'),
+      isDisabled: !canApprove,
+      requiresConnection: true,
+      onPress: handleClose,
+    };
+    return <ApprovedPeriodActions periodId={period.id} closeAction={closeAction} />;
   }
 
   const isApprovable =

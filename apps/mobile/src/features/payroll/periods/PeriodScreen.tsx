@@ -1,14 +1,17 @@
+import { isFinalStatus } from '@workforce/domain/payroll/periodSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/layout/Screen';
+import { Section } from '../../../ui/layout/Section';
 import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { useHasAccess } from '../../companies/companyContext';
 import { LineRow } from '../lines/LineRow';
 import { useLines } from '../lines/queries';
+import { PaymentRow } from '../payments/PaymentRow';
 import { useRefreshReview } from '../review/queries';
 import { SettlementOptionsSection } from '../settlements/SettlementOptionsSection';
 import { YearlyRunSummary } from '../yearlyRuns/YearlyRunSummary';
@@ -68,6 +71,11 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
             <PeriodSummary period={period} />
             <YearlyRunSummary period={period} />
             {period.kind === 'settlement' && <SettlementOptionsSection period={period} />}
+            {isFinalStatus(period.status) && (
+              <Section>
+                <PaymentRow periodId={periodId} />
+              </Section>
+            )}
             {period.status === 'calculated' && <PeriodNotices period={period} />}
           </>
         }

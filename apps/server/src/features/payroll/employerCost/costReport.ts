@@ -51,5 +51,9 @@ export async function exportCosts(
     request.language,
   );
   const { companyId } = context;
-  return saveExportFile(services, { companyId, entity: 'employerCosts', extension: 'xlsx' }, content);
+  return saveExportFile(
+    services,
+    { companyId, entity: 'employerCosts', extension: 'xlsx' },
+    content,
+  );
 }

@@ -39,7 +39,9 @@ export async function getLineCost(
   const period = await getPeriod(context, periodId);
   // A run that pays no wages has only the state tax, which follows the payment date.
   const { paymentDate } = period;
-  const dates = period.wageStartDate ? period : { start: paymentDate, end: paymentDate, paymentDate };
+  const dates = period.wageStartDate
+    ? period
+    : { start: paymentDate, end: paymentDate, paymentDate };
   return explainLineCost(
     derivePeriodRules(dates, await getStoredRuleSource(context, periodId)),
     line,

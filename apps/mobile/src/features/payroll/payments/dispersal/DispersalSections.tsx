@@ -44,9 +44,12 @@ export function DispersalSections({ dispersal }: { dispersal: Dispersal }): Reac
               onPress={() => navigation.navigate('PayrollPaymentLines', { disbursementId, status })}
             >
               <AppText variant="secondary" tone={status === 'omitted' ? 'warning' : undefined}>
-                {t(`payrollPayments.dispersal.${status === 'omitted' ? 'omittedCount' : 'lineCount'}`, {
-                  count: totals[status].lineCount,
-                })}
+                {t(
+                  `payrollPayments.dispersal.${status === 'omitted' ? 'omittedCount' : 'lineCount'}`,
+                  {
+                    count: totals[status].lineCount,
+                  },
+                )}
               </AppText>
             </AmountRow>
           ))}

@@ -54,7 +54,10 @@ export function PaymentLinesScreen({
         query={usePaymentLines(disbursementId, { status, search })}
         renderRow={renderRow}
         emptyState={
-          <EmptyState icon="account-group-outline" message={t('payrollPayments.dispersal.noLines')} />
+          <EmptyState
+            icon="account-group-outline"
+            message={t('payrollPayments.dispersal.noLines')}
+          />
         }
       />
       {selectedLine && (

@@ -1,9 +1,6 @@
 import { expect, it } from 'vitest';
 import { getBody } from '../../../../../test/client';
-import {
-  createApprovedPayroll,
-  setPayingAccount,
-} from '../../../../../test/factories/payments';
+import { createApprovedPayroll, setPayingAccount } from '../../../../../test/factories/payments';
 import { createBankAccount } from '../../../../../test/factories/treasury';
 
 async function fetchAccounts(client) {
@@ -15,7 +12,13 @@ it("shows the clerk each MXN account's bank and last digits, and no balance or C
   await createBankAccount(company, { currency: 'USD' });
 
   expect(await fetchAccounts(clerk)).toEqual([
-    { id: accounts[0].id, name: 'bbva ··7890', role: 'default', customerNumber: null, layout: 'bbva' },
+    {
+      id: accounts[0].id,
+      name: 'bbva ··7890',
+      role: 'default',
+      customerNumber: null,
+      layout: 'bbva',
+    },
   ]);
 });
 

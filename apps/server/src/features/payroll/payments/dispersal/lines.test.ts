@@ -7,7 +7,11 @@ import {
   sendDispersalFile,
   sendPaymentRequest,
 } from '../../../../../test/factories/payments';
-import { fetchLines, sendLineChanges, sendPeriodAction } from '../../../../../test/factories/payroll';
+import {
+  fetchLines,
+  sendLineChanges,
+  sendPeriodAction,
+} from '../../../../../test/factories/payroll';
 
 const MISTYPED_CLABE = '032180000118359718';
 const MIXED_PAYROLL = {

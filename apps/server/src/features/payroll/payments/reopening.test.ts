@@ -1,0 +1,105 @@
+import { expect, it } from 'vitest';
+import { getBody } from '../../../../test/client';
+import {
+  createApprovedPayroll,
+  createRequestedPayroll,
+  sendDispersalFile,
+  sendPaymentRequest,
+} from '../../../../test/factories/payments';
+import { fetchPeriod, sendPeriodAction } from '../../../../test/factories/payroll';
+import { createEntry } from '../../../../test/factories/payrollEntries';
+import { sendDisbursementAction } from '../../../../test/factories/treasury';
+
+function sendReopening({ company, period }) {
+  return company.owner.post(`/payroll-periods/${period.id}/reopen`, { reason: 'Faltó un bono' });
+}
+
+async function fetchDisbursements({ company }) {
+  return (await getBody(company.owner.get('/disbursements'))).items;
+}
+
+it('rejects the pending request of a period that is reopened', async () => {
+  const payroll = await createRequestedPayroll();
+
+  await getBody(sendReopening(payroll));
+
+  expect(await fetchDisbursements(payroll)).toMatchObject([
+    { status: 'rejected', rejectReason: 'Nómina reabierta' },
+  ]);
+});
+
+it('requests the new net after a period is reopened and approved again', async () => {
+  const payroll = await createRequestedPayroll();
+  const { company, clerk, period, employees } = payroll;
+  await getBody(sendReopening(payroll));
+  await createEntry(company, employees[0], {
+    concept: 'unionDues',
+    amount: '100.00',
+    startDate: period.start,
+  });
+  await getBody(sendPeriodAction(company.owner, period, 'calculate'));
+  await getBody(sendPeriodAction(company.owner, period, 'approve'));
+
+  // 5,684.26 − 100
+  expect((await getBody(sendPaymentRequest(clerk, period))).disbursements).toMatchObject([
+    { status: 'rejected' },
+    { status: 'requested', amount: '5584.26', hasLines: true },
+  ]);
+});
+
+it.each([[['approve']], [['approve', 'pay']]])(
+  'returns 409 after treasury did %j',
+  async (actions) => {
+    const payroll = await createRequestedPayroll();
+    for (const action of actions) {
+      await getBody(
+        sendDisbursementAction(payroll.company.owner, payroll.disbursement, action, {}),
+      );
+    }
+
+    expect((await sendReopening(payroll)).body.code).toBe('PERIOD_HAS_PAYMENT');
+  },
+);
+
+it('returns 409 until the bank file of a pending request is discarded', async () => {
+  const payroll = await createRequestedPayroll();
+  const file = await getBody(sendDispersalFile(payroll.clerk, payroll.disbursement));
+  expect((await sendReopening(payroll)).body.code).toBe('PERIOD_HAS_PAYMENT');
+
+  await payroll.clerk.post(`/dispersal-files/${file.id}/discard`);
+
+  expect((await sendReopening(payroll)).status).toBe(200);
+});
+
+it('leaves no pending request when Reopen and Request payment are concurrent', async () => {
+  const payroll = await createApprovedPayroll();
+
+  await Promise.all([sendPaymentRequest(payroll.clerk, payroll.period), sendReopening(payroll)]);
+
+  expect((await fetchPeriod(payroll.company, payroll.period)).status).toBe('calculated');
+  expect((await fetchDisbursements(payroll)).filter(({ status }) => status !== 'rejected')).toEqual(
+    [],
+  );
+});
+
+it("lets only one of Reopen and treasury's concurrent approval succeed", async () => {
+  const payroll = await createRequestedPayroll();
+
+  const responses = await Promise.all([
+    sendDisbursementAction(payroll.company.owner, payroll.disbursement, 'approve'),
+    sendReopening(payroll),
+  ]);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+it('keeps the rejected request of a reopened period that is deleted', async () => {
+  const payroll = await createRequestedPayroll();
+  await getBody(sendReopening(payroll));
+
+  await getBody(payroll.clerk.delete(`/payroll-periods/${payroll.period.id}`));
+
+  expect(await fetchDisbursements(payroll)).toMatchObject([
+    { status: 'rejected', payrollPeriodId: null },
+  ]);
+});
