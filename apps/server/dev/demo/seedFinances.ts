@@ -5,14 +5,10 @@ import { getToday } from '../../src/features/companies/repository';
 import type { Services } from '../../src/services';
 import { seedFilings } from './seedFilings';
 import { DEMO_USD_RATE, seedInvoices, seedOtherDocuments, type DemoLedger } from './seedInvoices';
+import { seedPayrollPayments } from './seedPayrollPayments';
 import { seedStatement } from './seedStatement';
 import { seedTaxpayerList } from './seedTaxpayerList';
-import {
-  seedBankAccounts,
-  seedPayrollPayments,
-  seedReceipts,
-  seedSupplierPayments,
-} from './seedTreasury';
+import { seedBankAccounts, seedReceipts, seedSupplierPayments } from './seedTreasury';
 import { seedVat } from './seedVat';
 
 const LARGEST_HEADCOUNT = 42;

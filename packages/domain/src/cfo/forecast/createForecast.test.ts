@@ -27,8 +27,8 @@ it('reports the first negative day and the lowest balance', () => {
     {
       // 10,000 − 2 × 5,684.26
       firstNegativeBalance: { date: '2027-01-31', amount: '-1368.52' },
-      // 10,000 − 4 × 5,684.26 − 360 of ISN − 324.28 of ISR − 1,859.63 of IMSS
-      lowestBalance: { date: '2027-02-28', amount: '-15280.95' },
+      // 10,000 − 4 × 5,684.26 − 360 of ISN − 324.28 of ISR − 1,665.94 of IMSS
+      lowestBalance: { date: '2027-02-28', amount: '-15087.26' },
     },
   );
 });

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { getBody } from '../../../../test/client';
+import { sendReopening } from '../../../../test/factories/payGroups';
 import {
   createApprovedPayroll,
   createRequestedPayroll,
@@ -10,10 +11,6 @@ import { fetchPeriod, sendPeriodAction } from '../../../../test/factories/payrol
 import { createEntry } from '../../../../test/factories/payrollEntries';
 import { sendDisbursementAction } from '../../../../test/factories/treasury';
 
-function sendReopening({ company, period }) {
-  return company.owner.post(`/payroll-periods/${period.id}/reopen`, { reason: 'Faltó un bono' });
-}
-
 async function fetchDisbursements({ company }) {
   return (await getBody(company.owner.get('/disbursements'))).items;
 }
@@ -21,7 +18,7 @@ async function fetchDisbursements({ company }) {
 it('rejects the pending request of a period that is reopened', async () => {
   const payroll = await createRequestedPayroll();
 
-  await getBody(sendReopening(payroll));
+  await getBody(sendReopening(payroll.company.owner, payroll.period));
 
   expect(await fetchDisbursements(payroll)).toMatchObject([
     { status: 'rejected', rejectReason: 'Nómina reabierta' },
@@ -31,7 +28,7 @@ it('rejects the pending request of a period that is reopened', async () => {
 it('requests the new net after a period is reopened and approved again', async () => {
   const payroll = await createRequestedPayroll();
   const { company, clerk, period, employees } = payroll;
-  await getBody(sendReopening(payroll));
+  await getBody(sendReopening(payroll.company.owner, payroll.period));
   await createEntry(company, employees[0], {
     concept: 'unionDues',
     amount: '100.00',
@@ -57,24 +54,31 @@ it.each([[['approve']], [['approve', 'pay']]])(
       );
     }
 
-    expect((await sendReopening(payroll)).body.code).toBe('PERIOD_HAS_PAYMENT');
+    expect((await sendReopening(payroll.company.owner, payroll.period)).body.code).toBe(
+      'PERIOD_HAS_PAYMENT',
+    );
   },
 );
 
 it('returns 409 until the bank file of a pending request is discarded', async () => {
   const payroll = await createRequestedPayroll();
   const file = await getBody(sendDispersalFile(payroll.clerk, payroll.disbursement));
-  expect((await sendReopening(payroll)).body.code).toBe('PERIOD_HAS_PAYMENT');
+  expect((await sendReopening(payroll.company.owner, payroll.period)).body.code).toBe(
+    'PERIOD_HAS_PAYMENT',
+  );
 
   await payroll.clerk.post(`/dispersal-files/${file.id}/discard`);
 
-  expect((await sendReopening(payroll)).status).toBe(200);
+  expect((await sendReopening(payroll.company.owner, payroll.period)).status).toBe(200);
 });
 
 it('leaves no pending request when Reopen and Request payment are concurrent', async () => {
   const payroll = await createApprovedPayroll();
 
-  await Promise.all([sendPaymentRequest(payroll.clerk, payroll.period), sendReopening(payroll)]);
+  await Promise.all([
+    sendPaymentRequest(payroll.clerk, payroll.period),
+    sendReopening(payroll.company.owner, payroll.period),
+  ]);
 
   expect((await fetchPeriod(payroll.company, payroll.period)).status).toBe('calculated');
   expect((await fetchDisbursements(payroll)).filter(({ status }) => status !== 'rejected')).toEqual(
@@ -87,7 +91,7 @@ it("lets only one of Reopen and treasury's concurrent approval succeed", async (
 
   const responses = await Promise.all([
     sendDisbursementAction(payroll.company.owner, payroll.disbursement, 'approve'),
-    sendReopening(payroll),
+    sendReopening(payroll.company.owner, payroll.period),
   ]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
@@ -95,7 +99,7 @@ it("lets only one of Reopen and treasury's concurrent approval succeed", async (
 
 it('keeps the rejected request of a reopened period that is deleted', async () => {
   const payroll = await createRequestedPayroll();
-  await getBody(sendReopening(payroll));
+  await getBody(sendReopening(payroll.company.owner, payroll.period));
 
   await getBody(payroll.clerk.delete(`/payroll-periods/${payroll.period.id}`));
 
