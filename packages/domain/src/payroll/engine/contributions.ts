@@ -7,7 +7,7 @@ import type { EmployedDay } from './employedDays';
 import type { Segment } from './segments';
 
 /** LSS art. 106-II. */
-export const EXCESS_THRESHOLD_IN_UMA = 3;
+const EXCESS_THRESHOLD_IN_UMA = 3;
 
 /** LSS art. 31, and Ley del INFONAVIT art. 29: the unpaid days that suspend each branch. */
 const suspensions = {
