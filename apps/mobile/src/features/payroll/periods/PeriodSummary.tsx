@@ -54,7 +54,7 @@ export function PeriodSummary({ period }: { period: PayrollPeriod }): ReactNode 
         </AmountRow>
       )}
       {hasTotals && (
-        <AmountRow label={t('payroll.periods.totals.employerCost')} amount={period.employerCostTotal} onPress={openTotals} />
+        <AmountRow label={t('payroll.periods.totals.employerCost')} amount={period.employerCostTotal} onPress={() => navigation.navigate('EmployerCost', { period })} />
       )}
     </Section>
   );
