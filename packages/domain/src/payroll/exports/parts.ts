@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { BusinessRuleError, SizeLimitError, ValidationError } from '../../errors';
 
+export const exportNames = ['register', 'payslips'] as const;
+export type ExportName = (typeof exportNames)[number];
+
 /** A larger period is exported in parts of this size, in the order of the employees' names. */
-export const MAX_EXPORT_LINE_COUNT = 10_000;
+const MAX_EXPORT_LINE_COUNT = 10_000;
 
 /** `part` counts from 1. A period that fits in one file needs none. */
 export const exportQuerySchema = z.object({ part: z.coerce.number().int().min(1).optional() });

@@ -1,4 +1,4 @@
-import type { ExportPart } from '@workforce/domain/payroll/exports/parts';
+import type { ExportName, ExportPart } from '@workforce/domain/payroll/exports/parts';
 import { isFinalStatus, type PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,8 @@ import { useAppTheme } from '../../../ui/theme';
 import { usePendingPress } from '../../../ui/usePendingPress';
 import { useCompany } from '../../companies/companyContext';
 import { useShareFile } from '../../files/viewing/useShareFile';
-import { useFetchExportUrl, type ExportName } from './queries';
+import { ExportProgress } from './ExportProgress';
+import { useFetchExportUrl } from './queries';
 
 const files = {
   register: { prefix: 'nomina', extension: 'xlsx', icon: 'table' },
@@ -54,9 +55,11 @@ export function ExportRow({ period, name, part }: ExportRowProps): ReactNode {
     <Row
       icon={icon}
       title={t(`payroll.exports.${name}`)}
-      subtitle={isPending ? t('payroll.exports.preparing') : details.filter(Boolean).join(' · ')}
+      subtitle={isPending ? undefined : details.filter(Boolean).join(' · ')}
       trailing={isPending && <ActivityIndicator color={colors.primary} />}
       onPress={() => void handlePress()}
-    />
+    >
+      {isPending && <ExportProgress periodId={period.id} name={name} part={part} />}
+    </Row>
   );
 }

@@ -1,8 +1,7 @@
-import { listExportParts } from '@workforce/domain/payroll/exports/parts';
+import { listExportParts, type ExportName } from '@workforce/domain/payroll/exports/parts';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import type { ReactNode } from 'react';
 import { ExportRow } from './ExportRow';
-import type { ExportName } from './queries';
 
 /** One row, or one for each part of a period that is too large for one file. */
 export function ExportRows({

@@ -1,11 +1,13 @@
-import type { ExportPart } from '@workforce/domain/payroll/exports/parts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { ExportName, ExportPart } from '@workforce/domain/payroll/exports/parts';
+import type { ProgressResponse } from '@workforce/domain/payroll/progress/schemas';
 import { createTimeoutHeaders, getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
 import type { FetchDownloadUrl } from '../../files/queries';
 
+const EXPORT_PATH = '/companies/{companyId}/payroll-periods/{id}/exports/{name}';
 const EXPORT_TIMEOUT_SECONDS = 300;
-
-export type ExportName = 'register' | 'payslips';
+const PROGRESS_INTERVAL_MS = 1000;
 
 export function useFetchExportUrl(
   id: string,
@@ -15,9 +17,26 @@ export function useFetchExportUrl(
   const { api, companyId } = useCompanyApi();
   return () =>
     getData(
-      api.POST(`/companies/{companyId}/payroll-periods/{id}/exports/${name}`, {
-        params: { path: { companyId, id }, query: { part: part.number } },
+      api.POST(EXPORT_PATH, {
+        params: { path: { companyId, id, name }, query: { part: part.number } },
         headers: createTimeoutHeaders(EXPORT_TIMEOUT_SECONDS),
       }),
     );
+}
+
+export function useExportProgress(
+  id: string,
+  name: ExportName,
+  part: ExportPart,
+): UseQueryResult<ProgressResponse> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id, name }, query: { part: part.number } };
+  return useQuery({
+    queryKey: [companyId, 'exportProgress', id, name, part.number],
+    meta: { entities: [], isPersisted: false },
+    queryFn: (): Promise<ProgressResponse> =>
+      getData(api.GET(`${EXPORT_PATH}/progress`, { params })),
+    gcTime: 0,
+    refetchInterval: PROGRESS_INTERVAL_MS,
+  });
 }

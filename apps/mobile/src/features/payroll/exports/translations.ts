@@ -6,6 +6,7 @@ export const en = {
   lineCount_other: '{{count, number}} employees',
   part: 'Part {{number}} of {{partCount}}',
   preparing: 'Preparing the file…',
+  progress: '{{doneCount, number}} of {{totalCount, number}} employees',
 };
 
 export const es: typeof en = {
@@ -16,4 +17,5 @@ export const es: typeof en = {
   lineCount_other: '{{count, number}} empleados',
   part: 'Parte {{number}} de {{partCount}}',
   preparing: 'Preparando el archivo…',
+  progress: '{{doneCount, number}} de {{totalCount, number}} empleados',
 };

@@ -1,11 +1,12 @@
 import readXlsxFile from 'read-excel-file/node';
 import { extractText } from 'unpdf';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { anonymousClient, getBody } from '../../../../test/client';
 import { createMember, createTestCompany } from '../../../../test/factories/companies';
 import { createEmployee, validIdentifiers } from '../../../../test/factories/employees';
 import { createPayroll, createPeriod } from '../../../../test/factories/payroll';
 import { createEntry } from '../../../../test/factories/payrollEntries';
+import { testServer } from '../../../../test/testServer';
 
 const TITLE_ROW_COUNT = 3;
 
@@ -118,6 +119,24 @@ describe('the PDF of all payslips', () => {
       expect.stringContaining('Beto Lara'),
     ]);
     expect(pages[1]).toContain('$5,684.26');
+  });
+
+  it('shows its progress until the file is saved', async () => {
+    const { company, period } = await createPayroll({ status: 'approved' });
+    const { fileStore } = testServer.services;
+    const { writeFile } = fileStore;
+    const progressPath = `/payroll-periods/${period.id}/exports/payslips/progress`;
+    const fetchProgress = async () => (await getBody(company.owner.get(progressPath))).progress;
+    let progress;
+    vi.spyOn(fileStore, 'writeFile').mockImplementationOnce(async (key, content) => {
+      await writeFile(key, content);
+      progress = await vi.waitUntil(fetchProgress, { timeout: 20_000 });
+    });
+
+    await getBody(sendExport(company.owner, period, 'payslips'));
+
+    expect(progress).toEqual({ doneCount: 1, totalCount: 1 });
+    expect(await fetchProgress()).toBeNull();
   });
 
   it('returns 409 before approval', async () => {

@@ -1,28 +1,29 @@
 import { signedUrlSchema } from '@workforce/domain/files/schemas';
-import { exportQuerySchema } from '@workforce/domain/payroll/exports/parts';
+import { exportNames, exportQuerySchema } from '@workforce/domain/payroll/exports/parts';
+import { progressResponseSchema } from '@workforce/domain/payroll/progress/schemas';
+import { z } from 'zod';
 import { recordParamsSchema, type Api } from '../../../http/api';
 import type { Services } from '../../../services';
-import { exportPayslips, exportRegister } from './service';
+import { exportPeriod, getExportProgress } from './service';
 
-// The lines are those of the period that was read, also if it is recalculated meanwhile.
-const config = { access: { payroll: 'read' }, isolationLevel: 'repeatable read' } as const;
-
-const schema = {
-  params: recordParamsSchema,
+const requestSchema = {
+  params: recordParamsSchema.extend({ name: z.enum(exportNames) }),
   querystring: exportQuerySchema,
-  response: { 200: signedUrlSchema },
 };
 
 export function registerExportRoutes(api: Api, services: Services): void {
-  api.post('/companies/:companyId/payroll-periods/:id/exports/register', {
-    config,
-    schema,
-    handler: ({ context, params, query }) => exportRegister(services, context, params.id, query),
+  api.post('/companies/:companyId/payroll-periods/:id/exports/:name', {
+    // The lines are those of the period that was read, also if it is recalculated meanwhile.
+    config: { access: { payroll: 'read' }, isolationLevel: 'repeatable read' },
+    schema: { ...requestSchema, response: { 200: signedUrlSchema } },
+    handler: ({ context, params, query }) =>
+      exportPeriod(services, context, { ...params, ...query }),
   });
 
-  api.post('/companies/:companyId/payroll-periods/:id/exports/payslips', {
-    config,
-    schema,
-    handler: ({ context, params, query }) => exportPayslips(services, context, params.id, query),
+  api.get('/companies/:companyId/payroll-periods/:id/exports/:name/progress', {
+    config: { access: { payroll: 'read' } },
+    schema: { ...requestSchema, response: { 200: progressResponseSchema } },
+    handler: ({ context, params, query }) =>
+      getExportProgress(services, context, { ...params, ...query }),
   });
 }
