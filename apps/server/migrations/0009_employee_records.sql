@@ -16,7 +16,9 @@ create table employee_identities (
   infonavit_credit_value numeric(12, 4) check (infonavit_credit_value > 0),
   -- The first day of withholding. Null means from the hire date.
   infonavit_start_date date,
-  -- The `{ type, value, startDate }` that apply before that date, latest first.
+  -- The first day without withholding.
+  infonavit_suspension_date date,
+  -- The `{ type, value, startDate, suspensionDate }` that apply before the start date, latest first.
   earlier_infonavit_notices jsonb not null default '[]',
   work_days_per_week integer not null default 6 check (work_days_per_week between 1 and 6),
   applies_subsidy boolean not null default true,
@@ -38,12 +40,12 @@ create policy update_by_level on employee_identities for update
   using (company_id = any ((select get_permitted_company_ids('{employees}', 'write'))::uuid[]));
 grant select, insert, update (
   curp, rfc, nss, clabe, infonavit_credit, infonavit_credit_type, infonavit_credit_value,
-  infonavit_start_date, work_days_per_week, applies_subsidy
+  infonavit_start_date, infonavit_suspension_date, work_days_per_week, applies_subsidy
 ) on employee_identities to workforce_app;
 call enable_audit('employee_identities');
 
 -- Other terms with a later start date are a new notice, and the old ones still apply before it. Any
--- other change corrects the current notice.
+-- other change corrects the current notice, except a start after its suspension, which resumes it.
 create function keep_earlier_infonavit_notices() returns trigger
 language plpgsql as $$
 declare
@@ -51,12 +53,17 @@ declare
 begin
   if (old.infonavit_credit_type, old.infonavit_credit_value)
     <> (new.infonavit_credit_type, new.infonavit_credit_value)
+    or new.infonavit_start_date >= old.infonavit_suspension_date
   then
     notices := jsonb_build_object(
       'type', old.infonavit_credit_type,
       'value', old.infonavit_credit_value::text,
-      'startDate', old.infonavit_start_date
+      'startDate', old.infonavit_start_date,
+      'suspensionDate', old.infonavit_suspension_date
     ) || notices;
+  end if;
+  if new.infonavit_credit_type is null or new.infonavit_start_date >= new.infonavit_suspension_date then
+    new.infonavit_suspension_date := null;
   end if;
 
   select coalesce(jsonb_agg(notice order by position), '[]') into new.earlier_infonavit_notices

@@ -14,9 +14,9 @@ create table payroll_parameters (
 alter table payroll_parameters enable row level security;
 create policy select_by_level on payroll_parameters for select
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[]));
--- An employee's record shows the limits of their SBC.
+-- An employee's record shows the factor and the limits of their SBC.
 create policy select_sbc_limits on payroll_parameters for select using (
-  name in ('uma', 'minimumWageGeneral', 'minimumWageNorthernBorder')
+  name in ('uma', 'minimumWageGeneral', 'minimumWageNorthernBorder', 'aguinaldoDays', 'vacationPremiumPercent')
   and company_id = any ((select get_permitted_company_ids('{employees}', 'read'))::uuid[])
 );
 create policy manage_by_level on payroll_parameters

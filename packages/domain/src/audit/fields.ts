@@ -2,6 +2,7 @@ import type { Entity } from '../entities';
 import { attendanceEntities } from './attendanceEntities';
 import { financeEntities } from './financeEntities';
 import { paymentEntities } from './paymentEntities';
+import { imssEntities } from './imssEntities';
 import { payrollEntities } from './payrollEntities';
 import { scheduleEntities } from './scheduleEntities';
 import { workforceEntities } from './workforceEntities';
@@ -20,6 +21,7 @@ interface AuditedEntity {
 export const auditedEntities = {
   ...workforceEntities,
   ...payrollEntities,
+  ...imssEntities,
   ...paymentEntities,
   ...yearEndEntities,
   ...attendanceEntities,
@@ -40,6 +42,7 @@ export const referencedEntities = {
   period: 'payroll_periods',
   plant: 'plants',
   project: 'projects',
+  registration: 'employer_registrations',
   shift: 'shifts',
   transaction: 'bank_transactions',
 } as const satisfies Partial<Record<FieldFormat, Entity>>;

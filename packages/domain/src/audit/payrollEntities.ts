@@ -91,12 +91,6 @@ export const payrollEntities = {
     fields: { employeeId: 'employee', payGroupId: 'payGroup', validFrom: 'date' },
   },
 
-  employer_registrations: { nameFields: [], fields: {} },
-
-  registration_rates: { nameFields: [], fields: {} },
-
-  registration_members: { nameFields: [], fields: {} },
-
   payroll_entries: {
     nameFields: ['concept', 'employeeId'],
     fields: {

@@ -64,6 +64,7 @@ export const workforceEntities = {
       infonavitCreditType: 'infonavitCreditType',
       infonavitCreditValue: 'infonavitCreditValue',
       infonavitStartDate: 'date',
+      infonavitSuspensionDate: 'date',
       workDaysPerWeek: 'number',
       appliesSubsidy: 'boolean',
     },

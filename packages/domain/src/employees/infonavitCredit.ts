@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { dateSchema } from '../calendar';
+import { dateSchema, type LocalDate } from '../calendar';
+import { BusinessRuleError, ValidationError } from '../errors';
 import { Decimal } from '../money';
 import { createTextSchema } from '../text';
 import { describeIssue } from '../validation';
@@ -13,6 +14,8 @@ export const withholdingNoticeSchema = z.object({
   type: z.enum(infonavitCreditTypes),
   value: z.string(),
   startDate: z.string().nullable(),
+  /** The first day without withholding, from a suspension notice. */
+  suspensionDate: z.string().nullish(),
 });
 export type WithholdingNotice = z.infer<typeof withholdingNoticeSchema>;
 
@@ -81,3 +84,17 @@ export const infonavitCreditChecks: CreditCheck[] = [
 ];
 
 export const infonavitCreditSchema = infonavitFieldsSchema.check(...infonavitCreditChecks);
+
+/** `date` is the first day without withholding. */
+export const suspensionSchema = z.object({ date: dateSchema });
+
+export function assertCanSuspend(notice: WithholdingNotice | undefined, date: LocalDate): void {
+  if (!notice) {
+    throw new BusinessRuleError('NO_WITHHOLDING_NOTICE', 'employee has no infonavitCreditType');
+  }
+  if (notice.startDate !== null && date <= notice.startDate) {
+    const detail = `must follow infonavitStartDate ${notice.startDate}`;
+    const parameters = { date: notice.startDate };
+    throw new ValidationError({ date: { code: 'SUSPENSION_BEFORE_START', detail, parameters } });
+  }
+}

@@ -1,26 +1,46 @@
 import { getServiceYear, getVacationDays } from '../attendance/leaves/vacationDays';
 import type { LocalDate } from '../calendar';
 import { serializeMoney } from '../money';
+import type { VariableWageSource } from '../payroll/engine/lineInput';
 import { getBimester } from '../payroll/engine/periodRules';
 import { FACTOR_DECIMAL_COUNT, SBC_CAP_IN_UMA } from '../payroll/engine/sbc';
 import { getWageTerms, type WageSource } from '../payroll/engine/wageTerms';
 import type { ResolvedParameters } from '../payroll/parameters/validity';
+import type { WageZone } from '../projects/plantSchemas';
 import type { SbcDerivation } from './sbcSchemas';
+
+/** The sum of the allowances in force, and what gives the bimester's variable part. */
+export interface PayrollSbcSources extends Omit<VariableWageSource, 'bimesterStart'> {
+  dailyAllowance: string;
+}
+
+interface SbcSources extends PayrollSbcSources {
+  dailyWage: string;
+  wageZone: WageZone;
+}
+
+function createWageSource(sources: SbcSources, date: LocalDate): WageSource {
+  const { dailyWage, wageZone, dailyAllowance: amount, ...variableWage } = sources;
+  return {
+    wageZone,
+    wages: [{ validFrom: date, dailyWage }],
+    entries: [{ concept: 'dailyAllowance', startDate: date, endDate: null, amount }],
+    variableWages: [{ ...variableWage, bimesterStart: getBimester(date).start }],
+  };
+}
 
 /** The SBC on `date`, with each of its steps. */
 export function deriveSbc(
-  source: WageSource,
+  sources: SbcSources,
   { hireDate, date }: { hireDate: LocalDate; date: LocalDate },
   parameters: ResolvedParameters,
 ): SbcDerivation {
   const { values } = parameters;
   const serviceYear = getServiceYear(hireDate, date);
-  const terms = getWageTerms(source, {
-    date,
-    serviceYear,
-    bimester: getBimester(date),
-    parameters,
-  });
+  const bimester = getBimester(date);
+  const day = { date, serviceYear, bimester, parameters };
+  const terms = getWageTerms(createWageSource(sources, date), day);
+  const { enteredAmount, variablePay, wageDays } = sources;
   return {
     date,
     dailyWage: serializeMoney(terms.dailyWage),
@@ -29,7 +49,16 @@ export function deriveSbc(
     vacationDays: getVacationDays(serviceYear),
     vacationPremiumPercent: values.vacationPremiumPercent.toNumber(),
     factor: terms.factor.toFixed(FACTOR_DECIMAL_COUNT),
-    integratedWage: serializeMoney(terms.fixedWage),
+    dailyAllowance: serializeMoney(terms.dailyAllowance),
+    fixedWage: serializeMoney(terms.fixedWage),
+    bimesterStart: bimester.start,
+    variableWage: serializeMoney(terms.variableWage),
+    isVariableWageEntered: enteredAmount !== null,
+    variableBase:
+      enteredAmount === null
+        ? { variablePay: serializeMoney(variablePay), wageDays: Number(wageDays) }
+        : null,
+    integratedWage: serializeMoney(terms.fixedWage.plus(terms.variableWage)),
     lowerLimit: serializeMoney(terms.minimumWage),
     upperLimit: serializeMoney(values.uma.times(SBC_CAP_IN_UMA)),
     sbc: serializeMoney(terms.sbc),

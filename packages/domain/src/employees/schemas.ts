@@ -133,6 +133,8 @@ export const employeeSchema = employeeProfileSchema.extend({
   infonavitCreditType: z.enum(infonavitCreditTypes).nullable(),
   infonavitCreditValue: z.string().nullable(),
   infonavitStartDate: z.string().nullable(),
+  /** The first day without withholding. */
+  infonavitSuspensionDate: z.string().nullable(),
   /** The terms that apply before `infonavitStartDate`, latest first. */
   earlierInfonavitNotices: z.array(withholdingNoticeSchema),
   workDaysPerWeek: z.number(),

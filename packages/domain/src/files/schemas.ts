@@ -5,7 +5,7 @@ import { spreadsheetMimeTypes } from '../spreadsheets/schemas';
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
 /** The only file types that the store holds. Those after `png` are exports, never uploads. */
-export const fileExtensions = ['pdf', 'xml', 'jpg', 'png', 'csv', 'txt', 'xlsx'] as const;
+export const fileExtensions = ['pdf', 'xml', 'jpg', 'png', 'csv', 'txt', 'xlsx', 'zip'] as const;
 export type FileExtension = (typeof fileExtensions)[number];
 
 export const mimeTypesByExtension: Record<FileExtension, string> = {
@@ -15,6 +15,7 @@ export const mimeTypesByExtension: Record<FileExtension, string> = {
   png: 'image/png',
   ...spreadsheetMimeTypes,
   txt: 'text/plain',
+  zip: 'application/zip',
 };
 
 /** The kinds of uploaded file. A record holds at most one of each kind. */

@@ -1,11 +1,9 @@
-import { requireReadInAny } from '@workforce/domain/access';
 import {
   directoryEntrySchema,
   employeeFilterSchema,
   employeeIdListSchema,
   employeeQuerySchema,
 } from '@workforce/domain/employees/directorySchemas';
-import { sbcResponseSchema } from '@workforce/domain/employees/sbcSchemas';
 import {
   employeeChangesSchema,
   employeeResponseSchema,
@@ -16,7 +14,8 @@ import { createPageSchema } from '@workforce/domain/pagination';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
 import { listEmployeeIds, listEmployees } from './directoryRepository';
 import { registerEmploymentRoutes } from './employment/routes';
-import { findSbcDerivation } from './sbc/service';
+import { registerInfonavitRoutes } from './infonavit/routes';
+import { registerSbcRoutes } from './sbc/routes';
 import { createEmployee, getEmployee, updateEmployee } from './service';
 import { registerWageRoutes } from './wages/routes';
 
@@ -67,14 +66,8 @@ export function registerEmployeeRoutes(api: Api): void {
     handler: ({ context, params, body }) => updateEmployee(context, params.id, body),
   });
 
-  api.get('/companies/:companyId/employees/:id/sbc', {
-    config: { access: requireReadInAny('employees', 'payroll') },
-    schema: { params: recordParamsSchema, response: { 200: sbcResponseSchema } },
-    handler: async ({ context, params }) => ({
-      derivation: await findSbcDerivation(context, params.id),
-    }),
-  });
-
   registerEmploymentRoutes(api);
+  registerInfonavitRoutes(api);
+  registerSbcRoutes(api);
   registerWageRoutes(api);
 }

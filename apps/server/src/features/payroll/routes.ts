@@ -5,6 +5,7 @@ import { registerAnnualIsrRoutes } from './annualIsr/routes';
 import { registerEmployerCostRoutes } from './employerCost/routes';
 import { registerEntryRoutes } from './entries/routes';
 import { registerExportRoutes } from './exports/routes';
+import { registerImssRoutes } from './imss/routes';
 import { registerLineRoutes } from './lines/routes';
 import { registerOpeningRoutes } from './openings/routes';
 import { registerParameterRoutes } from './parameters/routes';
@@ -23,6 +24,7 @@ export function registerPayrollRoutes(api: Api, services: Services): void {
   registerAnnualIsrRoutes(api);
   registerEntryRoutes(api);
   registerExportRoutes(api, services);
+  registerImssRoutes(api, services);
   registerLineRoutes(api);
   registerOpeningRoutes(api);
   registerParameterRoutes(api);

@@ -7,7 +7,7 @@ import { splitIntoSegments } from './segments';
 import { getWageTerms, hasSameWageTerms, type ServiceDay, type WageTerms } from './wageTerms';
 
 /** LSS art. 31-I. */
-const MAX_IMSS_ABSENCES_PER_MONTH = 7;
+export const MAX_IMSS_ABSENCES_PER_MONTH = 7;
 
 export interface EmployedDay extends PeriodDay {
   terms: WageTerms;

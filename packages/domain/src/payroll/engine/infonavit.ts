@@ -28,10 +28,11 @@ interface CreditDay extends EmployedDay {
 }
 
 export function findNotice(
-  credit: InfonavitCredit | null,
+  credit: Pick<InfonavitCredit, 'notices'> | null,
   date: LocalDate,
 ): WithholdingNotice | undefined {
-  return credit?.notices.find(({ startDate }) => startDate === null || startDate <= date);
+  const notice = credit?.notices.find(({ startDate }) => startDate === null || startDate <= date);
+  return notice?.suspensionDate && notice.suspensionDate <= date ? undefined : notice;
 }
 
 /**

@@ -10,7 +10,11 @@ import {
   limitSbc,
 } from './sbc';
 
-export type WageSource = Pick<LineInput, 'wages' | 'wageZone' | 'entries' | 'variableWages'>;
+type DatedEntry = Pick<PayEntry, 'concept' | 'startDate' | 'endDate' | 'amount'>;
+
+export interface WageSource extends Pick<LineInput, 'wages' | 'wageZone' | 'variableWages'> {
+  entries: DatedEntry[];
+}
 
 export interface ServiceDay extends PeriodDay {
   /** Starts again at 1 with each employment. */
@@ -31,7 +35,7 @@ export interface WageTerms {
   sbc: Decimal;
 }
 
-export function isEntryInForce({ startDate, endDate }: PayEntry, date: LocalDate): boolean {
+export function isEntryInForce({ startDate, endDate }: DatedEntry, date: LocalDate): boolean {
   return startDate <= date && (endDate === null || date <= endDate);
 }
 

@@ -44,7 +44,7 @@ export async function saveMembers(
   `.execute(db);
 }
 
-/** True if an employee's history or a payroll line names the registration. */
+/** True if an employee's history, an IDSE batch or a payroll line names the registration. */
 export async function isRegistrationInUse(
   { db, companyId }: CompanyContext,
   registrationId: string,
@@ -52,6 +52,8 @@ export async function isRegistrationInUse(
   const isOwnRow = sql`company_id = ${companyId} and registration_id = ${registrationId}`;
   const { rows } = await sql`
     select from registration_members where ${isOwnRow}
+    union all
+    select from imss_batches where ${isOwnRow}
     union all
     select from payroll_lines where ${isOwnRow}
     limit 1
