@@ -1,26 +1,39 @@
-import { isPaidDay, listDatesOf, listEmployedDays, type EmployedDay } from './employedDays';
-import type { LineInput } from './lineInput';
+import type { LocalDate } from '../../calendar';
+import { listDatesOf, listEmployedDays, type EmployedDay } from './employedDays';
+import type { Attendance, LineInput } from './lineInput';
 import type { WagePay } from './wagePay';
 
+type DayCounts = Pick<WagePay, 'paidDays' | 'daysWorked'>;
+
 /**
- * The days as IMSS and INFONAVIT count them. Each whole day by which the entered days are below or
- * above the calculated ones adds or removes one absence, from the end of the period.
+ * The absences that IMSS and INFONAVIT count on a line's `dates`. Each whole day by which the entered
+ * days are below or above the calculated ones adds or removes one, from the end of the period.
  */
+export function listContributionAbsences(
+  dates: LocalDate[],
+  { absenceDates, sickDates }: Pick<Attendance, 'absenceDates' | 'sickDates'>,
+  { paidDays, daysWorked }: DayCounts,
+): LocalDate[] {
+  const dayCount = paidDays.minus(daysWorked).abs().floor().toNumber();
+  if (dayCount === 0) return absenceDates;
+
+  if (daysWorked.lt(paidDays)) {
+    const unpaidDates = [...absenceDates, ...sickDates];
+    return [...absenceDates, ...dates.filter((date) => !unpaidDates.includes(date)).slice(-dayCount)];
+  }
+  const removedDates = dates.filter((date) => absenceDates.includes(date)).slice(-dayCount);
+  return absenceDates.filter((date) => !removedDates.includes(date));
+}
+
+/** The days as IMSS and INFONAVIT count them. */
 export function applyEnteredDays(
   days: EmployedDay[],
   input: LineInput,
-  { paidDays, daysWorked }: Pick<WagePay, 'paidDays' | 'daysWorked'>,
+  wagePay: DayCounts,
 ): EmployedDay[] {
-  const dayCount = paidDays.minus(daysWorked).abs().floor().toNumber();
-  if (dayCount === 0) return days;
+  if (wagePay.daysWorked.equals(wagePay.paidDays)) return days;
 
   const { attendance } = input;
-  const addsAbsences = daysWorked.lt(paidDays);
-  const changedDates = listDatesOf(
-    days.filter((day) => (addsAbsences ? isPaidDay(day) : day.isAbsent)).slice(-dayCount),
-  );
-  const absenceDates = addsAbsences
-    ? [...attendance.absenceDates, ...changedDates]
-    : attendance.absenceDates.filter((date) => !changedDates.includes(date));
+  const absenceDates = listContributionAbsences(listDatesOf(days), attendance, wagePay);
   return listEmployedDays(days, { ...input, attendance: { ...attendance, absenceDates } });
 }

@@ -1,8 +1,10 @@
-import { countDays, type LocalDate } from '../../../calendar';
+import { countDays, listDates, type LocalDate } from '../../../calendar';
 import { fitsDigitField, fitsTextField } from '../../../files/fixedWidth';
 import { normalizeIdentifier } from '../../../identifiers';
+import { Decimal } from '../../../money';
 import { MAX_IMSS_ABSENCES_PER_MONTH } from '../../engine/employedDays';
-import type { DateRange } from '../../frequency';
+import { listContributionAbsences } from '../../engine/enteredDays';
+import type { LineInput } from '../../engine/lineInput';
 import type { LeftOutReason } from '../schemas';
 import {
   ABSENCE_CODE,
@@ -16,9 +18,16 @@ import {
 import { isInsuredOn, type SuaEntry, type SuaScope, type SuaSource } from './source';
 
 /** A payroll line whose days worked were entered, which decides the absences of its days. */
-export interface EnteredLine {
-  payableRanges: DateRange[];
-  absenceDates: LocalDate[];
+export interface EnteredLine extends Pick<LineInput, 'payableRanges' | 'attendance'> {
+  paidDays: string;
+  daysWorked: string;
+}
+
+function listLineAbsences(line: EnteredLine): LocalDate[] {
+  const dates = line.payableRanges.flatMap(({ start, end }) => listDates(start, end));
+  const days = { paidDays: new Decimal(line.paidDays), daysWorked: new Decimal(line.daysWorked) };
+  const absenceDates = listContributionAbsences(dates, line.attendance, days);
+  return dates.filter((date) => absenceDates.includes(date));
 }
 
 /** Today's attendance, which payroll's adjustments follow, except on the days of `enteredLines`. */
@@ -31,7 +40,7 @@ export function mergeAbsenceDates(
     ...attendanceDates.filter(
       (date) => !enteredRanges.some(({ start, end }) => start <= date && date <= end),
     ),
-    ...enteredLines.flatMap(({ absenceDates }) => absenceDates),
+    ...enteredLines.flatMap(listLineAbsences),
   ].sort();
 }
 

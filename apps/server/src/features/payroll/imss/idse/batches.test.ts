@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../../../test/client';
 import { createMember, createTestCompany } from '../../../../../test/factories/companies';
+import { createContract } from '../../../../../test/factories/documents';
 import { setWage } from '../../../../../test/factories/employees';
 import {
   createFiledBatch,
@@ -35,8 +36,7 @@ describe('IDSE batches', () => {
 
   it('gives a payroll clerk the worker type of a contract, and the entered clinic', async () => {
     const { company, employee } = await createPendingHire();
-    const contract = { employeeId: employee.id, kind: 'fixed', start: hireDate, end: '2027-03-31' };
-    await getBody(company.owner.post('/contracts', contract));
+    await createContract(company, employee, { start: hireDate, end: '2027-03-31' });
     const clerk = await createMember(company, { payroll: 'write' });
     const profile = { familyClinic: 35, workerType: null, workSchedule: 'full' };
     await getBody(clerk.put(`/employees/${employee.id}/imss-profile`, profile));

@@ -11,7 +11,7 @@ import type { CompanyContext } from '../../../../database/context';
 import { getToday } from '../../../companies/repository';
 import { isOwnRow, type SourceRow } from '../selectSources';
 import { getImssSettings } from '../settingsRepository';
-import { loadCoverageRules, readSourceBatches } from '../sourceRepository';
+import { loadCoverageRules, readInsuredBatches } from '../sourceRepository';
 
 /** Opening figures that precede the start date by more are no longer compared. */
 const MAX_OPENING_AGE_MONTHS = 12;
@@ -63,7 +63,7 @@ export async function* readUnfiledBatches(
   const rules = await loadCoverageRules(context, range);
   const scope = { rules, range: { start: startDate, end }, today };
   const query = { range, condition, columns: filedMovements };
-  for await (const rows of readSourceBatches<FiledColumns>(context, query)) {
+  for await (const rows of readInsuredBatches<FiledColumns>(context, query)) {
     yield rows
       .map((employee) => ({ employee, movements: listUnfiledMovements(scope, employee) }))
       .filter(({ movements }) => movements.length > 0);

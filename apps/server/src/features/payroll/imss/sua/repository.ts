@@ -11,7 +11,7 @@ import type { CompanyContext } from '../../../../database/context';
 import { loadWorkCalendar, selectAttendanceRecords } from '../../../attendance/results/repository';
 import { withholdingNotices } from '../../../employees/infonavit/withholdingNotices';
 import { isOwnRow, type SourceRow } from '../selectSources';
-import { readSourceBatches } from '../sourceRepository';
+import { readInsuredBatches } from '../sourceRepository';
 
 interface SuaColumns extends Pick<SuaSource, 'infonavitCredit' | 'notices' | 'sickLeaves'> {
   records: AttendanceRecords;
@@ -34,7 +34,8 @@ function selectColumns(companyId: string, { month }: SuaScope): RawBuilder<unkno
     ) as sick_leaves,
     (
       select coalesce(json_agg(json_build_object(
-        'payableRanges', input -> 'payableRanges', 'absenceDates', absence_dates
+        'payableRanges', input -> 'payableRanges', 'attendance', input -> 'attendance',
+        'paidDays', calculated -> 'daysWorked', 'daysWorked', entered -> 'daysWorked'
       )), '[]')
       from payroll_lines
       where ${isOwnRow} and entered ->> 'daysWorked' is not null and period_id = any (array(
@@ -69,7 +70,7 @@ export async function* readSuaBatches(
     condition: matchCandidates(scope),
     columns: selectColumns(context.companyId, scope),
   };
-  for await (const rows of readSourceBatches<SuaColumns>(context, query)) {
+  for await (const rows of readInsuredBatches<SuaColumns>(context, query)) {
     yield rows.map((row) => {
       const { absenceDates } = summarizeAttendance(attendanceScope, row.records);
       return { ...row, absenceDates: mergeAbsenceDates(absenceDates, row.enteredLines) };

@@ -4,6 +4,7 @@ import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { selectAttendanceRecords } from '../../../attendance/results/repository';
 import { selectEmployments } from '../../../employees/employment/selectEmployments';
+import { withholdingNotices } from '../../../employees/infonavit/withholdingNotices';
 import { groupPeriodIds, type RelatedPeriod } from './relatedPeriods';
 import { getWageRange, selectPayableDates, type InputScope } from './scope';
 import { selectDueEntries } from './selectEntries';
@@ -64,11 +65,7 @@ export function selectTermSource(
   return sql`json_build_object(
     'workDaysPerWeek', work_days_per_week,
     'appliesSubsidy', applies_subsidy,
-    'notices', case when infonavit_credit_type is not null then jsonb_build_object(
-      'type', infonavit_credit_type,
-      'value', infonavit_credit_value::text,
-      'startDate', infonavit_start_date
-    ) || earlier_infonavit_notices end,
+    'notices', ${withholdingNotices},
     'registrations', ${selectAssignments('registrationMembers', 'registrationId')},
     'projects', ${selectAssignments('projectAssignments', 'projectId')},
     'entries', ${selectDueEntries(period, precedingPeriods)},
