@@ -38,8 +38,10 @@ import * as payrollOpenings from '../features/payroll/openings/translations';
 import * as aguinaldo from '../features/payroll/aguinaldo/translations';
 import * as annualIsr from '../features/payroll/annualIsr/translations';
 import * as employerCost from '../features/payroll/employerCost/translations';
+import * as imss from '../features/payroll/imss/translations';
 import * as payrollParameters from '../features/payroll/parameters/translations';
 import * as payGroups from '../features/payroll/payGroups/translations';
+import * as registrations from '../features/payroll/registrations/translations';
 import * as payrollReview from '../features/payroll/review/translations';
 import * as payrollPayments from '../features/payroll/payments/translations';
 import * as payrollSettlements from '../features/payroll/settlements/translations';
@@ -79,6 +81,7 @@ const translationFiles = {
   forecast,
   holidays,
   invoiceImports,
+  imss,
   invoices,
   leaves,
   listedTaxpayers,
@@ -99,6 +102,7 @@ const translationFiles = {
   projects,
   ptu,
   recruitment,
+  registrations,
   roster,
   schedules,
   statements,

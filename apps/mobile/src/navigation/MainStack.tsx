@@ -27,6 +27,10 @@ import { employerCostScreens } from '../features/payroll/employerCost/screens';
 import { payrollParameterScreens } from '../features/payroll/parameters/screens';
 import { payGroupScreens } from '../features/payroll/payGroups/screens';
 import { payrollPaymentScreens } from '../features/payroll/payments/screens';
+import { imssScreens } from '../features/payroll/imss/screens';
+import { payrollParameterScreens } from '../features/payroll/parameters/screens';
+import { payGroupScreens } from '../features/payroll/payGroups/screens';
+import { registrationScreens } from '../features/payroll/registrations/screens';
 import { payrollScreens } from '../features/payroll/screens';
 import { settlementScreens } from '../features/payroll/settlements/screens';
 import { yearEndScreens } from '../features/payroll/yearlyRuns/screens';
@@ -53,6 +57,7 @@ const selectedCompanyScreens = {
   ...employerCostScreens,
   ...forecastScreens,
   ...invoiceImportScreens,
+  ...imssScreens,
   ...invoiceScreens,
   ...listedTaxpayerScreens,
   ...memberScreens,
@@ -68,6 +73,7 @@ const selectedCompanyScreens = {
   ...portalScreens,
   ...projectScreens,
   ...recruitmentScreens,
+  ...registrationScreens,
   ...rosterScreens,
   ...statementScreens,
   ...taxCalendarScreens,

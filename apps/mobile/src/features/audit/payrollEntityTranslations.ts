@@ -14,6 +14,18 @@ export const en = {
     singular: 'an employer registration',
     plural: 'employer registrations',
   },
+  imss_profiles: {
+    name: 'IMSS affiliation',
+    singular: 'IMSS affiliation details',
+    plural: 'IMSS affiliation details',
+  },
+  imss_settings: { name: 'IMSS settings', singular: 'the IMSS settings', plural: 'IMSS settings' },
+  imss_batches: { name: 'IDSE batches', singular: 'an IDSE batch', plural: 'IDSE batches' },
+  imss_movements: {
+    name: 'IDSE movements',
+    singular: 'an IDSE movement',
+    plural: 'IDSE movements',
+  },
   registration_rates: {
     name: 'Risk premiums and state tax',
     singular: 'a risk premium and state tax rate',
@@ -86,6 +98,22 @@ export const es = {
     name: 'Registros patronales',
     singular: 'un registro patronal',
     plural: 'registros patronales',
+  },
+  imss_profiles: {
+    name: 'Afiliación al IMSS',
+    singular: 'datos de afiliación',
+    plural: 'datos de afiliación',
+  },
+  imss_settings: {
+    name: 'Ajustes del IMSS',
+    singular: 'los ajustes del IMSS',
+    plural: 'ajustes del IMSS',
+  },
+  imss_batches: { name: 'Lotes del IDSE', singular: 'un lote del IDSE', plural: 'lotes del IDSE' },
+  imss_movements: {
+    name: 'Movimientos IDSE',
+    singular: 'un movimiento IDSE',
+    plural: 'movimientos IDSE',
   },
   registration_rates: {
     name: 'Primas de riesgo e ISN',

@@ -8,6 +8,7 @@ import { states, type StateCode } from '@workforce/domain/compliance/calendar/st
 import { getMonthStart } from '@workforce/domain/compliance/months';
 import type { InfonavitCreditType } from '@workforce/domain/employees/infonavitCredit';
 import type { InvoiceDirection } from '@workforce/domain/invoices/schemas';
+import type { Concept } from '@workforce/domain/payroll/items/concepts';
 import {
   getParameterUnit,
   type ExpiredParameter,
@@ -87,6 +88,8 @@ export function createValueFormatters(
     accessLevels: formatAccessLevels,
     breaks: (breaks: Break[]) =>
       breaks.map(({ start, minutes }) => `${start}–${addMinutes(start, minutes)}`).join(', '),
+    concepts: (concepts: Concept[]) =>
+      concepts.map((concept) => t(`payroll.concepts.${concept}`)).join(', '),
     cycle: (templateIds: (string | null)[]) => templateIds.map((id) => (id ? '●' : '○')).join(' '),
     counterpartyRole: (direction: InvoiceDirection) =>
       t(`invoices.counterparties.${direction}.singular`),
@@ -121,6 +124,7 @@ export function createValueFormatters(
     level: createOptionFormatter(t('members.levels', allOptions)),
     listedStatus: createOptionFormatter(t('listedTaxpayers.statuses', allOptions)),
     module: createOptionFormatter(t('members.modules', allOptions)),
+    movementType: createOptionFormatter(t('imss.idse.types', allOptions)),
     operationType: createOptionFormatter(t('compliance.diot.operationTypes', allOptions)),
     parameterName: createOptionFormatter(t('payrollParameters.names', allOptions)),
     payFrequency: createOptionFormatter(t('payroll.periods.frequencies', allOptions)),
@@ -136,5 +140,7 @@ export function createValueFormatters(
     timeZone: (zone: string) => t(`common.timeZones.${zone}`, { defaultValue: zone }),
     transactionKind: createOptionFormatter(t('treasury.transactions.kinds', allOptions)),
     wageZone: createOptionFormatter(t('projects.plants.wageZones', allOptions)),
+    workerType: createOptionFormatter(t('imss.profile.workerTypes', allOptions)),
+    workSchedule: createOptionFormatter(t('imss.profile.workSchedules', allOptions)),
   };
 }

@@ -60,7 +60,20 @@ export function useSbc(id: string): UseQueryResult<SbcResponse> {
   const { api, companyId } = useCompanyApi();
   return useQuery({
     queryKey: [companyId, 'employees', id, 'sbc'],
-    meta: { entities: ['employees', 'employee_wages', 'plants', 'payroll_parameters'] },
+    meta: {
+      entities: [
+        'employees',
+        'employee_wages',
+        'imss_profiles',
+        'payroll_entries',
+        'payroll_openings',
+        'payroll_parameters',
+        'payroll_periods',
+        'plants',
+        'registration_members',
+        'variable_wages',
+      ],
+    },
     queryFn: () =>
       getData(
         api.GET('/companies/{companyId}/employees/{id}/sbc', {

@@ -30,6 +30,23 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
             onPress={() => navigation.navigate('PendingSettlements')}
           />
         </Section>
+        <Section title={t('imss.title')}>
+          <Row
+            icon="account-sync-outline"
+            title={t('imss.idse.title')}
+            onPress={() => navigation.navigate('Idse')}
+          />
+          <Row
+            icon="folder-zip-outline"
+            title={t('imss.sua.title')}
+            onPress={() => navigation.navigate('Sua')}
+          />
+          <Row
+            icon="domain"
+            title={t('registrations.title')}
+            onPress={() => navigation.navigate('EmployerRegistrations')}
+          />
+        </Section>
         <YearlyToolsSection />
         <Section title={t('payroll.tools.setup')}>
           <Row

@@ -19,7 +19,10 @@ export function listContributionAbsences(
 
   if (daysWorked.lt(paidDays)) {
     const unpaidDates = [...absenceDates, ...sickDates];
-    return [...absenceDates, ...dates.filter((date) => !unpaidDates.includes(date)).slice(-dayCount)];
+    return [
+      ...absenceDates,
+      ...dates.filter((date) => !unpaidDates.includes(date)).slice(-dayCount),
+    ];
   }
   const removedDates = dates.filter((date) => absenceDates.includes(date)).slice(-dayCount);
   return absenceDates.filter((date) => !removedDates.includes(date));

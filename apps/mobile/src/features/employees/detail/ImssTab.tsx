@@ -5,7 +5,9 @@ import { Row } from '../../../ui/layout/Row';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Section } from '../../../ui/layout/Section';
 import { QueryView } from '../../../ui/query/QueryView';
-import { useCompany } from '../../companies/companyContext';
+import { useHasAccess } from '../../companies/companyContext';
+import { ImssProfileSection } from '../../payroll/imss/employee/ImssProfileSection';
+import { VariableWagesSection } from '../../payroll/imss/employee/VariableWagesSection';
 import { useEmployee, useSbc } from '../queries';
 import { IdentifierRow } from './IdentifierRow';
 import { InfonavitSection } from './InfonavitSection';
@@ -13,7 +15,7 @@ import { SbcSection } from './SbcSection';
 
 export function ImssTab({ employee }: { employee: EmployeeProfile }): ReactNode {
   const { t } = useTranslation();
-  const { employerReg } = useCompany();
+  const canReadPayroll = useHasAccess({ payroll: 'read' });
   const employeeQuery = useEmployee(employee.id);
   const sbcQuery = useSbc(employee.id);
   if (!hasConfidentialFields(employee)) return null;
@@ -22,10 +24,23 @@ export function ImssTab({ employee }: { employee: EmployeeProfile }): ReactNode 
     <ScrollContent onRefresh={() => Promise.all([employeeQuery.refetch(), sbcQuery.refetch()])}>
       <Section>
         <IdentifierRow employee={employee} kind="nss" />
-        <Row title={t('companies.employerReg')} value={employerReg} />
+        {sbcQuery.data && (
+          <Row title={t('companies.employerReg')} value={sbcQuery.data.employerReg} />
+        )}
       </Section>
       <QueryView query={sbcQuery}>
-        {({ derivation }) => <SbcSection derivation={derivation} />}
+        {({ derivation, profile }) => (
+          <>
+            <SbcSection derivation={derivation} />
+            {derivation && canReadPayroll && (
+              <VariableWagesSection
+                employeeId={employee.id}
+                bimesterStart={derivation.bimesterStart}
+              />
+            )}
+            <ImssProfileSection employeeId={employee.id} profile={profile} />
+          </>
+        )}
       </QueryView>
       <InfonavitSection credit={employee} />
     </ScrollContent>

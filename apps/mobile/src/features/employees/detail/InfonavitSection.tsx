@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { InfonavitCreditType } from '@workforce/domain/employees/infonavitCredit';
 import type { Employee } from '@workforce/domain/employees/schemas';
 import type { ReactNode } from 'react';
@@ -10,11 +11,13 @@ import { Notice } from '../../../ui/Notice';
 export function InfonavitSection({ credit }: { credit: Employee }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
+  const navigation = useNavigation();
   const {
     infonavitCredit: creditNumber,
     infonavitCreditType: creditType,
     infonavitCreditValue: creditValue,
     infonavitStartDate: startDate,
+    infonavitSuspensionDate: suspensionDate,
     earlierInfonavitNotices: [previousNotice],
   } = credit;
 
@@ -43,6 +46,19 @@ export function InfonavitSection({ credit }: { credit: Employee }): ReactNode {
           <Row
             title={t('employees.infonavit.previousNotice')}
             value={formatCreditValue(previousNotice.type, previousNotice.value)}
+          />
+        )}
+        {creditType && (
+          <Row
+            title={t(suspensionDate ? 'imss.suspension.date' : 'imss.suspension.add')}
+            tone={suspensionDate ? undefined : 'info'}
+            value={suspensionDate ? formatDate(suspensionDate) : undefined}
+            onPress={() =>
+              navigation.navigate('InfonavitSuspensionForm', {
+                employeeId: credit.id,
+                date: suspensionDate,
+              })
+            }
           />
         )}
       </Section>

@@ -1,6 +1,10 @@
 import type { VariableWage } from '@workforce/domain/employees/sbcSchemas';
 import type { ImssProfile } from '@workforce/domain/payroll/imss/profileSchemas';
-import type { ImssSettings, MovementGroupKey, SuaRequest } from '@workforce/domain/payroll/imss/schemas';
+import type {
+  ImssSettings,
+  MovementGroupKey,
+  SuaRequest,
+} from '@workforce/domain/payroll/imss/schemas';
 import { ImssProfileFormScreen } from './employee/ImssProfileFormScreen';
 import { SuspensionFormScreen } from './employee/SuspensionFormScreen';
 import { VariableWageFormScreen } from './employee/VariableWageFormScreen';

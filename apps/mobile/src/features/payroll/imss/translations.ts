@@ -3,6 +3,7 @@ import * as idse from './idse/translations';
 
 export const en = {
   ...employee.en,
+  title: 'IMSS',
   idse: idse.en,
   untested: "These files have not been tried on IMSS's own systems. Check your first upload.",
   sua: {
@@ -56,6 +57,7 @@ export const en = {
 
 export const es: typeof en = {
   ...employee.es,
+  title: 'IMSS',
   idse: idse.es,
   untested: 'Estos archivos no se han probado en los sistemas del IMSS. Revisa tu primera carga.',
   sua: {

@@ -88,7 +88,8 @@ export const es: typeof en = {
     noStateHint: 'Captura el estado del registro para que se sugiera su tasa.',
     withSurcharge: 'Con impuesto universitario',
     removeTitle: '¿Quitar estas tasas?',
-    removeMessage: 'Se quitarán las tasas del {{date}}. Los periodos aprobados conservan las suyas.',
+    removeMessage:
+      'Se quitarán las tasas del {{date}}. Los periodos aprobados conservan las suyas.',
   },
   taxedEarnings: {
     title: 'Percepciones que causan ISN',

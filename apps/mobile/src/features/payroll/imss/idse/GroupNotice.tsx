@@ -20,7 +20,9 @@ export function GroupNotice({ group }: { group: MovementGroup }): ReactNode {
   if (registration?.guideNumber === null) {
     const onPress = (): void => navigation.navigate('EmployerRegistrationForm', { registration });
     const action = { label: t('imss.idse.enterGuideNumber'), onPress };
-    return <Notice tone="warning" message={t('imss.errors.GUIDE_NUMBER_MISSING')} action={action} />;
+    return (
+      <Notice tone="warning" message={t('imss.errors.GUIDE_NUMBER_MISSING')} action={action} />
+    );
   }
   if (!batch) return null;
 

@@ -6,6 +6,7 @@ import { SwitchRow } from '../../../../ui/form/SwitchField';
 import { Row } from '../../../../ui/layout/Row';
 import { Section } from '../../../../ui/layout/Section';
 import { usePendingPress } from '../../../../ui/usePendingPress';
+import { useHasAccess } from '../../../companies/companyContext';
 import { getRegistrationName } from '../../registrations/getRegistrationName';
 import { useImssSettings, useUpdateImssSettings } from '../queries';
 
@@ -17,6 +18,7 @@ interface SuaOptionsProps {
 
 export function SuaOptions({ registrations, request, onChange }: SuaOptionsProps): ReactNode {
   const { t } = useTranslation();
+  const canWrite = useHasAccess({ payroll: 'write' });
   const updateSettings = useUpdateImssSettings();
   const isExtended = useImssSettings().data?.suaRecordLength === 168;
   const { handlePress: toggleRecordLength } = usePendingPress(() =>
@@ -43,12 +45,14 @@ export function SuaOptions({ registrations, request, onChange }: SuaOptionsProps
           value={request.includesAllEmployees}
           onChange={(includesAllEmployees) => onChange({ includesAllEmployees })}
         />
-        <SwitchRow
-          label={t('imss.sua.isExtended')}
-          hint={t('imss.sua.isExtendedHint')}
-          value={isExtended}
-          onChange={toggleRecordLength}
-        />
+        {canWrite && (
+          <SwitchRow
+            label={t('imss.sua.isExtended')}
+            hint={t('imss.sua.isExtendedHint')}
+            value={isExtended}
+            onChange={toggleRecordLength}
+          />
+        )}
       </Section>
     </>
   );

@@ -33,7 +33,9 @@ export function SuaResult({ result }: { result: SuaExport }): ReactNode {
       {leftOutCount > 0 && (
         <Section
           title={t('imss.sua.leftOut', { count: leftOutCount })}
-          footnote={unlistedCount > 0 ? t('imss.sua.unlisted', { count: unlistedCount }) : undefined}
+          footnote={
+            unlistedCount > 0 ? t('imss.sua.unlisted', { count: unlistedCount }) : undefined
+          }
         >
           {leftOut.map(({ employeeId, employeeName, reason }) => (
             <Row

@@ -36,7 +36,10 @@ export function SuaScreen({ navigation }: ScreenProps<'Sua'>): ReactNode {
           label={t('imss.sua.create')}
           isDisabled={!registration}
           requiresConnection
-          onPress={() => registration && navigation.navigate('SuaFiles', { request, registrationNumber: registration.number })}
+          onPress={() =>
+            registration &&
+            navigation.navigate('SuaFiles', { request, registrationNumber: registration.number })
+          }
         />
       }
     >
