@@ -115,6 +115,7 @@ describe('a period', () => {
   it('is deleted after a confirmation', async () => {
     await openOnlyPeriod(await createPayroll());
 
+    await pressButton('Period options');
     await pressButton('Delete period');
     await pressDialogButton('Delete period');
 

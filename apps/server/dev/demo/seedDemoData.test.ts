@@ -32,6 +32,15 @@ it('gives the employee two payslips', async () => {
   expect(await listItems(demoEmails.employee, `/companies/${company.id}/payslips`)).toHaveLength(2);
 });
 
+it('gives the first company a semimonthly and a weekly pay group', async () => {
+  const [company] = await listItems(demoEmails.employee, '/companies');
+
+  expect(await listItems(demoEmails.owner, `/companies/${company.id}/pay-groups`)).toMatchObject([
+    { frequency: 'semimonthly' },
+    { frequency: 'weekly' },
+  ]);
+});
+
 it("writes the employee's contract to the given file store", async () => {
   const [{ id, employeeId }] = await listItems(demoEmails.employee, '/companies');
 

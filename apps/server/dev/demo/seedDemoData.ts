@@ -22,6 +22,7 @@ import { seedShifts } from './seedShifts';
 import { seedWorkforce } from './seedWorkforce';
 
 const HISTORY_DAY_COUNT = 4;
+const WEEKLY_HEADCOUNT = 6;
 
 async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
   const { runAsUser, runAsMember } = services.transactions;
@@ -59,7 +60,11 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
     await runAsMember(scope, (context) => seedFormerEmployees(context, company.name));
     if (index === 0) await runAsMember(scope, (context) => seedNewHire({ ...context, services }));
     await runAsMember(scope, (context) => seedEntries(context, employeeIds, demoEmployeeId));
-    await runAsMember(scope, (context) => seedPayroll(context, company.timeZone));
+    const weeklyEmployeeIds =
+      index === 0 ? employeeIds.filter((id) => id !== demoEmployeeId).slice(-WEEKLY_HEADCOUNT) : [];
+    await runAsMember(scope, (context) =>
+      seedPayroll(context, company.timeZone, weeklyEmployeeIds),
+    );
     if (index === 0) await runAsMember(scope, (context) => seedSettlement(context, company.name));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
     await runAsMember(scope, (context) =>
