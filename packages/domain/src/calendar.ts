@@ -98,8 +98,14 @@ export function getWeekStart(date: LocalDate): LocalDate {
 
 export const MINUTES_PER_DAY = 24 * 60;
 
+function getDigit(text: string, index: number): number {
+  return text.charCodeAt(index) - '0'.charCodeAt(0);
+}
+
 function getMinuteOfDay(time: string): number {
-  return 60 * Number(time.slice(0, 2)) + Number(time.slice(3, 5));
+  // Payroll calls this for every shift, and `Number` on two slices is several times slower.
+  const hour = 10 * getDigit(time, 0) + getDigit(time, 1);
+  return 60 * hour + 10 * getDigit(time, 3) + getDigit(time, 4);
 }
 
 export function addMinutes(time: string, minuteCount: number): string {

@@ -21,6 +21,8 @@ export function roundMoney(amount: Decimal): Decimal {
 
 /** The form of an amount in JSON and SQL parameters, such as `6000.00`. */
 export function serializeMoney(amount: DecimalValue): string {
+  if (amount === ZERO) return '0.00';
+
   // `toFixed(2)` would copy and round the amount again, and a payroll line has about 100 amounts.
   const text = roundMoney(typeof amount === 'object' ? amount : new Decimal(amount)).toFixed();
   const pointIndex = text.indexOf('.');

@@ -45,7 +45,7 @@ const MIN_NIGHT_SHIFT_MINUTES = 3.5 * 60;
 /** LFT art. 61. */
 const DAILY_LIMIT_MINUTES = { day: 8 * 60, mixed: 7.5 * 60, night: 7 * 60 };
 
-interface Interval {
+export interface Interval {
   start: number;
   end: number;
 }

@@ -36,13 +36,16 @@ function getUnworkedStatus(day: RecordedDay, isUnderSchedule: boolean): DayStatu
 
 function calculateWeek(
   days: RecordedDay[],
+  endDate: LocalDate,
   followsScheduledWeek: boolean,
   now: EpochMinute,
 ): DayResult[] {
   const firstShiftIndex = days.findIndex(({ shifts }) => shifts.length > 0);
   const week = { workedDayCount: 0, ordinaryMinutes: 0, overtimeMinutes: 0 };
 
-  return days.map((day, index) => {
+  // A later day tells only whether the week has a schedule.
+  const neededDays = days.filter(({ calendarDay }) => calendarDay.date <= endDate);
+  return neededDays.map((day, index) => {
     const { calendarDay, shifts, shiftTimes, unscheduledWork, nextDayStays, decision } = day;
     const { date, isSunday, isHoliday, limits } = calendarDay;
     // A schedule that starts in the middle of a week does not turn its earlier days into rest days.
@@ -76,11 +79,26 @@ function calculateWeek(
     if (!isRestDay) week.ordinaryMinutes += hours.ordinaryMinutes;
     week.overtimeMinutes += hours.overtimeMinutes;
 
-    const leaveType = (status === 'leave' && day.leaveType) || null;
-    const facts = { date, status, leaveType, isSunday, isRestDay, isHoliday } as const;
-    const result = Object.assign(hours, facts, { shifts, unscheduledWork });
+    // Spreading `hours` would take longer than all of the above.
+    const result: DayResult = {
+      ordinaryMinutes: hours.ordinaryMinutes,
+      overtimeMinutes: hours.overtimeMinutes,
+      breakMinutes: hours.breakMinutes,
+      dailyLimitMinutes: hours.dailyLimitMinutes,
+      proposal: hours.proposal,
+      date,
+      status,
+      leaveType: (status === 'leave' && day.leaveType) || null,
+      isSunday,
+      isRestDay,
+      isHoliday,
+      shifts,
+      unscheduledWork,
+      incidents: [],
+    };
     const context = { now, limits, weeklyOvertimeMinutes: week.overtimeMinutes };
-    return Object.assign(result, { incidents: listIncidents(result, context) });
+    result.incidents = listIncidents(result, context);
+    return result;
   });
 }
 
@@ -114,7 +132,7 @@ export function calculateDayResults(
         const nextShift = attendedShifts.find(({ startsAt }) => startsAt >= shift.endsAt);
         return measureShiftTime(shift, nextShift, now);
       }),
-      unscheduledWork: listStays(date),
+      unscheduledWork: hasStays ? listStays(date) : [],
       nextDayStays: hasStays ? listStays(addDays(date, 1)) : [],
       leaveType: records.leaves.find(({ countedDates }) => countedDates.includes(date))?.type,
       decision: records.overtimeDecisions.find((decision) => decision.date === date),
@@ -126,8 +144,9 @@ export function calculateDayResults(
       calendar.weeks[index - 1]?.some(({ date }) => shiftsByDate.has(date)) ??
       records.followsScheduledWeek;
     const employedDays = week.filter(({ date }) => findEmployment(records.employments, date));
-    return calculateWeek(employedDays.map(getRecordedDay), followsScheduledWeek, now).filter(
-      ({ date }) => date >= calendar.startDate && date <= calendar.endDate,
+    const days = employedDays.map(getRecordedDay);
+    return calculateWeek(days, calendar.endDate, followsScheduledWeek, now).filter(
+      ({ date }) => date >= calendar.startDate,
     );
   });
 }

@@ -42,6 +42,10 @@ const incidentRules: Record<Incident, IncidentRule> = {
     overtimeMinutes > 0 && weeklyOvertimeMinutes > limits.maxWeeklyOvertime,
 };
 
-export function listIncidents(...parameters: Parameters<IncidentRule>): Incident[] {
-  return incidents.filter((incident) => incidentRules[incident](...parameters));
+const orderedRules = incidents.map((incident) => ({ incident, applies: incidentRules[incident] }));
+
+export function listIncidents(day: DayResult, context: IncidentContext): Incident[] {
+  return orderedRules
+    .filter(({ applies }) => applies(day, context))
+    .map(({ incident }) => incident);
 }

@@ -15,6 +15,8 @@ export function countSharedMinutes(
   stays: UnscheduledWork[],
   nextDayStays: UnscheduledWork[],
 ): number {
+  if (stays.length + nextDayStays.length === 0) return 0;
+
   const stayIntervals = stays.map(getStayInterval);
   const nextDayIntervals = nextDayStays.map(getStayInterval);
   const overlaps = [

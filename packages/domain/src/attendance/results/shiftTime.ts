@@ -1,6 +1,6 @@
 import { countMinutesBetween } from '../../calendar';
 import type { Break } from '../breaks';
-import { measureOverlap } from '../workingTime';
+import { measureOverlap, type Interval } from '../workingTime';
 import type { EpochMinute, ShiftRecord } from './records';
 
 export interface ShiftTime {
@@ -19,6 +19,13 @@ export function isAttended(shift: ShiftRecord): shift is AttendedShift {
   return shift.checkInAt !== null && (shift.status !== 'excused' || shift.checkOutAt !== null);
 }
 
+function sumBreakMinutes(shift: ShiftRecord, breaks: Break[], presence: Interval): number {
+  return breaks.reduce((sum, { start, minutes }) => {
+    const breakStart = shift.startsAt + countMinutesBetween(shift.start, start);
+    return sum + measureOverlap(presence, { start: breakStart, end: breakStart + minutes });
+  }, 0);
+}
+
 /**
  * Without a check-out the shift counts through its end, because the employer must prove the hours
  * (LFT art. 784). Time away uses up the breaks first, whenever they were taken.
@@ -34,15 +41,9 @@ export function measureShiftTime(
     end: Math.min(endsAt, checkOutAt ?? now),
   };
 
-  function sumBreakMinutes(breaks: Break[]): number {
-    return breaks.reduce((sum, { start, minutes }) => {
-      const breakStart = startsAt + countMinutesBetween(shift.start, start);
-      return sum + measureOverlap(presence, { start: breakStart, end: breakStart + minutes });
-    }, 0);
-  }
-
-  const breakMinutes = Math.max(awayMinutes, sumBreakMinutes(shift.breaks));
-  const unpaidMinutes = breakMinutes - sumBreakMinutes(shift.breaks.filter((item) => item.isPaid));
+  const breakMinutes = Math.max(awayMinutes, sumBreakMinutes(shift, shift.breaks, presence));
+  const paidBreaks = shift.breaks.filter(({ isPaid }) => isPaid);
+  const unpaidMinutes = breakMinutes - sumBreakMinutes(shift, paidBreaks, presence);
   // Time in a later shift is that shift's, if it has its own check-in.
   const nextShiftArrival = nextAttendedShift
     ? Math.max(nextAttendedShift.startsAt, nextAttendedShift.checkInAt)

@@ -84,11 +84,12 @@ function sumTotals(
 }
 
 function mapEntryAmounts(items: Item[]): Record<string, string> {
-  return Object.fromEntries(
-    items.flatMap(({ entry, amount }) =>
-      entry && !amount.isZero() ? [[entry.id, serializeMoney(amount)]] : [],
-    ),
-  );
+  // With a prototype, V8 would create a hidden class for each entry id.
+  const amounts: Record<string, string> = Object.create(null);
+  for (const { entry, amount } of items) {
+    if (entry && !amount.isZero()) amounts[entry.id] = serializeMoney(amount);
+  }
+  return amounts;
 }
 
 function countProjectDays({ projects }: LineInput, dates: LocalDate[]): Record<string, number> {

@@ -24,12 +24,19 @@ function countMonthToDateAbsences(input: LineInput, date: LocalDate): number {
 }
 
 function listServiceDays(periodDays: PeriodDay[], input: LineInput): ServiceDay[] {
-  return periodDays.flatMap(({ date, bimester, parameters }) => {
+  const days: ServiceDay[] = [];
+  for (const { date, bimester, parameters } of periodDays) {
     const isPayable = input.payableRanges.some(({ start, end }) => start <= date && date <= end);
     const employment = isPayable && findEmployment(input.employments, date);
-    if (!employment) return [];
-    return { date, bimester, parameters, serviceYear: getServiceYear(employment.hireDate, date) };
-  });
+    if (!employment) continue;
+    days.push({
+      date,
+      bimester,
+      parameters,
+      serviceYear: getServiceYear(employment.hireDate, date),
+    });
+  }
+  return days;
 }
 
 /** The days of the period that the line covers, each with its wage, SBC and attendance. */

@@ -1,9 +1,11 @@
-import { roundHalfUp, type Decimal } from '../../money';
+import { Decimal, roundHalfUp } from '../../money';
 import { employerOldAgeNames } from '../parameters/schemas';
 import type { ParameterValues } from '../parameters/validity';
 
 /** The highest SBC of each band, in UMA. The last band has no limit. */
-const OLD_AGE_BAND_LIMITS = ['1.50', '2.00', '2.50', '3.00', '3.50', '4.00'];
+const OLD_AGE_BAND_LIMITS = ['1.50', '2.00', '2.50', '3.00', '3.50', '4.00'].map(
+  (limit) => new Decimal(limit),
+);
 
 const [minimumWageName, ...bandNames] = employerOldAgeNames;
 

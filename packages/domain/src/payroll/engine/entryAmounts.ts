@@ -11,7 +11,9 @@ export interface DueAmount {
 }
 
 export function selectEntries(entries: PayEntry[], ...concepts: EntryConcept[]): PayEntry[] {
-  return concepts.flatMap((concept) => entries.filter((entry) => entry.concept === concept));
+  return entries
+    .filter(({ concept }) => concepts.includes(concept))
+    .sort((first, second) => concepts.indexOf(first.concept) - concepts.indexOf(second.concept));
 }
 
 /** The entry's amount, or its percentage of `base`, up to what is left of its total. */

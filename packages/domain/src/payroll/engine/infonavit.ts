@@ -116,10 +116,9 @@ export function calculateInfonavit(
 ): InfonavitDiscount {
   if (!credit) return { item: createUntaxedItem('infonavit', ZERO, {}), insuredBimesters: [] };
 
-  const creditDays = days.flatMap((day) => {
-    const notice = findNotice(credit, day.date);
-    return notice ? [{ ...day, notice }] : [];
-  });
+  const creditDays = days
+    .map((day) => ({ notice: findNotice(credit, day.date), ...day }))
+    .filter((day): day is CreditDay => day.notice !== undefined);
   const insuranceDays = splitIntoSegments(
     creditDays,
     (first, day) => first.bimester.start === day.bimester.start,

@@ -47,7 +47,8 @@ export function isEarning({ concept }: Pick<Item, 'concept'>): boolean {
 }
 
 export function getExempt(item: Item): Decimal {
-  return isEarning(item) ? item.amount.minus(item.taxable) : ZERO;
+  // `createEarning` gives a fully taxable item one object for both amounts.
+  return item.taxable !== item.amount && isEarning(item) ? item.amount.minus(item.taxable) : ZERO;
 }
 
 export function sumAmounts(items: Item[]): Decimal {
@@ -61,7 +62,7 @@ export function sumExempt(items: Item[], ...concepts: Concept[]): Decimal {
 /** The base of the period's ISR, which leaves out severance payments. */
 export function sumTaxableIncome(items: Item[]): Decimal {
   return items
-    .filter(({ concept }) => !severanceConcepts.includes(concept))
+    .filter(({ concept, taxable }) => !taxable.isZero() && !severanceConcepts.includes(concept))
     .reduce(
       (sum, item) => (isDeduction(item) ? sum.minus(item.taxable) : sum.plus(item.taxable)),
       ZERO,

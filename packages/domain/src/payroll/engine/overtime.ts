@@ -13,8 +13,8 @@ export function splitOvertime(week: PremiumDay[]): OvertimeDay[] {
   let earlierMinutes = 0;
   let earlierDayCount = 0;
   return week.map((day) => {
-    const { overtimeMinutes } = day;
-    const limits = getWorkingTimeLimits(day.date);
+    const { date, shiftMinutes, overtimeMinutes, holidayMinutes, isRestDay, isSunday } = day;
+    const limits = getWorkingTimeLimits(date);
     const doubleMinutes = Math.min(
       overtimeMinutes,
       Math.max(0, limits.weeklyDouble - earlierMinutes),
@@ -25,7 +25,12 @@ export function splitOvertime(week: PremiumDay[]): OvertimeDay[] {
     earlierMinutes += overtimeMinutes;
     if (overtimeMinutes > 0) earlierDayCount += 1;
     return {
-      ...day,
+      date,
+      shiftMinutes,
+      overtimeMinutes,
+      holidayMinutes,
+      isRestDay,
+      isSunday,
       doubleMinutes,
       regularMinutes,
       tripleMinutes: overtimeMinutes - doubleMinutes,

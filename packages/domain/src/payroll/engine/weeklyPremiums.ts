@@ -95,11 +95,10 @@ function calculateMinutePay(
 
 function calculateWeekPays(input: LineInput, week: Week): WeekPay[] {
   let { exemptionLimit } = week;
-  return weeklyRules.flatMap((rule) => {
+  const rules = weeklyRules.filter((rule) => week.days.some((day) => rule.countMinutes(day) > 0));
+  return rules.map((rule) => {
     const { multiplier, countMinutes, countExemptMinutes } = rule;
     const days = week.days.filter((day) => countMinutes(day) > 0);
-    if (days.length === 0) return [];
-
     const amount = calculateMinutePay(input, days, multiplier, countMinutes);
     const exemptBase = days.every((day) => countExemptMinutes(day) === countMinutes(day))
       ? amount

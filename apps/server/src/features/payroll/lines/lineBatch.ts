@@ -7,7 +7,7 @@ import type { LineHeader } from './inputs/sourceRow';
 
 export type CalculatedLine = LineHeader & LineResult;
 
-/** Lines that wait to be saved. A line takes about 5 KB as text, and under 0.5 KB here. */
+/** Lines that wait to be saved. A line takes about 5 KB as text, and 0.8 KB here. */
 export interface LineBatch {
   lineCount: number;
   /** Deflated `COPY` text with the columns of `lineColumnTypes`. */
@@ -81,14 +81,17 @@ function serializeValue(value: unknown, type: string): string | null {
   return type === 'date[]' ? `{${String(value)}}` : String(value);
 }
 
-export function packLines(lines: CalculatedLine[]): LineBatch {
-  const rows = lines.map((line) =>
-    serializeCopyRow(columns.map(([name, type]) => serializeValue(line[name], type))),
-  );
+export function packLines(lines: Iterable<CalculatedLine>): LineBatch {
+  const rows: string[] = [];
+  const expiredParameters: ExpiredParameter[] = [];
+  for (const line of lines) {
+    rows.push(serializeCopyRow(columns.map(([name, type]) => serializeValue(line[name], type))));
+    expiredParameters.push(...line.expiredParameters);
+  }
   return {
-    lineCount: lines.length,
+    lineCount: rows.length,
     // The copy drops the larger buffer of which the result is a view.
     data: new Uint8Array(deflateRawSync(rows.join(''), { level: 1 })),
-    expiredParameters: mergeExpiredParameters(lines.flatMap((line) => line.expiredParameters)),
+    expiredParameters: mergeExpiredParameters(expiredParameters),
   };
 }

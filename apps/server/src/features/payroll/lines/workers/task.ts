@@ -1,4 +1,4 @@
-import { packLines, type LineBatch } from '../lineBatch';
+import { packLines, type CalculatedLine, type LineBatch } from '../lineBatch';
 import { createRowCalculator, type OrdinarySetup } from '../ordinaryLines';
 
 export interface LineTask {
@@ -6,6 +6,12 @@ export interface LineTask {
   rows: string[];
 }
 
-export function runLineTask({ setup, rows }: LineTask): LineBatch {
-  return packLines(rows.map(createRowCalculator(setup)));
+/** One at a time, so that a line's objects are garbage before a collection has to copy them. */
+function* calculateLines({ setup, rows }: LineTask): Generator<CalculatedLine> {
+  const calculateRow = createRowCalculator(setup);
+  for (const row of rows) yield calculateRow(row);
+}
+
+export function runLineTask(task: LineTask): LineBatch {
+  return packLines(calculateLines(task));
 }
