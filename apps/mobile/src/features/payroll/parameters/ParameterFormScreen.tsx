@@ -2,11 +2,13 @@ import {
   getParameterUnit,
   newScalarEntrySchema,
   type NewScalarEntry,
+  type ScalarEntry,
 } from '@workforce/domain/payroll/parameters/schemas';
 import { calculateValidTo } from '@workforce/domain/payroll/parameters/validity';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { DateField } from '../../../ui/form/DateField';
@@ -19,6 +21,11 @@ import { useCalculatePeriod } from '../periods/queries';
 import { useSaveParameterEntry } from './queries';
 import { useParameterFormatter } from './useParameterFormatter';
 
+type FormValues = Pick<ScalarEntry, 'name' | 'validFrom' | 'value'>;
+
+// TypeScript cannot match a name of any kind against the members of the schema's union.
+const scalarFormSchema = newScalarEntrySchema as z.ZodType<NewScalarEntry, FormValues>;
+
 export function ParameterFormScreen({ route }: ScreenProps<'PayrollParameterForm'>): ReactNode {
   const { entry, periodId } = route.params;
   const { t } = useTranslation();
@@ -26,7 +33,7 @@ export function ParameterFormScreen({ route }: ScreenProps<'PayrollParameterForm
   const { formatValue } = useParameterFormatter();
   const saveEntry = useSaveParameterEntry();
   const calculatePeriod = useCalculatePeriod();
-  const form = useZodForm(newScalarEntrySchema, entry);
+  const form = useZodForm(scalarFormSchema, entry);
   const [value, validFrom] = useWatch({ control: form.control, name: ['value', 'validFrom'] });
   const validTo = calculateValidTo(entry.name, validFrom);
   const hasExpiredValue = entry.value !== '';

@@ -9,6 +9,7 @@ import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { EmployerCostRow } from '../employerCost/EmployerCostRow';
 import { ExportRows } from '../exports/ExportRows';
 import { PaymentRow } from '../payments/PaymentRow';
+import { PeriodParametersRow } from '../parameters/PeriodParametersRow';
 import { PeriodManagement } from './PeriodManagement';
 import { usePeriod } from './queries';
 import { usePeriodTitle } from './usePeriodTitle';
