@@ -28,8 +28,6 @@ import { payrollParameterScreens } from '../features/payroll/parameters/screens'
 import { payGroupScreens } from '../features/payroll/payGroups/screens';
 import { payrollPaymentScreens } from '../features/payroll/payments/screens';
 import { imssScreens } from '../features/payroll/imss/screens';
-import { payrollParameterScreens } from '../features/payroll/parameters/screens';
-import { payGroupScreens } from '../features/payroll/payGroups/screens';
 import { registrationScreens } from '../features/payroll/registrations/screens';
 import { payrollScreens } from '../features/payroll/screens';
 import { settlementScreens } from '../features/payroll/settlements/screens';
