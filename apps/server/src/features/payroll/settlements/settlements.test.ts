@@ -20,7 +20,7 @@ import { queryAsUser } from '../../../../test/sql';
 
 // 400.00 a day from 1 June 2026 through 12 January 2027: 226 days, and an SDI of 400 × 383 / 365 = 419.73.
 
-async function settle(company, employee, fields = {}) {
+async function fetchSettledAmounts(company, employee, fields = {}) {
   await terminateEmployee(company, employee, fields.terminationDate ?? '2027-01-12');
   return fetchAmounts(company, await createSettlement(company, employee, fields), employee);
 }
@@ -45,7 +45,9 @@ describe('amounts', () => {
     await adjustVacation(company, employee, 3);
     await createApprovedLeave(company, { employee, startDate: '2026-12-01' });
 
-    expect(await settle(company, employee)).toMatchObject({ vacationPayout: '3772.05' });
+    expect(await fetchSettledAmounts(company, employee)).toMatchObject({
+      vacationPayout: '3772.05',
+    });
   });
 
   it('subtracts the aguinaldo that a run has paid for the year', async () => {
@@ -53,7 +55,7 @@ describe('amounts', () => {
     const run = { year: 2026, paymentDate: '2026-12-15' };
     await approvePeriod(company, await getBody(company.owner.post('/aguinaldo-runs', run)));
 
-    const amounts = await settle(company, employee, { terminationDate: '2026-12-31' });
+    const amounts = await fetchSettledAmounts(company, employee, { terminationDate: '2026-12-31' });
 
     expect(amounts).not.toHaveProperty('aguinaldo');
   });
@@ -63,7 +65,9 @@ describe('amounts', () => {
     await createEntry(company, employee, { amount: '900.00', startDate: '2027-01-02' });
     await createPeriod(company, { start: '2027-01-01', end: '2027-01-07', status: 'approved' });
 
-    const amounts = await settle(company, employee, { reason: 'unjustifiedDismissal' });
+    const amounts = await fetchSettledAmounts(company, employee, {
+      reason: 'unjustifiedDismissal',
+    });
 
     // 28 days have lines: 16 + 7 + 5.
     expect(amounts.threeMonthsIndemnity).toBe('40668.30'); // 90 × (419.73 + 32.14)

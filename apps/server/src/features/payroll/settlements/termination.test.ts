@@ -16,6 +16,7 @@ import {
   createSettlement,
   fetchAmounts,
 } from '../../../../test/factories/settlements';
+import { queryAsSystem } from '../../../../test/sql';
 
 function cancelTermination(client, employee) {
   return client.post(`/employees/${employee.id}/cancel-termination`);
@@ -97,6 +98,23 @@ describe('a rehire', () => {
     const amounts = await fetchAmounts(company, await createPeriod(company), employee);
 
     expect(amounts.wage).toBe('1000.00');
+  });
+
+  it("shares the month's ISR base with the earlier settlement", async () => {
+    const { company, employee, settlement } = await createRehiredEmployee();
+    await approvePeriod(company, settlement);
+    const period = await createPeriod(company, {
+      start: '2027-01-16',
+      end: '2027-01-31',
+      status: 'calculated',
+    });
+
+    const [{ taxable }] = await queryAsSystem(
+      "select input -> 'monthToDate' ->> 'taxable' as taxable from payroll_lines where period_id = $1 and employee_id = $2",
+      [period.id, employee.id],
+    );
+
+    expect(taxable).toBe('9772.05'); // 4800 of wages, and 2972.05 + 5 × 400 of vacation
   });
 
   it('gets a settlement that counts only the new employment', async () => {

@@ -36,6 +36,18 @@ export function matchPrecedingPeriods(period: PayrollPeriod): RawBuilder<boolean
 }
 
 /**
+ * Leaves out the settlements of those who have no line in `period`. Each id costs a lookup for each
+ * employee, and a company can have thousands of settlements.
+ */
+function matchRelevantPeriods({ kind, employeeId, start }: PayrollPeriod): RawBuilder<boolean> {
+  if (kind === 'settlement') return sql`(employee_id is null or employee_id = ${employeeId})`;
+  if (kind !== 'ordinary') return sql`true`;
+  return sql`(employee_id is null or end_date >= ${start} or end_date < (
+    select hire_date from employees where company_id = payroll_periods.company_id and id = employee_id
+  ))`;
+}
+
+/**
  * The periods whose lines count as paid when `period` is calculated: those that are paid before it,
  * and those that can no longer change. A draft has no lines.
  */
@@ -49,6 +61,7 @@ export async function listPrecedingPeriods(
     .select(['startDate as start', 'endDate as end'])
     .where('companyId', '=', companyId)
     .where(matchPrecedingPeriods(period))
+    .where(matchRelevantPeriods(period))
     .execute();
 }
 
