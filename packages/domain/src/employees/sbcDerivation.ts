@@ -19,6 +19,11 @@ interface SbcSources extends PayrollSbcSources {
   wageZone: WageZone;
 }
 
+interface ServiceDate {
+  hireDate: LocalDate;
+  date: LocalDate;
+}
+
 function createWageSource(sources: SbcSources, date: LocalDate): WageSource {
   const { dailyWage, wageZone, dailyAllowance: amount, ...variableWage } = sources;
   return {
@@ -30,17 +35,21 @@ function createWageSource(sources: SbcSources, date: LocalDate): WageSource {
 }
 
 /** The SBC on `date`, with each of its steps. */
-export function deriveSbc(
-  sources: SbcSources,
-  { hireDate, date }: { hireDate: LocalDate; date: LocalDate },
+export function deriveSbcSteps(
+  source: WageSource,
+  { hireDate, date }: ServiceDate,
   parameters: ResolvedParameters,
 ): SbcDerivation {
   const { values } = parameters;
   const serviceYear = getServiceYear(hireDate, date);
   const bimester = getBimester(date);
   const day = { date, serviceYear, bimester, parameters };
-  const terms = getWageTerms(createWageSource(sources, date), day);
-  const { enteredAmount, variablePay, wageDays } = sources;
+  const terms = getWageTerms(source, day);
+  const {
+    enteredAmount = null,
+    variablePay = '0',
+    wageDays = '0',
+  } = source.variableWages.find(({ bimesterStart }) => bimesterStart === bimester.start) ?? {};
   return {
     date,
     dailyWage: serializeMoney(terms.dailyWage),
@@ -63,4 +72,12 @@ export function deriveSbc(
     upperLimit: serializeMoney(values.uma.times(SBC_CAP_IN_UMA)),
     sbc: serializeMoney(terms.sbc),
   };
+}
+
+export function deriveSbc(
+  sources: SbcSources,
+  serviceDate: ServiceDate,
+  parameters: ResolvedParameters,
+): SbcDerivation {
+  return deriveSbcSteps(createWageSource(sources, serviceDate.date), serviceDate, parameters);
 }

@@ -1,6 +1,6 @@
 import { listDates } from '../calendar';
 import { findEmployment } from '../employees/employment';
-import { deriveSbc } from '../employees/sbcDerivation';
+import { deriveSbcSteps } from '../employees/sbcDerivation';
 import type { SbcDerivation } from '../employees/sbcSchemas';
 import type { LineInput } from '../payroll/engine/lineInput';
 import type { ParameterEntry } from '../payroll/parameters/schemas';
@@ -16,5 +16,5 @@ export function deriveLineSbc(input: LineInput, entries: ParameterEntry[]): SbcD
   const employment = date && findEmployment(input.employments, date);
   if (!employment) return null;
   const { hireDate } = employment;
-  return deriveSbc(input, { hireDate, date }, resolveParameters(entries, date));
+  return deriveSbcSteps(input, { hireDate, date }, resolveParameters(entries, date));
 }

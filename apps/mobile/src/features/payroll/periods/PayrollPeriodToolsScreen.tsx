@@ -8,6 +8,7 @@ import { Section } from '../../../ui/layout/Section';
 import { getVisibleData, QueryView } from '../../../ui/query/QueryView';
 import { EmployerCostRow } from '../employerCost/EmployerCostRow';
 import { ExportRows } from '../exports/ExportRows';
+import { PeriodParametersRow } from '../parameters/PeriodParametersRow';
 import { PaymentRow } from '../payments/PaymentRow';
 import { PeriodParametersRow } from '../parameters/PeriodParametersRow';
 import { PeriodManagement } from './PeriodManagement';

@@ -3,6 +3,7 @@ import { getBody } from '../../../../test/client';
 import { createMember } from '../../../../test/factories/companies';
 import { setWage } from '../../../../test/factories/employees';
 import { createPayroll, createPeriod, fetchLines } from '../../../../test/factories/payroll';
+import { createEntry } from '../../../../test/factories/payrollEntries';
 
 // 400.00 × (365 + 15 + 12 × 25%) / 365
 const firstYearSteps = { date: '2027-01-15', dailyWage: '400.00', factor: '1.0493', sbc: '419.72' };
@@ -29,6 +30,16 @@ describe("a line's SBC", () => {
     const { derivation } = await getBody(sendLineRequest(company.owner, line));
 
     expect([derivation.sbc, line.sbc]).toEqual(['524.65', '524.65']); // 500.00 × 1.0493
+  });
+
+  it('includes a daily allowance', async () => {
+    const { company, employee, line } = await createPayroll();
+    const allowance = { concept: 'dailyAllowance', recurrence: 'recurring', amount: '20.00' };
+    await createEntry(company, employee, allowance);
+
+    const { derivation } = await getBody(sendLineRequest(company.owner, line));
+
+    expect(derivation).toMatchObject({ dailyAllowance: '20.00', sbc: '439.72' });
   });
 
   it('needs payroll: read', async () => {

@@ -7,5 +7,5 @@ import { useFactFormatter } from './useFactFormatter';
 
 export function Arithmetic({ name, facts }: { name: Concept | PartName; facts: Facts }): ReactNode {
   const text = formatArithmetic(name, facts, useFactFormatter());
-  return text && <AppText tone="info">{text}</AppText>;
+  return text && <AppText>{text}</AppText>;
 }

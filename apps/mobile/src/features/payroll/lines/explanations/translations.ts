@@ -21,7 +21,8 @@ export const en = {
     imssAtMinimumWage: 'At the minimum wage, the company pays this share (LSS art. 36).',
     article174:
       'The payment is spread over twelve months. Its rate is the tax that one such portion adds to the monthly wage, divided by the portion (RLISR art. 174).',
-    noSubsidy: 'There is no employment subsidy, because the monthly income is above its limit.',
+    noSubsidy:
+      'There is no employment subsidy, because the monthly income is above its limit. Until the month ends, that income is an estimate.',
     fonacotCap:
       'It was reduced: FONACOT takes at most 20% of the wage, or 10% at the minimum wage.',
     unionDuesCap: 'The law allows no union dues to be taken from the minimum wage.',
@@ -78,7 +79,8 @@ export const es: typeof en = {
     imssAtMinimumWage: 'Con salario mínimo, la empresa paga esta cuota (LSS art. 36).',
     article174:
       'El pago se reparte entre doce meses. Su porcentaje es el impuesto que una de esas partes agrega al sueldo mensual, dividido entre esa parte (RLISR art. 174).',
-    noSubsidy: 'No hay subsidio para el empleo, porque el ingreso mensual pasa del límite.',
+    noSubsidy:
+      'No hay subsidio para el empleo, porque el ingreso mensual pasa del límite. Mientras no termina el mes, ese ingreso es estimado.',
     fonacotCap: 'Se redujo: FONACOT toma a lo más el 20% del sueldo, o el 10% con salario mínimo.',
     unionDuesCap: 'La ley no permite descontar cuota sindical del salario mínimo.',
     debtsCap:
