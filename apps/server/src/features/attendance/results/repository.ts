@@ -5,7 +5,7 @@ import {
   type DateRange,
   type WorkCalendar,
 } from '@workforce/domain/attendance/results/workCalendar';
-import { addDays } from '@workforce/domain/calendar';
+import { addDays, type LocalDate } from '@workforce/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
@@ -26,6 +26,23 @@ export function selectEpochMinute(column: string): RawBuilder<number> {
   return sql`floor(date_part('epoch', ${sql.ref(column)}) / 60)::integer`;
 }
 
+const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
+
+/**
+ * Work can continue into the day after `range`. The rest of its last week tells only whether that week
+ * has a schedule, and so is left out if an earlier shift already does.
+ */
+function selectLastShiftDate(range: DateRange): RawBuilder<LocalDate> {
+  const { startDate, endDate } = expandToWeeks({ ...range, startDate: range.endDate });
+  return sql`case when exists (
+    select from shifts
+    where ${isOwnRow} and starts_at between ${`${addDays(startDate, -2)}T00:00Z`} and ${`${addDays(endDate, 3)}T00:00Z`}
+      and date - greatest(${startDate}, employees.hire_date) >= 0
+      and date - least(${range.endDate}, employees.termination_date) <= 0
+    offset 0
+  ) then ${range.endDate}::date else ${endDate} end + 1`;
+}
+
 /**
  * The records of the enclosing query's row of `employees`, in the weeks of `range`. Correlated
  * subqueries on the employee's indexes stay linear whatever the planner's statistics say.
@@ -35,8 +52,6 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
   // Covers every time zone, and work that continues from the day before or into the day after.
   const earliestInstant = `${addDays(startDate, -2)}T00:00Z`;
   const latestInstant = `${addDays(endDate, 3)}T00:00Z`;
-  const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
-
   return sql`json_build_object(
     'employments', ${selectEmployments()},
     'shifts', (
@@ -50,7 +65,7 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
           away_minutes as "awayMinutes", is_adjusted as "isAdjusted"
         from shift_attendance
         where ${isOwnRow} and starts_at between ${earliestInstant} and ${latestInstant}
-          and date - ${startDate}::date between 0 and ${endDate}::date - ${startDate}::date + 1
+          and date - ${startDate}::date >= 0 and date - (${selectLastShiftDate(range)}) <= 0
         order by starts_at
       ) as shift
     ),
