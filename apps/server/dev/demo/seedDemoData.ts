@@ -14,6 +14,7 @@ import { seedDocuments, seedNewHire } from './seedDocuments';
 import { seedEntries } from './seedEntries';
 import { seedFinances } from './seedFinances';
 import { seedFormerEmployees } from './seedFormerEmployees';
+import { seedImssMovements, seedRegistrations } from './seedImss';
 import { seedLeaves } from './seedLeaves';
 import { seedPayroll } from './seedPayroll';
 import { seedReviews } from './seedReviews';
@@ -58,6 +59,9 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
       seedDocuments({ ...context, services }, employeeIds, demoEmployeeId),
     );
     await runAsMember(scope, (context) => seedFormerEmployees(context, company.name));
+    await runAsMember(scope, (context) => seedRegistrations(context, company, plants));
+    if (index === 0)
+      await runAsMember(scope, (context) => seedImssMovements(context, company.name));
     if (index === 0) await runAsMember(scope, (context) => seedNewHire({ ...context, services }));
     await runAsMember(scope, (context) => seedEntries(context, employeeIds, demoEmployeeId));
     const weeklyEmployeeIds =
