@@ -76,7 +76,11 @@ it('finds a row by an index on its id, in every table that has several for a com
     order by name
   `);
 
-  expect(tables).toEqual([{ name: 'companies' }, { name: 'payroll_settings' }]);
+  expect(tables).toEqual([
+    { name: 'companies' },
+    { name: 'imss_settings' },
+    { name: 'payroll_settings' },
+  ]);
 });
 
 it('names a record only by fields that it shows', () => {
