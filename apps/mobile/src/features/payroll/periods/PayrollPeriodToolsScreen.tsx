@@ -10,7 +10,6 @@ import { EmployerCostRow } from '../employerCost/EmployerCostRow';
 import { ExportRows } from '../exports/ExportRows';
 import { PeriodParametersRow } from '../parameters/PeriodParametersRow';
 import { PaymentRow } from '../payments/PaymentRow';
-import { PeriodParametersRow } from '../parameters/PeriodParametersRow';
 import { PeriodManagement } from './PeriodManagement';
 import { usePeriod } from './queries';
 import { usePeriodTitle } from './usePeriodTitle';
