@@ -21,6 +21,7 @@ import { seedReviews } from './seedReviews';
 import { seedSettlement } from './seedSettlement';
 import { seedShifts } from './seedShifts';
 import { seedWorkforce } from './seedWorkforce';
+import { seedYearOpenings } from './seedYearOpenings';
 
 const HISTORY_DAY_COUNT = 4;
 const WEEKLY_HEADCOUNT = 6;
@@ -70,6 +71,7 @@ async function seedGroup(services: Services, clock: FakeClock): Promise<void> {
       seedPayroll(context, company.timeZone, weeklyEmployeeIds),
     );
     if (index === 0) await runAsMember(scope, (context) => seedSettlement(context, company.name));
+    await runAsMember(scope, (context) => seedYearOpenings(context, company.timeZone));
     await runAsMember(scope, (context) => seedCandidates(context, plants));
     await runAsMember(scope, (context) =>
       seedFinances({ ...context, services }, employeeIds.length),

@@ -37,5 +37,5 @@ export function registerPayrollRoutes(api: Api, services: Services): void {
   registerPtuRoutes(api);
   registerRegistrationRoutes(api);
   registerSettlementRoutes(api);
-  registerYearlyRunRoutes(api);
+  registerYearlyRunRoutes(api, services);
 }

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../calendar';
 import type { Employment } from '../../employees/employment';
 import type { WageZone } from '../../projects/plantSchemas';
-import { getYearRange } from '../aguinaldo/workedDays';
+import { getYear, getYearRange } from '../aguinaldo/workedDays';
 import { scaleTaxTable, type TaxTable } from '../engine/isr';
 import type { DatedWage } from '../engine/lineInput';
 import { minimumWageNames, type ParameterEntry } from '../parameters/schemas';
@@ -41,6 +41,12 @@ export interface AnnualRules {
 
 export function getDecemberStart(year: number): LocalDate {
   return `${year}-12-01`;
+}
+
+/** A year can be adjusted from its December on. */
+export function getLatestTaxYear(today: LocalDate): number {
+  const year = getYear(today);
+  return today >= getDecemberStart(year) ? year : year - 1;
 }
 
 /** The parameters are those of the year's last day. */

@@ -20,6 +20,7 @@ import { useZodForm } from '../../../ui/form/useZodForm';
 import { Section } from '../../../ui/layout/Section';
 import { useHasAccess } from '../../companies/companyContext';
 import { useToday } from '../../companies/useToday';
+import { CreationProgress } from '../yearlyRuns/CreationProgress';
 import { ExistingRuns } from '../yearlyRuns/ExistingRuns';
 import { IsrMethodField } from '../yearlyRuns/IsrMethodField';
 import { useCreateAguinaldoRun } from '../yearlyRuns/queries';
@@ -56,6 +57,7 @@ export function AguinaldoFormScreen({ navigation }: ScreenProps<'AguinaldoForm'>
       title={t('aguinaldo.title')}
       form={form}
       submitLabel={t('yearlyRuns.calculate')}
+      summary={createRun.isPending && <CreationProgress periodId={periodId} />}
       isReadOnly={!useHasAccess({ payroll: 'write' })}
       onSubmit={saveRun}
     >

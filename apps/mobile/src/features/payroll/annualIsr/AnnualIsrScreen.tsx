@@ -1,9 +1,8 @@
-import { addCalendarMonths } from '@workforce/domain/calendar';
-import { getYear } from '@workforce/domain/payroll/aguinaldo/workedDays';
 import {
   annualIsrResults,
   type AnnualIsrResult,
 } from '@workforce/domain/payroll/annualIsr/schemas';
+import { getLatestTaxYear } from '@workforce/domain/payroll/annualIsr/yearFigures';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChipRow } from '../../../ui/FilterChipRow';
@@ -23,8 +22,7 @@ import { useAnnualIsrList, useAnnualIsrSummary } from './queries';
 
 export function AnnualIsrScreen(): ReactNode {
   const { t } = useTranslation();
-  // A year can be adjusted from its December on.
-  const lastYear = getYear(addCalendarMonths(useToday(), 1)) - 1;
+  const lastYear = getLatestTaxYear(useToday());
   const [year, setYear] = useState(lastYear);
   const [search, setSearch] = useState('');
   const [result, setResult] = useState<AnnualIsrResult>();

@@ -15,6 +15,7 @@ import type {
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi } from '../../companies/companyContext';
+import { yearlyJobHeaders as headers } from '../yearlyRuns/queries';
 
 const YEAR_PATH = '/companies/{companyId}/annual-isr/{year}';
 const EMPLOYEE_PATH = `${YEAR_PATH}/employees/{id}`;
@@ -28,7 +29,7 @@ export function useAnnualIsrSummary(year: number): UseQueryResult<AnnualIsrSumma
   return useQuery({
     queryKey: [companyId, 'annualIsrSummary', year],
     meta,
-    queryFn: () => getData(api.GET(YEAR_PATH, { params: { path: { companyId, year } } })),
+    queryFn: () => getData(api.GET(YEAR_PATH, { params: { path: { companyId, year } }, headers })),
   });
 }
 
@@ -43,7 +44,10 @@ export function useAnnualIsrList(
     meta,
     fetchPage: (cursor) =>
       getData(
-        api.GET(`${YEAR_PATH}/employees`, { params: { path, query: { ...filters, cursor } } }),
+        api.GET(`${YEAR_PATH}/employees`, {
+          params: { path, query: { ...filters, cursor } },
+          headers,
+        }),
       ),
   });
 }
@@ -77,7 +81,7 @@ export function useApplyAnnualIsr(
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId, year } };
   return useMutation({
-    mutationFn: (body) => getData(api.POST(`${YEAR_PATH}/apply`, { params, body })),
+    mutationFn: (body) => getData(api.POST(`${YEAR_PATH}/apply`, { params, body, headers })),
   });
 }
 

@@ -17,11 +17,13 @@ export function CalculationProgress({
   periodId,
   isRequested,
 }: CalculationProgressProps): ReactNode {
-  const { t } = useTranslation();
   const { data, isError } = useCalculationProgress(periodId, isRequested);
-  if (!data?.progress || isError) return null;
+  return data?.progress && !isError ? <LineProgressBar {...data.progress} /> : null;
+}
 
-  const { doneCount, totalCount } = data.progress;
+export function LineProgressBar(progress: { doneCount: number; totalCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const { doneCount, totalCount } = progress;
   const isSaving = doneCount >= totalCount;
   const label = isSaving
     ? t('payroll.progress.saving', { totalCount })

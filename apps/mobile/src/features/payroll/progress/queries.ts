@@ -4,7 +4,7 @@ import { getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
 
 /** No change event tells of work that has not committed. */
-const PROGRESS_INTERVAL_MS = 500;
+export const PROGRESS_INTERVAL_MS = 500;
 
 /** Polls while `isRequested`, and while work that it found on opening is running. */
 export function useCalculationProgress(

@@ -20,6 +20,7 @@ import { Section } from '../../../ui/layout/Section';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { useHasAccess } from '../../companies/companyContext';
 import { useToday } from '../../companies/useToday';
+import { CreationProgress } from '../yearlyRuns/CreationProgress';
 import { ExistingRuns } from '../yearlyRuns/ExistingRuns';
 import { IsrMethodField } from '../yearlyRuns/IsrMethodField';
 import { useCreatePtuRun } from '../yearlyRuns/queries';
@@ -63,6 +64,7 @@ export function PtuFormScreen({ navigation }: ScreenProps<'PtuForm'>): ReactNode
       subtitle={t('ptu.fiscalYear', { year })}
       form={form}
       submitLabel={t('yearlyRuns.calculate')}
+      summary={createRun.isPending && <CreationProgress periodId={periodId} />}
       isReadOnly={!useHasAccess({ payroll: 'write' })}
       onSubmit={saveRun}
     >

@@ -13,6 +13,7 @@ import { SearchField } from '../../../ui/SearchField';
 import { StatusChip } from '../../../ui/StatusChip';
 import { useHasAccess } from '../../companies/companyContext';
 import { useCalculatePeriod } from '../periods/queries';
+import { CalculationProgress } from '../progress/CalculationProgress';
 import { usePtuParticipants } from './queries';
 
 export function PtuParticipantsScreen({
@@ -54,12 +55,15 @@ export function PtuParticipantsScreen({
       subtitle={t('ptu.fiscalYear', { year })}
       footer={
         periodId && (
-          <Button
-            label={t('ptu.recalculate')}
-            isDisabled={!canWrite}
-            requiresConnection
-            onPress={() => recalculate(periodId)}
-          />
+          <>
+            <CalculationProgress periodId={periodId} isRequested={calculatePeriod.isPending} />
+            <Button
+              label={t('ptu.recalculate')}
+              isDisabled={!canWrite}
+              requiresConnection
+              onPress={() => recalculate(periodId)}
+            />
+          </>
         )
       }
     >

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import type { ProgressResponse } from '@workforce/domain/payroll/progress/schemas';
 import {
   yearlyKinds,
   type NewAguinaldoRun,
@@ -12,8 +13,12 @@ import {
   type YearlyKind,
   type YearlyRun,
 } from '@workforce/domain/payroll/yearlyRuns/schemas';
-import { getData } from '../../../api/client';
+import { createTimeoutHeaders, getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
+import { PROGRESS_INTERVAL_MS } from '../progress/queries';
+
+/** For a request that passes over every employee's year. */
+export const yearlyJobHeaders = createTimeoutHeaders(600);
 
 export function useYearlyPeriods(kind: YearlyKind, year: number): UseQueryResult<PayrollPeriod[]> {
   const { api, companyId } = useCompanyApi();
@@ -38,12 +43,30 @@ export function useYearlyRun({ id, kind }: PayrollPeriod): UseQueryResult<Yearly
   });
 }
 
+export function useCreationProgress(id: string): UseQueryResult<ProgressResponse> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id } };
+  return useQuery({
+    queryKey: [companyId, 'yearlyRunProgress', id],
+    meta: { entities: [], isPersisted: false },
+    queryFn: () => getData(api.GET('/companies/{companyId}/yearly-run-progress/{id}', { params })),
+    gcTime: 0,
+    refetchInterval: PROGRESS_INTERVAL_MS,
+  });
+}
+
 export function useCreateAguinaldoRun(): UseMutationResult<PayrollPeriod, Error, NewAguinaldoRun> {
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId } };
   return useMutation({
     mutationFn: (body) =>
-      getData(api.POST('/companies/{companyId}/aguinaldo-runs', { params, body })),
+      getData(
+        api.POST('/companies/{companyId}/aguinaldo-runs', {
+          params,
+          body,
+          headers: yearlyJobHeaders,
+        }),
+      ),
   });
 }
 
@@ -51,6 +74,9 @@ export function useCreatePtuRun(): UseMutationResult<PayrollPeriod, Error, NewPt
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId } };
   return useMutation({
-    mutationFn: (body) => getData(api.POST('/companies/{companyId}/ptu-runs', { params, body })),
+    mutationFn: (body) =>
+      getData(
+        api.POST('/companies/{companyId}/ptu-runs', { params, body, headers: yearlyJobHeaders }),
+      ),
   });
 }
