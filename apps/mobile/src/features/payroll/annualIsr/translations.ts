@@ -119,7 +119,7 @@ export const es: typeof en = {
   taxableIncome: 'Ingreso gravado del año',
   tax: 'Tarifa anual (LISR art. 152)',
   lowerLimit: 'El límite inferior del renglón es {{amount}}.',
-  marginalTax: '{{percent}}% del excedente de {{excess}}',
+  marginalTax: '{{percent}}% de {{excess}} de excedente',
   fixedFee: 'Cuota fija',
   severanceTax: 'Por otros {{amount}} de separación (art. 95)',
   annualTax: 'Impuesto anual',

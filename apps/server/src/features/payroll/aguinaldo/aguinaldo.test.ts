@@ -136,6 +136,14 @@ describe('nobody is paid twice', () => {
     expect((await sendAguinaldoRun(company.owner)).body.code).toBe('YEARLY_RUN_IS_EMPTY');
   });
 
+  it('by a run after the earlier system paid it', async () => {
+    const { company } = await createEmployer();
+    const cells = { yearGross: '90000', yearTaxable: '80000', exemptAguinaldo: '3500' };
+    await importOpening(company, { ...cells, asOf: '2026-12-31' });
+
+    expect((await sendAguinaldoRun(company.owner)).body.code).toBe('YEARLY_RUN_IS_EMPTY');
+  });
+
   it('by a settlement after a run', async () => {
     const { company, employee } = await createEmployer();
     await approveRun(company, await createAguinaldoRun(company));
