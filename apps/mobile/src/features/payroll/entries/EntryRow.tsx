@@ -17,11 +17,16 @@ export function EntryRow({ entry }: { entry: PayrollEntry }): ReactNode {
   const { formatRate, formatSchedule } = useEntryFormatter();
   const { concept, state, balance, recurrence, paidAmount } = entry;
 
-  const hasBalance =
-    balance && state !== 'paidOff' && (recurrence !== 'once' || Number(paidAmount) > 0);
-  const detail = hasBalance
-    ? t('payrollEntries.balanceOf', { amount: formatMoney(balance) })
-    : formatSchedule(entry);
+  function formatDetail(): string {
+    const isStarted = Number(paidAmount) > 0;
+    if (balance && (isStarted || recurrence === 'installments')) {
+      return t('payrollEntries.balanceOf', { amount: formatMoney(balance) });
+    }
+    // The first day no longer matters once an entry without an end is being paid.
+    const isOngoing = isStarted && entry.endDate === null && concept !== 'dailyAllowance';
+    return isOngoing ? t('payrollEntries.recurrences.recurring') : formatSchedule(entry);
+  }
+
   return (
     <Row
       title={t(`payroll.concepts.${concept}`)}
@@ -34,7 +39,7 @@ export function EntryRow({ entry }: { entry: PayrollEntry }): ReactNode {
       onPress={() => navigation.navigate('PayrollEntry', { entry })}
     >
       {state === 'active' ? (
-        <AppText variant="secondary">{detail}</AppText>
+        <AppText variant="secondary">{formatDetail()}</AppText>
       ) : (
         <ChipLine
           chip={<EntryStateChip state={state} />}

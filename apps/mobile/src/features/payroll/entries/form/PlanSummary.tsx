@@ -1,7 +1,6 @@
 import { Decimal, serializeMoney } from '@workforce/domain/money';
 import { planInstallments } from '@workforce/domain/payroll/entries/installments';
-import { entryBatchSchema } from '@workforce/domain/payroll/entries/schemas';
-import { resolveTerms } from '@workforce/domain/payroll/entries/terms';
+import { entryFieldsSchema, resolveTerms } from '@workforce/domain/payroll/entries/terms';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +19,13 @@ export function PlanSummary({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { data: fields } = entryBatchSchema.safeParse(useWatch({ control: form.control }));
+  const values = useWatch({ control: form.control });
+  const { data: fields } = entryFieldsSchema.safeParse(values);
   const { amount, totalAmount } = fields ? resolveTerms(fields, paidAmount) : {};
   if (!fields || !amount) return null;
 
   const balance = new Decimal(totalAmount ?? 0).minus(paidAmount);
-  const employeeCount = fields.employeeIds.length;
+  const employeeCount = values.employeeIds?.length ?? 0;
   let text;
   if (fields.recurrence === 'installments' && balance.gt(0)) {
     const { count, lastAmount } = planInstallments(balance, amount);
