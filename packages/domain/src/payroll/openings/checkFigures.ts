@@ -1,4 +1,4 @@
-import { countDays, parseLocalDate } from '../../calendar';
+import { countDays, parseLocalDate, type LocalDate } from '../../calendar';
 import type { FieldErrors } from '../../errors';
 import { Decimal, serializeMoney } from '../../money';
 import { getBimester } from '../engine/periodRules';
@@ -35,21 +35,21 @@ export function findDateErrors(
   return { asOf: { code: 'OPENING_OVERLAPS_PERIOD', detail, parameters: { date: latestAsOf } } };
 }
 
+const dayCountLimits: [FigureName, (asOf: LocalDate) => number][] = [
+  ['yearAbsenceCount', (asOf) => parseLocalDate(asOf).ordinal],
+  ['monthTaxDays', () => MAX_MONTH_TAX_DAYS],
+  // A half-month that is paid in the bimester can start before it.
+  ['bimesterWageDays', (asOf) => countDays(getBimester(asOf).start, asOf) + 15],
+];
+
 function findDayCountErrors({ asOf, figures }: ResolvedOpening): FieldErrors {
-  const maximums = {
-    yearAbsenceCount: parseLocalDate(asOf).ordinal,
-    monthTaxDays: MAX_MONTH_TAX_DAYS,
-    // A period that is paid in the bimester can start before it.
-    bimesterWageDays: countDays(getBimester(asOf).start, asOf) + 15,
-  };
-  return Object.fromEntries(
-    Object.entries(maximums)
-      .filter(([name, maximum]) => Number(figures[name as FigureName]) > maximum)
-      .map(([name, maximum]) => [
-        name,
-        { code: 'TOO_BIG', detail: `exceeds ${maximum}`, parameters: { maximum } },
-      ]),
-  );
+  const errors: FieldErrors = {};
+  for (const [name, getMaximum] of dayCountLimits.filter(([name]) => figures[name])) {
+    const maximum = getMaximum(asOf);
+    if (Number(figures[name]) <= maximum) continue;
+    errors[name] = { code: 'TOO_BIG', detail: `exceeds ${maximum}`, parameters: { maximum } };
+  }
+  return errors;
 }
 
 export function findContradictions(opening: ResolvedOpening): FieldErrors {

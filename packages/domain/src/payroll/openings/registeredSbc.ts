@@ -20,9 +20,11 @@ export interface VariableWage {
  * pay of the whole bimester before, from which the new part follows (LSS art. 30-II).
  */
 export function findSbcBimester({ asOf, givenFigures }: GivenOpening): LocalDate | undefined {
+  if (!givenFigures.registeredSbc) return undefined;
+
   const { start } = getBimester(addDays(asOf, 1));
   const isSuperseded = start > asOf && givenFigures.bimesterVariablePay !== undefined;
-  return givenFigures.registeredSbc && !isSuperseded ? start : undefined;
+  return isSuperseded ? undefined : start;
 }
 
 /** LSS art. 30-III: the variable part is what the registered SBC exceeds the fixed part by. */

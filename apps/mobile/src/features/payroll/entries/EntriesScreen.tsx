@@ -36,7 +36,7 @@ export function EntriesScreen({ route, navigation }: ScreenProps<'PayrollEntries
 
   return (
     <Screen
-      title={t('payrollEntries.title')}
+      title={t('payrollEntries.shortTitle')}
       subtitle={employee?.name}
       actions={
         <>

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@workforce/domain/calendar';
 import { groupItems } from '@workforce/domain/groupItems';
+import { selectLabels } from '@workforce/domain/language';
 import { isManualEntry } from '@workforce/domain/payroll/entries/changeRules';
 import { countActions } from '@workforce/domain/payroll/imports/schemas';
 import { figureNames, openingColumns } from '@workforce/domain/payroll/openings/figures';
@@ -95,7 +96,8 @@ export async function importOpenings(
   }
   const warnings = results.flatMap((result) => result.warnings ?? []);
   const report = createImportReport(
-    table,
+    // A saved figure can contradict the file without being one of its columns.
+    { ...table, columnNames: { ...selectLabels(openingColumns, language), ...table.columnNames } },
     mergeMissingColumns(errors, table, openingColumns),
     warnings,
   );
