@@ -4,8 +4,8 @@ import { formatDispersal } from '../dispersal';
 import { layouts } from './layouts';
 
 const HSBC_CLABE = createClabe('021');
-const spaces = (count) => ' '.repeat(count);
-const zeros = (count) => '0'.repeat(count);
+const createSpaces = (count) => ' '.repeat(count);
+const createZeros = (count) => '0'.repeat(count);
 
 /** Pays 5,684.26 to an account of the same bank, and 100.05 to `secondClabe`. */
 function formatFile(layoutName, secondClabe = HSBC_CLABE, nameFields = {}) {
@@ -38,9 +38,9 @@ describe('BBVA', () => {
   it('pays a BBVA account by its 10 digits', () => {
     expectFields(formatFile('bbva').records[0], [
       [1, 9, '000000001'],
-      [10, 25, spaces(16)],
+      [10, 25, createSpaces(16)],
       [26, 27, '99'],
-      [28, 47, `1234567890${spaces(10)}`],
+      [28, 47, `1234567890${createSpaces(10)}`],
       [48, 62, '000000000568426'],
       [63, 102, 'JOSE ANGEL MUNOZ PENA'.padEnd(40)],
       [103, 108, '001001'],
@@ -52,7 +52,7 @@ describe('BBVA', () => {
     ['a BBVA account of 11 digits', createClabe('012', '91234567890'), '012580'],
   ])('pays %s by its CLABE', (_description, clabe, bankAndPlaza) => {
     expectFields(formatFile('bbva', clabe).records[1], [
-      [1, 25, `000000002${spaces(16)}`],
+      [1, 25, `000000002${createSpaces(16)}`],
       [26, 47, `40${clabe}  `],
       [48, 62, '000000000010005'],
       [63, 102, 'JOSE ANGEL MUNOZ PENA'.padEnd(40)],
@@ -74,7 +74,7 @@ describe('Banorte', () => {
       [17, 18, '02'],
       [19, 24, '000002'],
       [25, 39, '000000000578431'],
-      [40, 165, zeros(126)],
+      [40, 165, createZeros(126)],
     ]);
   });
 
@@ -83,12 +83,12 @@ describe('Banorte', () => {
       [1, 1, 'D'],
       [2, 9, '20270115'],
       [10, 19, '0000000017'],
-      [20, 99, spaces(80)],
+      [20, 99, createSpaces(80)],
       [100, 114, '000000000568426'],
       [115, 117, '072'],
       [118, 119, '01'],
       [120, 137, '000000001234567890'],
-      [138, 165, `0 ${zeros(8)}${spaces(18)}`],
+      [138, 165, `0 ${createZeros(8)}${createSpaces(18)}`],
     ]);
   });
 
@@ -165,13 +165,13 @@ describe('Banamex', () => {
   ])('pays %s', (_description, index, method, cents, account, reference, bankCode) => {
     expectFields(formatFile('banamex').records[index], [
       [1, 10, `30${method}01001`],
-      [11, 28, zeros(12) + cents],
+      [11, 28, createZeros(12) + cents],
       [29, 50, account],
       [51, 66, reference.padEnd(16)],
       [67, 121, 'JOSE ANGEL,MUNOZ/PENA'.padEnd(55)],
-      [122, 261, spaces(140)],
+      [122, 261, createSpaces(140)],
       [262, 267, `${bankCode}00`],
-      [268, 419, spaces(14) + zeros(8) + spaces(130)],
+      [268, 419, createSpaces(14) + createZeros(8) + createSpaces(130)],
     ]);
   });
 

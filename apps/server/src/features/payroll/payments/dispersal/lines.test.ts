@@ -12,6 +12,7 @@ import {
   sendLineChanges,
   sendPeriodAction,
 } from '../../../../../test/factories/payroll';
+import { sendDisbursementAction } from '../../../../../test/factories/treasury';
 
 const MISTYPED_CLABE = '032180000118359718';
 const MIXED_PAYROLL = {
@@ -95,4 +96,18 @@ it('files again only the transfer that the bank returned', async () => {
   await payroll.clerk.patch(`/payment-lines/${line.id}`, { isPaidOtherwise: false });
 
   expect((await fetchPage(payroll)).items.map(({ status }) => status)).toEqual(['filed', 'ready']);
+});
+
+it('still leaves out an employee paid by other means when the payment is requested again', async () => {
+  const payroll = await createRequestedPayroll();
+  const { company, clerk, period } = payroll;
+  const [line] = (await fetchPage(payroll)).items;
+  await clerk.patch(`/payment-lines/${line.id}`, { isPaidOtherwise: true });
+  await sendDisbursementAction(company.owner, payroll.disbursement, 'reject', {});
+
+  const { disbursements } = await getBody(sendPaymentRequest(clerk, period));
+
+  expect((await fetchPage({ clerk, disbursement: disbursements[1] })).items).toMatchObject([
+    { omissionReason: 'paidOtherwise' },
+  ]);
 });
