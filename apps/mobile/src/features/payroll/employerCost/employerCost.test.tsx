@@ -14,8 +14,7 @@ async function openPeriod() {
 
 async function openEmployerCost() {
   const device = await openPeriod();
-  await pressButton('Period options');
-  await pressText('By project and IMSS branch');
+  await pressButton(/^Employer cost/);
   return device;
 }
 

@@ -14,6 +14,7 @@ import {
   sendDisbursementAction,
   sendReversal,
 } from '../../../../test/factories/treasury';
+import { approveRun, createAguinaldoRun } from '../../../../test/factories/yearEnd';
 
 // Fifteen days at 400 for an employee hired on 1 June 2026.
 const NET = '5684.26';
@@ -119,6 +120,17 @@ it('requests a closed period', async () => {
   const payroll = await createApprovedPayroll({ status: 'closed' });
 
   expect(await requestAmounts(payroll)).toEqual([['bbva', NET, 'requested']]);
+});
+
+it('requests an aguinaldo under its own name', async () => {
+  const { company, clerk } = await createApprovedPayroll({ status: 'draft' });
+  const run = await approveRun(company, await createAguinaldoRun(company));
+
+  await sendPaymentRequest(clerk, run);
+
+  expect((await getBody(company.owner.get('/disbursements'))).items).toMatchObject([
+    { payee: 'Aguinaldo', amount: run.netTotal },
+  ]);
 });
 
 it('returns 409 for a period that is not approved', async () => {
