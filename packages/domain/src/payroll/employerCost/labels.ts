@@ -18,7 +18,7 @@ export const employerCostLabels: Labels<EmployerCostName> = {
 };
 
 export const costTotalLabels: Labels<'gross' | 'employerCost' | 'totalCost' | 'noProject'> = {
-  gross: { en: 'Gross', es: 'Percepciones' },
+  gross: { en: 'Gross', es: 'Bruto' },
   employerCost: { en: 'Employer cost', es: 'Costo patronal' },
   totalCost: { en: 'Total cost', es: 'Costo total' },
   noProject: { en: 'No project', es: 'Sin proyecto' },

@@ -41,9 +41,9 @@ export const es: typeof en = {
     'Faltan la prima de riesgo y el ISN: el registro {{number}} no tenía tasas cuando se calculó.',
   empty: 'Aún no hay nada calculado.',
   export: 'Compartir en Excel',
-  lineNote: 'La empresa lo paga además de las percepciones. No aparece en el recibo.',
+  lineNote: 'La empresa lo paga además del bruto. No aparece en el recibo.',
   lineTotal: 'Total de costo patronal',
-  withGross: 'Con las percepciones',
+  withGross: 'Con el bruto',
   summaries: {
     sbc: 'Un porcentaje del SBC, por cada día cotizado.',
     fixedQuota: 'Un porcentaje de la UMA, por cada día cotizado.',

@@ -20,11 +20,11 @@ export function ApprovedPeriodActions({
   const isRequested = payment !== undefined && payment.status !== 'unrequested';
   return (
     <View style={styles.row}>
-      <View style={styles.close}>
+      <View style={styles.cell}>
         <Button {...closeAction} variant={isRequested ? 'filled' : 'tonal'} />
       </View>
       {payment && !isRequested && (
-        <View style={styles.request}>
+        <View style={styles.cell}>
           <RequestPaymentButton periodId={periodId} payment={payment} />
         </View>
       )}
@@ -33,7 +33,6 @@ export function ApprovedPeriodActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  close: { flex: 1 },
-  request: { flex: 1.3 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1 },
 });

@@ -100,7 +100,7 @@ it('exports a row for each project, and their total', async () => {
   const [{ data: rows }] = await readXlsxFile(await getBody(anonymousClient.get(url)));
 
   expect(rows.map(([project, registration, , gross]) => [project, registration, gross])).toEqual([
-    ['Proyecto', 'Registro patronal', 'Percepciones'],
+    ['Proyecto', 'Registro patronal', 'Bruto'],
     ['Corte', 'Y5412345108', 4000],
     ['Pintura', 'Y5412345108', 2000],
     ['Total', null, 6000],
