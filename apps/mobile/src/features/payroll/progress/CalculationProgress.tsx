@@ -26,7 +26,7 @@ export function LineProgressBar(progress: { doneCount: number; totalCount: numbe
   const { doneCount, totalCount } = progress;
   const isSaving = doneCount >= totalCount;
   const label = isSaving
-    ? t('payroll.progress.saving', { totalCount })
+    ? t('payroll.progress.saving')
     : t('payroll.progress.calculating', { doneCount, totalCount });
   return (
     <View style={styles.container}>

@@ -1,9 +1,9 @@
 export const en = {
-  calculating: 'Calculating {{doneCount, number}} of {{totalCount, number}} payslips',
-  saving: 'Saving {{totalCount, number}} payslips',
+  calculating: 'Payslips calculated: {{doneCount, number}} of {{totalCount, number}}',
+  saving: 'Saving the payslips…',
 };
 
 export const es: typeof en = {
-  calculating: 'Calculando {{doneCount, number}} de {{totalCount, number}} recibos',
-  saving: 'Guardando {{totalCount, number}} recibos',
+  calculating: 'Recibos calculados: {{doneCount, number}} de {{totalCount, number}}',
+  saving: 'Guardando los recibos…',
 };
