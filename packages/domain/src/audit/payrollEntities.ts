@@ -134,9 +134,4 @@ export const payrollEntities = {
     },
     hiddenFields: ['givenFigures', 'derivedFigures'],
   },
-
-  variable_wages: {
-    nameFields: ['employeeId'],
-    fields: { employeeId: 'employee', bimesterStart: 'date', dailyAmount: 'money' },
-  },
 } as const;
