@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sbcResponseSchema } from '../employees/sbcSchemas';
 import { lineSchema } from '../payroll/lineSchemas';
 import { periodDatesSchema, periodKinds, periodSchema } from '../payroll/periodSchemas';
 
@@ -12,3 +13,7 @@ export const payslipSchema = lineSchema.extend({
   employerReg: z.string(),
 });
 export type Payslip = z.infer<typeof payslipSchema>;
+
+/** `derivation` is null for a line that pays no wages. */
+export const lineSbcSchema = sbcResponseSchema.pick({ derivation: true });
+export type LineSbc = z.infer<typeof lineSbcSchema>;

@@ -1,8 +1,7 @@
 import type { AccessRule } from '@workforce/domain/access';
-import { sbcResponseSchema } from '@workforce/domain/employees/sbcSchemas';
 import { signedUrlSchema } from '@workforce/domain/files/schemas';
 import { createPageSchema, pageQuerySchema } from '@workforce/domain/pagination';
-import { payslipSchema } from '@workforce/domain/portal/schemas';
+import { lineSbcSchema, payslipSchema } from '@workforce/domain/portal/schemas';
 import { idSchema } from '@workforce/domain/text';
 import { companyParamsSchema, recordParamsSchema, type Api } from '../../http/api';
 import type { Services } from '../../services';
@@ -47,7 +46,7 @@ export function registerPortalRoutes(api: Api, services: Services): void {
 
   api.get('/companies/:companyId/payslips/:id/sbc', {
     config: { access: payslipReadRule },
-    schema: { params: recordParamsSchema, response: { 200: sbcResponseSchema } },
+    schema: { params: recordParamsSchema, response: { 200: lineSbcSchema } },
     handler: ({ context, params }) => getPayslipSbc(context, params.id),
   });
 
@@ -55,7 +54,7 @@ export function registerPortalRoutes(api: Api, services: Services): void {
     config: { access: { payroll: 'read' } },
     schema: {
       params: recordParamsSchema.extend({ lineId: idSchema }),
-      response: { 200: sbcResponseSchema },
+      response: { 200: lineSbcSchema },
     },
     handler: ({ context, params }) => getLineSbc(context, params.id, params.lineId),
   });

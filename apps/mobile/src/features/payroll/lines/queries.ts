@@ -4,9 +4,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { SbcResponse } from '@workforce/domain/employees/sbcSchemas';
 import type { Entity } from '@workforce/domain/entities';
 import type { LineChanges, LineQuery, PayrollLine } from '@workforce/domain/payroll/lineSchemas';
+import type { LineSbc } from '@workforce/domain/portal/schemas';
 import { getData } from '../../../api/client';
 import { usePagedQuery, type PagedQuery } from '../../../api/pagedQuery';
 import { useCompanyApi, useHasAccess } from '../../companies/companyContext';
@@ -52,7 +52,7 @@ export function useLine(line: PayrollLine): UseQueryResult<PayrollLine> {
 }
 
 /** An employee has no payroll level, and reads it from their payslip. */
-export function useLineSbc({ id, periodId }: PayrollLine): UseQueryResult<SbcResponse> {
+export function useLineSbc({ id, periodId }: PayrollLine): UseQueryResult<LineSbc> {
   const { api, companyId } = useCompanyApi();
   const canReadPayroll = useHasAccess({ payroll: 'read' });
   return useQuery({
