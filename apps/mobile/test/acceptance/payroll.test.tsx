@@ -2,20 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { createMember, createTestCompany } from '@workforce/server/test/factories/companies';
 import { createEmployee, setWage } from '@workforce/server/test/factories/employees';
 import { createPayroll } from '@workforce/server/test/factories/payroll';
-import { fillField, openSection, pressButton, pressDialogButton, pressText } from '../interactions';
-import { renderSignedInApp } from '../renderApp';
+import { fillField, pressButton, pressDialogButton, pressText } from '../interactions';
+import { openOnlyPeriod, openPayroll } from '../payrollPeriods';
 
 const EMPLOYEE_NAME = 'Sofía Treviño Salazar';
-
-async function openPayroll(company, member = company.owner) {
-  await renderSignedInApp(member, company);
-  await openSection('Payroll');
-}
-
-async function openOnlyPeriod({ company }, member?) {
-  await openPayroll(company, member);
-  await pressText(/ – .*, 2027$/);
-}
 
 async function approveOpenPeriod() {
   await pressButton('Approve');

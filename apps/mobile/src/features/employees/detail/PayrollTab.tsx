@@ -6,6 +6,7 @@ import { EmptyState } from '../../../ui/query/EmptyState';
 import { PagedList } from '../../../ui/query/PagedList';
 import { EmployeeEntries } from '../../payroll/entries/EmployeeEntries';
 import { OpeningRow } from '../../payroll/openings/OpeningRow';
+import { EmployeePayGroupSection } from '../../payroll/payGroups/EmployeePayGroupSection';
 import { PayslipRow } from '../../portal/PayslipRow';
 import { useEmployeePayslips } from '../queries';
 
@@ -17,6 +18,7 @@ export function PayrollTab({ employee }: { employee: EmployeeProfile }): ReactNo
       query={useEmployeePayslips(employee.id)}
       header={
         <>
+          <EmployeePayGroupSection employeeId={employee.id} />
           <EmployeeEntries id={employee.id} name={employee.name} />
           <OpeningRow employeeId={employee.id} />
         </>

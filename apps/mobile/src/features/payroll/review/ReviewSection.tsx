@@ -33,7 +33,8 @@ export function ReviewSection({ period }: { period: PayrollPeriod }): ReactNode 
     const action = { label: t('common.retry'), onPress: refetch };
     return <Notice tone="neutral" message={t('payrollReview.unavailable')} action={action} />;
   }
-  if (data.entries.length === 0) return <Notice tone="success" message={t('payrollReview.empty')} />;
+  if (data.entries.length === 0)
+    return <Notice tone="success" message={t('payrollReview.empty')} />;
 
   const entries = data.entries.filter(({ issue }) => issue !== 'belowMinimumWage');
   if (entries.length === 0) return null;
@@ -49,7 +50,7 @@ export function ReviewSection({ period }: { period: PayrollPeriod }): ReactNode 
             trailing={<StatusChip tone={tone} icon={icon} label={formatNumber(count)} />}
             onPress={() =>
               issue === 'missingRates'
-                ? navigation.navigate('PayrollTools')
+                ? navigation.navigate('EmployerRegistrations')
                 : navigation.navigate('PayrollReviewIssue', { periodId: period.id, issue })
             }
           />

@@ -1,15 +1,18 @@
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import type { LineFacts } from '@workforce/domain/payroll/review/rules';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { streamBatches } from '../../../database/streamRows';
 import { lineConditions } from '../lines/lineConditions';
 
 const BATCH_SIZE = 1000;
 /** A line older than this says nothing about today's pay. */
-const COMPARISON_DAY_COUNT = 93;
+const COMPARISON_DAY_COUNT = 45;
 
-export interface LineRow extends Omit<LineFacts, 'hasUnderageOvertime' | 'attendanceDates'> {
+export interface LineRow extends Omit<
+  LineFacts,
+  'previousNet' | 'hasUnderageOvertime' | 'attendanceDates'
+> {
   lineId: string;
   employeeId: string;
   name: string;
@@ -18,24 +21,27 @@ export interface LineRow extends Omit<LineFacts, 'hasUnderageOvertime' | 'attend
   curp: string | null;
 }
 
-function selectPreviousNet({ companyId, kind, start }: PayrollPeriod): RawBuilder<string | null> {
-  if (kind !== 'ordinary') return sql`null`;
-  // The array is built once, and each employee's search ends at their latest line.
-  return sql`(
-    select previous_net
-    from unnest(array(
-      select id from payroll_periods
-      where company_id = ${companyId} and kind = 'ordinary' and status <> 'draft'
-        and start_date between ${start}::date - ${COMPARISON_DAY_COUNT}::integer and ${start}::date - 1
-      order by start_date desc
-    )) with ordinality as period (id), lateral (
-      select net as previous_net from payroll_lines
-      where company_id = line.company_id and employee_id = line.employee_id and period_id = period.id
-      limit 1
-    ) as previous_line
-    order by ordinality
-    limit 1
+/**
+ * By employee id, the net of the latest earlier ordinary line. In one pass, because a lookup by
+ * employee and period is quadratic with stale statistics.
+ */
+export async function getPreviousNets(
+  { db, companyId }: CompanyContext,
+  { kind, start }: PayrollPeriod,
+): Promise<Map<string, string>> {
+  if (kind !== 'ordinary') return new Map();
+  const periodIds = sql`array(
+    select id from payroll_periods
+    where company_id = ${companyId} and kind = 'ordinary' and status <> 'draft'
+      and start_date between ${start}::date - ${COMPARISON_DAY_COUNT}::integer and ${start}::date - 1
+    order by start_date desc
   )`;
+  const { rows } = await sql<{ employeeId: string; net: string }>`
+    select distinct on (employee_id) employee_id, net from payroll_lines
+    where company_id = ${companyId} and period_id = any (${periodIds})
+    order by employee_id, array_position(${periodIds}, period_id)
+  `.execute(db);
+  return new Map(rows.map(({ employeeId, net }) => [employeeId, net]));
 }
 
 /** By name. The identifiers are today's, so a correction shows without another Calculate. */
@@ -48,7 +54,6 @@ export function streamLineRows(
     select
       id as line_id, employee_id, employee_name as name, employee_number, search_text, net,
       exceeds_maximum, identity.*,
-      ${selectPreviousNet(period)} as previous_net,
       ${lineConditions.belowMinimumWage} as is_below_minimum_wage,
       ${lineConditions.shortfall} as has_shortfall,
       ${lineConditions.entered} as has_entered_values,

@@ -20,6 +20,7 @@ import { getPeriod } from '../periods/repository';
 import { getUndecidedAttendance } from './attendanceRepository';
 import {
   countRegistrationsWithoutRates,
+  getPreviousNets,
   listOvertimeLineIds,
   streamLineRows,
   type LineRow,
@@ -34,6 +35,7 @@ async function* readReviewedLines(
   condition: Expression<boolean> = sql`true`,
 ): AsyncGenerator<ReviewedLine> {
   const datesByEmployeeId = await getUndecidedAttendance(context, period);
+  const previousNets = await getPreviousNets(context, period);
   const isUnderage = createUnderageCheck(period.wageStartDate ?? period.start);
 
   for await (const rows of streamLineRows(context, period, condition)) {
@@ -42,6 +44,7 @@ async function* readReviewedLines(
     for (const row of rows) {
       yield {
         ...row,
+        previousNet: previousNets.get(row.employeeId) ?? null,
         hasUnderageOvertime: overtimeLineIds.has(row.lineId),
         attendanceDates: datesByEmployeeId.get(row.employeeId) ?? {},
       };

@@ -10,7 +10,8 @@ const LOOKBACK_DAY_COUNT = 31;
 /** For each pay group that has any, the days through the period's end that none of its periods covers. */
 function selectGaps({ companyId, start, end }: PayrollPeriod): RawBuilder<unknown> {
   return sql`
-    select id as pay_group_id, dates, dates_with_periods, first_date,
+    select
+      id as pay_group_id, dates, dates_with_periods, first_date,
       datemultirange(dates) - dates_with_periods as gap_dates
     from (
       select min(start_date) as first_date from payroll_periods
@@ -26,13 +27,34 @@ function selectGaps({ companyId, start, end }: PayrollPeriod): RawBuilder<unknow
   `;
 }
 
+/** Whoever was hired before the company's first period was paid by other means until their first line. */
+const firstDueDate = sql`case when hire_date < first_date then (
+  select min((
+    select start_date from payroll_periods
+    where company_id = line.company_id and id = line.period_id and kind = 'ordinary'
+  ))
+  from payroll_lines as line
+  where company_id = employees.company_id and employee_id = employees.id
+) end`;
+
 /**
- * Whoever was hired before the company's first period was paid by other means until their first line.
- * The days after a group's last period only await the next one, except for an employee who is paid
- * in this period and so has left or is entering that group. Ends with its WHERE clause.
+ * The days after a group's last period only await its next one. For an employee of `period` they
+ * count all the same, because a move has put them in another group.
  */
-function selectUnpaidEmployees(period: PayrollPeriod): RawBuilder<ReviewedEmployee & { searchText: string }> {
-  const ownLines = sql`payroll_lines where company_id = employees.company_id and employee_id = employees.id`;
+function selectFirstAwaitingDate({ companyId, id }: PayrollPeriod): RawBuilder<unknown> {
+  // A hashed set. A lookup for each employee is quadratic for a period that the statistics lack.
+  return sql`case
+    when employees.id not in (
+      select employee_id from payroll_lines where company_id = ${companyId} and period_id = ${id}
+    )
+    then upper(dates_with_periods)
+  end`;
+}
+
+/** Ends with its WHERE clause. */
+function selectUnpaidEmployees(
+  period: PayrollPeriod,
+): RawBuilder<ReviewedEmployee & { searchText: string }> {
   return sql`
     with gaps as materialized (${selectGaps(period)})
     select
@@ -44,14 +66,8 @@ function selectUnpaidEmployees(period: PayrollPeriod): RawBuilder<ReviewedEmploy
     from employees, lateral (
       select range_agg(
         payable_dates * gap_dates
-        * datemultirange(daterange(null, case
-          when (select true from ${ownLines} and period_id = ${period.id}) then null
-          else upper(dates_with_periods)
-        end))
-        * datemultirange(daterange(case when hire_date < first_date then (
-          select min((select start_date from payroll_periods where company_id = ${period.companyId} and id = period_id and kind = 'ordinary'))
-          from ${ownLines}
-        ) end, null))
+        * datemultirange(daterange(${firstDueDate}, null))
+        * datemultirange(daterange(null, ${selectFirstAwaitingDate(period)}))
       ) as unpaid_dates
       from gaps, get_payable_dates(employees, dates, pay_group_id)
       where payable_dates && gap_dates
