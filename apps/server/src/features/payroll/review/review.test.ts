@@ -161,6 +161,16 @@ describe('days in no period', () => {
     ]);
   });
 
+  it("leaves out the days that await the new group's next period", async () => {
+    const { company, employee, period } = await createPayroll();
+    const group = await createPayGroup(company);
+    await createPeriod(company, { start: '2027-01-04', end: '2027-01-10', payGroupId: group.id });
+    await moveToPayGroup(company, group, [employee], '2027-01-04');
+    await getBody(sendPeriodAction(company.owner, period, 'calculate'));
+
+    expect(await listUnpaid(company, period)).toEqual([]);
+  });
+
   it('leaves out the days before a group started here', async () => {
     const { company, period } = await createPayroll({ status: 'calculated' });
     const group = await createPayGroup(company);

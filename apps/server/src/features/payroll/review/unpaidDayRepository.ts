@@ -38,16 +38,17 @@ const firstDueDate = sql`case when hire_date < first_date then (
 ) end`;
 
 /**
- * The days after a group's last period only await its next one. For an employee of `period` they
- * count all the same, because a move has put them in another group.
+ * The days after a group's last period only await its next one. For an employee of `period`, those
+ * before its start count all the same: a move has left them behind.
  */
-function selectFirstAwaitingDate({ companyId, id }: PayrollPeriod): RawBuilder<unknown> {
+function selectFirstAwaitingDate({ companyId, id, start }: PayrollPeriod): RawBuilder<unknown> {
   // A hashed set. A lookup for each employee is quadratic for a period that the statistics lack.
   return sql`case
-    when employees.id not in (
+    when upper(dates_with_periods) < ${start} and employees.id in (
       select employee_id from payroll_lines where company_id = ${companyId} and period_id = ${id}
     )
-    then upper(dates_with_periods)
+    then ${start}::date
+    else upper(dates_with_periods)
   end`;
 }
 
