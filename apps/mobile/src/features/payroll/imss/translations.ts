@@ -12,8 +12,8 @@ export const en = {
     download: 'Download ZIP',
     includesAll: 'Include all employees',
     includesAllHint: "For a SUA that has nobody yet. Otherwise only the month's new employees.",
-    isExtended: 'Employee records of 168 characters',
-    isExtendedHint: 'Turn it on if your SUA rejects those of 164.',
+    isExtended: 'aseg.txt of 168 characters',
+    isExtendedHint: 'Turn it on if your SUA rejects that of 164.',
     files: {
       aseg: 'Employees',
       movt: 'Movements and absences',
@@ -66,8 +66,8 @@ export const es: typeof en = {
     download: 'Descargar ZIP',
     includesAll: 'Incluir a todo el personal',
     includesAllHint: 'Para un SUA que aún no tiene a nadie. Si no, solo los ingresos del mes.',
-    isExtended: 'Trabajadores de 168 caracteres',
-    isExtendedHint: 'Actívalo si tu SUA rechaza los de 164.',
+    isExtended: 'aseg.txt de 168 caracteres',
+    isExtendedHint: 'Actívalo si tu SUA rechaza el de 164.',
     files: {
       aseg: 'Trabajadores',
       movt: 'Movimientos y ausentismos',

@@ -49,7 +49,7 @@ export function RegistrationDetails({
       <Section>
         <Row
           title={t('registrations.taxedEarnings.title')}
-          value={t('registrations.taxedEarnings.count', {
+          subtitle={t('registrations.taxedEarnings.count', {
             taxedCount: earningConcepts.length - new Set(untaxedConcepts).size,
             totalCount: earningConcepts.length,
           })}
