@@ -12,7 +12,7 @@ export const yearEndEntities = {
   },
   ptu_settings: {
     nameFields: ['employeeId', 'year'],
-    fields: { employeeId: 'employee', year: 'text', ptuRole: 'ptuRole', enteredAverage: 'money' },
+    fields: { employeeId: 'employee', year: 'year', ptuRole: 'ptuRole', enteredAverage: 'money' },
   },
   ptu_shares: {
     nameFields: ['periodId', 'employeeId'],
@@ -20,6 +20,6 @@ export const yearEndEntities = {
   },
   own_return_notices: {
     nameFields: ['employeeId', 'year'],
-    fields: { employeeId: 'employee', year: 'text' },
+    fields: { employeeId: 'employee', year: 'year' },
   },
 } as const;

@@ -84,6 +84,7 @@ export function createValueFormatters(
     text: String,
     time: String,
     user: ({ name }: AuditUser) => name ?? t('audit.deletedAccount'),
+    year: String,
 
     accessLevels: formatAccessLevels,
     breaks: (breaks: Break[]) =>
