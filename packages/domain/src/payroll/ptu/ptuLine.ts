@@ -1,4 +1,4 @@
-import { Decimal, serializeMoney, ZERO, type DecimalValue } from '../../money';
+import { Decimal, roundMoney, serializeMoney, ZERO, type DecimalValue } from '../../money';
 import { calculateExcess } from '../engine/arithmetic';
 import type { LineResult } from '../engine/assembleLine';
 import { calculateBenefitExempt, getYearlyLimit } from '../engine/exemptions';
@@ -21,10 +21,9 @@ export interface PtuInput extends YearlyInput {
   ptu: PtuShare;
 }
 
-/** Rounded down, so that the shares never add up to more than `amount`. */
 function prorate(amount: Decimal, part: DecimalValue, total: DecimalValue): Decimal {
   if (ZERO.equals(total)) return ZERO;
-  return amount.times(part).dividedBy(total).toDecimalPlaces(2, Decimal.ROUND_DOWN);
+  return roundMoney(amount.times(part).dividedBy(total));
 }
 
 /**

@@ -35,7 +35,7 @@ export function YearlyRunSummary({ period }: { period: PayrollPeriod }): ReactNo
         <AmountLine
           variant="secondary"
           label={t('ptu.undistributed')}
-          amount={serializeMoney(Decimal.sub(fund, period.grossTotal))}
+          amount={serializeMoney(Decimal.max(Decimal.sub(fund, period.grossTotal), 0))}
         />
       </AmountGroup>
       {periodId && (
