@@ -31,7 +31,10 @@ export interface CoverageChange {
   current: Coverage | null;
 }
 
-function describeCoverage({ rules, date }: CoverageChange, { registrationId, terms }: Coverage) {
+function describeCoverage(
+  { rules, date }: CoverageChange,
+  { registrationId, terms }: Coverage,
+): Omit<Movement, 'type' | 'reason'> {
   return {
     registrationId,
     date,
@@ -73,7 +76,11 @@ export function createSalaryChange(change: CoverageChange, coverage: Coverage): 
   return { ...describeCoverage(change, coverage), type: 'salaryChange', reason, deadline };
 }
 
-function describeEnd({ rules }: CoverageChange, registrationId: string, date: LocalDate) {
+function describeEnd(
+  { rules }: CoverageChange,
+  registrationId: string,
+  date: LocalDate,
+): Omit<Movement, 'type' | 'reason' | 'terminationCause'> {
   const deadline = rules.getDeadline(date);
   return { registrationId, date, deadline, sbc: null, hasVariableWage: false };
 }
