@@ -21,7 +21,7 @@ export interface PtuInput extends YearlyInput {
   ptu: PtuShare;
 }
 
-function prorate(amount: Decimal, part: DecimalValue, total: DecimalValue): Decimal {
+function prorateAmount(amount: Decimal, part: DecimalValue, total: DecimalValue): Decimal {
   if (ZERO.equals(total)) return ZERO;
   return roundMoney(amount.times(part).dividedBy(total));
 }
@@ -33,8 +33,8 @@ function prorate(amount: Decimal, part: DecimalValue, total: DecimalValue): Deci
 export function calculatePtu(share: PtuShare): { amount: Decimal; parts: ItemPart[] } {
   const { workedDays, totalDays, yearWages, totalWages, wageCap, dailyWage, averagePtu } = share;
   const half = Decimal.div(share.fund, 2);
-  const byDays = prorate(half, workedDays, totalDays);
-  const byWages = prorate(half, yearWages, totalWages);
+  const byDays = prorateAmount(half, workedDays, totalDays);
+  const byWages = prorateAmount(half, yearWages, totalWages);
   const threeMonthsWage = Decimal.mul(dailyWage, CAP_IN_MONTHS * WAGE_DAYS_PER_MONTH);
   const cap = Decimal.max(threeMonthsWage, averagePtu ?? 0);
   const excess = calculateExcess(byDays.plus(byWages), cap);

@@ -27,7 +27,7 @@ export function PtuParticipantsScreen({
   const canWrite = useHasAccess({ payroll: 'write' });
   const calculatePeriod = useCalculatePeriod();
 
-  async function recalculate(id: string): Promise<void> {
+  async function recalculatePeriod(id: string): Promise<void> {
     await calculatePeriod.mutateAsync(id);
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -61,7 +61,7 @@ export function PtuParticipantsScreen({
               label={t('ptu.recalculate')}
               isDisabled={!canWrite}
               requiresConnection
-              onPress={() => recalculate(periodId)}
+              onPress={() => recalculatePeriod(periodId)}
             />
           </>
         )
