@@ -1,4 +1,4 @@
-import { deflateRawSync } from 'node:zlib';
+import { brotliCompressSync, constants } from 'node:zlib';
 import type { LineResult } from '@workforce/domain/payroll/engine/assembleLine';
 import type { ExpiredParameter } from '@workforce/domain/payroll/parameters/schemas';
 import { mergeExpiredParameters } from '@workforce/domain/payroll/parameters/validity';
@@ -7,10 +7,10 @@ import type { LineHeader } from './inputs/sourceRow';
 
 export type CalculatedLine = LineHeader & LineResult;
 
-/** Lines that wait to be saved. A line takes about 5 KB as text, and 0.8 KB here. */
+/** Lines that wait to be saved. A line takes about 5 KB as text, and 0.7 KB here. */
 export interface LineBatch {
   lineCount: number;
-  /** Deflated `COPY` text with the columns of `lineColumnTypes`. */
+  /** Brotli-compressed `COPY` text with the columns of `lineColumnTypes`. */
   data: Uint8Array;
   expiredParameters: ExpiredParameter[];
 }
@@ -75,6 +75,8 @@ export const lineColumnTypes = {
 
 const columns = Object.entries(lineColumnTypes) as [name: keyof CalculatedLine, type: string][];
 
+const compressionOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
+
 function serializeValue(value: unknown, type: string): string | null {
   if (value === null || value === undefined) return null;
   if (type === 'json' || type === 'jsonb') return JSON.stringify(value);
@@ -91,7 +93,7 @@ export function packLines(lines: Iterable<CalculatedLine>): LineBatch {
   return {
     lineCount: rows.length,
     // The copy drops the larger buffer of which the result is a view.
-    data: new Uint8Array(deflateRawSync(rows.join(''), { level: 1 })),
+    data: new Uint8Array(brotliCompressSync(rows.join(''), compressionOptions)),
     expiredParameters: mergeExpiredParameters(expiredParameters),
   };
 }

@@ -1,10 +1,10 @@
 import { promisify } from 'node:util';
-import { inflateRaw } from 'node:zlib';
+import { brotliDecompress } from 'node:zlib';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { lineColumnTypes, valueColumnTypes, type LineBatch } from './lineBatch';
 
-const inflateData = promisify(inflateRaw);
+const decompressData = promisify(brotliDecompress);
 
 function joinColumns(columnTypes: Record<string, string>, prefix = ''): RawBuilder<unknown> {
   return sql.join(Object.keys(columnTypes).map((name) => sql.ref(prefix + name)));
@@ -30,8 +30,8 @@ export async function upsertLines(
   { db, bulk, companyId }: CompanyContext,
   batches: LineBatch[],
 ): Promise<void> {
-  async function* inflateBatches(): AsyncGenerator<Buffer> {
-    for (const { data } of batches) yield inflateData(data, { chunkSize: 2 ** 18 });
+  async function* decompressBatches(): AsyncGenerator<Buffer> {
+    for (const { data } of batches) yield decompressData(data, { chunkSize: 2 ** 18 });
   }
 
   const columns = joinColumns(lineColumnTypes);
@@ -40,7 +40,7 @@ export async function upsertLines(
     create temporary table new_lines with (toast_tuple_target = 8160)
     as select ${columns} from payroll_lines with no data
   `.execute(db);
-  await bulk.copyRows(sql`copy new_lines from stdin`.compile(db), inflateBatches());
+  await bulk.copyRows(sql`copy new_lines from stdin`.compile(db), decompressBatches());
   await sql`
     insert into payroll_lines (company_id, ${columns})
     select ${companyId}, * from new_lines
