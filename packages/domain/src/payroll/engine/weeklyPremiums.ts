@@ -150,14 +150,16 @@ function findCommonValue(values: string[]): string | undefined {
 
 function describeWeek(input: LineInput, { rule, days, exempt, exemptionLimit }: WeekPay): Facts {
   const minutes = days.reduce((sum, day) => sum + rule.countMinutes(day), 0);
+  const shiftHours = findCommonValue(days.map(({ shiftMinutes }) => serializeHours(shiftMinutes)));
+  const dailyWage = findCommonValue(days.map(({ date }) => getDailyWage(input, date)));
   return {
     dates: listDatesOf(days),
     ...(rule.concept === 'restDayWork' && { days: String(days.length) }),
     ...(rule.concept !== 'restDayWork' && {
       hours: serializeHours(minutes),
-      shiftHours: findCommonValue(days.map(({ shiftMinutes }) => serializeHours(shiftMinutes))),
+      ...(shiftHours && { shiftHours }),
     }),
-    dailyWage: findCommonValue(days.map(({ date }) => getDailyWage(input, date))),
+    ...(dailyWage && { dailyWage }),
     exemptAmount: serializeMoney(exempt),
     ...(exempt.equals(exemptionLimit) && { exemptionLimit: serializeMoney(exemptionLimit) }),
   };

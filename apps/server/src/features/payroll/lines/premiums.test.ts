@@ -38,6 +38,16 @@ it('pays double and triple overtime for shifts of 12 hours', async () => {
   });
 });
 
+it("lists a draft's line whose overtime is from a day and a night shift", async () => {
+  const { addWorkedShifts, addLine } = await createPayrollFixture();
+  await addWorkedShifts(['2027-01-04'], { end: '15:00' });
+  await addWorkedShifts(['2027-01-05'], { start: '22:00', end: '06:00' });
+
+  const line = await addLine({ ...week, status: 'draft' });
+
+  expect(getExtraAmounts(line)).toEqual({ doubleOvertime: '214.29' }); // 2 × (400 / 8 + 400 / 7)
+});
+
 describe('two hours past the end of a shift', () => {
   async function createOverrun() {
     const fixture = await createPayrollFixture();
