@@ -73,8 +73,12 @@ export function addDuration(instant: Date, duration: DurationLikeObject): Date {
   return DateTime.fromJSDate(instant, { zone: 'utc' }).plus(duration).toJSDate();
 }
 
+/** A date parses as midnight UTC, where every day is this long. Bulk work calls the next two often. */
+const DAY_MS = 86_400_000;
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return serializeLocalDate(parseLocalDate(date).plus({ days: dayCount }));
+  const epochMs = Date.parse(date) + dayCount * DAY_MS;
+  return serializeLocalDate(DateTime.fromMillis(epochMs, { zone: 'utc' }));
 }
 
 export function addCalendarMonths(date: LocalDate, monthCount: number): LocalDate {
@@ -83,7 +87,7 @@ export function addCalendarMonths(date: LocalDate, monthCount: number): LocalDat
 
 /** Counts `start` and `end` too. */
 export function countDays(start: LocalDate, end: LocalDate): number {
-  return parseLocalDate(end).diff(parseLocalDate(start), 'days').days + 1;
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS + 1;
 }
 
 /** Every date from `start` through `end`. */
@@ -96,6 +100,7 @@ export function getWeekStart(date: LocalDate): LocalDate {
   return serializeLocalDate(parseLocalDate(date).startOf('week'));
 }
 
+export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_DAY = 24 * 60;
 
 function getDigit(text: string, index: number): number {

@@ -2,10 +2,14 @@ import { Decimal, serializeMoney } from '../src/money';
 import { NO_ATTENDANCE } from '../src/payroll/engine/lineInput';
 import { calculateLine } from '../src/payroll/engine/calculateLine';
 import { derivePeriodRules } from '../src/payroll/engine/periodRules';
-import { EMPTY_MONTH, EMPTY_YEAR } from '../src/payroll/engine/totals';
+import { monthTotalNames, yearTotalNames } from '../src/payroll/engine/totals';
 import { NO_ENTERED_VALUES } from '../src/payroll/lineSchemas';
 import { legalEntries } from '../src/payroll/parameters/legalEntries';
 import { defaultPayrollSettings } from '../src/payroll/parameters/schemas';
+
+function createZeroTotals(names) {
+  return Object.fromEntries(names.map((name) => [name, '0']));
+}
 
 /** An entry for every period, unless `totalAmount` is given. */
 export function createPayEntry(concept, fields = {}) {
@@ -75,8 +79,8 @@ export function createLineInput({
     entries: payEntries,
     variableWages: [],
     revisions: [],
-    monthToDate: { ...EMPTY_MONTH, ...monthToDate },
-    yearToDate: { ...EMPTY_YEAR, ...yearToDate },
+    monthToDate: { ...createZeroTotals(monthTotalNames), ...monthToDate },
+    yearToDate: { ...createZeroTotals(yearTotalNames), ...yearToDate },
     entered: { ...NO_ENTERED_VALUES, ...entered },
     ...fields,
   };

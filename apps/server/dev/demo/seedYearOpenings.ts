@@ -4,6 +4,7 @@ import {
   deriveAnnualRules,
   getLatestTaxYear,
 } from '@workforce/domain/payroll/annualIsr/yearFigures';
+import { DAYS_PER_YEAR } from '@workforce/domain/payroll/dayCounts';
 import { calculateTax } from '@workforce/domain/payroll/engine/isr';
 import { legalEntries } from '@workforce/domain/payroll/parameters/legalEntries';
 import type { CompanyContext } from '../../src/database/context';
@@ -11,7 +12,6 @@ import { upsertOpenings } from '../../src/features/payroll/openings/writeReposit
 import { selectPeriods } from '../../src/features/payroll/periods/repository';
 import { listAllParticipants } from '../../src/features/payroll/ptu/participantRepository';
 
-const DAYS_PER_YEAR = 365;
 /** The share of the tax that the earlier system withheld, which leaves balances of both signs. */
 const WITHHELD_SHARES = ['0.97', '1.02', '1.01'];
 

@@ -6,6 +6,7 @@ import {
   serializeLocalDate,
   type LocalDate,
 } from '../calendar';
+import { WAGE_DAYS_PER_MONTH } from './dayCounts';
 import {
   baseDaysByFrequency,
   getPeriodLength,
@@ -17,14 +18,12 @@ import type { PeriodDates } from './periodSchemas';
 
 export type PaidPeriod = PeriodDates & PeriodRange;
 
-const BASE_DAYS_PER_MONTH = 30;
-
 /** The third, half or whole of a month that contains `date`, for `baseDays` of 10, 15 or 30. */
 export function getMonthPart(date: LocalDate, baseDays: number): DateRange {
   const dateTime = parseLocalDate(date);
-  const endDay = Math.min(Math.ceil(dateTime.day / baseDays) * baseDays, BASE_DAYS_PER_MONTH);
+  const endDay = Math.min(Math.ceil(dateTime.day / baseDays) * baseDays, WAGE_DAYS_PER_MONTH);
   const end =
-    endDay === BASE_DAYS_PER_MONTH ? dateTime.endOf('month') : dateTime.set({ day: endDay });
+    endDay === WAGE_DAYS_PER_MONTH ? dateTime.endOf('month') : dateTime.set({ day: endDay });
   return {
     start: serializeLocalDate(dateTime.set({ day: endDay - baseDays + 1 })),
     end: serializeLocalDate(end),

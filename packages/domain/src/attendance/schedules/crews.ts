@@ -1,6 +1,7 @@
+import { DAYS_PER_WEEK } from '../../calendar';
 import type { FieldErrors } from '../../errors';
 import { MAX_CREW_COUNT } from './assignmentSchemas';
-import { DAYS_PER_WEEK, isWeeklyCycle, type Cycle } from './cycle';
+import { isWeeklyCycle, type Cycle } from './cycle';
 
 export interface CrewPlacement {
   employeeId: string;

@@ -1,4 +1,5 @@
 import {
+  DAYS_PER_WEEK,
   countDays,
   countMinutesBetween,
   getWeekStart,
@@ -8,8 +9,6 @@ import {
 import type { FieldErrors } from '../../errors';
 import type { ShiftPattern } from './patternSchemas';
 import type { ShiftTemplate } from './templateSchemas';
-
-export const DAYS_PER_WEEK = 7;
 
 /** The template of each day, or null for a rest day. */
 export type Cycle = (ShiftTemplate | null)[];

@@ -1,10 +1,10 @@
 import { DateTime } from 'luxon';
-import { addDays, getWeekStart, listDates, type LocalDate } from '../../calendar';
+import { DAYS_PER_WEEK, addDays, getWeekStart, listDates, type LocalDate } from '../../calendar';
 import type { Employment } from '../../employees/employment';
 import { resolveTimeZone } from '../../timeZones';
 import type { ShiftHours } from '../breaks';
 import type { DateRange } from '../results/workCalendar';
-import { DAYS_PER_WEEK, listCrewDays, type Rotation } from './cycle';
+import { listCrewDays, type Rotation } from './cycle';
 
 /** Five weeks, which exceeds the 30 days that a phone caches. */
 const MIN_FUTURE_DAY_COUNT = 35;

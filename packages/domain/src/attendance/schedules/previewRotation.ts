@@ -1,6 +1,6 @@
-import { addDays, getWeekStart, type LocalDate } from '../../calendar';
+import { DAYS_PER_WEEK, addDays, getWeekStart, type LocalDate } from '../../calendar';
 import { previewWeeks, type WeekPreview } from '../results/previewWeeks';
-import { DAYS_PER_WEEK, isWeeklyCycle, listCrewDays, type Cycle, type Rotation } from './cycle';
+import { isWeeklyCycle, listCrewDays, type Cycle, type Rotation } from './cycle';
 
 function previewWeek(startDate: LocalDate, days: Cycle): WeekPreview[] {
   return previewWeeks(

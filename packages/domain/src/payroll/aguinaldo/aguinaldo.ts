@@ -33,7 +33,7 @@ export interface AguinaldoSource {
 }
 
 /** LFT art. 87: `aguinaldoDays` of wage, in proportion to the days worked in the year. */
-export function calculateAguinaldo(
+function calculateAguinaldo(
   dailyWage: Decimal,
   aguinaldoDays: Decimal | number,
   workedDays: number,

@@ -1,8 +1,8 @@
 import type { LocalDate } from '../../calendar';
 import { Decimal, serializeMoney } from '../../money';
 import { getYearRange } from '../aguinaldo/workedDays';
+import { WAGE_DAYS_PER_MONTH } from '../dayCounts';
 import { describeTax } from '../engine/isr';
-import { WAGE_DAYS_PER_MONTH } from '../yearlyRuns/yearlyLine';
 import { calculateAnnualTax, calculateBalance } from './annualTax';
 import type { AnnualIsr, AnnualIsrResult } from './schemas';
 import { findSkipReason } from './skipReason';

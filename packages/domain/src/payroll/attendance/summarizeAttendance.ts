@@ -3,7 +3,7 @@ import { isUnpaidAbsence, type DayResult, type Incident } from '../../attendance
 import type { AttendanceRecords, EpochMinute } from '../../attendance/results/records';
 import type { WorkCalendar } from '../../attendance/results/workCalendar';
 import type { LocalDate } from '../../calendar';
-import { listDatesOf } from '../engine/employedDays';
+import { mapDaysToDates } from '../engine/employedDays';
 import type { Attendance, PremiumDay } from '../engine/lineInput';
 import { assumeScheduledShifts } from './scheduledShifts';
 
@@ -55,9 +55,9 @@ export function summarizeAttendance(
   const days = results.filter(({ date }) => date >= start);
   const premiumDays = results.filter(isPremiumDay).map(createPremiumDay);
   return {
-    absenceDates: listDatesOf(days.filter(isUnpaidAbsence)),
-    sickDates: listDatesOf(days.filter(({ leaveType }) => leaveType === 'sick')),
-    vacationDates: listDatesOf(days.filter(({ leaveType }) => leaveType === 'vacation')),
+    absenceDates: mapDaysToDates(days.filter(isUnpaidAbsence)),
+    sickDates: mapDaysToDates(days.filter(({ leaveType }) => leaveType === 'sick')),
+    vacationDates: mapDaysToDates(days.filter(({ leaveType }) => leaveType === 'vacation')),
     premiumWeeks: calendar.weeks
       .map((week) => premiumDays.filter(({ date }) => week.some((day) => day.date === date)))
       .filter((week) => week.length > 0),

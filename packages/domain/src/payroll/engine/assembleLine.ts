@@ -5,7 +5,7 @@ import type { LineAmounts } from '../lineSchemas';
 import type { ExpiredParameter } from '../parameters/schemas';
 import { listAppliedRevisions, sumRevisions } from './adjustment';
 import { calculateDeductions } from './deductions';
-import { isPaidDay, listDatesOf, type EmployedDay } from './employedDays';
+import { isPaidDay, mapDaysToDates, type EmployedDay } from './employedDays';
 import { calculateEmployerCost, sumEmployerCost, type EmployerCostName } from './employerCost';
 import { applyEnteredDays } from './enteredDays';
 import { listExpiredParameters } from './expiredParameters';
@@ -29,7 +29,7 @@ import type { LineTotals } from './totals';
 import { serializeDailyWage } from './wagePay';
 
 /** The key of `projectDays` for the days without a project. */
-export const NO_PROJECT = 'none';
+const NO_PROJECT = 'none';
 
 export interface LineResult extends LineAmounts, LineTotals {
   input: LineInput;
@@ -151,7 +151,7 @@ export function assembleLine(
       underpaidDay && wagePay.daysWorked.gt(ZERO)
         ? serializeMoney(underpaidDay.terms.minimumWage)
         : null,
-    absenceDates: listDatesOf(days.filter((day) => day.isAbsent)),
+    absenceDates: mapDaysToDates(days.filter((day) => day.isAbsent)),
     items: items.map(serializeItem),
     entered: input.entered,
     calculated: {
@@ -172,7 +172,7 @@ export function assembleLine(
     employerReg: registration.number,
     employerCosts,
     employerCost: serializeMoney(sumValues(Object.values(employerCosts))),
-    projectDays: countProjectDays(input, days.length > 0 ? listDatesOf(days) : [lastDate]),
+    projectDays: countProjectDays(input, days.length > 0 ? mapDaysToDates(days) : [lastDate]),
     expiredParameters: listExpiredParameters(rules, input, days, items),
   };
 }

@@ -1,18 +1,14 @@
 import type { LocalDate } from '../../calendar';
-import { roundMoney, serializeMoney, sumValues, ZERO, type Decimal } from '../../money';
+import { roundMoney, serializeMoney, ZERO, type Decimal } from '../../money';
 import { statutoryBenefits } from '../parameters/legalEntries';
 import type { ParameterValues } from '../parameters/validity';
 import { applyPercent } from './arithmetic';
-import { listDatesOf, type EmployedDay } from './employedDays';
+import { mapDaysToDates, sumWages, type EmployedDay } from './employedDays';
 import { calculateBenefitExempt, getYearlyLimit } from './exemptions';
 import { createEarning, type Item } from './item';
 import type { LineInput } from './lineInput';
 
 type PremiumConcept = 'sundayPremium' | 'vacationPremium';
-
-function sumWages(days: EmployedDay[]): Decimal {
-  return sumValues(days.map(({ terms }) => terms.dailyWage));
-}
 
 function selectDays(days: EmployedDay[], dates: LocalDate[]): EmployedDay[] {
   return days.filter(({ date }) => dates.includes(date));
@@ -37,7 +33,7 @@ function createPremium(
     // The vacation premium is already in the SBC's factor.
     variablePay: concept === 'sundayPremium' ? amount : ZERO,
     facts: {
-      dates: listDatesOf(days),
+      dates: mapDaysToDates(days),
       base: serializeMoney(base),
       percent: percent.toFixed(),
       exemptionLimit: serializeMoney(exemptionLimit),
@@ -51,7 +47,7 @@ export function calculateSundayPremium(
   days: EmployedDay[],
   { sundayPremiumPercent, uma }: ParameterValues,
 ): Item[] {
-  const dates = listDatesOf(attendance.premiumWeeks.flat().filter((day) => day.isSunday));
+  const dates = mapDaysToDates(attendance.premiumWeeks.flat().filter((day) => day.isSunday));
   const sundays = selectDays(days, dates);
   if (sundays.length === 0) return [];
   return [createPremium('sundayPremium', sundays, sundayPremiumPercent, uma.times(sundays.length))];

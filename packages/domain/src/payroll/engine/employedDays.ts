@@ -1,6 +1,7 @@
 import { getServiceYear } from '../../attendance/leaves/vacationDays';
 import type { LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
+import { sumValues, type Decimal } from '../../money';
 import type { LineInput } from './lineInput';
 import type { PeriodDay } from './periodRules';
 import { splitIntoSegments } from './segments';
@@ -60,6 +61,10 @@ export function isPaidDay({ isAbsent, isSick }: EmployedDay): boolean {
   return !isAbsent && !isSick;
 }
 
-export function listDatesOf(days: { date: LocalDate }[]): LocalDate[] {
+export function mapDaysToDates(days: { date: LocalDate }[]): LocalDate[] {
   return days.map(({ date }) => date);
+}
+
+export function sumWages(days: EmployedDay[]): Decimal {
+  return sumValues(days.map(({ terms }) => terms.dailyWage));
 }

@@ -45,7 +45,7 @@ function getEmployerPercent(branch: Branch, day: EmployedDay, workRiskPercent: s
 }
 
 /** LSS arts. 25, 71, 106, 107, 147, 168 and 211, and Ley del INFONAVIT art. 29-II. */
-export function listEmployerContributions(
+function listEmployerContributions(
   days: EmployedDay[],
   getWorkRiskPercent: (date: LocalDate) => string,
 ): Contribution[] {

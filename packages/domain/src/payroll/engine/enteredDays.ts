@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../calendar';
-import { listDatesOf, listEmployedDays, type EmployedDay } from './employedDays';
+import { mapDaysToDates, listEmployedDays, type EmployedDay } from './employedDays';
 import type { Attendance, LineInput } from './lineInput';
 import type { WagePay } from './wagePay';
 
@@ -37,6 +37,6 @@ export function applyEnteredDays(
   if (wagePay.daysWorked.equals(wagePay.paidDays)) return days;
 
   const { attendance } = input;
-  const absenceDates = listContributionAbsences(listDatesOf(days), attendance, wagePay);
+  const absenceDates = listContributionAbsences(mapDaysToDates(days), attendance, wagePay);
   return listEmployedDays(days, { ...input, attendance: { ...attendance, absenceDates } });
 }

@@ -1,4 +1,5 @@
 import { Decimal, roundMoney, ZERO } from '../../money';
+import { DAYS_PER_YEAR, TAX_DAYS_PER_MONTH } from '../dayCounts';
 import { applyPercent, calculateExcess } from './arithmetic';
 
 /** LISR art. 93-I. */
@@ -12,13 +13,11 @@ const SAVINGS_FUND_LIMIT_IN_ANNUAL_UMA = '1.3';
 /** LISR art. 93, penultimate paragraph. */
 const WELFARE_THRESHOLD_IN_ANNUAL_UMA = 7;
 
-export const DAYS_PER_MONTH = new Decimal('30.4');
 const MONTHS_PER_YEAR = 12;
-const DAYS_PER_YEAR = 365;
 
 /** Ley para determinar el valor de la UMA, art. 4. */
 export function calculateMonthlyUma(uma: Decimal): Decimal {
-  return roundMoney(uma.times(DAYS_PER_MONTH));
+  return roundMoney(uma.times(TAX_DAYS_PER_MONTH));
 }
 
 function calculateAnnualUma(uma: Decimal): Decimal {

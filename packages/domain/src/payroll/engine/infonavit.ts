@@ -3,7 +3,7 @@ import type { WithholdingNotice } from '../../employees/infonavitCredit';
 import { Decimal, roundMoney, serializeMoney, sumValues, ZERO } from '../../money';
 import type { Facts, PartName } from '../items/facts';
 import { applyPercent, calculateExcess } from './arithmetic';
-import { isPaidDay, type EmployedDay } from './employedDays';
+import { isPaidDay, sumWages, type EmployedDay } from './employedDays';
 import { createUntaxedItem, type Item } from './item';
 import type { InfonavitCredit } from './lineInput';
 import { splitIntoSegments, type Segment } from './segments';
@@ -81,10 +81,6 @@ function sumCharges(charges: Charge[]): Decimal {
 
 function isMinimumWageDay({ terms }: EmployedDay): boolean {
   return terms.isMinimumWage;
-}
-
-function sumWages(days: EmployedDay[]): Decimal {
-  return sumValues(days.map(({ terms }) => terms.dailyWage));
 }
 
 /** LFT art. 97-III and RIPAED art. 47: at most 20% of the pay for the days at the minimum wage. */

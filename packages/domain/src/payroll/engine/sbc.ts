@@ -1,10 +1,10 @@
 import { getVacationDays } from '../../attendance/leaves/vacationDays';
 import { Decimal, roundHalfUp, roundMoney, ZERO } from '../../money';
+import { DAYS_PER_YEAR } from '../dayCounts';
 import type { ParameterValues } from '../parameters/validity';
 import { applyPercent, calculateExcess } from './arithmetic';
 import type { VariableWageSource } from './lineInput';
 
-const DAYS_PER_YEAR = 365;
 export const FACTOR_DECIMAL_COUNT = 4;
 /** LSS art. 28. */
 export const SBC_CAP_IN_UMA = 25;

@@ -1,12 +1,13 @@
 import { addDays, type LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
 import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
+import { TAX_DAYS_PER_MONTH } from '../dayCounts';
 import { getPeriodLength, type DateRange } from '../frequency';
 import type { Facts } from '../items/facts';
 import type { ResolvedParameters } from '../parameters/validity';
 import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth, type PaidPeriod } from '../payCalendar';
 import { applyPercent, calculateExcess } from './arithmetic';
-import { calculateMonthlyUma, DAYS_PER_MONTH } from './exemptions';
+import { calculateMonthlyUma } from './exemptions';
 import type { LineInput } from './lineInput';
 
 export interface SubsidyRule {
@@ -28,14 +29,14 @@ export interface Subsidy {
 }
 
 function prorateMonthlyAmount(monthlyAmount: Decimal, taxDays: Decimal): Decimal {
-  const days = Decimal.min(taxDays, DAYS_PER_MONTH);
-  return roundMoney(monthlyAmount.times(days).dividedBy(DAYS_PER_MONTH));
+  const days = Decimal.min(taxDays, TAX_DAYS_PER_MONTH);
+  return roundMoney(monthlyAmount.times(days).dividedBy(TAX_DAYS_PER_MONTH));
 }
 
 /** Decree of DOF 2024-05-01: a percentage of the monthly UMA, prorated over 30.4 days. */
 export function getSubsidyRule({ values }: ResolvedParameters, period: PaidPeriod): SubsidyRule {
   const { frequency, baseDays } = getPeriodLength(period);
-  const taxDays = frequency === 'monthly' ? DAYS_PER_MONTH : new Decimal(baseDays);
+  const taxDays = frequency === 'monthly' ? TAX_DAYS_PER_MONTH : new Decimal(baseDays);
   const monthlyAmount = applyPercent(calculateMonthlyUma(values.uma), values.subsidyUmaPercent);
   return {
     taxDays,
@@ -77,7 +78,7 @@ function calculateProvisionalSubsidy(
   taxableIncome: Decimal,
 ): Subsidy {
   const { taxDays } = rule;
-  const monthIncome = roundMoney(taxableIncome.times(DAYS_PER_MONTH).dividedBy(taxDays));
+  const monthIncome = roundMoney(taxableIncome.times(TAX_DAYS_PER_MONTH).dividedBy(taxDays));
   if (monthIncome.gt(rule.monthlyIncomeCap)) {
     return { subsidy: ZERO, subsidyReversed: ZERO, facts: describeIncome(rule, monthIncome) };
   }

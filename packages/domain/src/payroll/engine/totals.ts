@@ -29,10 +29,3 @@ export interface LineTotals extends MonthToDate, YearToDate {
   variablePay: string;
   wageDays: string;
 }
-
-function createZeroTotals<Name extends string>(names: readonly Name[]): Record<Name, string> {
-  return Object.fromEntries(names.map((name) => [name, '0'])) as Record<Name, string>;
-}
-
-export const EMPTY_MONTH: MonthToDate = createZeroTotals(monthTotalNames);
-export const EMPTY_YEAR: YearToDate = createZeroTotals(yearTotalNames);

@@ -1,13 +1,13 @@
+import { DAYS_PER_WEEK } from '../../calendar';
 import { Decimal, roundMoney, serializeMoney, sumValues, ZERO } from '../../money';
 import type { Facts } from '../items/facts';
 import type { ItemPart } from '../items/schemas';
-import { isPaidDay, listDatesOf, type EmployedDay } from './employedDays';
+import { isPaidDay, mapDaysToDates, type EmployedDay } from './employedDays';
 import { createEarning, type Item } from './item';
 import type { LineInput } from './lineInput';
 import type { PeriodRules } from './periodRules';
 import { splitIntoSegments, type Segment } from './segments';
 
-const DAYS_PER_WEEK = 7;
 const FACTOR_DECIMAL_COUNT = 10;
 
 export interface WagePay {
@@ -64,9 +64,9 @@ function calculateAverageWage(
 }
 
 function describeDays(input: LineInput, days: EmployedDay[], workDays: number): Facts {
-  const absenceDates = listDatesOf(days.filter((day) => day.isAbsent));
-  const sickDates = listDatesOf(days.filter((day) => day.isSick));
-  const vacationDates = listDatesOf(days).filter((date) =>
+  const absenceDates = mapDaysToDates(days.filter((day) => day.isAbsent));
+  const sickDates = mapDaysToDates(days.filter((day) => day.isSick));
+  const vacationDates = mapDaysToDates(days).filter((date) =>
     input.attendance.vacationDates.includes(date),
   );
   return {

@@ -1,7 +1,7 @@
 import { Decimal, roundMoney, serializeMoney, sumValues, ZERO } from '../../money';
 import type { Facts } from '../items/facts';
 import { calculateExcess } from './arithmetic';
-import { listDatesOf, type EmployedDay } from './employedDays';
+import { mapDaysToDates, type EmployedDay } from './employedDays';
 import { calculateWeeklyExempt, getWeeklyLimit } from './exemptions';
 import { createEarning, type Item } from './item';
 import { getDailyWage, type LineInput, type PremiumDay } from './lineInput';
@@ -153,7 +153,7 @@ function describeWeek(input: LineInput, { rule, days, exempt, exemptionLimit }: 
   const shiftHours = findCommonValue(days.map(({ shiftMinutes }) => serializeHours(shiftMinutes)));
   const dailyWage = findCommonValue(days.map(({ date }) => getDailyWage(input, date)));
   return {
-    dates: listDatesOf(days),
+    dates: mapDaysToDates(days),
     ...(rule.concept === 'restDayWork' && { days: String(days.length) }),
     ...(rule.concept !== 'restDayWork' && {
       hours: serializeHours(minutes),

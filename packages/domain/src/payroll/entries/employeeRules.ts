@@ -1,12 +1,10 @@
 import { addDays, type LocalDate } from '../../calendar';
 import type { FieldErrors } from '../../errors';
 import { Decimal, serializeMoney } from '../../money';
+import { WAGE_DAYS_PER_MONTH } from '../dayCounts';
 import type { DateRange } from '../frequency';
 import { conceptRules, type ManualConcept } from './conceptRules';
 import type { EntryTerms } from './terms';
-
-/** LFT art. 89. */
-const DAYS_PER_MONTH = 30;
 
 /** What limits an employee's entries. */
 export interface EmployeeStanding {
@@ -31,7 +29,7 @@ export function findDebtErrors(
   addedDebt: Decimal,
   { employeeId, employeeName, dailyWage, debtBalance }: EmployeeStanding,
 ): FieldErrors {
-  const limit = serializeMoney(new Decimal(dailyWage).times(DAYS_PER_MONTH));
+  const limit = serializeMoney(new Decimal(dailyWage).times(WAGE_DAYS_PER_MONTH));
   const debt = serializeMoney(addedDebt.plus(debtBalance));
   if (addedDebt.lte(0) || new Decimal(debt).lte(limit)) return {};
 

@@ -11,7 +11,7 @@ import { FIRST_SUPPORTED_DATE } from '../parameters/legalEntries';
 const MAX_SELECTION_SIZE = 15_000;
 
 /** A `cancellation` withdraws a filed hire. IMSS has no file for it. */
-export const movementTypes = ['hire', 'salaryChange', 'termination', 'cancellation'] as const;
+const movementTypes = ['hire', 'salaryChange', 'termination', 'cancellation'] as const;
 export type MovementType = (typeof movementTypes)[number];
 
 const movementReasons = [

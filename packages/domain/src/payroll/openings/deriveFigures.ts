@@ -1,12 +1,10 @@
 import { addDays, countDays, parseLocalDate, type LocalDate } from '../../calendar';
 import { serializeMoney, sumValues, type Decimal } from '../../money';
-import { DAYS_PER_MONTH } from '../engine/exemptions';
+import { TAX_DAYS_PER_MONTH, WAGE_DAYS_PER_MONTH } from '../dayCounts';
 import { getBimester } from '../engine/periodRules';
 import { baseDaysByFrequency, type PayFrequency } from '../frequency';
 import { exemptFigureNames, type Figures } from './figures';
 import type { GivenOpening, OpeningRecords } from './types';
-
-const BASE_DAYS_PER_MONTH = 30;
 
 /** For a pay group without a frequency. */
 function inferFrequency(asOf: LocalDate): PayFrequency {
@@ -24,12 +22,12 @@ export function deriveMonthTaxDays(
   { frequency, firstHireDate }: Pick<OpeningRecords, 'frequency' | 'firstHireDate'>,
 ): string {
   const baseDays = baseDaysByFrequency[frequency ?? inferFrequency(asOf)];
-  if (baseDays === BASE_DAYS_PER_MONTH) return DAYS_PER_MONTH.toFixed();
+  if (baseDays === WAGE_DAYS_PER_MONTH) return TAX_DAYS_PER_MONTH.toFixed();
 
   const monthStart = addDays(asOf, 1 - parseLocalDate(asOf).day);
   const dayCount = countEmployedDays(monthStart, asOf, firstHireDate);
   // The 31st belongs to the month's last half or third.
-  const dividesMonth = BASE_DAYS_PER_MONTH % baseDays === 0;
+  const dividesMonth = WAGE_DAYS_PER_MONTH % baseDays === 0;
   const countedDays = dividesMonth && asOf.endsWith('-31') ? Math.max(1, dayCount - 1) : dayCount;
   return String(baseDays * Math.ceil(countedDays / baseDays));
 }

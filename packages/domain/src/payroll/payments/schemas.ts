@@ -10,7 +10,7 @@ export const paymentRequestSchema = z.object({ amount: moneySchema.optional() })
 export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
 
 /** A disbursement that is linked to a period, as payroll sees it. */
-export const periodDisbursementSchema = z.object({
+const periodDisbursementSchema = z.object({
   id: z.string(),
   periodId: z.string(),
   account: payingAccountSchema,
@@ -35,7 +35,7 @@ export const periodPaymentSchema = z.object({
 });
 export type PeriodPayment = z.infer<typeof periodPaymentSchema>;
 
-export const omissionReasons = [
+const omissionReasons = [
   'zeroNet',
   'paidOtherwise',
   'missingClabe',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** In lines. Once all are done, they are being saved. */
-export const calculationProgressSchema = z.object({
+const calculationProgressSchema = z.object({
   doneCount: z.number(),
   totalCount: z.number(),
 });

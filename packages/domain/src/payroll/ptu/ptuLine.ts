@@ -1,4 +1,5 @@
 import { Decimal, roundMoney, serializeMoney, ZERO, type DecimalValue } from '../../money';
+import { WAGE_DAYS_PER_MONTH } from '../dayCounts';
 import { calculateExcess } from '../engine/arithmetic';
 import type { LineResult } from '../engine/assembleLine';
 import { calculateBenefitExempt, getYearlyLimit } from '../engine/exemptions';
@@ -8,11 +9,7 @@ import type { PeriodRules } from '../engine/periodRules';
 import type { ItemPart } from '../items/schemas';
 import { minimumWageNames, type ParameterEntry } from '../parameters/schemas';
 import { getLatestEntry } from '../parameters/validity';
-import {
-  assembleYearlyLine,
-  WAGE_DAYS_PER_MONTH,
-  type YearlyInput,
-} from '../yearlyRuns/yearlyLine';
+import { assembleYearlyLine, type YearlyInput } from '../yearlyRuns/yearlyLine';
 import type { PtuShare } from './distribution';
 
 const CAP_IN_MONTHS = 3;

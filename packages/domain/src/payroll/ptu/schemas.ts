@@ -5,7 +5,7 @@ import { moneySchema } from '../../money';
 export const ptuRoles = ['permanent', 'union', 'trusted', 'temporary', 'director'] as const;
 export type PtuRole = (typeof ptuRoles)[number];
 
-export const ptuExclusions = ['director', 'shortTemporary', 'noDays'] as const;
+const ptuExclusions = ['director', 'shortTemporary', 'noDays'] as const;
 export type PtuExclusion = (typeof ptuExclusions)[number];
 
 export const ptuSettingsSchema = z.object({

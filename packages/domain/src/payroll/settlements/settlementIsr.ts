@@ -1,6 +1,6 @@
 import { Decimal, roundMoney, serializeMoney, sumValues, ZERO } from '../../money';
+import { TAX_DAYS_PER_MONTH, WAGE_DAYS_PER_MONTH } from '../dayCounts';
 import { calculateExcess } from '../engine/arithmetic';
-import { DAYS_PER_MONTH } from '../engine/exemptions';
 import { calculateTax, describeTax } from '../engine/isr';
 import { createUntaxedItem, sumTaxableIncome, type Item } from '../engine/item';
 import type { LineInput } from '../engine/lineInput';
@@ -11,8 +11,6 @@ import { severanceConcepts } from '../items/concepts';
 import type { Facts, PartName } from '../items/facts';
 import type { ItemPart } from '../items/schemas';
 import { calculateSeveranceTax } from './severanceIsr';
-
-const WAGE_DAYS_PER_MONTH = 30;
 
 type OrdinaryIsr = Omit<IsrWithholding, 'item'> & { parts: ItemPart[] };
 
@@ -60,7 +58,7 @@ function calculateOrdinaryIsr(
       }),
       ...listNonZeroPart('withheldEarlier', earlierIsr.negated(), { paidAmount: monthToDate.isr }),
     ],
-    taxDays: calculateExcess(DAYS_PER_MONTH, new Decimal(monthToDate.taxDays)),
+    taxDays: calculateExcess(TAX_DAYS_PER_MONTH, new Decimal(monthToDate.taxDays)),
     subsidy: calculateExcess(subsidy, new Decimal(monthToDate.subsidy)),
     netSubsidyApplied: subsidyApplied.minus(monthToDate.netSubsidyApplied),
   };

@@ -1,6 +1,6 @@
 import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
+import { DAYS_PER_YEAR, TAX_DAYS_PER_MONTH } from '../dayCounts';
 import { calculateExcess } from '../engine/arithmetic';
-import { DAYS_PER_MONTH } from '../engine/exemptions';
 import { calculateExactTax, calculateTax, describeTax, type TaxTable } from '../engine/isr';
 import { createUntaxedItem, type Item } from '../engine/item';
 import type { LineInput } from '../engine/lineInput';
@@ -9,7 +9,6 @@ import type { PeriodRules } from '../engine/periodRules';
 import type { ItemPart } from '../items/schemas';
 import type { IsrMethod } from './schemas';
 
-const DAYS_PER_YEAR = 365;
 const RATE_DECIMAL_COUNT = 4;
 
 export interface TaxedPayment {
@@ -33,7 +32,7 @@ function withholdByArticle174(
   { monthlyTaxTable }: PeriodRules,
   { taxable, monthlyWage }: TaxedPayment,
 ): IsrWithholding {
-  const portion = taxable.times(DAYS_PER_MONTH).dividedBy(DAYS_PER_YEAR);
+  const portion = taxable.times(TAX_DAYS_PER_MONTH).dividedBy(DAYS_PER_YEAR);
   const income = monthlyWage.plus(portion);
   const addedTax = calculateExcess(
     calculateExactTax(monthlyTaxTable, income),

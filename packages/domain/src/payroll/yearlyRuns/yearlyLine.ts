@@ -1,4 +1,5 @@
 import { serializeMoney } from '../../money';
+import { WAGE_DAYS_PER_MONTH } from '../dayCounts';
 import { assembleLine, type LineResult } from '../engine/assembleLine';
 import type { Item } from '../engine/item';
 import type { LineInput } from '../engine/lineInput';
@@ -7,9 +8,6 @@ import { derivePeriodRules, type PeriodRules, type RuleSource } from '../engine/
 import type { PeriodDates } from '../periodSchemas';
 import { calculatePaymentIsr } from './paymentIsr';
 import type { IsrMethod } from './schemas';
-
-/** LFT art. 89. */
-export const WAGE_DAYS_PER_MONTH = 30;
 
 export interface YearlyInput extends LineInput {
   isrMethod: IsrMethod;

@@ -1,9 +1,5 @@
-import {
-  DAYS_PER_WEEK,
-  listCrewDays,
-  type Rotation,
-} from '@workforce/domain/attendance/schedules/cycle';
-import { parseLocalDate } from '@workforce/domain/calendar';
+import { listCrewDays, type Rotation } from '@workforce/domain/attendance/schedules/cycle';
+import { DAYS_PER_WEEK, parseLocalDate } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

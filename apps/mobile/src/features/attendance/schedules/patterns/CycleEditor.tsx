@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  DAYS_PER_WEEK,
   getCycle,
   isWeeklyCycle,
   listRestMinutes,
 } from '@workforce/domain/attendance/schedules/cycle';
 import { MAX_CYCLE_DAY_COUNT } from '@workforce/domain/attendance/schedules/patternSchemas';
 import type { ShiftTemplate } from '@workforce/domain/attendance/schedules/templateSchemas';
+import { DAYS_PER_WEEK } from '@workforce/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,8 +1,5 @@
-import {
-  DAYS_PER_WEEK,
-  isWeeklyCycle,
-  type Cycle,
-} from '@workforce/domain/attendance/schedules/cycle';
+import { isWeeklyCycle, type Cycle } from '@workforce/domain/attendance/schedules/cycle';
+import { DAYS_PER_WEEK } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';

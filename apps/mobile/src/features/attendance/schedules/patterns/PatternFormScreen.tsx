@@ -1,8 +1,8 @@
-import { DAYS_PER_WEEK } from '@workforce/domain/attendance/schedules/cycle';
 import {
   newPatternSchema,
   type NewShiftPattern,
 } from '@workforce/domain/attendance/schedules/patternSchemas';
+import { DAYS_PER_WEEK } from '@workforce/domain/calendar';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
