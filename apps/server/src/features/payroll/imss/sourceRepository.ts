@@ -32,6 +32,7 @@ function listPeriods({ db, companyId }: CompanyContext): Promise<RelatedPeriod[]
     .select(['id', 'kind', 'payGroupId', 'status', 'paymentDate'])
     .select(['startDate as start', 'endDate as end'])
     .where('companyId', '=', companyId)
+    .where('kind', '=', 'ordinary')
     .execute();
 }
 

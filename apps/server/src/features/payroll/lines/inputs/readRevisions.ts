@@ -4,7 +4,7 @@ import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { getStoredRuleSource, selectPeriods } from '../../periods/repository';
 import { loadSharedInput, readInputBatches } from './readInputBatches';
-import { listPeriodIds, listPrecedingPeriods, type RelatedPeriod } from './relatedPeriods';
+import { listPrecedingPeriods, type RelatedPeriod } from './relatedPeriods';
 import {
   createRevisionCalculator,
   type ChangeInput,
@@ -57,11 +57,11 @@ function hasChange({ id }: PayrollPeriod): Expression<boolean> {
   )`;
 }
 
-/** `payingPeriodIds` are the periods whose lines may already hold a revision of `period`. */
+/** `payingPeriods` are the periods whose lines may already hold a revision of `period`. */
 function selectRevisionSource(
   period: PayrollPeriod,
   precedingPeriods: RelatedPeriod[],
-  payingPeriodIds: string[],
+  payingPeriods: RelatedPeriod[],
 ): Expression<unknown> {
   return sql`(
     select json_build_object(
@@ -72,11 +72,11 @@ function selectRevisionSource(
         select line.time_pay where line.input is not null
         union all
         select revision from payroll_lines, jsonb_array_elements(revisions) as revision
-        where ${matchOwnLines(payingPeriodIds)} and revision ->> 'periodId' = ${period.id}::text
+        where ${matchOwnLines(payingPeriods)} and revision ->> 'periodId' = ${period.id}::text
       )
     )
     from (select) as one_row left join (
-      select input, time_pay from payroll_lines where ${matchOwnLines([period.id])}
+      select input, time_pay from payroll_lines where ${matchOwnLines([period])}
     ) as line on true
   )`;
 }
@@ -99,7 +99,7 @@ export async function planRevisions(
     const revisionSource = selectRevisionSource(
       period,
       await listPrecedingPeriods(context, period),
-      listPeriodIds(precedingPeriods),
+      precedingPeriods,
     );
     sources.push(
       forcedPeriods

@@ -1,6 +1,6 @@
 import { addCalendarMonths, addDays, type LocalDate } from '@workforce/domain/calendar';
 import { getBimester } from '@workforce/domain/payroll/engine/periodRules';
-import { isFinalStatus, type PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
+import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 
@@ -9,14 +9,12 @@ export type RelatedPeriod = Pick<
   'id' | 'kind' | 'payGroupId' | 'status' | 'start' | 'end' | 'paymentDate'
 >;
 
-/** The ids of the other periods whose lines a period's lines depend on. */
-export interface RelatedPeriodIds {
-  sameMonth: string[];
-  sameYear: string[];
+/** The other periods whose lines a period's lines depend on. */
+export interface PeriodGroups {
+  sameMonth: RelatedPeriod[];
+  sameYear: RelatedPeriod[];
   /** Those that may share a month or a bimester of days. */
-  nearby: string[];
-  /** Those that are calculated and not yet approved. */
-  open: string[];
+  nearby: RelatedPeriod[];
 }
 
 /**
@@ -35,10 +33,7 @@ export function matchPrecedingPeriods(period: PayrollPeriod): RawBuilder<boolean
   )`;
 }
 
-/**
- * Leaves out the settlements of those who have no line in `period`. Each id costs a lookup for each
- * employee, and a company can have thousands of settlements.
- */
+/** Leaves out the settlements of those who have no line in `period`, which can be thousands. */
 function matchRelevantPeriods({ kind, employeeId, start }: PayrollPeriod): RawBuilder<boolean> {
   if (kind === 'settlement') return sql`(employee_id is null or employee_id = ${employeeId})`;
   if (kind !== 'ordinary') return sql`true`;
@@ -65,25 +60,18 @@ export async function listPrecedingPeriods(
     .execute();
 }
 
-export function listPeriodIds(periods: RelatedPeriod[]): string[] {
-  return periods.filter(({ status }) => status !== 'draft').map(({ id }) => id);
-}
-
-export function groupPeriodIds(
+export function groupPeriods(
   period: PayrollPeriod,
   precedingPeriods: RelatedPeriod[],
-): RelatedPeriodIds {
+): PeriodGroups {
   const month = period.paymentDate.slice(0, 'YYYY-MM'.length);
   const year = period.paymentDate.slice(0, 'YYYY'.length);
   const firstDate = getBimester(period.start).start;
   const lastDate = addCalendarMonths(getBimester(period.end).start, 2);
-  const selectIds = (isRelated: (other: RelatedPeriod) => boolean): string[] =>
-    listPeriodIds(precedingPeriods.filter(isRelated));
   return {
-    sameMonth: selectIds(({ paymentDate }) => paymentDate.startsWith(month)),
-    sameYear: selectIds(({ paymentDate }) => paymentDate.startsWith(year)),
-    nearby: selectIds(({ start, end }) => end >= firstDate && start < lastDate),
-    open: selectIds(({ status }) => !isFinalStatus(status)),
+    sameMonth: precedingPeriods.filter(({ paymentDate }) => paymentDate.startsWith(month)),
+    sameYear: precedingPeriods.filter(({ paymentDate }) => paymentDate.startsWith(year)),
+    nearby: precedingPeriods.filter(({ start, end }) => end >= firstDate && start < lastDate),
   };
 }
 

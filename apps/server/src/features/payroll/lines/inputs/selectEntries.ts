@@ -1,7 +1,7 @@
 import type { PayEntry } from '@workforce/domain/payroll/engine/lineInput';
 import { isFinalStatus, type PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { listPeriodIds, type RelatedPeriod } from './relatedPeriods';
+import type { RelatedPeriod } from './relatedPeriods';
 import { matchOwnLines } from './selectHistory';
 
 /** A run that pays no wages withholds only the alimony that is a percentage of all income. */
@@ -40,7 +40,7 @@ export function selectDueEntries(
         (paid_amount + (
           select coalesce(sum((entry_amounts ->> entry.id::text)::numeric), 0)
           from payroll_lines
-          where ${matchOwnLines(listPeriodIds(openPeriods))}
+          where ${matchOwnLines(openPeriods)}
         ))::text as "paidAmount"
       from payroll_entries as entry
       where company_id = employees.company_id and employee_id = employees.id and not is_paid_off

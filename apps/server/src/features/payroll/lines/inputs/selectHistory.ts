@@ -3,12 +3,7 @@ import type { VariableWageSource } from '@workforce/domain/payroll/engine/lineIn
 import { monthTotalNames, yearTotalNames } from '@workforce/domain/payroll/engine/totals';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import {
-  getPreviousBimester,
-  listPeriodIds,
-  type RelatedPeriod,
-  type RelatedPeriodIds,
-} from './relatedPeriods';
+import { getPreviousBimester, type PeriodGroups, type RelatedPeriod } from './relatedPeriods';
 import type { History } from './sourceRow';
 
 // Each of these reads the other lines of the enclosing query's row of `employees`.
@@ -21,20 +16,33 @@ const openingMonthColumns = {
   netSubsidyApplied: 'monthSubsidyApplied',
 };
 
-export function matchOwnLines(periodIds: string[]): Expression<boolean> {
-  return sql`
-    company_id = employees.company_id and employee_id = employees.id and period_id = any (${periodIds})
-  `;
+/**
+ * Each period id costs a lookup for each employee. Settlements are therefore found by employee,
+ * because a company has about as many as former employees.
+ */
+export function matchOwnLines(periods: RelatedPeriod[]): Expression<boolean> {
+  const calculatedPeriods = periods.filter(({ status }) => status !== 'draft');
+  const [settlementIds = [], sharedIds] = [true, false].map((isSettlement) =>
+    calculatedPeriods
+      .filter(({ kind }) => (kind === 'settlement') === isSettlement)
+      .map(({ id }) => id),
+  );
+  const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
+  if (settlementIds.length === 0) return sql`${isOwnRow} and period_id = any (${sharedIds})`;
+
+  return sql`${isOwnRow} and period_id = any (${sharedIds}::uuid[] || array(
+    select id from payroll_periods where ${isOwnRow} and (id = any (${settlementIds})) is true
+  ))`;
 }
 
 interface SumSource {
   /** By the name of a line's column, the column of `payroll_openings` that adds to it. */
   columns: [name: string, openingColumn: string][];
-  periodIds: string[];
+  periods: RelatedPeriod[];
   isOpeningIncluded: Expression<boolean>;
 }
 
-function selectSums({ columns, periodIds, isOpeningIncluded }: SumSource): RawBuilder<unknown> {
+function selectSums({ columns, periods, isOpeningIncluded }: SumSource): RawBuilder<unknown> {
   const sums = columns.map(
     ([name]) => sql`${sql.lit(name)}, coalesce(sum(${sql.ref(name)}), 0)::text`,
   );
@@ -43,7 +51,7 @@ function selectSums({ columns, periodIds, isOpeningIncluded }: SumSource): RawBu
     from (
       select ${sql.join(columns.map(([name]) => sql.ref(name)))}
       from payroll_lines
-      where ${matchOwnLines(periodIds)}
+      where ${matchOwnLines(periods)}
       union all
       select ${sql.join(columns.map(([, openingColumn]) => sql.ref(openingColumn)))}
       from payroll_openings
@@ -54,19 +62,19 @@ function selectSums({ columns, periodIds, isOpeningIncluded }: SumSource): RawBu
 
 export function selectHistory(
   { paymentDate }: PayrollPeriod,
-  periodIds: RelatedPeriodIds,
+  groups: PeriodGroups,
 ): RawBuilder<History> {
   const monthToDate = selectSums({
     columns: monthTotalNames.map((name) => [name, openingMonthColumns[name]]),
-    periodIds: periodIds.sameMonth,
+    periods: groups.sameMonth,
     isOpeningIncluded: sql`date_trunc('month', as_of) = date_trunc('month', ${paymentDate}::date)`,
   });
   const yearToDate = selectSums({
     columns: yearTotalNames.map((name) => [name, name]),
-    periodIds: periodIds.sameYear,
+    periods: groups.sameYear,
     isOpeningIncluded: sql`date_trunc('year', as_of) = date_trunc('year', ${paymentDate}::date)`,
   });
-  const isNearby = matchOwnLines(periodIds.nearby);
+  const isNearby = matchOwnLines(groups.nearby);
   return sql`json_build_object(
     'monthToDate', ${monthToDate},
     'yearToDate', ${yearToDate},
@@ -86,11 +94,8 @@ export function selectVariableWage(
       ['variablePay', 'bimesterVariablePay'],
       ['wageDays', 'bimesterWageDays'],
     ],
-    periodIds: listPeriodIds(
-      periods.filter(
-        ({ kind, paymentDate }) =>
-          kind === 'ordinary' && paymentDate >= start && paymentDate <= end,
-      ),
+    periods: periods.filter(
+      ({ kind, paymentDate }) => kind === 'ordinary' && paymentDate >= start && paymentDate <= end,
     ),
     isOpeningIncluded: sql`as_of between ${start} and ${end}`,
   });

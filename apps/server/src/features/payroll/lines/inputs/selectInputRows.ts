@@ -5,7 +5,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { selectAttendanceRecords } from '../../../attendance/results/repository';
 import { selectEmployments } from '../../../employees/employment/selectEmployments';
 import { withholdingNotices } from '../../../employees/infonavit/withholdingNotices';
-import { groupPeriodIds, type RelatedPeriod } from './relatedPeriods';
+import { groupPeriods, type RelatedPeriod } from './relatedPeriods';
 import { getWageRange, selectPayableDates, type InputScope } from './scope';
 import { selectDueEntries } from './selectEntries';
 import { selectHistory, selectVariableWage } from './selectHistory';
@@ -70,7 +70,7 @@ export function selectTermSource(
     'projects', ${selectAssignments('projectAssignments', 'projectId')},
     'entries', ${selectDueEntries(period, precedingPeriods)},
     'variableWages', json_build_array(${sql.join(variableWages)}),
-    'history', ${selectHistory(period, groupPeriodIds(period, precedingPeriods))},
+    'history', ${selectHistory(period, groupPeriods(period, precedingPeriods))},
     'entered', (
       select json_build_object(
         'daysWorked', days_worked::text, 'isr', isr::text, 'imss', imss::text,
