@@ -1,6 +1,7 @@
 -- A payslip is a line of an approved or closed period.
 
--- The dates and employer of those periods, without their totals, for employees and payroll.
+-- The dates and employer of those periods, without their totals, for employees and payroll. An
+-- employee gets no settlement but their own.
 create function get_payslip_periods() returns table (
   company_id uuid, id uuid, kind text, frequency text, start_date date, end_date date, payment_date date,
   employer_name text, employer_rfc text
@@ -12,6 +13,11 @@ language sql stable security definer set search_path = public, pg_temp rows 50 a
     and company_id = any (
       array(select company_id from get_own_employees())
       || (select get_permitted_company_ids('{payroll}', 'read'))
+    )
+    and (
+      employee_id is null
+      or (company_id, employee_id) in (select * from get_own_employees())
+      or company_id = any ((select get_permitted_company_ids('{payroll}', 'read'))::uuid[])
     )
 $$;
 
