@@ -48,12 +48,16 @@ end $$;
 create trigger reject_change before update or delete or truncate on audit_log
   for each statement execute function reject_change();
 
--- Adds a line to the setting that the server reads at commit and publishes as events.
+-- Adds a line to the setting that the server reads at commit and publishes as events. It adds each
+-- only once, or a row trigger's statements would make a bulk write quadratic.
 create function track_change(company_id uuid, entity text) returns text
-language sql
-return set_config(
-  'app.changes', concat(current_setting('app.changes', true), company_id, ' ', entity, e'\n'), true
-);
+language plpgsql as $$
+declare
+  changes constant text := coalesce(current_setting('app.changes', true), '');
+  change constant text := concat(company_id, ' ', entity, e'\n');
+begin
+  return case when strpos(changes, change) = 0 then set_config('app.changes', changes || change, true) end;
+end $$;
 
 -- Frequent writes that an owner rarely looks for. Resolving an alert by hand is not one of them.
 create function is_routine_write(entity text, new_values jsonb default null) returns boolean

@@ -111,7 +111,8 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
         select type, counted_dates as "countedDates"
         from leaves
         where ${isOwnRow} and status = 'approved'
-          and end_date >= ${startDate} and start_date <= ${endDate}
+          -- The subtraction keeps the planner off the index of every employee's start_date.
+          and end_date >= ${startDate} and ${endDate}::date - start_date >= 0
       ) as leave
     ),
     'overtimeDecisions', (
