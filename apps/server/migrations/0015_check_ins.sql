@@ -36,12 +36,16 @@ create table check_ins (
 -- While the table is empty or the company is new, every index on `company_id` costs the planner the
 -- same, and a wrong one makes a bulk write quadratic. The predicates limit each index to its own
 -- queries: a comparison implies `is not null`, and a company-wide query states `source <> ''`.
-create index on check_ins (company_id, shift_id, at, kind) where shift_id is not null;
+create index on check_ins (company_id, shift_id, at, kind) include (id, employee_id, is_flagged, is_mocked)
+  where shift_id is not null;
 create index on check_ins (company_id, employee_id, at) where employee_id is not null;
 create index on check_ins (company_id, at) where source <> '';
 create index on check_ins (company_id, at, id) include (employee_id, plant_id) where is_flagged;
 create index on check_ins (company_id, employee_id, at) where shift_id is null;
 create unique index on check_ins (company_id, employee_id, at) where source = 'timeClock';
+-- `shift_attendance` reads only the first index for the rows that a vacuum has visited. By default
+-- that waits until the table has grown by a fifth, and payroll reads its latest rows.
+alter table check_ins set (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 20000);
 
 alter table check_ins enable row level security;
 create policy select_by_level_or_own on check_ins for select using (

@@ -5,8 +5,8 @@ import type { LineBatch } from '../lineBatch';
 import type { OrdinarySetup } from '../ordinaryLines';
 import type { LineTask } from './task';
 
-/** One core is left for PostgreSQL and the event loop. More threads would only wait for their rows. */
-const THREAD_COUNT = Math.max(1, Math.min(3, availableParallelism() - 1));
+/** Two keep up with the one PostgreSQL backend that reads their rows, and each takes over 100 MB. */
+const THREAD_COUNT = Math.min(2, availableParallelism());
 /** Lets PostgreSQL read ahead while the threads start. */
 const MAX_PENDING_TASK_COUNT = 32;
 
@@ -20,7 +20,7 @@ const pool = new Piscina<LineTask, LineBatch>({
   // Approve often follows Calculate, and then finds the engine compiled.
   idleTimeout: 60_000,
   // On Linux, requests get a busy core first.
-  niceIncrement: 10,
+  niceIncrement: 5,
   recordTiming: false,
   resourceLimits: { maxYoungGenerationSizeMb: 32 },
 });
