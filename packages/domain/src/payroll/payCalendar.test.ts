@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth } from './payCalendar';
+import { listEarlierPeriodsOfMonth, listLaterPeriodsOfMonth } from './payCalendar';
 
 it.each([
   ['2027-02-01', '2027-02-15', '2027-02-15', false],
@@ -9,7 +9,7 @@ it.each([
   ['2027-01-18', '2027-01-24', '2027-01-24', false],
   ['2027-01-18', '2027-01-24', '2027-01-29', true],
 ])('treats %s to %s, paid on %s, as the last payment: %s', (start, end, paymentDate, expected) => {
-  expect(isLastPaymentOfMonth({ start, end, paymentDate })).toBe(expected);
+  expect(listLaterPeriodsOfMonth({ start, end, paymentDate }).length === 0).toBe(expected);
 });
 
 it("lists a week of December among January's payments", () => {
@@ -36,5 +36,5 @@ it.each([
 ])('with the frequency %s, 16 to 25 January is the last payment: %s', (frequency, expected) => {
   const period = { start: '2027-01-16', end: '2027-01-25', paymentDate: '2027-01-25', frequency };
 
-  expect(isLastPaymentOfMonth(period)).toBe(expected);
+  expect(listLaterPeriodsOfMonth(period).length === 0).toBe(expected);
 });

@@ -81,8 +81,15 @@ function isPaidInSameMonth(period: PaidPeriod, other: DateRange): boolean {
   return parseLocalDate(paymentDate).hasSame(parseLocalDate(period.paymentDate), 'month');
 }
 
-export function isLastPaymentOfMonth(period: PaidPeriod): boolean {
-  return !isPaidInSameMonth(period, getNextPeriod(period));
+/** The periods of the same frequency that are paid later in the month that `period` is paid in. */
+export function listLaterPeriodsOfMonth(period: PaidPeriod): DateRange[] {
+  const laterPeriods: DateRange[] = [];
+  let laterPeriod = getNextPeriod(period);
+  while (isPaidInSameMonth(period, laterPeriod)) {
+    laterPeriods.push(laterPeriod);
+    laterPeriod = getNextPeriod({ ...laterPeriod, frequency: period.frequency });
+  }
+  return laterPeriods;
 }
 
 /** The periods of the same frequency that are paid earlier in the month that `period` is paid in. */

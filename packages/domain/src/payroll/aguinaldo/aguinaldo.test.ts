@@ -91,6 +91,15 @@ describe('the ISR', () => {
     });
   });
 
+  it("by art. 174 reverses the month's subsidy so far, once its income passes 11,492.66", () => {
+    const monthToDate = { taxable: '10500.00', netSubsidyApplied: '528.60' };
+    const line = calculateLine({ dailyWage: '350.00', monthToDate });
+
+    // (5,250 − 3,519.30) × 10.88%
+    expect(sumParts(line)).toMatchObject({ taxAtRate: '188.30', subsidyReversed: '528.60' });
+    expect(line).toMatchObject({ isr: '716.90', netSubsidyApplied: '-528.60' });
+  });
+
   it("by art. 96 reverses the month's subsidy so far, once the month passes 11,492.66", () => {
     const monthToDate = { netSubsidyApplied: '264.30' };
     const line = calculateLine({ dailyWage: '350.00', isrMethod: 'article96', monthToDate });

@@ -6,6 +6,7 @@ import { calculateBenefitExempt, getYearlyLimit } from '../engine/exemptions';
 import { createEarning, type Item } from '../engine/item';
 import type { LineInput } from '../engine/lineInput';
 import type { PeriodRules } from '../engine/periodRules';
+import { reviseAbsenceDates } from '../engine/revisions';
 import type { WageTerms } from '../engine/wageTerms';
 import type { DateRange } from '../frequency';
 import { statutoryBenefits } from '../parameters/legalEntries';
@@ -58,7 +59,10 @@ export function createAguinaldoItem(
 ): Item {
   const { aguinaldoDays, uma } = paymentParameters.values;
   const range = getAccrualRange(input, end);
-  const absenceDates = [...history.absenceDates, ...input.attendance.absenceDates];
+  const absenceDates = reviseAbsenceDates(
+    [...history.absenceDates, ...input.attendance.absenceDates],
+    input.revisions,
+  );
   const { absenceCount, illnessCount, workedCount } = countWorkedDays(
     [range],
     subtractsUnworkedDays ? { ...history, absenceDates } : NO_UNWORKED_DAYS,

@@ -67,3 +67,17 @@ it('records a waived adjustment, and does not pay it', () => {
 
   expect(line).toMatchObject({ gross: '6000.00', revisions });
 });
+
+it("exempts a late vacation premium only up to what is left of the year's 15 UMA", () => {
+  const exemption = { exempt: '400.00', exemptVacationPremium: '400.00' };
+
+  const line = calculateTestLine({
+    revisions: [createRevision('400.00', exemption)],
+    vacationDates: ['2027-01-04'],
+    yearToDate: { exemptVacationPremium: '1500.00' },
+  });
+
+  // 15 × 117.31 − 1500 − the line's own 100
+  expect(findItem(line, 'retroactivePay').exempt).toBe('159.65');
+  expect(line.exemptVacationPremium).toBe('259.65');
+});

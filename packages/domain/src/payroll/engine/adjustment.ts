@@ -1,15 +1,33 @@
 import { Decimal, serializeMoney, sumValues, ZERO } from '../../money';
 import type { ItemPart } from '../items/schemas';
+import { calculateExcess } from './arithmetic';
 import { createEarning, type Item } from './item';
 import type { LineInput, Revision, TimePay } from './lineInput';
 
 /** The revisions that the line pays or takes back. */
-export function listAppliedRevisions({ revisions, entered }: LineInput): Revision[] {
+export function listAppliedRevisions(revisions: Revision[], { entered }: LineInput): Revision[] {
   return entered.waivesAdjustment ? [] : revisions;
 }
 
 export function sumRevisions(revisions: Revision[], name: keyof TimePay): Decimal {
   return sumValues(revisions.map((revision) => revision[name]));
+}
+
+/**
+ * LISR art. 93-XIV: a revision has the exemption that was left in its own period, and later lines may
+ * have used it. `remainingLimit` is what is left today.
+ */
+export function limitVacationExemption(revisions: Revision[], remainingLimit: Decimal): Revision[] {
+  let excess = calculateExcess(sumRevisions(revisions, 'exemptVacationPremium'), remainingLimit);
+  return revisions.map((revision) => {
+    const reduction = Decimal.min(excess, Decimal.max(revision.exemptVacationPremium, ZERO));
+    excess = excess.minus(reduction);
+    return {
+      ...revision,
+      exempt: serializeMoney(Decimal.sub(revision.exempt, reduction)),
+      exemptVacationPremium: serializeMoney(Decimal.sub(revision.exemptVacationPremium, reduction)),
+    };
+  });
 }
 
 function describeRevision({ start, end, amount, owedAmount }: Revision, sign: number): ItemPart {
@@ -26,8 +44,7 @@ function describeRevision({ start, end, amount, owedAmount }: Revision, sign: nu
  * limited. Time that was paid and not worked is taken back in full. A wage that was paid too high is
  * an overpayment under LFT art. 110-I.
  */
-export function calculateAdjustment(input: LineInput): Item | undefined {
-  const revisions = listAppliedRevisions(input);
+export function calculateAdjustment(revisions: Revision[]): Item | undefined {
   const difference = sumRevisions(revisions, 'amount');
   if (difference.isZero()) return undefined;
 

@@ -3,7 +3,6 @@ import { serializeMoney, sumValues, ZERO, type Decimal } from '../../money';
 import { severanceConcepts, type Concept } from '../items/concepts';
 import type { LineAmounts } from '../lineSchemas';
 import type { ExpiredParameter } from '../parameters/schemas';
-import { listAppliedRevisions, sumRevisions } from './adjustment';
 import { calculateDeductions } from './deductions';
 import { isPaidDay, mapDaysToDates, type EmployedDay } from './employedDays';
 import { calculateEmployerCost, sumEmployerCost, type EmployerCostName } from './employerCost';
@@ -20,7 +19,7 @@ import {
   type Item,
 } from './item';
 import { findAssignedId, type LineInput, type Revision, type TimePay } from './lineInput';
-import type { Pay } from './pay';
+import { sumRevisedVacationExempt, type Pay } from './pay';
 import type { IsrWithholding } from './periodIsr';
 import type { PeriodRules } from './periodRules';
 import { getRegistration } from './registrations';
@@ -58,13 +57,12 @@ function sumConcept(items: Item[], concept: Concept): Decimal {
 }
 
 function sumTotals(
-  input: LineInput,
+  revisedVacationExempt: Decimal,
   items: Item[],
   days: EmployedDay[],
   isr: IsrWithholding,
 ): Omit<LineTotals, 'isr'> {
   const severanceItems = items.filter(({ concept }) => severanceConcepts.includes(concept));
-  const revisedVacationExempt = sumRevisions(listAppliedRevisions(input), 'exemptVacationPremium');
   return {
     taxable: serializeMoney(sumTaxableIncome(items)),
     taxableSeverance: serializeMoney(sumValues(severanceItems.map(({ taxable }) => taxable))),
@@ -160,10 +158,10 @@ export function assembleLine(
       imss: serializeMoney(statutory.imss.amount),
       infonavit: serializeMoney(statutory.infonavit.amount),
     },
-    ...sumTotals(input, items, contributionDays, isr),
+    ...sumTotals(sumRevisedVacationExempt(pay, input), items, contributionDays, isr),
     input,
     timePay: sumTimePay(pay.timeEarnings),
-    revisions: input.revisions,
+    revisions: pay.revisions,
     carriedDebt: serializeMoney(pay.carriedDebt),
     entryAmounts: mapEntryAmounts(items),
     insuredBimesters: infonavit.insuredBimesters,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { calculateTestLine } from '../../../test/payroll';
+import { calculateTestLine, createPayEntry } from '../../../test/payroll';
 
 describe('the minimum wage', () => {
   it.each([
@@ -55,4 +55,18 @@ describe('expiredParameters', () => {
   ])('lists only what the line %j needs', (fields, expected) => {
     expect(calculateTestLine(fields).expiredParameters).toMatchObject(expected);
   });
+});
+
+it('counts its own variable pay in the SBC of a bimester that starts after its payment', () => {
+  const line = calculateTestLine({
+    start: '2026-12-28',
+    end: '2027-01-03',
+    paymentDate: '2026-12-31',
+    payEntries: [createPayEntry('bonus', { amount: '700.00' })],
+    variableWages: [
+      { bimesterStart: '2027-01-01', enteredAmount: null, variablePay: '560.00', wageDays: '56' },
+    ],
+  });
+
+  expect(line.sbc).toBe('439.72'); // 400 × 1.0493 + (560 + 700) / (56 + 7)
 });

@@ -90,3 +90,15 @@ it.each([
     expect.objectContaining({ entryId: entry.id, satKey }),
   );
 });
+
+it.each([
+  ['isrCredit', '1735.28'], // (5684.26 + 100) × 30%
+  ['annualIsr', '1675.28'], // (5684.26 − 100) × 30%
+])('counts an %s of 100.00 in the base of alimony', (concept, alimony) => {
+  const payEntries = [
+    createPayEntry('alimony', { percent: '30' }),
+    createPayEntry(concept, { amount: '100.00', totalAmount: '100.00' }),
+  ];
+
+  expect(findItem(calculateTestLine({ payEntries }), 'alimony').amount).toBe(alimony);
+});

@@ -32,14 +32,19 @@ function listAnnualIsr({ paymentDate }: PeriodRules, { entries }: LineInput): It
   });
 }
 
-/** LFT art. 110-V. A percentage is one of the earnings after ISR and IMSS. */
-function listAlimony({ entries }: LineInput, { items }: Pay, taxes: Item[]): Item[] {
+/** LFT art. 110-V. A percentage is one of the earnings after `taxes`, which `credits` reduce. */
+function listAlimony(
+  { entries }: LineInput,
+  { items }: Pay,
+  taxes: Item[],
+  credits: Item[],
+): Item[] {
   const alimonyEntries = selectEntries(entries, 'alimony');
   if (alimonyEntries.length === 0) return [];
 
   const recoveries = items.filter((item) => isDeduction(item) && !item.taxable.isZero());
   const base = calculateExcess(
-    sumAmounts(items.filter(isEarning)),
+    sumAmounts([...items.filter(isEarning), ...credits]),
     sumAmounts([...recoveries, ...taxes]),
   );
   return alimonyEntries.map((entry) => createEntryItem(entry, base));
@@ -80,11 +85,10 @@ export function calculateDeductions(
   );
   const credits = listIsrCredits(input, Decimal.min(isr.amount, cashPay));
 
+  const taxes = [isr, ...listAnnualIsr(rules, input), imss];
   const requests = [
-    isr,
-    ...listAnnualIsr(rules, input),
-    imss,
-    ...listAlimony(input, pay, [isr, imss]),
+    ...taxes,
+    ...listAlimony(input, pay, taxes, credits),
     infonavit,
     ...listWageDeductions(input, pay),
   ].filter(

@@ -76,6 +76,8 @@ export interface VariableWageSource {
 /** The sums of the earnings that follow from wages and attendance. */
 export interface TimePay {
   amount: string;
+  /** The part of `amount` that is the daily wage. */
+  wagePay: string;
   exempt: string;
   exemptVacationPremium: string;
   variablePay: string;
@@ -87,6 +89,9 @@ export interface Revision extends TimePay, DateRange {
   owedAmount: string;
   /** The line was paid at a higher wage than the employee has for those days now. */
   isWageLower: boolean;
+  /** Compared with the period's line and its earlier revisions. */
+  addedAbsenceDates: LocalDate[];
+  removedAbsenceDates: LocalDate[];
 }
 
 /** What the engine needs to know about one employee. An approved line keeps it. */

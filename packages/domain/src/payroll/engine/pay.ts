@@ -1,12 +1,19 @@
 import { getServiceYear } from '../../attendance/leaves/vacationDays';
 import { clampToEmployment, findEmployment } from '../../employees/employment';
 import { ZERO, type Decimal } from '../../money';
-import { calculateAdjustment } from './adjustment';
+import {
+  calculateAdjustment,
+  limitVacationExemption,
+  listAppliedRevisions,
+  sumRevisions,
+} from './adjustment';
+import { calculateExcess } from './arithmetic';
 import { calculateDeductionCaps, type DeductionCaps } from './deductionCaps';
 import { createEntryItem, selectEntries } from './entryAmounts';
 import { calculateEntryEarnings, listNonCashOffsets } from './entryEarnings';
-import { isDeduction, sumAmounts, sumTaxableIncome, type Item } from './item';
-import type { LineInput } from './lineInput';
+import { getYearlyLimit } from './exemptions';
+import { isDeduction, sumAmounts, sumExempt, sumTaxableIncome, type Item } from './item';
+import type { LineInput, Revision } from './lineInput';
 import type { PeriodRules } from './periodRules';
 import { calculateTimeEarnings, type TimeEarnings } from './timeEarnings';
 import { getWageTerms, type WageTerms } from './wageTerms';
@@ -19,6 +26,8 @@ export interface Pay {
   terms: WageTerms;
   /** Earnings and other payments, and the deductions that take some of them back. */
   items: Item[];
+  /** Those of the input, within the yearly exemption. Also those that the clerk has waived. */
+  revisions: Revision[];
   /** What those deductions have left of each cap. */
   caps: DeductionCaps;
   shortfall: Decimal;
@@ -55,6 +64,22 @@ function listOverpayments({ entries }: LineInput): Item[] {
   });
 }
 
+/** At the minimum wage the premium is exempt whatever the limit (LISR art. 93-I). */
+function limitRevisions(
+  input: LineInput,
+  { items }: TimeEarnings,
+  terms: WageTerms,
+  uma: Decimal,
+): Revision[] {
+  if (input.revisions.length === 0 || terms.isMinimumWage) return input.revisions;
+
+  const limit = getYearlyLimit('vacationPremium', uma, input.yearToDate.exemptVacationPremium);
+  return limitVacationExemption(
+    input.revisions,
+    calculateExcess(limit, sumExempt(items, 'vacationPremium')),
+  );
+}
+
 /** Time earnings, entries, `extras` and the adjustment for final periods. */
 export function calculatePay(
   rules: PeriodRules,
@@ -64,7 +89,8 @@ export function calculatePay(
   const timeEarnings = calculateTimeEarnings(rules, input);
   const terms = timeEarnings.days.at(-1)?.terms ?? getFinalTerms(rules, input);
   const { uma } = rules.paymentParameters.values;
-  const adjustment = calculateAdjustment(input);
+  const revisions = limitRevisions(input, timeEarnings, terms, uma);
+  const adjustment = calculateAdjustment(listAppliedRevisions(revisions, input));
   const recovery = adjustment && isDeduction(adjustment) ? adjustment : undefined;
   const earnings = [
     ...timeEarnings.items,
@@ -84,8 +110,14 @@ export function calculatePay(
     timeEarnings,
     terms,
     items: [...earnings, ...listNonCashOffsets(earnings), ...recoveries.items],
+    revisions,
     caps: recoveries.remainingCaps,
     shortfall: recoveries.shortfall,
     carriedDebt: recovery ? recovery.amount.minus(recoveries.items[0]?.amount ?? ZERO) : ZERO,
   };
+}
+
+/** The part of the year's exempt vacation premium that the line's adjustment pays or takes back. */
+export function sumRevisedVacationExempt({ revisions }: Pay, input: LineInput): Decimal {
+  return sumRevisions(listAppliedRevisions(revisions, input), 'exemptVacationPremium');
 }

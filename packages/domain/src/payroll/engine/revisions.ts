@@ -1,5 +1,7 @@
+import type { LocalDate } from '../../calendar';
 import { Decimal, serializeMoney, sumValues } from '../../money';
 import type { DateRange } from '../frequency';
+import { listEmployedDays, mapDaysToDates } from './employedDays';
 import type { LineInput, Revision, TimePay } from './lineInput';
 import { getDailyWage } from './lineInput';
 import type { PeriodRules } from './periodRules';
@@ -10,7 +12,20 @@ export interface PaymentHistory {
   /** That of their line. Null if they have none, because the hire was entered late. */
   approvedInput: LineInput | null;
   /** The line's own time pay, and the revisions on other lines. */
-  payments: TimePay[];
+  payments: (TimePay | Revision)[];
+}
+
+/** `absenceDates` with the changes of `revisions`, which can be in any order. */
+export function reviseAbsenceDates(absenceDates: LocalDate[], revisions: Revision[]): LocalDate[] {
+  const dates = [...absenceDates, ...revisions.flatMap((revision) => revision.addedAbsenceDates)];
+  for (const date of revisions.flatMap((revision) => revision.removedAbsenceDates)) {
+    if (dates.includes(date)) dates.splice(dates.indexOf(date), 1);
+  }
+  return dates;
+}
+
+function listAbsenceDates({ days }: PeriodRules, input: LineInput): LocalDate[] {
+  return mapDaysToDates(listEmployedDays(days, input).filter(({ isAbsent }) => isAbsent));
 }
 
 /**
@@ -40,17 +55,26 @@ export function calculateRevision(
 
   const amount = subtractPaid('amount');
   if (new Decimal(amount).isZero()) return null;
+
+  const absenceDates = listAbsenceDates(rules, input);
+  const deductedDates = reviseAbsenceDates(
+    approvedInput ? listAbsenceDates(rules, approvedInput) : [],
+    payments.filter((payment) => 'periodId' in payment),
+  );
   return {
     periodId: period.id,
     start: period.start,
     end: period.end,
     owedAmount: owed.amount,
     amount,
+    wagePay: subtractPaid('wagePay'),
     exempt: subtractPaid('exempt'),
     exemptVacationPremium: subtractPaid('exemptVacationPremium'),
     variablePay: subtractPaid('variablePay'),
     isWageLower: earnings.days.some(({ date, terms }) =>
       terms.dailyWage.lt(getDailyWage(approvedInput ?? currentInput, date)),
     ),
+    addedAbsenceDates: absenceDates.filter((date) => !deductedDates.includes(date)),
+    removedAbsenceDates: deductedDates.filter((date) => !absenceDates.includes(date)),
   };
 }

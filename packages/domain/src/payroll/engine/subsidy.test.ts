@@ -24,6 +24,10 @@ it('applies no subsidy when appliesSubsidy is off', () => {
   expect(calculateTestLine({ appliesSubsidy: false }).isr).toBe('475.71');
 });
 
+it("leaves the subsidy of a period without pay to the month's last payment", () => {
+  expect(calculateTestLine({ entered: { daysWorked: '0' } }).subsidy).toBe('0.00');
+});
+
 describe("on the month's last payment", () => {
   const secondHalf = { start: '2027-01-16', end: '2027-01-31' };
   const subsidizedHalf = { taxDays: '15', subsidy: '313.57', netSubsidyApplied: '313.57' };

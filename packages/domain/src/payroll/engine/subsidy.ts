@@ -1,11 +1,14 @@
-import { addDays, type LocalDate } from '../../calendar';
 import { findEmployment } from '../../employees/employment';
 import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
 import { TAX_DAYS_PER_MONTH } from '../dayCounts';
 import { getPeriodLength, type DateRange } from '../frequency';
 import type { Facts } from '../items/facts';
 import type { ResolvedParameters } from '../parameters/validity';
-import { isLastPaymentOfMonth, listEarlierPeriodsOfMonth, type PaidPeriod } from '../payCalendar';
+import {
+  listEarlierPeriodsOfMonth,
+  listLaterPeriodsOfMonth,
+  type PaidPeriod,
+} from '../payCalendar';
 import { applyPercent, calculateExcess } from './arithmetic';
 import { calculateMonthlyUma } from './exemptions';
 import type { LineInput } from './lineInput';
@@ -16,9 +19,8 @@ export interface SubsidyRule {
   /** Not rounded. */
   monthlyAmount: Decimal;
   periodAmount: Decimal;
-  isLastPaymentOfMonth: boolean;
-  nextPeriodStart: LocalDate;
-  earlierPeriods: DateRange[];
+  /** Those that are paid in the same month. */
+  otherPeriods: DateRange[];
 }
 
 export interface Subsidy {
@@ -43,9 +45,7 @@ export function getSubsidyRule({ values }: ResolvedParameters, period: PaidPerio
     monthlyIncomeCap: values.subsidyIncomeCap,
     monthlyAmount,
     periodAmount: prorateMonthlyAmount(monthlyAmount, taxDays),
-    isLastPaymentOfMonth: isLastPaymentOfMonth(period),
-    nextPeriodStart: addDays(period.end, 1),
-    earlierPeriods: listEarlierPeriodsOfMonth(period),
+    otherPeriods: [...listEarlierPeriodsOfMonth(period), ...listLaterPeriodsOfMonth(period)],
   };
 }
 
@@ -77,6 +77,9 @@ function calculateProvisionalSubsidy(
   input: LineInput,
   taxableIncome: Decimal,
 ): Subsidy {
+  // None of it would be applied, so no reversal could take it out of the year's subsidy.
+  if (taxableIncome.isZero()) return { subsidy: ZERO, subsidyReversed: ZERO, facts: {} };
+
   const { taxDays } = rule;
   const monthIncome = roundMoney(taxableIncome.times(TAX_DAYS_PER_MONTH).dividedBy(taxDays));
   if (monthIncome.gt(rule.monthlyIncomeCap)) {
@@ -100,8 +103,13 @@ function calculateMonthEndSubsidy(
   const { monthToDate } = input;
   const monthIncome = taxableIncome.plus(monthToDate.taxable);
   if (monthIncome.gt(rule.monthlyIncomeCap)) {
-    const subsidyReversed = Decimal.max(monthToDate.netSubsidyApplied, ZERO);
-    return { subsidy: ZERO, subsidyReversed, facts: describeIncome(rule, monthIncome) };
+    const netApplied = new Decimal(monthToDate.netSubsidyApplied);
+    if (netApplied.lt(ZERO)) {
+      // A later line that was approved first has already reversed this line's subsidy.
+      const subsidy = netApplied.negated();
+      return grantSubsidy(rule, input, { subsidy, monthIncome, taxDays: rule.taxDays });
+    }
+    return { subsidy: ZERO, subsidyReversed: netApplied, facts: describeIncome(rule, monthIncome) };
   }
 
   const taxDays = rule.taxDays.plus(monthToDate.taxDays);
@@ -111,17 +119,14 @@ function calculateMonthEndSubsidy(
 }
 
 /**
- * True on the month's last payment and on an employee's final one, unless an earlier payment has no
- * line, as in the month in which a company starts here.
+ * True if each of the employee's other payments of the month has a line. Normally that is on the
+ * month's last payment, or on their final one.
  */
 function isMonthIncomeKnown(rule: SubsidyRule, { employments, monthToDate }: LineInput): boolean {
-  const isFinalPayment = !findEmployment(employments, rule.nextPeriodStart);
-  if (!rule.isLastPaymentOfMonth && !isFinalPayment) return false;
-
-  const earlierPaymentCount = rule.earlierPeriods.filter(({ start, end }) =>
+  const otherPaymentCount = rule.otherPeriods.filter(({ start, end }) =>
     findEmployment(employments, start, end),
   ).length;
-  return rule.taxDays.times(earlierPaymentCount).lte(monthToDate.taxDays);
+  return rule.taxDays.times(otherPaymentCount).lte(monthToDate.taxDays);
 }
 
 /** The same decree: nothing above the monthly income cap, and at most `monthlyAmount` in a month. */

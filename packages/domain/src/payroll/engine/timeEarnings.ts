@@ -27,9 +27,10 @@ export function calculateTimeEarnings(rules: PeriodRules, input: LineInput): Tim
   return { days, wagePay, items };
 }
 
-export function sumTimePay({ items }: TimeEarnings): TimePay {
+export function sumTimePay({ items, wagePay }: TimeEarnings): TimePay {
   return {
     amount: serializeMoney(sumAmounts(items)),
+    wagePay: serializeMoney(wagePay.amount),
     exempt: serializeMoney(sumValues(items.map(getExempt))),
     exemptVacationPremium: serializeMoney(sumExempt(items, 'vacationPremium')),
     variablePay: serializeMoney(sumValues(items.map(({ variablePay }) => variablePay))),

@@ -91,6 +91,7 @@ export const partLabels: Labels<PartName> = {
   subsidyReversed: { en: 'Month-end subsidy adjustment', es: 'Ajuste mensual del subsidio' },
   taxWithPayment: { en: "Month's ISR with this payment", es: 'ISR del mes con este pago' },
   taxOnWage: { en: 'ISR on the wage alone', es: 'ISR del sueldo solo' },
+  taxAtRate: { en: 'ISR on the payment', es: 'ISR del pago' },
   shareByDays: { en: 'By days worked', es: 'Por días trabajados' },
   shareByWages: { en: 'By wages', es: 'Por salarios' },
   excessOverPtuCap: { en: 'Above the cap', es: 'Excedente del tope' },

@@ -110,6 +110,7 @@ export const partNames = [
   'subsidyReversed',
   'taxWithPayment',
   'taxOnWage',
+  'taxAtRate',
   'shareByDays',
   'shareByWages',
   'excessOverPtuCap',

@@ -4,7 +4,7 @@ import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
 import { applyPercent, calculateExcess } from '../engine/arithmetic';
 import { calculateBenefitExempt, getYearlyLimit } from '../engine/exemptions';
 import { createEarning, sumExempt, type Item } from '../engine/item';
-import type { Pay } from '../engine/pay';
+import { sumRevisedVacationExempt, type Pay } from '../engine/pay';
 import type { PeriodRules } from '../engine/periodRules';
 import { statutoryBenefits } from '../parameters/legalEntries';
 import type { ServiceTime } from './serviceTime';
@@ -44,17 +44,17 @@ export function createVacationPayout(
 /** LFT art. 80. It shares the 15 UMA of LISR art. 93-XIV with the year's other premiums. */
 export function createPayoutPremium(
   { paymentParameters }: PeriodRules,
-  { yearToDate }: SettlementInput,
-  { items, terms }: Pay,
+  input: SettlementInput,
+  pay: Pay,
   vacationPay: Decimal,
 ): Item {
   const { vacationPremiumPercent, uma } = paymentParameters.values;
   const amount = roundMoney(applyPercent(vacationPay, vacationPremiumPercent));
   const limit = calculateExcess(
-    getYearlyLimit('vacationPremium', uma, yearToDate.exemptVacationPremium),
-    sumExempt(items, 'vacationPremium'),
+    getYearlyLimit('vacationPremium', uma, input.yearToDate.exemptVacationPremium),
+    sumExempt(pay.items, 'vacationPremium').plus(sumRevisedVacationExempt(pay, input)),
   );
-  const statutoryAmount = terms.isMinimumWage
+  const statutoryAmount = pay.terms.isMinimumWage
     ? roundMoney(applyPercent(vacationPay, statutoryBenefits.vacationPremiumPercent))
     : ZERO;
   return createEarning('vacationPremium', amount, {

@@ -31,7 +31,7 @@ function describeStep(name: ItemPart['name'], taxTable: TaxTable, income: Decima
 function withholdByArticle174(
   { monthlyTaxTable }: PeriodRules,
   { taxable, monthlyWage }: TaxedPayment,
-): IsrWithholding {
+): Item {
   const portion = taxable.times(TAX_DAYS_PER_MONTH).dividedBy(DAYS_PER_YEAR);
   const income = monthlyWage.plus(portion);
   const addedTax = calculateExcess(
@@ -49,25 +49,25 @@ function withholdByArticle174(
     describeStep('taxWithPayment', monthlyTaxTable, income),
     describeStep('taxOnWage', monthlyTaxTable, monthlyWage),
   ];
-  return createWithholding(createUntaxedItem('isr', amount, { facts, parts }));
+  return createUntaxedItem('isr', amount, { facts, parts });
 }
 
-/**
- * LISR art. 96: what the payment adds to the month's tax. If it takes the month over the subsidy's
- * cap, the subsidy applied so far is reversed. The month's last ordinary period denies the rest.
- */
+/** For an item of art. 174 that gets another part, so that its parts add up to it. */
+function moveRateToPart(item: Item): Item {
+  const { taxableIncome, percent, ...facts } = item.facts;
+  const amount = serializeMoney(item.amount);
+  const part: ItemPart = { name: 'taxAtRate', amount, facts: { taxableIncome, percent } };
+  return { ...item, facts, parts: [...(item.parts ?? []), part] };
+}
+
+/** LISR art. 96: what the payment adds to the month's tax. */
 function withholdByArticle96(
-  { monthlyTaxTable, subsidyRule }: PeriodRules,
-  { monthToDate }: LineInput,
+  { monthlyTaxTable }: PeriodRules,
   { taxable, monthlyWage }: TaxedPayment,
-): IsrWithholding {
+): Item {
   const income = monthlyWage.plus(taxable);
   const taxWithPayment = calculateTax(monthlyTaxTable, income);
   const taxOnWage = calculateTax(monthlyTaxTable, monthlyWage);
-  const subsidyReversed = income.gt(subsidyRule.monthlyIncomeCap)
-    ? Decimal.max(monthToDate.netSubsidyApplied, ZERO)
-    : ZERO;
-
   const parts: ItemPart[] = [
     {
       name: 'taxWithPayment',
@@ -80,28 +80,45 @@ function withholdByArticle96(
       facts: describeTax(monthlyTaxTable, monthlyWage),
     },
   ];
-  if (!subsidyReversed.isZero()) {
-    const incomeCap = serializeMoney(subsidyRule.monthlyIncomeCap);
-    const facts = { monthIncome: serializeMoney(income), incomeCap };
-    parts.push({ name: 'subsidyReversed', amount: serializeMoney(subsidyReversed), facts });
-  }
-  const amount = calculateExcess(taxWithPayment, taxOnWage).plus(subsidyReversed);
   const facts = {
     taxableIncome: serializeMoney(taxable),
     monthlyWage: serializeMoney(monthlyWage),
   };
-  return createWithholding(createUntaxedItem('isr', amount, { facts, parts }), subsidyReversed);
+  return createUntaxedItem('isr', calculateExcess(taxWithPayment, taxOnWage), { facts, parts });
 }
 
-/** The ISR on an aguinaldo or PTU that is paid apart from the wage. */
+/**
+ * The ISR on an aguinaldo or PTU that is paid apart from the wage. If it takes the month over the
+ * subsidy's cap, it reverses the subsidy applied so far, because no ordinary period may follow.
+ */
 export function calculatePaymentIsr(
   rules: PeriodRules,
-  input: LineInput,
+  { monthToDate }: LineInput,
   payment: TaxedPayment,
   method: IsrMethod,
 ): IsrWithholding {
-  if (payment.taxable.isZero()) return createWithholding(createUntaxedItem('isr', ZERO, {}));
-  return method === 'article174'
-    ? withholdByArticle174(rules, payment)
-    : withholdByArticle96(rules, input, payment);
+  const { taxable, monthlyWage } = payment;
+  if (taxable.isZero()) return createWithholding(createUntaxedItem('isr', ZERO, {}));
+
+  const isArticle96 = method === 'article96';
+  const item = (isArticle96 ? withholdByArticle96 : withholdByArticle174)(rules, payment);
+  const monthIncome = Decimal.max(monthToDate.taxable, isArticle96 ? monthlyWage : 0).plus(taxable);
+  const { monthlyIncomeCap } = rules.subsidyRule;
+  const subsidyApplied = new Decimal(monthToDate.netSubsidyApplied);
+  if (monthIncome.lte(monthlyIncomeCap) || subsidyApplied.lte(ZERO)) return createWithholding(item);
+
+  const reversal: ItemPart = {
+    name: 'subsidyReversed',
+    amount: serializeMoney(subsidyApplied),
+    facts: {
+      monthIncome: serializeMoney(monthIncome),
+      incomeCap: serializeMoney(monthlyIncomeCap),
+    },
+  };
+  const { facts, parts = [] } = isArticle96 ? item : moveRateToPart(item);
+  const amount = item.amount.plus(subsidyApplied);
+  return createWithholding(
+    createUntaxedItem('isr', amount, { facts, parts: [...parts, reversal] }),
+    subsidyApplied,
+  );
 }

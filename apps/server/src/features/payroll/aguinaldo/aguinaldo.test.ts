@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createShift } from '../../../../test/factories/attendance';
+import { createShift, markShiftExcused } from '../../../../test/factories/attendance';
 import { createMember } from '../../../../test/factories/companies';
 import {
   createEmployee,
@@ -11,7 +11,11 @@ import { createApprovedLeave } from '../../../../test/factories/leaves';
 import { createPeriod, fetchLines, sendPeriodAction } from '../../../../test/factories/payroll';
 import { createEmployer, importOpening } from '../../../../test/factories/payrollEntries';
 import { createPlant } from '../../../../test/factories/plants';
-import { approvePeriod, createSettlement } from '../../../../test/factories/settlements';
+import {
+  approvePeriod,
+  createSettlement,
+  fetchAmounts,
+} from '../../../../test/factories/settlements';
 import {
   approveRun,
   createAguinaldoRun,
@@ -27,9 +31,23 @@ async function calculateLine(company, fields = {}) {
   return (await fetchLines(company, await createAguinaldoRun(company, fields)))[0];
 }
 
-async function addApprovedAbsence(company, employee) {
-  await createShift(company, { employee, plant: await createPlant(company), date: '2026-11-03' });
-  await createPeriod(company, { start: '2026-11-01', end: '2026-11-15', status: 'approved' });
+async function addApprovedAbsence(company, employee, attendanceCutoffDate = null) {
+  const shift = await createShift(company, {
+    employee,
+    plant: await createPlant(company),
+    date: '2026-11-03',
+  });
+  await createPeriod(company, {
+    start: '2026-11-01',
+    end: '2026-11-15',
+    status: 'approved',
+    attendanceCutoffDate,
+  });
+  return shift;
+}
+
+function approveLateNovember(company) {
+  return createPeriod(company, { start: '2026-11-16', end: '2026-11-30', status: 'approved' });
 }
 
 it('creates a calculated period that spans the year', async () => {
@@ -63,6 +81,33 @@ describe('the days worked', () => {
     await createApprovedLeave(company, { employee, type: 'sick', ...dates });
 
     expect((await calculateLine(company)).gross).toBe('5917.81'); // 6000 × 360 / 365
+  });
+
+  it('leave out an absence after the cutoff, which the next period deducts', async () => {
+    const { company, employee } = await createEmployer(SENIOR);
+    await addApprovedAbsence(company, employee, '2026-11-02');
+    await approveLateNovember(company);
+
+    expect((await calculateLine(company)).gross).toBe('5983.56'); // 6000 × 364 / 365
+  });
+
+  it('leave out an absence after the cutoff, which a settlement deducts', async () => {
+    const { company, employee } = await createEmployer(SENIOR);
+    await addApprovedAbsence(company, employee, '2026-11-02');
+    await terminateEmployee(company, employee, '2026-11-20');
+
+    const period = await createSettlement(company, employee, { terminationDate: '2026-11-20' });
+
+    // 6000 × (324 − 1) / 365
+    expect((await fetchAmounts(company, period, employee)).aguinaldo).toBe('5309.59');
+  });
+
+  it('include an absence that was excused and paid back', async () => {
+    const { company, employee } = await createEmployer(SENIOR);
+    await markShiftExcused(company, await addApprovedAbsence(company, employee));
+    await approveLateNovember(company);
+
+    expect((await calculateLine(company)).gross).toBe('6000.00');
   });
 
   it('include them if the run says so', async () => {

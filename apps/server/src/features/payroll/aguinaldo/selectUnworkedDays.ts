@@ -1,3 +1,4 @@
+import type { LocalDate } from '@workforce/domain/calendar';
 import type { UnworkedDays } from '@workforce/domain/payroll/aguinaldo/workedDays';
 import type { DateRange } from '@workforce/domain/payroll/frequency';
 import { sql, type Expression, type RawBuilder } from 'kysely';
@@ -36,6 +37,30 @@ export function selectLeaveDates(
   `;
 }
 
+/** The `revision` rows on approved lines, for periods that end on or after `start`. */
+export function selectApprovedRevisions(companyId: string, start: LocalDate): RawBuilder<unknown> {
+  const isLater = sql<boolean>`status in ('approved', 'closed') and end_date >= ${start}`;
+  return sql`
+    select revision from payroll_lines, jsonb_array_elements(revisions) as revision
+    where ${matchLinesOfPeriods(companyId, isLater)} and revision ->> 'end' >= ${start}::text
+  `;
+}
+
+/** The absences on the approved lines of `range`, as later adjustments have corrected them. */
+function selectDeductedAbsences(companyId: string, { start, end }: DateRange): RawBuilder<unknown> {
+  const isInRange = sql<boolean>`
+    status in ('approved', 'closed') and wage_start_date <= ${end} and end_date >= ${start}
+  `;
+  return sql`
+    with revisions as (${selectApprovedRevisions(companyId, start)})
+    select unnest(absence_dates) from payroll_lines where ${matchLinesOfPeriods(companyId, isInRange)}
+    union all
+    select jsonb_array_elements_text(revision -> 'addedAbsenceDates')::date from revisions
+    except all
+    select jsonb_array_elements_text(revision -> 'removedAbsenceDates')::date from revisions
+  `;
+}
+
 /**
  * The unworked days in `range`, from approved lines, leaves and opening figures. A leave that was
  * approved later excuses a line's absence. Opening figures dated before `hireDate` are left out.
@@ -46,15 +71,12 @@ export function selectUnworkedDays(
   hireDate: Expression<string> = sql`'-infinity'::date`,
 ): RawBuilder<UnworkedDays> {
   const { start, end } = range;
-  const isInRange = sql<boolean>`
-    status in ('approved', 'closed') and wage_start_date <= ${end} and end_date >= ${start}
-  `;
   const isIllness = sql<boolean>`type = 'sick' and coalesce(sick_leave_kind, 'illness') = 'illness'`;
   return sql`(
     select json_build_object(
       'absenceDates', array(
         select date from (
-          select unnest(absence_dates) from payroll_lines where ${matchLinesOfPeriods(companyId, isInRange)}
+          (${selectDeductedAbsences(companyId, range)})
           except ${selectLeaveDates(range, sql`true`)}
           union ${selectLeaveDates(range, sql`type = 'unpaid'`)}
         ) as absences (date)

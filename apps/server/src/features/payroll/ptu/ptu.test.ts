@@ -174,3 +174,12 @@ describe('a role', () => {
     expect((await company.owner.put(path, { ptuRole: 'union' })).status).toBe(404);
   });
 });
+
+it("counts a backdated raise in the year's wages, also if January pays it", async () => {
+  const { company, employee } = await createEmployer(ANA);
+  await createPeriod(company, { start: '2026-12-01', end: '2026-12-15', status: 'approved' });
+  await setWage(company, employee, { validFrom: '2026-12-01', dailyWage: '420.00' });
+  await createPeriod(company, { status: 'approved' });
+
+  expect((await fetchParticipant(company)).yearWages).toBe('146620.00'); // 334 × 400 + 31 × 420
+});

@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
 import {
   matchLinesOfPeriods,
+  selectApprovedRevisions,
   selectLeaveDates,
   selectUnworkedDays,
 } from '../aguinaldo/selectUnworkedDays';
@@ -41,6 +42,12 @@ export function selectYearRecords(companyId: string, year: DateRange): RawBuilde
         select round(days_worked * daily_wage, 2), wage_dates, false
         from payroll_lines, ${selectLinePeriod()}
         where ${matchLinesOfPeriods(companyId, isWithinYear)}
+        union all
+        select
+          (revision ->> 'wagePay')::numeric,
+          daterange((revision ->> 'start')::date, (revision ->> 'end')::date, '[]'), false
+        from (${selectApprovedRevisions(companyId, start)}) as revisions
+        where revision ->> 'start' >= ${start}::text and revision ->> 'end' <= ${end}::text
         union all
         select year_wage_pay, daterange(${start}, as_of, '[]'), true
         from payroll_openings

@@ -25,6 +25,7 @@ const formulasByName: Partial<Record<Concept | PartName, string[]>> = {
   tax: [TABLE_TAX],
   taxWithPayment: [TABLE_TAX],
   taxOnWage: [TABLE_TAX],
+  taxAtRate: ['taxableIncome × percent'],
   severanceTax: [TABLE_TAX, 'taxableIncome × monthlyWageTax ÷ monthlyWage'],
   shareByDays: ['halfOfFund × workedDays ÷ totalDays'],
   shareByWages: ['halfOfFund × yearWages ÷ totalWages'],

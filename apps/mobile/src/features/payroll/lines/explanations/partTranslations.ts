@@ -20,6 +20,7 @@ export const en: Record<DescribedPart, string> = {
     'Severance pay is taxed apart, at the rate of the last monthly wage, or by the table if it is less than that wage (LISR art. 95).',
   taxWithPayment: "The table's tax on a month's wage plus this payment.",
   taxOnWage: "The tax on the month's wage alone, which the regular payslips withhold.",
+  taxAtRate: 'The taxable part of the payment, at the rate that it adds to the wage.',
   shareByDays: "Half of the fund, in proportion to the days worked out of everyone's.",
   shareByWages: "The other half, in proportion to the wages earned out of everyone's.",
   excessOverPtuCap:
@@ -47,6 +48,7 @@ export const es: typeof en = {
   taxWithPayment: 'El impuesto de la tarifa sobre el sueldo de un mes más este pago.',
   taxOnWage:
     'El impuesto del sueldo del mes por sí solo, que se retiene en los recibos ordinarios.',
+  taxAtRate: 'La parte gravada del pago, a la tasa que le agrega al sueldo.',
   shareByDays: 'La mitad del reparto, en proporción a los días trabajados entre los de todos.',
   shareByWages: 'La otra mitad, en proporción a los salarios ganados entre los de todos.',
   excessOverPtuCap:
