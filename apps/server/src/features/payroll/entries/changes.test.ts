@@ -7,6 +7,7 @@ import {
   fetchEntry,
   fetchEntryAmounts,
   LATE_JANUARY,
+  sendEntry,
   sendEntryChanges,
 } from '../../../../test/factories/payrollEntries';
 import { sendOverlappingRequests } from '../../../../test/overlappingRequests';
@@ -137,4 +138,17 @@ it('rejects an approval that waited for the deletion of an entry which it pays',
 
   expect(statuses).toEqual([204, 409]);
   expect(await fetchEntries(company)).toEqual([]);
+});
+
+it('rejects an approval that waited for the creation of an entry in its period', async () => {
+  const { company, entry, period } = await createEntryInPeriod({ amount: '500' }, 'calculated');
+  const fields = { recurrence: 'recurring', amount: '100' };
+
+  const statuses = await sendOverlappingRequests(
+    { table: 'payroll_periods', id: period.id },
+    () => sendEntry(company.owner, { id: entry.employeeId }, fields),
+    () => sendPeriodAction(company.owner, period, 'approve'),
+  );
+
+  expect(statuses).toEqual([201, 409]);
 });

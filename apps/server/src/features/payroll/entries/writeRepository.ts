@@ -2,6 +2,7 @@ import type { EntryTerms } from '@workforce/domain/payroll/entries/terms';
 import type { EntryConcept } from '@workforce/domain/payroll/items/concepts';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
+import { excludeApprovals } from '../periods/approvalLock';
 import { lockCalculatedPeriods } from '../periods/repository';
 
 /** An entry that is due once has `amount` equal to `totalAmount`. */
@@ -19,8 +20,9 @@ const termColumns = sql`
   "totalAmount" numeric
 `;
 
-/** Waits for an approval or a reopening in progress, and serializes a company's writes to entries. */
+/** Excludes approvals, waits for a calculation in progress, and serializes a company's writes to entries. */
 export async function lockEntries(context: CompanyContext): Promise<void> {
+  await excludeApprovals(context);
   await lockCalculatedPeriods(context);
   await sql`select lock_payroll_entries(${context.companyId})`.execute(context.db);
 }

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 
 // The row of the main pay group is the company's lock between approvals and the writes that change
-// which days are paid. An advisory lock would not do: an approval takes its snapshot before it waits.
+// which days or entries are paid. An advisory lock would not do: an approval takes its snapshot before
+// it waits.
 
 /** Waits for the approvals in progress, and fails those whose snapshot precedes this commit. */
 export async function excludeApprovals({ db, companyId }: CompanyContext): Promise<void> {
