@@ -8,7 +8,12 @@ import {
   terminateEmployee,
 } from '../../../../test/factories/employees';
 import { createApprovedLeave } from '../../../../test/factories/leaves';
-import { createPeriod, fetchLines, sendPeriodAction } from '../../../../test/factories/payroll';
+import {
+  createPeriod,
+  fetchLines,
+  sendLineChanges,
+  sendPeriodAction,
+} from '../../../../test/factories/payroll';
 import { createEmployer, importOpening } from '../../../../test/factories/payrollEntries';
 import { createPlant } from '../../../../test/factories/plants';
 import {
@@ -22,6 +27,7 @@ import {
   fetchGrossAmounts,
   sendAguinaldoRun,
 } from '../../../../test/factories/yearEnd';
+import { sendOverlappingRequests } from '../../../../test/overlappingRequests';
 import { queryAsSystem } from '../../../../test/sql';
 
 // At 400 a day, a whole year's aguinaldo is 6,000.
@@ -154,6 +160,15 @@ describe('nobody is paid twice', () => {
     expect((await sendAguinaldoRun(company.owner)).body.code).toBe('YEARLY_RUN_EXISTS');
   });
 
+  it('by two concurrent runs', async () => {
+    const { company } = await createEmployer();
+    const sendRun = () => sendAguinaldoRun(company.owner);
+
+    expect(
+      await sendOverlappingRequests({ table: 'pay_groups', id: company.id }, sendRun, sendRun),
+    ).toEqual([201, 409]);
+  });
+
   it('by a second run after the first is approved', async () => {
     const { company } = await createEmployer();
     await approveRun(company, await createAguinaldoRun(company));
@@ -228,4 +243,13 @@ it('returns 403 with payroll: read', async () => {
   const response = await sendAguinaldoRun(await createMember(company, { payroll: 'read' }));
 
   expect(response.status).toBe(403);
+});
+
+it.each(['daysWorked', 'imss', 'infonavit'])('rejects an entered %s', async (name) => {
+  const { company } = await createEmployer();
+  const line = await calculateLine(company);
+
+  const { body } = await sendLineChanges(company.owner, line, { [name]: '5' });
+
+  expect(body.errors[name].code).toBe('INVALID_VALUE');
 });

@@ -6,6 +6,7 @@ import { calculateFund } from '@workforce/domain/payroll/ptu/distribution';
 import type { NewAguinaldoRun, NewPtuRun } from '@workforce/domain/payroll/yearlyRuns/schemas';
 import type { CompanyContext } from '../../../database/context';
 import type { Services } from '../../../services';
+import { excludeApprovals } from '../periods/approvalLock';
 import { calculatePeriod } from '../periods/service';
 import { withProgress } from '../progress/service';
 import { insertYearlyRun, listYearlyPeriods, type NewYearlyRun } from './repository';
@@ -20,6 +21,8 @@ async function createYearlyRun(
   run: NewYearlyRun,
 ): Promise<PayrollPeriod> {
   const { id, kind, year } = run;
+  // Also waits for a run that is being created.
+  await excludeApprovals(context);
   const periods = await listYearlyPeriods(context, run);
   const repeatedPeriod = periods.find((period) => period.id === id);
   if (repeatedPeriod) return repeatedPeriod;
