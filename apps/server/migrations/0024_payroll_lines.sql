@@ -91,6 +91,10 @@ grant select, insert, update, delete on payroll_lines to workforce_app;
 call enable_audit('payroll_lines', is_calculated => true);
 call protect_final_periods('payroll_lines');
 
+-- That check sees only an update's new rows, so a line must not leave its period.
+create trigger reject_key_change before update of company_id, id, period_id, employee_id on payroll_lines
+  for each row execute function reject_change();
+
 -- Apart from the lines, so that they survive recalculation and the audit log records their values.
 create table payroll_entered_values (
   company_id uuid not null,

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../../../test/factories/companies';
 import { createEmployee } from '../../../test/factories/employees';
-import { createPayroll, sendLineChanges, sendPeriodAction } from '../../../test/factories/payroll';
+import {
+  createPayroll,
+  createPeriod,
+  sendLineChanges,
+  sendPeriodAction,
+} from '../../../test/factories/payroll';
 import { queryAsSystem, queryAsUser } from '../../../test/sql';
 
 const uma = { name: 'uma', validFrom: '2027-02-01', value: '121.00' };
@@ -97,4 +102,13 @@ describe.each(['approved', 'closed'])("even the database's owner, in status %s,"
       'RECORD_IS_FINAL',
     );
   });
+});
+
+it('rejects moving an approved line to another period', async () => {
+  const { company } = await createPayroll({ status: 'approved' });
+  const draft = await createPeriod(company, { start: '2027-01-16', end: '2027-01-31' });
+
+  await expect(
+    queryAsUser(company.owner, 'update payroll_lines set period_id = $1', [draft.id]),
+  ).rejects.toThrow('RECORD_IS_FINAL');
 });
