@@ -68,11 +68,15 @@ begin
       or status = 'requested' and exists (
         select from dispersal_files
         where (company_id, disbursement_id) = (old.company_id, disbursement.id) and not is_discarded
+        union all
+        select from payment_lines
+        where (company_id, disbursement_id) = (old.company_id, disbursement.id) and is_paid_otherwise
       )
     )
   ) then
     raise exception 'PERIOD_HAS_PAYMENT' using detail = format(
-      'payroll period %s has a disbursement that is approved, paid or in a dispersal file', old.id
+      'payroll period %s has a disbursement that is approved, paid, in a dispersal file or paid by other means',
+      old.id
     );
   end if;
 

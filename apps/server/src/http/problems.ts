@@ -18,6 +18,8 @@ function getConstraintField({ constraint = '', table = '' }: pg.DatabaseError): 
 
 function mapDatabaseError(error: pg.DatabaseError): ProblemError | undefined {
   switch (error.code) {
+    case '22003': // numeric_value_out_of_range: a sum or product of amounts that are each valid
+      return new BusinessRuleError('AMOUNT_OUT_OF_RANGE', error.detail ?? error.message);
     case '23503': // foreign_key_violation
       return new ValidationError({
         [getConstraintField(error)]: {

@@ -62,6 +62,10 @@ export function sendDispersalFile(client, disbursement, fields = {}) {
   return client.post(`/payroll-disbursements/${disbursement.id}/files`, fields);
 }
 
+export function sendPaymentLineChanges(client, { id, dispersalFileId }, changes) {
+  return client.patch(`/payment-lines/${id}`, { dispersalFileId, ...changes });
+}
+
 export async function downloadRecords(client, file) {
   const { url } = await getBody(client.get(`/dispersal-files/${file.id}/download-url`));
   return (await getBody(anonymousClient.get(url))).toString().split('\r\n').slice(0, -1);

@@ -12,6 +12,7 @@ it.each([
   ['Muñoz Argüelles', 'N', 'MUNOZ ARGUELLES'],
   ['Muñoz', '#', 'MU#OZ'],
   ['Mun\u0303oz', '/', 'MU/OZ'],
+  ['Łukasz Sørensen', 'N', 'LUKASZ SORENSEN'],
   ["O'Connor", 'N', 'OCONNOR'],
   [' Ma. José\r\nPérez$Gil ', 'N', 'MA JOSE PEREZ GIL'],
 ])('converts %j with %s for Ñ', (text, enyeReplacement, expectedText) => {

@@ -1,6 +1,17 @@
 // Fields and records of fixed-width files: ASCII, CRLF and no BOM.
 import { Decimal, roundHalfUp, type DecimalValue } from '../money';
 
+/** The Latin letters that Unicode does not decompose into an ASCII letter and a mark. */
+const asciiByLetter: Record<string, string> = {
+  Æ: 'AE',
+  Ð: 'D',
+  Đ: 'D',
+  Ł: 'L',
+  Ø: 'O',
+  Œ: 'OE',
+  Þ: 'TH',
+};
+
 /**
  * Upper-case ASCII letters and digits between single spaces. Accents and apostrophes are removed,
  * Ñ becomes `enyeReplacement`, and any other character separates words.
@@ -14,7 +25,7 @@ export function convertToAscii(text: string | null, enyeReplacement = 'N'): stri
       part
         .normalize('NFD')
         .replace(/[\p{M}'’]/gu, '')
-        .replace(/[^A-Z\d]/g, ' '),
+        .replace(/[^A-Z\d]/g, (character) => asciiByLetter[character] ?? ' '),
     )
     .join(enyeReplacement)
     .replace(/ +/g, ' ')

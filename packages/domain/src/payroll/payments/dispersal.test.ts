@@ -34,6 +34,8 @@ it.each([
   ['santander', { employeeNumber: 'A-123456' }, 'invalidEmployeeNumber'],
   ['banorte', { employeeNumber: 'A17' }, 'invalidEmployeeNumber'],
   ['banorte', { employeeNumber: '12345678901' }, 'invalidEmployeeNumber'],
+  ['bbva', { givenNames: '明', paternalSurname: '李' }, 'invalidName'],
+  ['banorte', { givenNames: '明', paternalSurname: '李' }, null],
   [null, {}, 'unreachableBank'],
 ])('gives a payee of %s with %j the omission reason %s', (layoutName, fields, expectedReason) => {
   expect(findOmissionReason(layoutName, { ...payee, ...fields })).toBe(expectedReason);

@@ -1,6 +1,11 @@
 import { BusinessRuleError } from '../../errors';
 import { isLikelyTypo } from '../../identifiers';
-import type { DispersalHeader, Layout, Transfer } from './layouts/layout';
+import {
+  formatNameParts,
+  type DispersalHeader,
+  type Layout,
+  type Transfer,
+} from './layouts/layout';
 import { layouts, type LayoutName } from './layouts/layouts';
 import type { OmissionReason } from './schemas';
 import { sumAmounts } from './sumAmounts';
@@ -13,7 +18,7 @@ export interface Payee extends Omit<Transfer, 'clabe'> {
 /** Null if a file of `layoutName` can pay `payee`. */
 export function findOmissionReason(
   layoutName: LayoutName | null,
-  { amount, isPaidOtherwise, clabe, employeeNumber }: Payee,
+  { amount, isPaidOtherwise, clabe, employeeNumber, ...name }: Payee,
 ): OmissionReason | null {
   if (amount === '0.00') return 'zeroNet';
   if (isPaidOtherwise) return 'paidOtherwise';
@@ -22,6 +27,8 @@ export function findOmissionReason(
 
   const layout = layoutName && layouts[layoutName];
   if (!layout?.canReach(clabe)) return 'unreachableBank';
+  if (layout.hasPayeeName && !Object.values(formatNameParts(name)).some(Boolean))
+    return 'invalidName';
   return layout.acceptsEmployeeNumber(employeeNumber) ? null : 'invalidEmployeeNumber';
 }
 

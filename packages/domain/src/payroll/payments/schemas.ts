@@ -41,6 +41,7 @@ const omissionReasons = [
   'missingClabe',
   'invalidClabe',
   'unreachableBank',
+  'invalidName',
   'invalidEmployeeNumber',
 ] as const;
 export type OmissionReason = (typeof omissionReasons)[number];
@@ -58,6 +59,7 @@ export const paymentLineSchema = z.object({
   amount: z.string(),
   /** The one in its file, or else the employee's current one. */
   clabe: z.string().nullable(),
+  dispersalFileId: z.string().nullable(),
   status: z.enum(paymentLineStatuses),
   omissionReason: z.enum(omissionReasons).nullable(),
 });
@@ -69,7 +71,11 @@ export const paymentLineQuerySchema = searchQuerySchema.extend({
 export type PaymentLineQuery = z.infer<typeof paymentLineQuerySchema>;
 
 /** Either value takes the line out of its file, as when the bank returns its transfer. */
-export const paymentLineChangesSchema = z.object({ isPaidOtherwise: z.boolean() });
+export const paymentLineChangesSchema = z.object({
+  isPaidOtherwise: z.boolean(),
+  /** The file in which the clerk saw the line. A repeated request must not take it out of a later one. */
+  dispersalFileId: idSchema.nullable().default(null),
+});
 export type PaymentLineChanges = z.infer<typeof paymentLineChangesSchema>;
 
 /** `amount` is the total of the `ready` lines that the clerk saw. */

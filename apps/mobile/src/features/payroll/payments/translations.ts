@@ -45,7 +45,7 @@ export const en = {
     PAYROLL_OVER_REQUESTED:
       "This period's payments add up to more than its net. Ask Treasury to reject one.",
     PERIOD_HAS_PAYMENT:
-      'Its payment is approved, paid or in a bank file. If no money has left, discard the file or ask Treasury to reject the payment.',
+      'Its payment is approved, paid or in a bank file, or someone was paid by other means. If no money has left, discard the file, mark them as not paid yet or ask Treasury to reject the payment.',
   },
 };
 
@@ -94,6 +94,6 @@ export const es: typeof en = {
     PAYROLL_OVER_REQUESTED:
       'Los pagos de este periodo suman más que su neto. Pide a Tesorería que rechace uno.',
     PERIOD_HAS_PAYMENT:
-      'Su pago ya está aprobado, pagado o en un archivo. Si no ha salido dinero, descarta el archivo o pide a Tesorería que rechace el pago.',
+      'Su pago ya está aprobado, pagado o en un archivo, o a alguien se le pagó por otro medio. Si no ha salido dinero, descarta el archivo, márcalo como aún no pagado o pide a Tesorería que rechace el pago.',
   },
 };

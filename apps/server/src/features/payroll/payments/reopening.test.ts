@@ -5,10 +5,12 @@ import {
   createApprovedPayroll,
   createRequestedPayroll,
   sendDispersalFile,
+  sendPaymentLineChanges,
   sendPaymentRequest,
 } from '../../../../test/factories/payments';
 import { fetchPeriod, sendPeriodAction } from '../../../../test/factories/payroll';
 import { createEntry } from '../../../../test/factories/payrollEntries';
+import { approvePeriod } from '../../../../test/factories/settlements';
 import { sendDisbursementAction } from '../../../../test/factories/treasury';
 
 async function fetchDisbursements({ company }) {
@@ -72,6 +74,14 @@ it('returns 409 until the bank file of a pending request is discarded', async ()
   expect((await sendReopening(payroll.company.owner, payroll.period)).status).toBe(200);
 });
 
+it('returns 409 once an employee is paid by other means', async () => {
+  const { company, clerk, period, disbursement } = await createRequestedPayroll();
+  const { items } = await getBody(clerk.get(`/payroll-disbursements/${disbursement.id}/lines`));
+  await getBody(sendPaymentLineChanges(clerk, items[0], { isPaidOtherwise: true }));
+
+  expect((await sendReopening(company.owner, period)).body.code).toBe('PERIOD_HAS_PAYMENT');
+});
+
 it('leaves no pending request when Reopen and Request payment are concurrent', async () => {
   const payroll = await createApprovedPayroll();
 
@@ -106,4 +116,14 @@ it('keeps the rejected request of a reopened period that is deleted', async () =
   expect(await fetchDisbursements(payroll)).toMatchObject([
     { status: 'rejected', payrollPeriodId: null },
   ]);
+});
+
+it('can correct a period whose net is too large to request', async () => {
+  const { company, clerk, period, employees } = await createApprovedPayroll();
+  await getBody(sendReopening(company.owner, period));
+  await createEntry(company, employees[0], { concept: 'reimbursement', amount: '999999999999.99' });
+  await approvePeriod(company, period);
+
+  expect((await sendPaymentRequest(clerk, period)).body.code).toBe('AMOUNT_OUT_OF_RANGE');
+  expect((await sendReopening(company.owner, period)).status).toBe(200);
 });

@@ -95,6 +95,7 @@ function formatTrailer({ total }: DispersalHeader, transferCount: number): strin
 export const banamexLayout: Layout = {
   bankCode: BANK_CODE,
   customerNumberWidth: CUSTOMER_NUMBER_WIDTH,
+  hasPayeeName: true,
   maxSequenceNumber: 9999,
   maxTransferCount: 999_999,
   canReach: () => true,

@@ -54,6 +54,7 @@ function formatDetail({ employeeNumber, amount, clabe }: Transfer, dateField: st
 export const banorteLayout: Layout = {
   bankCode: BANK_CODE,
   customerNumberWidth: ISSUER_NUMBER_WIDTH,
+  hasPayeeName: false,
   maxSequenceNumber: 99,
   maxTransferCount: 999_999,
   canReach: () => true,

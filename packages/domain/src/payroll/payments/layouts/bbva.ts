@@ -41,6 +41,7 @@ function formatDetail(transfer: Transfer, sequenceNumber: number): string {
 export const bbvaLayout: Layout = {
   bankCode: BANK_CODE,
   customerNumberWidth: null,
+  hasPayeeName: true,
   maxSequenceNumber: Infinity,
   maxTransferCount: 999_999_999,
   canReach: () => true,

@@ -26,6 +26,7 @@ export interface Layout {
   bankCode: string;
   /** Null if the file has no customer number. */
   customerNumberWidth: number | null;
+  hasPayeeName: boolean;
   maxSequenceNumber: number;
   maxTransferCount: number;
   canReach(clabe: string): boolean;

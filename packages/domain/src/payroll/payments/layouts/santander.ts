@@ -65,6 +65,7 @@ function formatTrailer({ total }: DispersalHeader, transferCount: number): strin
 export const santanderLayout: Layout = {
   bankCode: BANK_CODE,
   customerNumberWidth: null,
+  hasPayeeName: true,
   maxSequenceNumber: Infinity,
   // The header and the trailer take two of the 99,999 record numbers.
   maxTransferCount: 99_997,

@@ -47,7 +47,10 @@ export function PaymentLineSheet({
         isDestructive: true,
       }));
     if (!isConfirmed) return;
-    await changeLine.mutateAsync({ isPaidOtherwise: action === 'paidOtherwise' });
+    await changeLine.mutateAsync({
+      isPaidOtherwise: action === 'paidOtherwise',
+      dispersalFileId: line.dispersalFileId,
+    });
     onClose();
   }
 

@@ -10,7 +10,7 @@ import type { DisbursementRecord } from '../repository';
 
 export type PaymentLineRecord = PaymentLine & Payee & { searchText: string };
 
-type LineRow = Omit<PaymentLineRecord, 'status' | 'omissionReason'> & { isFiled: boolean };
+type LineRow = Omit<PaymentLineRecord, 'status' | 'omissionReason'>;
 
 /** By name. A line that is in no file has the employee's current CLABE, so a correction counts. */
 export async function* streamPaymentLines(
@@ -23,7 +23,7 @@ export async function* streamPaymentLines(
       select
         line.id, employee_id, name as employee_name, employee_number, given_names, paternal_surname,
         maternal_surname, search_text, amount, coalesce(filed_clabe, clabe) as clabe,
-        is_paid_otherwise, dispersal_file_id is not null as is_filed
+        is_paid_otherwise, dispersal_file_id
       from payment_lines as line
       join employees on employees.id = employee_id and ${matchCompany(context, 'employees.companyId')}
       join employee_identities as identities
@@ -34,9 +34,10 @@ export async function* streamPaymentLines(
     order by search_text, employee_id
   `;
   for await (const row of streamRows(context.db, query)) {
-    const omissionReason = row.isFiled ? null : findOmissionReason(account.layout, row);
+    const isFiled = row.dispersalFileId !== null;
+    const omissionReason = isFiled ? null : findOmissionReason(account.layout, row);
     const unfiledStatus = omissionReason ? 'omitted' : 'ready';
-    yield { ...row, omissionReason, status: row.isFiled ? 'filed' : unfiledStatus };
+    yield { ...row, omissionReason, status: isFiled ? 'filed' : unfiledStatus };
   }
 }
 
@@ -82,16 +83,29 @@ export async function removeLinesFromFile(
     .execute();
 }
 
-export async function updatePaymentLine(
+export async function getLineFileId(
   { db, companyId }: CompanyContext,
   lineId: string,
-  changes: PaymentLineChanges,
-): Promise<void> {
-  const { numUpdatedRows } = await db
-    .updateTable('paymentLines')
-    .set({ ...changes, dispersalFileId: null, filedClabe: null })
+): Promise<string | null> {
+  const line = await db
+    .selectFrom('paymentLines')
+    .select('dispersalFileId')
     .where('companyId', '=', companyId)
     .where('id', '=', lineId)
     .executeTakeFirst();
-  if (numUpdatedRows === 0n) throw new NotFoundError('payment line', lineId);
+  if (!line) throw new NotFoundError('payment line', lineId);
+  return line.dispersalFileId;
+}
+
+export async function updatePaymentLine(
+  { db, companyId }: CompanyContext,
+  lineId: string,
+  { isPaidOtherwise }: PaymentLineChanges,
+): Promise<void> {
+  await db
+    .updateTable('paymentLines')
+    .set({ isPaidOtherwise, dispersalFileId: null, filedClabe: null })
+    .where('companyId', '=', companyId)
+    .where('id', '=', lineId)
+    .execute();
 }

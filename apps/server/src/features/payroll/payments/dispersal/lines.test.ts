@@ -5,6 +5,7 @@ import {
   createApprovedPayroll,
   createRequestedPayroll,
   sendDispersalFile,
+  sendPaymentLineChanges,
   sendPaymentRequest,
 } from '../../../../../test/factories/payments';
 import {
@@ -83,7 +84,7 @@ it('leaves out an employee who was paid by other means', async () => {
   const payroll = await createRequestedPayroll({ employeeClabes: [clabes.bbva, clabes.hsbc] });
   const [line] = (await fetchPage(payroll)).items;
 
-  await payroll.clerk.patch(`/payment-lines/${line.id}`, { isPaidOtherwise: true });
+  await sendPaymentLineChanges(payroll.clerk, line, { isPaidOtherwise: true });
 
   expect((await sendDispersalFile(payroll.clerk, payroll.disbursement)).body.paymentCount).toBe(1);
 });
@@ -93,16 +94,30 @@ it('files again only the transfer that the bank returned', async () => {
   await sendDispersalFile(payroll.clerk, payroll.disbursement);
   const [line] = (await fetchPage(payroll, { search: 'beto' })).items;
 
-  await payroll.clerk.patch(`/payment-lines/${line.id}`, { isPaidOtherwise: false });
+  await sendPaymentLineChanges(payroll.clerk, line, { isPaidOtherwise: false });
 
   expect((await fetchPage(payroll)).items.map(({ status }) => status)).toEqual(['filed', 'ready']);
+});
+
+it('keeps a line in its second file when the return from the first is repeated', async () => {
+  const payroll = await createRequestedPayroll();
+  const { clerk, disbursement } = payroll;
+  await getBody(sendDispersalFile(clerk, disbursement));
+  const [line] = (await fetchPage(payroll)).items;
+  await getBody(sendPaymentLineChanges(clerk, line, { isPaidOtherwise: false }));
+  await getBody(sendDispersalFile(clerk, disbursement));
+
+  const { body } = await sendPaymentLineChanges(clerk, line, { isPaidOtherwise: false });
+
+  expect(body.code).toBe('CONCURRENT_UPDATE');
+  expect((await fetchPage(payroll)).items).toMatchObject([{ status: 'filed' }]);
 });
 
 it('still leaves out an employee paid by other means when the payment is requested again', async () => {
   const payroll = await createRequestedPayroll();
   const { company, clerk, period } = payroll;
   const [line] = (await fetchPage(payroll)).items;
-  await clerk.patch(`/payment-lines/${line.id}`, { isPaidOtherwise: true });
+  await sendPaymentLineChanges(clerk, line, { isPaidOtherwise: true });
   await sendDisbursementAction(company.owner, payroll.disbursement, 'reject', {});
 
   const { disbursements } = await getBody(sendPaymentRequest(clerk, period));
@@ -110,4 +125,19 @@ it('still leaves out an employee paid by other means when the payment is request
   expect((await fetchPage({ clerk, disbursement: disbursements[1] })).items).toMatchObject([
     { omissionReason: 'paidOtherwise' },
   ]);
+});
+
+it('does not restore a removed isPaidOtherwise when the payment is requested a third time', async () => {
+  const payroll = await createRequestedPayroll();
+  const { company, clerk, period } = payroll;
+  let { disbursement } = payroll;
+
+  for (const isPaidOtherwise of [true, false]) {
+    const [line] = (await fetchPage({ clerk, disbursement })).items;
+    await getBody(sendPaymentLineChanges(clerk, line, { isPaidOtherwise }));
+    await getBody(sendDisbursementAction(company.owner, disbursement, 'reject', {}));
+    disbursement = (await getBody(sendPaymentRequest(clerk, period))).disbursements.at(-1);
+  }
+
+  expect((await fetchPage({ clerk, disbursement })).items).toMatchObject([{ status: 'ready' }]);
 });
