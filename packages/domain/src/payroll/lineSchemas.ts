@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { moneySchema } from '../money';
 import { searchQuerySchema } from '../pagination';
 import { describeIssue } from '../validation';
+import { concepts } from './items/concepts';
 import { payItemSchema } from './items/schemas';
 
 /** The deductions that have their own column, in the order in which they are withheld. */
@@ -41,8 +42,12 @@ export type LineChanges = z.infer<typeof lineChangesSchema>;
 export const lineFilters = ['belowMinimumWage', 'shortfall', 'entered'] as const;
 export type LineFilter = (typeof lineFilters)[number];
 
-/** `filter` selects among calculated lines, so it finds none in a draft. */
-export const lineQuerySchema = searchQuerySchema.extend({ filter: z.enum(lineFilters).optional() });
+/** `filter` and `concept` select among calculated lines, so they find none in a draft. */
+export const lineQuerySchema = searchQuerySchema.extend({
+  filter: z.enum(lineFilters).optional(),
+  /** Selects the lines that have an amount of this concept. */
+  concept: z.enum(concepts).optional(),
+});
 export type LineQuery = z.infer<typeof lineQuerySchema>;
 
 const lineAmountsSchema = z.object({

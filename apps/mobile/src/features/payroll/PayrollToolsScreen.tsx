@@ -41,14 +41,14 @@ export function PayrollToolsScreen({ navigation }: ScreenProps<'PayrollTools'>):
             title={t('imss.sua.title')}
             onPress={() => navigation.navigate('Sua')}
           />
+        </Section>
+        <YearlyToolsSection />
+        <Section title={t('payroll.tools.setup')}>
           <Row
             icon="domain"
             title={t('registrations.title')}
             onPress={() => navigation.navigate('EmployerRegistrations')}
           />
-        </Section>
-        <YearlyToolsSection />
-        <Section title={t('payroll.tools.setup')}>
           <Row
             icon="account-group-outline"
             title={t('payGroups.title')}

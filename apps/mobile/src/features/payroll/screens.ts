@@ -1,6 +1,8 @@
+import type { Concept } from '@workforce/domain/payroll/items/concepts';
 import type { LineFilter, PayrollLine } from '@workforce/domain/payroll/lineSchemas';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import type { EmployeeIssue } from '@workforce/domain/payroll/review/schemas';
+import { ConceptLinesScreen } from './lines/ConceptLinesScreen';
 import { LineFormScreen } from './lines/LineFormScreen';
 import { LineScreen } from './lines/LineScreen';
 import { LineSearchScreen } from './lines/LineSearchScreen';
@@ -15,6 +17,7 @@ import { ReviewIssueScreen } from './review/ReviewIssueScreen';
 
 declare module '../../navigation/screenParams' {
   interface ScreenParams {
+    PayrollConceptLines: { periodId: string; concept: Concept };
     PayrollLine: { line: PayrollLine };
     PayrollLineForm: { line: PayrollLine };
     PayrollLineSearch: { periodId: string; filter?: LineFilter };
@@ -23,13 +26,15 @@ declare module '../../navigation/screenParams' {
     PayrollPeriodForm: undefined;
     PayrollPeriodReopen: { period: PayrollPeriod };
     PayrollPeriodTools: { periodId: string };
-    PayrollPeriodTotals: { periodId: string };
+    /** With `totalName`, only the concepts of that total. */
+    PayrollPeriodTotals: { periodId: string; totalName?: 'gross' | 'otherDeductions' };
     PayrollReviewIssue: { periodId: string; issue: EmployeeIssue };
     PayrollTools: undefined;
   }
 }
 
 export const payrollScreens = {
+  PayrollConceptLines: ConceptLinesScreen,
   PayrollLine: LineScreen,
   PayrollLineForm: LineFormScreen,
   PayrollLineSearch: LineSearchScreen,

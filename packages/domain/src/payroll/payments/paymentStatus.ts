@@ -10,6 +10,11 @@ export function isActiveDisbursement({ status }: Payment): boolean {
   return status !== 'rejected' && status !== 'reversed';
 }
 
+/** Money may have left, so `cancel_payment_requests` rejects the reopening of its period. */
+export function isCommittedDisbursement({ status, fileCount }: PeriodDisbursement): boolean {
+  return status === 'approved' || status === 'paid' || (status === 'requested' && fileCount > 0);
+}
+
 export function summarizePayment(
   netTotal: string,
   disbursements: Payment[],

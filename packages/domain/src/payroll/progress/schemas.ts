@@ -7,6 +7,6 @@ const calculationProgressSchema = z.object({
 });
 export type CalculationProgress = z.infer<typeof calculationProgressSchema>;
 
-/** `progress` is null unless Calculate or Approve is running. */
+/** `progress` is null unless the calculation or export is running. */
 export const progressResponseSchema = z.object({ progress: calculationProgressSchema.nullable() });
 export type ProgressResponse = z.infer<typeof progressResponseSchema>;

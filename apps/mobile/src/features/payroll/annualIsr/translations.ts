@@ -87,9 +87,9 @@ export const es: typeof en = {
   },
   incompleteHint:
     'Ninguna nómina aprobada cubre el {{date}}. Aprueba los periodos que faltan o importa los acumulados iniciales.',
-  provisional_one: 'Falta aprobar parte de diciembre de 1 persona; su saldo aún cambiará.',
+  provisional_one: 'Falta aprobar parte de diciembre de 1 empleado; su saldo aún cambiará.',
   provisional_other:
-    'Falta aprobar parte de diciembre de {{count}} personas; sus saldos aún cambiarán.',
+    'Falta aprobar parte de diciembre de {{count}} empleados; sus saldos aún cambiarán.',
   applied: 'Aplicado. Los siguientes recibos retienen o compensan cada saldo.',
   changed_one: '1 saldo cambió desde que se aplicó.',
   changed_other: '{{count}} saldos cambiaron desde que se aplicaron.',

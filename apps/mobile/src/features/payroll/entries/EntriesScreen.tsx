@@ -36,7 +36,7 @@ export function EntriesScreen({ route, navigation }: ScreenProps<'PayrollEntries
 
   return (
     <Screen
-      title={t('payrollEntries.shortTitle')}
+      title={t('payrollEntries.title')}
       subtitle={employee?.name}
       actions={
         <>

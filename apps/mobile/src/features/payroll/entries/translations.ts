@@ -6,7 +6,6 @@ import * as form from './form/translations';
 
 export const en = {
   title: 'Bonuses and deductions',
-  shortTitle: 'Payroll entries',
   new: 'New entry',
   add: 'Add a bonus or deduction',
   emptyTitle: 'Nothing to pay or deduct',
@@ -67,7 +66,6 @@ export const en = {
 
 export const es: typeof en = {
   title: 'Bonos y descuentos',
-  shortTitle: 'Bonos y descuentos',
   new: 'Nuevo movimiento',
   add: 'Agregar bono o descuento',
   emptyTitle: 'Nada por pagar ni descontar',

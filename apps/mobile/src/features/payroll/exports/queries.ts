@@ -4,10 +4,10 @@ import type { ProgressResponse } from '@workforce/domain/payroll/progress/schema
 import { createTimeoutHeaders, getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
 import type { FetchDownloadUrl } from '../../files/queries';
+import { PROGRESS_INTERVAL_MS } from '../progress/queries';
 
 const EXPORT_PATH = '/companies/{companyId}/payroll-periods/{id}/exports/{name}';
 const EXPORT_TIMEOUT_SECONDS = 300;
-const PROGRESS_INTERVAL_MS = 1000;
 
 export function useFetchExportUrl(
   id: string,

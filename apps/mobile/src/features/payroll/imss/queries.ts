@@ -10,10 +10,14 @@ import type {
   SuaExport,
   SuaRequest,
 } from '@workforce/domain/payroll/imss/schemas';
-import { getData } from '../../../api/client';
+import type { ProgressResponse } from '@workforce/domain/payroll/progress/schemas';
+import { createTimeoutHeaders, getData } from '../../../api/client';
 import { useCompanyApi } from '../../companies/companyContext';
+import { PROGRESS_INTERVAL_MS } from '../progress/queries';
 
 const SETTINGS_PATH = '/companies/{companyId}/imss-settings';
+const SUA_PATH = '/companies/{companyId}/exports/sua';
+const EXPORT_TIMEOUT_SECONDS = 300;
 
 /** Shorter than the life of a signed URL. */
 const EXPORT_STALE_TIME_MS = 4 * 60_000;
@@ -44,6 +48,21 @@ export function useSuaExport(body: SuaRequest): UseQueryResult<SuaExport> {
     meta: { entities: [], isPersisted: false },
     staleTime: EXPORT_STALE_TIME_MS,
     refetchOnMount: 'always',
-    queryFn: () => getData(api.POST('/companies/{companyId}/exports/sua', { params, body })),
+    queryFn: () =>
+      getData(
+        api.POST(SUA_PATH, { params, body, headers: createTimeoutHeaders(EXPORT_TIMEOUT_SECONDS) }),
+      ),
+  });
+}
+
+export function useSuaProgress(): UseQueryResult<ProgressResponse> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId } };
+  return useQuery({
+    queryKey: [companyId, 'suaProgress'],
+    meta: { entities: [], isPersisted: false },
+    queryFn: (): Promise<ProgressResponse> => getData(api.GET(`${SUA_PATH}/progress`, { params })),
+    gcTime: 0,
+    refetchInterval: PROGRESS_INTERVAL_MS,
   });
 }

@@ -91,8 +91,8 @@ describe('an amount', () => {
   });
 
   it.each([
-    ['Net pay', /Total pay\$6,000\.00Total deductions-\$315\.74/],
-    ['Total pay', /Wages\$6,000\.00/],
+    ['Net pay', /Total earnings\$6,000\.00Total deductions-\$315\.74/],
+    ['Total earnings', /Wages\$6,000\.00/],
     ['Total deductions', /ISR\$162\.14IMSS\$153\.60/],
     ['Contribution base', /1\.0493/],
   ])('explains %s', async (label, expectedText) => {

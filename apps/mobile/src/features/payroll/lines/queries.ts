@@ -26,15 +26,17 @@ const entities: Entity[] = [
 
 export function useLines(
   id: string,
-  { search = '', filter }: Pick<LineQuery, 'search' | 'filter'> = {},
+  { search = '', filter, concept }: Pick<LineQuery, 'search' | 'filter' | 'concept'> = {},
 ): PagedQuery<PayrollLine> {
   const { api, companyId } = useCompanyApi();
   const path = { companyId, id };
   return usePagedQuery({
-    queryKey: [companyId, 'payrollLines', id, { search, filter }],
+    queryKey: [companyId, 'payrollLines', id, { search, filter, concept }],
     meta: { entities },
     fetchPage: (cursor) =>
-      getData(api.GET(LINES_PATH, { params: { path, query: { search, filter, cursor } } })),
+      getData(
+        api.GET(LINES_PATH, { params: { path, query: { search, filter, concept, cursor } } }),
+      ),
   });
 }
 

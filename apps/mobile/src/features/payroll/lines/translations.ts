@@ -16,7 +16,7 @@ export const en = {
   emptyMessage: 'Add the employees hired by the last day of this period, then calculate.',
   addEmployee: 'Add employee',
   net: 'Net pay',
-  totalPay: 'Total pay',
+  totalPay: 'Total earnings',
   satKey: 'SAT {{key}}',
   taxable: 'Taxable {{amount}}',
   exempt: 'Exempt {{amount}}',

@@ -30,7 +30,7 @@ it('saves a table that starts from the one in force', async () => {
   await replaceValue('425641.99', '');
   await pressButton('Save');
 
-  expect(await screen.findByText('10 brackets')).toBeVisible();
+  expect(await screen.findByText('10 rows')).toBeVisible();
   expect(screen.getByText('Entered by your company')).toBeVisible();
 });
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isActiveDisbursement } from '@workforce/domain/payroll/payments/paymentStatus';
 import type { PeriodPayment } from '@workforce/domain/payroll/payments/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Button } from '../../../ui/Button';
 import { useFeedback } from '../../../ui/feedback/feedbackContext';
 import { useHasAccess } from '../../companies/companyContext';
 import { useRequestPayment } from './queries';
+import { useOpenBankFile } from './useOpenBankFile';
 
 interface RequestPaymentButtonProps {
   periodId: string;
@@ -22,6 +22,7 @@ export function RequestPaymentButton({ periodId, payment }: RequestPaymentButton
   const { requestConfirmation } = useFeedback();
   const canWrite = useHasAccess({ payroll: 'write' });
   const requestPayment = useRequestPayment(periodId);
+  const openBankFile = useOpenBankFile(periodId);
 
   async function handlePress(): Promise<void> {
     if (!payment.hasDefaultAccount) return navigation.navigate('PayingAccounts');
@@ -35,11 +36,7 @@ export function RequestPaymentButton({ periodId, payment }: RequestPaymentButton
     });
     if (!isConfirmed) return;
 
-    const { disbursements } = await requestPayment.mutateAsync(payment.unrequestedAmount);
-    const [disbursement, ...otherDisbursements] = disbursements.filter(isActiveDisbursement);
-    if (disbursement?.hasLines && otherDisbursements.length === 0) {
-      navigation.navigate('PayrollDispersal', { disbursementId: disbursement.id });
-    } else navigation.navigate('PayrollPayment', { periodId });
+    openBankFile(await requestPayment.mutateAsync(payment.unrequestedAmount));
   }
 
   return (

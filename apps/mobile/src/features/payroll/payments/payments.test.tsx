@@ -28,8 +28,7 @@ async function openPeriod({ company, clerk }) {
 
 async function openDispersal(payroll) {
   const device = await openPeriod(payroll);
-  await pressText('Payment');
-  await pressText(/··7890$/);
+  await pressButton('Bank file');
   return device;
 }
 
@@ -96,6 +95,17 @@ it('pays a corrected CLABE in another file, after a confirmation', async () => {
   await pressDialogButton('Create');
 
   expect((await findSharedFile(device)).text.match(/[A-Z]+ MUNOZ/g)).toEqual(['BETO MUNOZ']);
+});
+
+it('disables Reopen, with the reason, once the payment is in a bank file', async () => {
+  const { company, clerk, disbursement } = await createRequestedPayroll();
+  await getBody(sendDispersalFile(clerk, disbursement));
+  await openPeriod({ company, clerk: company.owner });
+
+  await pressButton('Period options');
+
+  await screen.findByText(/discard the file/);
+  expect(screen.getByRole('button', { name: 'Reopen period' })).toBeDisabled();
 });
 
 it('disables Request payment for a member who only reads payroll', async () => {

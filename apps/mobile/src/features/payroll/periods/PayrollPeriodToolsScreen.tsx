@@ -37,7 +37,7 @@ export function PayrollPeriodToolsScreen({ route }: ScreenProps<'PayrollPeriodTo
               </Section>
             )}
             {isFinalStatus(period.status) && (
-              <Section title={t('payroll.periods.tools.payment')}>
+              <Section>
                 <PaymentRow periodId={period.id} />
               </Section>
             )}

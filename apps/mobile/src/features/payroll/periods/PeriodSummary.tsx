@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { getPeriodLength } from '@workforce/domain/payroll/frequency';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
-import { itemTotalNames } from '@workforce/domain/payroll/periodTotals';
+import { itemTotalNames, type ItemTotalName } from '@workforce/domain/payroll/periodTotals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { AmountGroup, AmountLine } from '../../../ui/AmountLine';
+import { AmountGroup } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { Section } from '../../../ui/layout/Section';
 import { MoneyText } from '../../../ui/MoneyText';
@@ -16,46 +17,82 @@ import { usePayGroupName } from '../payGroups/usePayGroupOptions';
 import { PeriodStatusChip } from './PeriodStatusChip';
 import { usePeriodSchedule } from './usePeriodSchedule';
 
-const [, ...deductionTotalNames] = itemTotalNames;
-
-export function PeriodSummary({ period }: { period: PayrollPeriod }): ReactNode {
+function PeriodHeading({ period }: { period: PayrollPeriod }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatNumber } = useFormatter();
-  const { id: periodId, lineCount } = period;
+  const { lineCount } = period;
   const groupName = usePayGroupName(period.payGroupId);
   const schedule = usePeriodSchedule(period);
   const frequency = t(`payroll.periods.frequencies.${getPeriodLength(period).frequency}`);
   const hasTotals = period.status !== 'draft';
-  const openTotals = (): void => navigation.navigate('PayrollPeriodTotals', { periodId });
+
+  return (
+    <AmountGroup>
+      <View style={styles.heading}>
+        <AppText variant="secondary" style={styles.label}>
+          {hasTotals
+            ? t('payroll.periods.netTotal', {
+                count: lineCount,
+                lineCount: formatNumber(lineCount),
+              })
+            : t('payroll.periods.notCalculated')}
+        </AppText>
+        <PeriodStatusChip status={period.status} />
+      </View>
+      {hasTotals && <MoneyText variant="figure" amount={period.netTotal} />}
+      {period.kind === 'ordinary' && (
+        <AppText variant="secondary">
+          {groupName ? `${groupName} · ${frequency}` : frequency}
+        </AppText>
+      )}
+      <AppText variant="secondary">{schedule}</AppText>
+    </AmountGroup>
+  );
+}
+
+/** Each total opens the concepts or lines that it is the sum of. A deduction of zero has no row. */
+export function PeriodSummary({ period }: { period: PayrollPeriod }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const periodId = period.id;
+
+  if (period.status === 'draft') {
+    return (
+      <Section>
+        <PeriodHeading period={period} />
+      </Section>
+    );
+  }
+
+  function openTotal(name: ItemTotalName): void {
+    if (name === 'gross' || name === 'otherDeductions') {
+      navigation.navigate('PayrollPeriodTotals', { periodId, totalName: name });
+    } else navigation.navigate('PayrollConceptLines', { periodId, concept: name });
+  }
 
   return (
     <Section>
-      <AmountGroup>
-        <View style={styles.heading}>
-          <AppText variant="secondary" style={styles.label}>
-            {hasTotals
-              ? t('payroll.periods.netTotal', { count: lineCount, lineCount: formatNumber(lineCount) })
-              : t('payroll.periods.notCalculated')}
-          </AppText>
-          <PeriodStatusChip status={period.status} />
-        </View>
-        {hasTotals && <MoneyText variant="figure" amount={period.netTotal} />}
-        {period.kind === 'ordinary' && (
-          <AppText variant="secondary">{groupName ? `${groupName} · ${frequency}` : frequency}</AppText>
-        )}
-        <AppText variant="secondary">{schedule}</AppText>
-      </AmountGroup>
-      {hasTotals && (
-        <AmountRow label={t('payroll.periods.totals.gross')} amount={period.grossTotal} onPress={openTotals}>
-          {deductionTotalNames.map((name) => (
-            <AmountLine key={name} variant="secondary" label={t(`payroll.periods.totals.${name}`)} amount={period[`${name}Total`]} />
-          ))}
-        </AmountRow>
-      )}
-      {hasTotals && (
-        <AmountRow label={t('payroll.periods.totals.employerCost')} amount={period.employerCostTotal} onPress={() => navigation.navigate('EmployerCost', { period })} />
-      )}
+      <TouchableRipple
+        role="button"
+        onPress={() => navigation.navigate('PayrollPeriodTotals', { periodId })}
+      >
+        <PeriodHeading period={period} />
+      </TouchableRipple>
+      {itemTotalNames
+        .filter((name) => name === 'gross' || Number(period[`${name}Total`]) > 0)
+        .map((name) => (
+          <AmountRow
+            key={name}
+            label={t(`payroll.lines.amounts.${name}`)}
+            amount={period[`${name}Total`]}
+            onPress={() => openTotal(name)}
+          />
+        ))}
+      <AmountRow
+        label={t('payroll.periods.totals.employerCost')}
+        amount={period.employerCostTotal}
+        onPress={() => navigation.navigate('EmployerCost', { period })}
+      />
     </Section>
   );
 }

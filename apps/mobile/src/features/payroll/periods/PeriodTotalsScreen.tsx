@@ -1,5 +1,9 @@
 import { deductionNames } from '@workforce/domain/payroll/lineSchemas';
-import { getTotalName, type ConceptTotal, type ItemTotalName } from '@workforce/domain/payroll/periodTotals';
+import {
+  getTotalName,
+  type ConceptTotal,
+  type ItemTotalName,
+} from '@workforce/domain/payroll/periodTotals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/screenParams';
@@ -12,16 +16,17 @@ import { ConceptTotalSection } from './ConceptTotalSection';
 import { useConceptTotals, usePeriod } from './queries';
 import { usePeriodTitle } from './usePeriodTitle';
 
-function selectConcepts(concepts: ConceptTotal[], ...names: ItemTotalName[]): ConceptTotal[] {
-  return concepts.filter(({ concept }) => names.includes(getTotalName(concept)));
-}
-
 export function PeriodTotalsScreen({ route }: ScreenProps<'PayrollPeriodTotals'>): ReactNode {
-  const { periodId } = route.params;
+  const { periodId, totalName } = route.params;
   const { t } = useTranslation();
   const formatTitle = usePeriodTitle();
   const period = usePeriod(periodId).data;
   const query = useConceptTotals(periodId);
+
+  function selectConcepts(concepts: ConceptTotal[], ...names: ItemTotalName[]): ConceptTotal[] {
+    const visibleNames = names.filter((name) => name === (totalName ?? name));
+    return concepts.filter(({ concept }) => visibleNames.includes(getTotalName(concept)));
+  }
 
   return (
     <Screen title={t('payroll.periods.totals.title')} subtitle={period && formatTitle(period)}>
@@ -31,24 +36,36 @@ export function PeriodTotalsScreen({ route }: ScreenProps<'PayrollPeriodTotals'>
             period && (
               <>
                 <ConceptTotalSection
+                  periodId={periodId}
                   title={t('payroll.periods.totals.earnings')}
                   conceptTotals={selectConcepts(concepts, 'gross')}
-                  total={{ label: t('payroll.periods.totals.gross'), amount: period.grossTotal }}
+                  total={{ label: t('payroll.lines.amounts.gross'), amount: period.grossTotal }}
                 />
                 <ConceptTotalSection
+                  periodId={periodId}
                   title={t('payroll.periods.totals.withholdings')}
                   conceptTotals={selectConcepts(concepts, ...deductionNames)}
                 />
                 <ConceptTotalSection
-                  title={t('payroll.periods.totals.otherDeductions')}
+                  periodId={periodId}
+                  title={t('payroll.lines.amounts.otherDeductions')}
                   conceptTotals={selectConcepts(concepts, 'otherDeductions')}
-                  total={{ label: t('payroll.periods.totals.sum'), amount: period.otherDeductionsTotal }}
+                  total={{
+                    label: t('payroll.periods.totals.sum'),
+                    amount: period.otherDeductionsTotal,
+                  }}
                 />
-                <Section footnote={t('payroll.periods.totals.netHint')}>
-                  <AmountGroup>
-                    <AmountLine variant="strong" label={t('payroll.lines.net')} amount={period.netTotal} />
-                  </AmountGroup>
-                </Section>
+                {!totalName && (
+                  <Section footnote={t('payroll.periods.totals.netHint')}>
+                    <AmountGroup>
+                      <AmountLine
+                        variant="strong"
+                        label={t('payroll.lines.net')}
+                        amount={period.netTotal}
+                      />
+                    </AmountGroup>
+                  </Section>
+                )}
               </>
             )
           }

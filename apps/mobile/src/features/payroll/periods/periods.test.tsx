@@ -43,17 +43,29 @@ it('filters the list by status', async () => {
 it('explains the totals by concept', async () => {
   await openOnlyPeriod(await createPayroll({ status: 'calculated' }));
 
-  await pressText('Other deductions');
+  await pressText('Net for 1 employee');
 
   await screen.findByText('Taxes and contributions');
   expect(screen.getByText('$162.14')).toBeVisible();
+});
+
+it("opens each employee's amount from a total", async () => {
+  const payroll = await createPayroll({ status: 'calculated' });
+  await openOnlyPeriod(payroll);
+
+  await pressButton(/^ISR/);
+
+  await screen.findByRole('heading', { name: 'ISR' });
+  expect(
+    await screen.findByRole('button', { name: new RegExp(payroll.employee.name) }),
+  ).toHaveTextContent(/\$162\.14/);
 });
 
 it('saves a cutoff', async () => {
   const { company, period } = await createPayroll();
   await openOnlyPeriod({ company });
   await pressButton('Period options');
-  await pressText('Payday and cutoff');
+  await pressText('Payment date and cutoff');
 
   await pressElement(await screen.findByRole('switch', { name: 'Attendance cutoff' }));
   await pressButton('Last day of real attendance');

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { AppText } from '../../../ui/AppText';
-import { spacing } from '../../../ui/theme';
+import { LabeledProgressBar } from '../../../ui/LabeledProgressBar';
 import { useCalculationProgress } from './queries';
 
 interface CalculationProgressProps {
@@ -24,26 +21,11 @@ export function CalculationProgress({
 export function LineProgressBar(progress: { doneCount: number; totalCount: number }): ReactNode {
   const { t } = useTranslation();
   const { doneCount, totalCount } = progress;
-  const isSaving = doneCount >= totalCount;
-  const label = isSaving
-    ? t('payroll.progress.saving')
-    : t('payroll.progress.calculating', { doneCount, totalCount });
+  if (doneCount >= totalCount) return <LabeledProgressBar label={t('payroll.progress.saving')} />;
   return (
-    <View style={styles.container}>
-      <AppText variant="caption">{label}</AppText>
-      <View>
-        <ProgressBar
-          accessibilityLabel={label}
-          indeterminate={isSaving}
-          progress={isSaving ? undefined : doneCount / totalCount}
-          style={styles.bar}
-        />
-      </View>
-    </View>
+    <LabeledProgressBar
+      label={t('payroll.progress.calculating', { doneCount, totalCount })}
+      progress={doneCount / totalCount}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: spacing.xs, paddingBottom: spacing.sm },
-  bar: { height: spacing.sm, borderRadius: spacing.xs },
-});

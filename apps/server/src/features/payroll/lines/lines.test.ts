@@ -98,6 +98,15 @@ describe.each(['draft', 'calculated'])('the lines of a %s period', (status) => {
     expect((await company.owner.get(`${path}/${randomUUID()}`)).status).toBe(404);
   });
 
+  it('are selected by a concept of which they have an amount', async () => {
+    const { company, period, line } = await createPayroll({ status });
+    await sendLineChanges(company.owner, line, { isr: '0' });
+    await sendPeriodAction(company.owner, period, 'calculate');
+
+    expect(await fetchLines(company, period, { concept: 'imss' })).toMatchObject([{ id: line.id }]);
+    expect(await fetchLines(company, period, { concept: 'isr' })).toEqual([]);
+  });
+
   it('keep entered values through Calculate', async () => {
     const { company, period, line } = await createPayroll({ status });
     await sendLineChanges(company.owner, line, { daysWorked: '12.5', isr: '100' });

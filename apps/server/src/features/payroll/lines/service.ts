@@ -24,7 +24,9 @@ export async function listLines(
   query: LineQuery,
 ): Promise<Page<PayrollLine>> {
   const period = await getPeriod(context, periodId);
-  if (period.status !== 'draft' || query.filter) return listStoredLines(context, periodId, query);
+  if (period.status !== 'draft' || query.filter || query.concept) {
+    return listStoredLines(context, periodId, query);
+  }
 
   const { items: employeeIds, nextCursor } = await listEmployeeIds(
     context,

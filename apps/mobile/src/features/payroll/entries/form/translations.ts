@@ -73,7 +73,7 @@ export const es: typeof en = {
   evenPlan_other: '{{count}} pagos de {{amount}}',
   unevenPlan_one: '1 pago de {{amount}} y uno de {{lastAmount}}',
   unevenPlan_other: '{{count}} pagos de {{amount}} y uno de {{lastAmount}}',
-  batchTotal: '{{employeeCount}} personas × {{amount}} = {{total}}',
+  batchTotal: '{{employeeCount}} empleados × {{amount}} = {{total}}',
   appliesToOpenPeriods: 'Los cambios solo aplican a los periodos que aún no se aprueban.',
   recalculate: 'Guardado. Vuelve a calcular el periodo para incluirlo.',
 };

@@ -10,6 +10,7 @@ import { ScrollContent } from '../../../../ui/layout/ScrollContent';
 import { QueryView } from '../../../../ui/query/QueryView';
 import { useShareFile } from '../../../files/viewing/useShareFile';
 import { useSuaExport } from '../queries';
+import { SuaProgress } from './SuaProgress';
 import { SuaResult } from './SuaResult';
 
 export function SuaFilesScreen({ route }: ScreenProps<'SuaFiles'>): ReactNode {
@@ -42,13 +43,17 @@ export function SuaFilesScreen({ route }: ScreenProps<'SuaFiles'>): ReactNode {
         />
       }
     >
-      <QueryView query={query}>
-        {(result) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <SuaResult result={result} />
-          </ScrollContent>
-        )}
-      </QueryView>
+      {query.isFetching ? (
+        <SuaProgress />
+      ) : (
+        <QueryView query={query}>
+          {(result) => (
+            <ScrollContent onRefresh={query.refetch}>
+              <SuaResult result={result} />
+            </ScrollContent>
+          )}
+        </QueryView>
+      )}
     </Screen>
   );
 }

@@ -51,10 +51,10 @@ export const es: typeof en = {
   untested:
     'Ningún archivo de esta app se ha probado en el portal de un banco. Revisa el resumen del portal antes de autorizarlo.',
   statuses: { filed: 'En un archivo', ready: 'Por dispersar', omitted: 'Fuera del archivo' },
-  lineCount_one: '1 persona',
-  lineCount_other: '{{count, number}} personas',
-  omittedCount_one: '1 persona que el archivo no paga',
-  omittedCount_other: '{{count, number}} personas que el archivo no paga',
+  lineCount_one: '1 empleado',
+  lineCount_other: '{{count, number}} empleados',
+  omittedCount_one: '1 empleado que el archivo no paga',
+  omittedCount_other: '{{count, number}} empleados que el archivo no paga',
   reasons: {
     zeroNet: 'Sin neto por pagar',
     paidOtherwise: 'Se pagó por otro medio',
@@ -78,9 +78,9 @@ export const es: typeof en = {
   createFile: 'Generar y compartir archivo',
   nextFileTitle: '¿Generar otro archivo?',
   nextFileMessage_one:
-    'Paga {{amount}} a 1 persona que no está en un archivo anterior. Revisa que no se le haya pagado por otro medio.',
+    'Paga {{amount}} a 1 empleado que no está en un archivo anterior. Revisa que no se le haya pagado por otro medio.',
   nextFileMessage_other:
-    'Paga {{amount}} a {{count, number}} personas que no están en un archivo anterior. Revisa que a ninguna se le haya pagado por otro medio.',
+    'Paga {{amount}} a {{count, number}} empleados que no están en un archivo anterior. Revisa que a ninguno se le haya pagado por otro medio.',
   confirmNextFile: 'Generar',
   fileSummary_one: '{{amount}} · 1 pago · {{date}}',
   fileSummary_other: '{{amount}} · {{count, number}} pagos · {{date}}',

@@ -16,7 +16,10 @@ export function useShareDispersalFile(): (file: DispersalFile) => Promise<void> 
         params: { path: { companyId, id } },
       }),
     );
-    const mimeType = mimeTypesByExtension.txt;
+    // Android's document providers append `.txt` to a `text/plain` file with another extension.
+    const mimeType = name.toLowerCase().endsWith('.txt')
+      ? mimeTypesByExtension.txt
+      : 'application/octet-stream';
     await localFiles.shareRemoteFile({ url: serverUrl + url, name, mimeType });
   };
 }
