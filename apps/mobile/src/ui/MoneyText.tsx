@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../i18n/useFormatter';
 import { AppText, type AppTextProps } from './AppText';
 
@@ -9,11 +10,14 @@ interface MoneyTextProps extends Omit<AppTextProps, 'children'> {
 }
 
 /** An amount shrinks to fit, and is never cut off or wrapped. */
-export function MoneyText({ amount, currency, ...textProps }: MoneyTextProps): ReactNode {
+export function MoneyText({ amount, currency, style, ...textProps }: MoneyTextProps): ReactNode {
   const { formatMoney } = useFormatter();
   return (
-    <AppText numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+    <AppText numberOfLines={1} adjustsFontSizeToFit style={[styles.text, style]} {...textProps}>
       {formatMoney(amount, currency)}
     </AppText>
   );
 }
+
+// This is the default on phones, but not in react-native-web.
+const styles = StyleSheet.create({ text: { flexShrink: 0 } });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { AmountColumns } from '../../../ui/AmountColumns';
 import { AmountGroup } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { MoneyText } from '../../../ui/MoneyText';
@@ -33,16 +34,12 @@ export function AnnualIsrRow({ year, row }: { year: number; row: AnnualIsr }): R
         </View>
         <ResultChip row={row} />
         {isAdjusted && (
-          <View style={styles.row}>
-            {columnNames.map((column, index) => (
-              <View key={column} style={index === 0 ? styles.leadingCell : styles.trailingCell}>
-                <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-                  {t(`annualIsr.columns.${column}`)}
-                </AppText>
-                <MoneyText variant="caption" amount={row[column]} />
-              </View>
-            ))}
-          </View>
+          <AmountColumns
+            columns={columnNames.map((column) => ({
+              label: t(`annualIsr.columns.${column}`),
+              amount: row[column],
+            }))}
+          />
         )}
       </AmountGroup>
     </TouchableRipple>
@@ -52,6 +49,4 @@ export function AnnualIsrRow({ year, row }: { year: number; row: AnnualIsr }): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   name: { flex: 1, marginRight: spacing.sm },
-  leadingCell: { flex: 1.15 },
-  trailingCell: { flex: 1, alignItems: 'flex-end' },
 });

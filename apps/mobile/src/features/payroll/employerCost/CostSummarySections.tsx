@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '../../../ui/layout/Section';
 import { Notice } from '../../../ui/Notice';
 import { EmptyState } from '../../../ui/query/EmptyState';
+import { useRegistrations } from '../registrations/queries';
 import { CostRow } from './CostRow';
 import { BranchSection, TotalCostSection } from './CostSections';
 
 export function CostSummarySections({ summary }: { summary: CostSummary }): ReactNode {
   const { projects, registrations } = summary;
   const { t } = useTranslation();
+  const namesByNumber = new Map(useRegistrations().data?.map(({ number, name }) => [number, name]));
   if (projects.length === 0) return <EmptyState icon="domain" message={t('employerCost.empty')} />;
 
   return (
@@ -31,7 +33,11 @@ export function CostSummarySections({ summary }: { summary: CostSummary }): Reac
       {registrations.length > 1 && (
         <Section title={t('employerCost.byRegistration')}>
           {registrations.map((registration) => (
-            <CostRow key={registration.number} name={registration.number} totals={registration} />
+            <CostRow
+              key={registration.number}
+              name={namesByNumber.get(registration.number) ?? registration.number}
+              totals={registration}
+            />
           ))}
         </Section>
       )}

@@ -3,6 +3,7 @@ import type { PayrollEntry } from '@workforce/domain/payroll/entries/schemas';
 import { getItemKind } from '@workforce/domain/payroll/items/concepts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { AppText } from '../../../ui/AppText';
 import { ChipLine } from '../../../ui/ChipLine';
@@ -32,7 +33,7 @@ export function EntryRow({ entry }: { entry: PayrollEntry }): ReactNode {
       title={t(`payroll.concepts.${concept}`)}
       subtitle={entry.description ?? undefined}
       trailing={
-        <AppText variant="strong">
+        <AppText variant="strong" style={styles.rate}>
           {(getItemKind(concept) === 'deduction' ? '−' : '+') + formatRate(entry)}
         </AppText>
       }
@@ -49,3 +50,5 @@ export function EntryRow({ entry }: { entry: PayrollEntry }): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ rate: { flexShrink: 0 } });

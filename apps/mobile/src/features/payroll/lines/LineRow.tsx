@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { AmountColumns } from '../../../ui/AmountColumns';
 import { AmountGroup, AmountLine } from '../../../ui/AmountLine';
 import { AppText } from '../../../ui/AppText';
 import { MoneyText } from '../../../ui/MoneyText';
@@ -35,16 +36,12 @@ function AmountSummary({ line }: { line: PayrollLine }): ReactNode {
   return (
     <>
       {hasColumns && (
-        <View style={styles.row}>
-          {columnNames.map((name) => (
-            <View key={name} style={name === 'gross' ? styles.leadingCell : styles.trailingCell}>
-              <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-                {t(`payroll.lines.amounts.${name}`)}
-              </AppText>
-              <MoneyText variant="caption" amount={line[name]} />
-            </View>
-          ))}
-        </View>
+        <AmountColumns
+          columns={columnNames.map((name) => ({
+            label: t(`payroll.lines.amounts.${name}`),
+            amount: line[name],
+          }))}
+        />
       )}
       {listedNames.map((name) => (
         <AmountLine
@@ -83,6 +80,4 @@ export function LineRow({ line, status }: { line: PayrollLine; status: PeriodSta
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   name: { flex: 1, marginRight: spacing.sm },
-  leadingCell: { flex: 1 },
-  trailingCell: { flex: 1, alignItems: 'flex-end' },
 });

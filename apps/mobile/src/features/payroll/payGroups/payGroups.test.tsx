@@ -90,5 +90,5 @@ it('fills the period form with the dates of the chosen group', async () => {
   await pressButton('Create period');
 
   await screen.findByRole('heading', { name: 'Jan 11 – Jan 17, 2027' });
-  expect(screen.getByText('Payment: Jan 15, 2027 · Cutoff: Jan 14')).toBeVisible();
+  expect(screen.getByText('Payday: Jan 15, 2027 · Cutoff: Jan 14')).toBeVisible();
 });

@@ -53,7 +53,8 @@ it("opens each employee's amount from a total", async () => {
   const payroll = await createPayroll({ status: 'calculated' });
   await openOnlyPeriod(payroll);
 
-  await pressButton(/^ISR/);
+  const [totalLabel] = await screen.findAllByText('ISR');
+  await pressElement(totalLabel);
 
   await screen.findByRole('heading', { name: 'ISR' });
   expect(

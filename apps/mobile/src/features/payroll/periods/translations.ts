@@ -34,7 +34,7 @@ export const en = {
     monthly: 'Monthly',
     other: 'Irregular',
   },
-  payday: 'Payment: {{date}}',
+  payday: 'Payday: {{date}}',
   cutoffOn: 'Cutoff: {{date}}',
   cutoff: 'Attendance cutoff',
   cutoffDate: 'Last day of real attendance',

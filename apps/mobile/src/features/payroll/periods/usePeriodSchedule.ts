@@ -2,7 +2,7 @@ import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/useFormatter';
 
-/** `Payment: Jan 15, 2027 · Cutoff: Jan 12` */
+/** `Payday: Jan 15, 2027 · Cutoff: Jan 12` */
 export function usePeriodSchedule({ paymentDate, attendanceCutoffDate }: PayrollPeriod): string {
   const { t } = useTranslation();
   const { formatDate, formatDay } = useFormatter();
