@@ -55,7 +55,8 @@ begin
   select line.employee_name, as_of into overlap
   from payroll_openings as opening, lateral (
     select employee_name from payroll_lines
-    where (company_id, employee_id, period_id) = (new.company_id, opening.id, new.id)
+    -- The subquery hides the new period from the planner, which would expect it to have one line.
+    where (company_id, employee_id, period_id) = (new.company_id, opening.id, (select new.id))
     limit 1
   ) as line
   where opening.company_id = new.company_id and as_of > get_latest_opening_date(new)

@@ -12,7 +12,8 @@ create table payroll_changes (
   foreign key (company_id, period_id) references payroll_periods on delete cascade,
   foreign key (company_id, employee_id) references employees on delete cascade
 );
-create index on payroll_changes (company_id, id);
+-- The predicate keeps a lookup by employee off this index, whatever the planner's statistics say.
+create index on payroll_changes (company_id, id) where id is not null;
 
 alter table payroll_changes enable row level security;
 create policy select_by_level on payroll_changes for select

@@ -25,7 +25,8 @@ begin
     and array[new.id] = array(
       select period_id from payroll_lines
       where (company_id, employee_id) = (change.company_id, change.employee_id)
-        and (period_id = new.id or revisions <> '[]' and period_id = any (array(
+        -- The subquery hides the period from the planner, which may expect it to have one line.
+        and (period_id = (select new.id) or revisions <> '[]' and period_id = any (array(
           select id from payroll_periods where company_id = new.company_id and status = 'calculated'
         )))
     );

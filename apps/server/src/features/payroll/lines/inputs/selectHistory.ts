@@ -28,9 +28,12 @@ export function matchOwnLines(periods: RelatedPeriod[]): Expression<boolean> {
       .map(({ id }) => id),
   );
   const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
-  if (settlementIds.length === 0) return sql`${isOwnRow} and period_id = any (${sharedIds})`;
+  // The subquery hides the ids from the planner. It would expect one line in a period that is newer
+  // than its statistics, and scan that period's index for each employee.
+  const hiddenIds = sql`(select ${sharedIds}::uuid[])::uuid[]`;
+  if (settlementIds.length === 0) return sql`${isOwnRow} and period_id = any (${hiddenIds})`;
 
-  return sql`${isOwnRow} and period_id = any (${sharedIds}::uuid[] || array(
+  return sql`${isOwnRow} and period_id = any (${hiddenIds} || array(
     select id from payroll_periods where ${isOwnRow} and (id = any (${settlementIds})) is true
   ))`;
 }

@@ -22,7 +22,7 @@ const pool = new Piscina<LineTask, LineBatch>({
   // On Linux, requests get a busy core first.
   niceIncrement: 5,
   recordTiming: false,
-  resourceLimits: { maxYoungGenerationSizeMb: 32 },
+  resourceLimits: { maxYoungGenerationSizeMb: 24 },
 });
 
 export async function calculateInThreads(
