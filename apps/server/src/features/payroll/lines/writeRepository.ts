@@ -31,7 +31,7 @@ export async function upsertLines(
   batches: LineBatch[],
 ): Promise<void> {
   async function* decompressBatches(): AsyncGenerator<Buffer> {
-    for (const { data } of batches) yield decompressData(data, { chunkSize: 2 ** 18 });
+    for (const { data } of batches) yield decompressData(data, { chunkSize: 2 ** 19 });
   }
 
   const columns = joinColumns(lineColumnTypes);

@@ -8,7 +8,7 @@ import type { LineTask } from './task';
 /** Two keep up with the one PostgreSQL backend that reads their rows, and each takes over 100 MB. */
 const THREAD_COUNT = Math.min(2, availableParallelism());
 /** Lets PostgreSQL read ahead while the threads start. */
-const MAX_PENDING_TASK_COUNT = 32;
+const MAX_PENDING_TASK_COUNT = 16;
 
 /** Shared by all calculations. It starts a thread only for a task. */
 const pool = new Piscina<LineTask, LineBatch>({
@@ -22,7 +22,8 @@ const pool = new Piscina<LineTask, LineBatch>({
   // On Linux, requests get a busy core first.
   niceIncrement: 5,
   recordTiming: false,
-  resourceLimits: { maxYoungGenerationSizeMb: 24 },
+  // A quarter of the default, which keeps 100,000 employees under 600 MB.
+  resourceLimits: { maxYoungGenerationSizeMb: 12 },
 });
 
 export async function calculateInThreads(
