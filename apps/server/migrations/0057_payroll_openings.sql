@@ -11,6 +11,8 @@ create table payroll_openings (
   year_subsidy numeric(14, 2) not null default 0,
   -- For PTU and the aguinaldo. Null if not given.
   year_wage_pay numeric(14, 2),
+  -- Paid for the year, in the employment that is in progress.
+  year_aguinaldo numeric(14, 2) not null default 0,
   year_absence_count integer not null default 0,
   exempt_vacation_premium numeric(14, 2) not null default 0,
   exempt_aguinaldo numeric(14, 2) not null default 0,

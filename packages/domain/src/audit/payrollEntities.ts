@@ -117,6 +117,7 @@ export const payrollEntities = {
       yearIsr: 'money',
       yearSubsidy: 'money',
       yearWagePay: 'money',
+      yearAguinaldo: 'money',
       yearAbsenceCount: 'number',
       exemptVacationPremium: 'money',
       exemptAguinaldo: 'money',

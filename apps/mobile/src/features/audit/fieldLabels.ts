@@ -219,6 +219,7 @@ export const fieldLabels = {
   workerType: 'imss.profile.workerType',
   workRiskPercent: 'audit.fields.workRiskPercent',
   yearAbsenceCount: 'payrollOpenings.figures.yearAbsenceCount',
+  yearAguinaldo: 'payrollOpenings.figures.yearAguinaldo',
   yearGross: 'payrollOpenings.figures.yearGross',
   yearIsr: 'payrollOpenings.figures.yearIsr',
   yearSubsidy: 'payrollOpenings.figures.yearSubsidy',

@@ -12,6 +12,7 @@ const MAX_MONTH_TAX_DAYS = 42;
 /** The first of each pair is a part of the second. */
 const partsAndWholes: [FigureName, FigureName][] = [
   ['yearWagePay', 'yearGross'],
+  ['yearAguinaldo', 'yearGross'],
   ['yearIsr', 'yearTaxable'],
   ['monthTaxable', 'yearTaxable'],
   ['monthIsr', 'monthTaxable'],
@@ -19,6 +20,12 @@ const partsAndWholes: [FigureName, FigureName][] = [
   ['monthSubsidy', 'monthTaxable'],
   ['monthSubsidy', 'yearSubsidy'],
   ['monthSubsidyApplied', 'monthSubsidy'],
+];
+
+/** Earlier in the year, an exempt aguinaldo can be that of a previous employment's settlement. */
+const decemberPartsAndWholes: typeof partsAndWholes = [
+  ...partsAndWholes,
+  ['exemptAguinaldo', 'yearAguinaldo'],
 ];
 
 export function findDateErrors(
@@ -55,7 +62,8 @@ function findDayCountErrors({ asOf, figures }: ResolvedOpening): FieldErrors {
 export function findContradictions(opening: ResolvedOpening): FieldErrors {
   const { figures } = opening;
   const errors = findDayCountErrors(opening);
-  for (const [part, whole] of partsAndWholes) {
+  const isDecember = parseLocalDate(opening.asOf).month === 12;
+  for (const [part, whole] of isDecember ? decemberPartsAndWholes : partsAndWholes) {
     const amount = figures[whole] ?? '0.00';
     if (new Decimal(figures[part] ?? 0).lte(amount)) continue;
     const { es, en } = openingFigures[whole];

@@ -16,6 +16,7 @@ const storedFigures = {
   yearIsr: { group: 'year', es: 'ISR retenido del año', en: 'Year ISR withheld' },
   yearSubsidy: { group: 'year', es: 'Subsidio causado del año', en: 'Year subsidy' },
   yearWagePay: { group: 'year', es: 'Sueldos del año', en: 'Year wages' },
+  yearAguinaldo: { group: 'year', es: 'Aguinaldo pagado', en: 'Aguinaldo paid' },
   yearAbsenceCount: { group: 'year', unit: 'days', es: 'Faltas del año', en: 'Year absences' },
   exemptVacationPremium: {
     group: 'exempt',

@@ -198,10 +198,26 @@ describe('nobody is paid twice', () => {
 
   it('by a run after the earlier system paid it', async () => {
     const { company } = await createEmployer();
-    const cells = { yearGross: '90000', yearTaxable: '80000', exemptAguinaldo: '3500' };
+    const cells = {
+      yearGross: '90000',
+      yearTaxable: '80000',
+      exemptAguinaldo: '3500',
+      yearAguinaldo: '6000',
+    };
     await importOpening(company, { ...cells, asOf: '2026-12-31' });
 
     expect((await sendAguinaldoRun(company.owner)).body.code).toBe('YEARLY_RUN_IS_EMPTY');
+  });
+
+  it('by a settlement after the earlier system paid it', async () => {
+    const { company, employee } = await createEmployer();
+    const cells = { yearGross: '90000', yearTaxable: '80000', yearAguinaldo: '6000' };
+    await importOpening(company, { ...cells, asOf: '2026-12-15' });
+    await terminateEmployee(company, employee, '2026-12-20');
+
+    const period = await createSettlement(company, employee, { terminationDate: '2026-12-20' });
+
+    expect(Object.keys(await fetchAmounts(company, period, employee))).not.toContain('aguinaldo');
   });
 
   it('by a settlement after a run', async () => {

@@ -1,27 +1,18 @@
 import { calculateAguinaldoLine } from '@workforce/domain/payroll/aguinaldo/aguinaldoLine';
 import { deriveYearlyRules } from '@workforce/domain/payroll/yearlyRuns/yearlyLine';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import { readInputBatches } from '../lines/inputs/readInputBatches';
 import type { LineCalculator } from '../lines/lineCalculator';
 import { getYearlyRun } from '../yearlyRuns/repository';
 import { isEmployedIn } from '../yearlyRuns/yearScope';
 import { selectAguinaldoHistory, selectPaidAguinaldo } from './selectAguinaldoHistory';
 
-/** Opening figures of December that have an exempt aguinaldo: the earlier system has paid it. */
-function wasPaidBeforeOpening(yearEnd: string): Expression<boolean> {
-  return sql`coalesce((
-    select exempt_aguinaldo > 0 from payroll_openings
-    where company_id = employees.company_id and id = employees.id
-      and date_trunc('month', as_of) = date_trunc('month', ${yearEnd}::date)
-  ), false)`;
-}
-
 export const aguinaldoCalculator: LineCalculator = {
   // Whoever has left by then gets the aguinaldo in their settlement.
   matchEmployees(period) {
     const date = period.paymentDate < period.end ? period.paymentDate : period.end;
     const isEmployed = isEmployedIn({ start: date, end: date });
-    return sql`(${isEmployed} and ${selectPaidAguinaldo(period)}::numeric = 0 and not ${wasPaidBeforeOpening(period.end)})`;
+    return sql`(${isEmployed} and ${selectPaidAguinaldo(period)}::numeric = 0)`;
   },
 
   async *calculateLines(context, scope, source) {

@@ -16,6 +16,7 @@ function selectPreviousTermination(end: string): RawBuilder<string> {
   ), '-infinity')`;
 }
 
+/** By other runs and settlements, and by the system from which the opening figures come. */
 export function selectPaidAguinaldo(period: PayrollPeriod): RawBuilder<string> {
   const { companyId, end } = period;
   const year = getYearRange(getYear(end));
@@ -24,10 +25,16 @@ export function selectPaidAguinaldo(period: PayrollPeriod): RawBuilder<string> {
     and ${matchPrecedingPeriods(period)}
   `;
   return sql`(
-    select coalesce(sum((item ->> 'amount')::numeric), 0)::text
-    from payroll_lines, json_array_elements(items) as item
-    where ${matchLinesOfPeriods(companyId, paysAguinaldo)} and item ->> 'concept' = 'aguinaldo'
-      and hire_date > ${selectPreviousTermination(end)}
+    select coalesce(sum(amount), 0)::text from (
+      select (item ->> 'amount')::numeric as amount
+      from payroll_lines, json_array_elements(items) as item
+      where ${matchLinesOfPeriods(companyId, paysAguinaldo)} and item ->> 'concept' = 'aguinaldo'
+        and hire_date > ${selectPreviousTermination(end)}
+      union all
+      select year_aguinaldo from payroll_openings
+      where company_id = employees.company_id and id = employees.id
+        and as_of between ${year.start} and ${year.end} and as_of > ${selectPreviousTermination(end)}
+    ) as payments
   )`;
 }
 

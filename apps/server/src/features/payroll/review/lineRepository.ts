@@ -22,17 +22,18 @@ export interface LineRow extends Omit<
 }
 
 /**
- * By employee id, the net of the latest earlier ordinary line. In one pass, because a lookup by
- * employee and period is quadratic with stale statistics.
+ * By employee id, the net of the latest earlier line in the same pay group. In one pass, because a
+ * lookup by employee and period is quadratic with stale statistics.
  */
 export async function getPreviousNets(
   { db, companyId }: CompanyContext,
-  { kind, start }: PayrollPeriod,
+  { kind, payGroupId, start }: PayrollPeriod,
 ): Promise<Map<string, string>> {
   if (kind !== 'ordinary') return new Map();
   const periodIds = sql`array(
     select id from payroll_periods
-    where company_id = ${companyId} and kind = 'ordinary' and status <> 'draft'
+    where company_id = ${companyId} and kind = 'ordinary' and pay_group_id = ${payGroupId}
+      and status <> 'draft'
       and start_date between ${start}::date - ${COMPARISON_DAY_COUNT}::integer and ${start}::date - 1
     order by start_date desc
   )`;
