@@ -71,7 +71,7 @@ it('finds a row by an index on its id, in every table that has several for a com
     from pg_trigger
     where tgname = 'audit_update' and not exists (
       select from pg_index
-      where indrelid = tgrelid and pg_get_indexdef(indexrelid) like '%(company_id, id)'
+      where indrelid = tgrelid and pg_get_indexdef(indexrelid) ~ '\\(company_id, id\\)( WHERE \\(id IS NOT NULL\\))?$'
     )
     order by name
   `);
