@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMember, createTestCompany } from '@workforce/server/test/factories/companies';
 import { createEmployee, setWage } from '@workforce/server/test/factories/employees';
 import { createPayroll } from '@workforce/server/test/factories/payroll';
-import { fillField, pressButton, pressDialogButton, pressText } from '../interactions';
+import { pressButton, pressDialogButton, pressText } from '../interactions';
 import { openOnlyPeriod, openPayroll } from '../payrollPeriods';
 
 const EMPLOYEE_NAME = 'Sofía Treviño Salazar';

@@ -13,8 +13,8 @@ import {
   getParameterUnit,
   type ExpiredParameter,
   type ParameterName,
-  type TaxBracket,
 } from '@workforce/domain/payroll/parameters/schemas';
+import type { TaxBracket } from '@workforce/domain/payroll/parameters/taxBracket';
 import { formatPhone } from '@workforce/domain/phones';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/useFormatter';

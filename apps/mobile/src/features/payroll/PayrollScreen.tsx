@@ -27,7 +27,11 @@ export function PayrollScreen(): ReactNode {
   };
 
   const nextPeriodRows = (groupsQuery.data ?? []).flatMap(({ id, memberCount, nextPeriod }) =>
-    nextPeriod && memberCount > 0 && id === (filter.payGroupId ?? id) && !filter.kind && !filter.status ? (
+    nextPeriod &&
+    memberCount > 0 &&
+    id === (filter.payGroupId ?? id) &&
+    !filter.kind &&
+    !filter.status ? (
       <NextPeriodRow key={id + nextPeriod.start} payGroupId={id} period={nextPeriod} />
     ) : (
       []
@@ -48,9 +52,14 @@ export function PayrollScreen(): ReactNode {
         </>
       }
     >
-      {(isFiltered || periodsQuery.data?.length !== 0) && <PeriodFilterBar filter={filter} onChange={setFilter} />}
+      {(isFiltered || periodsQuery.data?.length !== 0) && (
+        <PeriodFilterBar filter={filter} onChange={setFilter} />
+      )}
       <PagedList
-        query={{ ...periodsQuery, refetch: () => groupsQuery.refetch().then(() => periodsQuery.refetch()) }}
+        query={{
+          ...periodsQuery,
+          refetch: () => groupsQuery.refetch().then(() => periodsQuery.refetch()),
+        }}
         header={
           nextPeriodRows.length > 0 && (
             <Section title={t('payroll.periods.suggestions.next')}>{nextPeriodRows}</Section>

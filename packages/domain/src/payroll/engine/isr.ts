@@ -2,7 +2,8 @@ import type { LocalDate } from '../../calendar';
 import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
 import type { PeriodLength } from '../frequency';
 import type { Facts } from '../items/facts';
-import type { ParameterEntry, TaxBracket } from '../parameters/schemas';
+import type { ParameterEntry } from '../parameters/schemas';
+import type { TaxBracket } from '../parameters/taxBracket';
 import { getLatestEntry } from '../parameters/validity';
 import { applyPercent } from './arithmetic';
 

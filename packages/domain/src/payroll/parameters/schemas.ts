@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateSchema } from '../../calendar';
 import { moneySchema, positiveMoneySchema } from '../../money';
 import { createFieldCheck, describeIssue } from '../../validation';
+import { taxBracketSchema } from './taxBracket';
 import { findTaxTableErrors } from './taxTables';
 
 /** In pesos. The UMA, the UMI and the minimum wages are daily, and the income cap is monthly. */
@@ -99,14 +100,6 @@ const percentSchema = z
     (text) => /^\d{1,2}(\.\d{1,4})?$/.test(text),
     describeIssue('INVALID_RATE', 'must be a decimal string below 100 with at most 4 decimals'),
   );
-
-/** A bracket ends where the next one starts, so a table has no gap or overlap. */
-const taxBracketSchema = z.object({
-  lowerLimit: z.string(),
-  fixedFee: z.string(),
-  ratePercent: z.string(),
-});
-export type TaxBracket = z.infer<typeof taxBracketSchema>;
 
 export const publishedBracketSchema = z.object({
   lowerLimit: moneySchema,

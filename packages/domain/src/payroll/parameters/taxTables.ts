@@ -1,7 +1,7 @@
 import type { ErrorDescription, FieldErrors } from '../../errors';
 import { Decimal, serializeMoney, ZERO } from '../../money';
 import { applyPercent } from '../engine/arithmetic';
-import type { TaxBracket } from './schemas';
+import type { TaxBracket } from './taxBracket';
 
 const ONE_CENTAVO = '0.01';
 /** SAT's rounding leaves its own fixed fees a few centavos from the exact ones. */

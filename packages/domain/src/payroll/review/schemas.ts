@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-export const attendanceIssues = ['unresolvedAbsence', 'unapprovedOvertime', 'unreviewedCheckIn'] as const;
+export const attendanceIssues = [
+  'unresolvedAbsence',
+  'unapprovedOvertime',
+  'unreviewedCheckIn',
+] as const;
 export type AttendanceIssue = (typeof attendanceIssues)[number];
 
 /** What needs a look before Approve, the gravest first. Each has a list of employees. */

@@ -1,4 +1,4 @@
-import type { TaxBracket } from '@workforce/domain/payroll/parameters/schemas';
+import type { TaxBracket } from '@workforce/domain/payroll/parameters/taxBracket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -22,7 +22,11 @@ export function EmployeePayGroupSection({ employeeId }: { employeeId: string }):
       <Row
         icon="account-group-outline"
         title={t('payGroups.group')}
-        subtitle={validFrom ? `${groupName} · ${t('payGroups.since', { date: formatDate(validFrom) })}` : groupName}
+        subtitle={
+          validFrom
+            ? `${groupName} · ${t('payGroups.since', { date: formatDate(validFrom) })}`
+            : groupName
+        }
         onPress={() => navigation.navigate('PayGroupMove', { payGroupId, employee })}
       />
     </Section>

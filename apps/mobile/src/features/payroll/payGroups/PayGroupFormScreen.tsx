@@ -44,7 +44,11 @@ export function PayGroupFormScreen({ route, navigation }: ScreenProps<'PayGroupF
   }
 
   return (
-    <FormScreen title={group ? formatName(group) : t('payGroups.new')} form={form} onSubmit={savePayGroup}>
+    <FormScreen
+      title={group ? formatName(group) : t('payGroups.new')}
+      form={form}
+      onSubmit={savePayGroup}
+    >
       <Section footnote={t('payGroups.frequencyHint')}>
         <TextField form={form} name="name" label={t('payGroups.name')} />
         <SelectField

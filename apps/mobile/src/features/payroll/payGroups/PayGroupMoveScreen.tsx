@@ -17,7 +17,10 @@ import { EmployeesField } from '../../employees/EmployeesField';
 import { useMoveToPayGroup } from './queries';
 import { usePayGroupOptions } from './usePayGroupOptions';
 
-const formSchema = payGroupMoveSchema.extend({ payGroupId: idSchema, usesDefaultDate: z.boolean() });
+const formSchema = payGroupMoveSchema.extend({
+  payGroupId: idSchema,
+  usesDefaultDate: z.boolean(),
+});
 
 export function PayGroupMoveScreen({ route }: ScreenProps<'PayGroupMove'>): ReactNode {
   const { payGroupId, employee } = route.params;
@@ -45,8 +48,15 @@ export function PayGroupMoveScreen({ route }: ScreenProps<'PayGroupMove'>): Reac
       }
     >
       <Section>
-        <SelectField form={form} name="payGroupId" label={t('payGroups.group')} options={groupOptions} />
-        {!employee && <EmployeesField form={form} name="employeeIds" label={t('payGroups.employees')} />}
+        <SelectField
+          form={form}
+          name="payGroupId"
+          label={t('payGroups.group')}
+          options={groupOptions}
+        />
+        {!employee && (
+          <EmployeesField form={form} name="employeeIds" label={t('payGroups.employees')} />
+        )}
       </Section>
       <Section footnote={t('payGroups.moveHint')}>
         <SwitchField form={form} name="usesDefaultDate" label={t('payGroups.afterLastPeriod')} />

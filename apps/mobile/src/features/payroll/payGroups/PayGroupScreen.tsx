@@ -77,20 +77,35 @@ export function PayGroupScreen({ route, navigation }: ScreenProps<'PayGroup'>): 
         header={
           <>
             <PayGroupTerms group={group} />
-            {group.memberCount > 0 && <SearchField placeholder={t('payroll.lines.searchHint')} onSearch={setSearch} />}
+            {group.memberCount > 0 && (
+              <SearchField placeholder={t('payroll.lines.searchHint')} onSearch={setSearch} />
+            )}
           </>
         }
-        getGroup={() => ({ key: '', title: search ? undefined : t('employees.count', { count: group.memberCount }) })}
+        getGroup={() => ({
+          key: '',
+          title: search ? undefined : t('employees.count', { count: group.memberCount }),
+        })}
         renderRow={({ id, name, employeeNumber, validFrom }) => (
           <Row
             title={name}
-            subtitle={validFrom ? `${employeeNumber} · ${t('payGroups.since', { date: formatDate(validFrom) })}` : employeeNumber}
+            subtitle={
+              validFrom
+                ? `${employeeNumber} · ${t('payGroups.since', { date: formatDate(validFrom) })}`
+                : employeeNumber
+            }
             onPress={() => navigation.navigate('Employee', { employeeId: id })}
           />
         )}
         emptyState={
-          search ? <NoResults /> : (
-            <EmptyState icon="account-group-outline" title={t('payGroups.emptyTitle')} message={t('payGroups.emptyMessage')} />
+          search ? (
+            <NoResults />
+          ) : (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('payGroups.emptyTitle')}
+              message={t('payGroups.emptyMessage')}
+            />
           )
         }
       />

@@ -11,8 +11,12 @@ export function PayGroupTerms({ group }: { group: PayGroup }): ReactNode {
   return (
     <Section>
       <Row title={t('payGroups.frequency')} value={formatFrequency(group)} />
-      {group.frequency && <Row title={t('payGroups.payday')} value={formatPaymentDelay(group.paymentDelayDays)} />}
-      {group.frequency && <Row title={t('payroll.periods.cutoff')} value={formatCutoff(group.cutoffLeadDays)} />}
+      {group.frequency && (
+        <Row title={t('payGroups.payday')} value={formatPaymentDelay(group.paymentDelayDays)} />
+      )}
+      {group.frequency && (
+        <Row title={t('payroll.periods.cutoff')} value={formatCutoff(group.cutoffLeadDays)} />
+      )}
     </Section>
   );
 }

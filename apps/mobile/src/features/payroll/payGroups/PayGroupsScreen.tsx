@@ -21,7 +21,11 @@ export function PayGroupsScreen({ navigation }: ScreenProps<'PayGroups'>): React
     <Screen
       title={t('payGroups.title')}
       footer={
-        <Button label={t('payGroups.new')} isDisabled={!canWrite} onPress={() => navigation.navigate('PayGroupForm', {})} />
+        <Button
+          label={t('payGroups.new')}
+          isDisabled={!canWrite}
+          onPress={() => navigation.navigate('PayGroupForm', {})}
+        />
       }
     >
       <ScrollContent onRefresh={query.refetch}>

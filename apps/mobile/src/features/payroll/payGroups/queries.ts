@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type {
   ListedPayGroup,
   NewPayGroup,
@@ -21,7 +26,8 @@ export function usePayGroups(): UseQueryResult<ListedPayGroup[]> {
   return useQuery({
     queryKey: [companyId, 'payGroups'],
     meta: { entities: ['pay_groups', 'pay_group_members', 'payroll_periods', 'employees'] },
-    queryFn: async () => (await getData(api.GET(GROUPS_PATH, { params: { path: { companyId } } }))).items,
+    queryFn: async () =>
+      (await getData(api.GET(GROUPS_PATH, { params: { path: { companyId } } }))).items,
   });
 }
 
@@ -31,7 +37,9 @@ export function usePayGroupMembers(id: string, search: string): PagedQuery<PayGr
     queryKey: [companyId, 'payGroups', id, 'members', { search }],
     meta: { entities: ['pay_group_members', 'employees'] },
     fetchPage: (cursor) =>
-      getData(api.GET(MEMBERS_PATH, { params: { path: { companyId, id }, query: { search, cursor } } })),
+      getData(
+        api.GET(MEMBERS_PATH, { params: { path: { companyId, id }, query: { search, cursor } } }),
+      ),
   });
 }
 
@@ -41,7 +49,11 @@ export function useEmployeePayGroup(id: string): UseQueryResult<PayGroupMember> 
     queryKey: [companyId, 'employeePayGroup', id],
     meta: { entities: ['pay_group_members'] },
     queryFn: () =>
-      getData(api.GET('/companies/{companyId}/employees/{id}/pay-group', { params: { path: { companyId, id } } })),
+      getData(
+        api.GET('/companies/{companyId}/employees/{id}/pay-group', {
+          params: { path: { companyId, id } },
+        }),
+      ),
   });
 }
 
@@ -52,10 +64,15 @@ export function useCreatePayGroup(): UseMutationResult<PayGroup, Error, NewPayGr
   });
 }
 
-export function useUpdatePayGroup(): UseMutationResult<PayGroup, Error, PayGroupChanges & { id: string }> {
+export function useUpdatePayGroup(): UseMutationResult<
+  PayGroup,
+  Error,
+  PayGroupChanges & { id: string }
+> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
-    mutationFn: ({ id, ...body }) => getData(api.PATCH(GROUP_PATH, { params: { path: { companyId, id } }, body })),
+    mutationFn: ({ id, ...body }) =>
+      getData(api.PATCH(GROUP_PATH, { params: { path: { companyId, id } }, body })),
   });
 }
 
@@ -66,7 +83,11 @@ export function useDeletePayGroup(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-export function useMoveToPayGroup(): UseMutationResult<unknown, Error, PayGroupMove & { payGroupId: string }> {
+export function useMoveToPayGroup(): UseMutationResult<
+  unknown,
+  Error,
+  PayGroupMove & { payGroupId: string }
+> {
   const { api, companyId } = useCompanyApi();
   return useMutation({
     mutationFn: ({ payGroupId: id, ...body }) =>

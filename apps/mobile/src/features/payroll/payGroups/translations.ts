@@ -14,7 +14,8 @@ export const en = {
     semimonthly: 'To the 15th and the end of the month',
     monthly: 'To the end of the month',
   },
-  frequencyHint: 'The law requires weekly pay for manual work, and at least every 15 days for other work.',
+  frequencyHint:
+    'The law requires weekly pay for manual work, and at least every 15 days for other work.',
   payday: 'Payday',
   onLastDay: 'On the last day',
   daysBefore_one: '1 day before the end',
@@ -22,7 +23,8 @@ export const en = {
   daysAfter_one: '1 day after the end',
   daysAfter_other: '{{count}} days after the end',
   noCutoff: 'No cutoff',
-  termsHint: 'These apply to new periods. Shifts after the cutoff are paid as scheduled, and any difference goes to the next period.',
+  termsHint:
+    'These apply to new periods. Shifts after the cutoff are paid as scheduled, and any difference goes to the next period.',
   delete: 'Delete group',
   deleteTitle: 'Delete this group?',
   deleteMessage: '{{name}} will be deleted.',
@@ -35,11 +37,14 @@ export const en = {
   employees: 'Employees',
   afterLastPeriod: 'After their last period',
   firstDay: 'First day in the group',
-  moveHint: 'The current group pays the days before the move. If the new group has already approved a period, they join the next one.',
+  moveHint:
+    'The current group pays the days before the move. If the new group has already approved a period, they join the next one.',
   errors: {
     PAY_GROUP_IN_USE: 'A group that has had periods or employees cannot be deleted.',
-    MOVE_DAYS_ALREADY_PAID: 'An approved period already pays {{name}} for those days. Choose {{date}} or later.',
-    MOVE_DAYS_NOT_PAYABLE: 'This group has no open period for those days, so they would go unpaid. Choose {{date}} or later.',
+    MOVE_DAYS_ALREADY_PAID:
+      'An approved period already pays {{name}} for those days. Choose {{date}} or later.',
+    MOVE_DAYS_NOT_PAYABLE:
+      'This group has no open period for those days, so they would go unpaid. Choose {{date}} or later.',
   },
 };
 
@@ -59,7 +64,8 @@ export const es: typeof en = {
     semimonthly: 'Al 15 y al fin de mes',
     monthly: 'Al fin de mes',
   },
-  frequencyHint: 'La ley pide pagar cada semana el trabajo material, y al menos cada 15 días el demás.',
+  frequencyHint:
+    'La ley pide pagar cada semana el trabajo material, y al menos cada 15 días el demás.',
   payday: 'Día de pago',
   onLastDay: 'El último día',
   daysBefore_one: '1 día antes del fin',
@@ -67,7 +73,8 @@ export const es: typeof en = {
   daysAfter_one: '1 día después del fin',
   daysAfter_other: '{{count}} días después del fin',
   noCutoff: 'Sin corte',
-  termsHint: 'Aplican a los periodos nuevos. Los turnos posteriores al corte se pagan como están programados y la diferencia pasa al siguiente periodo.',
+  termsHint:
+    'Aplican a los periodos nuevos. Los turnos posteriores al corte se pagan como están programados y la diferencia pasa al siguiente periodo.',
   delete: 'Eliminar grupo',
   deleteTitle: '¿Eliminar este grupo?',
   deleteMessage: 'Se eliminará {{name}}.',
@@ -80,10 +87,13 @@ export const es: typeof en = {
   employees: 'Personal',
   afterLastPeriod: 'Después de su último periodo',
   firstDay: 'Primer día en el grupo',
-  moveHint: 'El grupo actual paga los días anteriores al cambio. Si el nuevo grupo ya aprobó un periodo, entran en el siguiente.',
+  moveHint:
+    'El grupo actual paga los días anteriores al cambio. Si el nuevo grupo ya aprobó un periodo, entran en el siguiente.',
   errors: {
     PAY_GROUP_IN_USE: 'No se puede eliminar un grupo que ya tuvo periodos o personal.',
-    MOVE_DAYS_ALREADY_PAID: 'Un periodo aprobado ya le paga esos días a {{name}}. Elige el {{date}} o después.',
-    MOVE_DAYS_NOT_PAYABLE: 'Este grupo no tiene un periodo abierto para esos días y quedarían sin pagar. Elige el {{date}} o después.',
+    MOVE_DAYS_ALREADY_PAID:
+      'Un periodo aprobado ya le paga esos días a {{name}}. Elige el {{date}} o después.',
+    MOVE_DAYS_NOT_PAYABLE:
+      'Este grupo no tiene un periodo abierto para esos días y quedarían sin pagar. Elige el {{date}} o después.',
   },
 };

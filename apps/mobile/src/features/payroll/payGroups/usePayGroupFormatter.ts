@@ -16,8 +16,11 @@ export function usePayGroupFormatter(): PayGroupFormatter {
       frequency ? t(`payroll.periods.frequencies.${frequency}`) : t('payGroups.noFrequency'),
     formatPaymentDelay(dayCount) {
       if (dayCount === 0) return t('payGroups.onLastDay');
-      return t(dayCount < 0 ? 'payGroups.daysBefore' : 'payGroups.daysAfter', { count: Math.abs(dayCount) });
+      return t(dayCount < 0 ? 'payGroups.daysBefore' : 'payGroups.daysAfter', {
+        count: Math.abs(dayCount),
+      });
     },
-    formatCutoff: (count) => (count === 0 ? t('payGroups.noCutoff') : t('payGroups.daysBefore', { count })),
+    formatCutoff: (count) =>
+      count === 0 ? t('payGroups.noCutoff') : t('payGroups.daysBefore', { count }),
   };
 }

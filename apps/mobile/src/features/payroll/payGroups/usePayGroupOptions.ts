@@ -7,7 +7,11 @@ export function usePayGroupOptions(): DescribedOption<string>[] {
   const { formatName, formatFrequency } = usePayGroupFormatter();
   const groups = usePayGroups().data ?? [];
   if (groups.length < 2) return [];
-  return groups.map((group) => ({ value: group.id, label: formatName(group), description: formatFrequency(group) }));
+  return groups.map((group) => ({
+    value: group.id,
+    label: formatName(group),
+    description: formatFrequency(group),
+  }));
 }
 
 export function usePayGroupName(payGroupId: string | null | undefined): string | undefined {

@@ -9,7 +9,11 @@ import { SwitchRow } from '../../../ui/form/SwitchField';
 import { Section } from '../../../ui/layout/Section';
 import { useToday } from '../../companies/useToday';
 
-type CutoffSectionProps<Input extends FieldValues, Output> = Pick<FieldProps<Input, Output>, 'form' | 'name'> & DateRange;
+type CutoffSectionProps<Input extends FieldValues, Output> = Pick<
+  FieldProps<Input, Output>,
+  'form' | 'name'
+> &
+  DateRange;
 
 /** The form value is a date, or null for no cutoff. */
 export function CutoffSection<Input extends FieldValues, Output>(
@@ -28,7 +32,14 @@ export function CutoffSection<Input extends FieldValues, Output>(
         value={Boolean(field.value)}
         onChange={(hasCutoff) => field.onChange(hasCutoff ? initialDate : null)}
       />
-      {field.value && <DateField form={form} name={name} label={t('payroll.periods.cutoffDate')} maximumDate={end} />}
+      {field.value && (
+        <DateField
+          form={form}
+          name={name}
+          label={t('payroll.periods.cutoffDate')}
+          maximumDate={end}
+        />
+      )}
     </Section>
   );
 }

@@ -37,15 +37,20 @@ export function NewPeriodForm({ groups, initialGroup }: NewPeriodFormProps): Rea
   const groupOptions = usePayGroupOptions();
   const form = useZodForm(newPeriodSchema, {
     payGroupId: initialGroup.id,
-    ...(initialGroup.nextPeriod ?? planPeriod(initialGroup, suggestPeriods(today, initialGroup)[0])),
+    ...(initialGroup.nextPeriod ??
+      planPeriod(initialGroup, suggestPeriods(today, initialGroup)[0])),
   });
 
-  const [payGroupId, start, end] = useWatch({ control: form.control, name: ['payGroupId', 'start', 'end'] });
+  const [payGroupId, start, end] = useWatch({
+    control: form.control,
+    name: ['payGroupId', 'start', 'end'],
+  });
   const group = groups.find(({ id }) => id === payGroupId) ?? initialGroup;
   const suggestions = suggestPeriods(today, group);
   const isSelected = (range: DateRange): boolean => range.start === start && range.end === end;
   const { nextPeriod } = group;
-  const terms = nextPeriod && isSelected(nextPeriod) ? nextPeriod : planPeriod(group, { start, end });
+  const terms =
+    nextPeriod && isSelected(nextPeriod) ? nextPeriod : planPeriod(group, { start, end });
   useSuggestedValue(form, 'start', suggestions[0].start);
   useSuggestedValue(form, 'end', suggestions[0].end);
   useSuggestedValue(form, 'paymentDate', terms.paymentDate);
@@ -59,13 +64,26 @@ export function NewPeriodForm({ groups, initialGroup }: NewPeriodFormProps): Rea
 
   async function savePeriod(fields: NewPeriod): Promise<void> {
     await createPeriod.mutateAsync({ ...fields, id: periodId });
-    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('PayrollPeriod', { periodId }));
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.replace('PayrollPeriod', { periodId }));
   }
 
   return (
-    <FormScreen title={t('payroll.periods.new')} form={form} submitLabel={t('payroll.periods.create')} onSubmit={savePeriod}>
+    <FormScreen
+      title={t('payroll.periods.new')}
+      form={form}
+      submitLabel={t('payroll.periods.create')}
+      onSubmit={savePeriod}
+    >
       <Section>
-        {groupOptions.length > 0 && <SelectField form={form} name="payGroupId" label={t('payGroups.group')} options={groupOptions} />}
+        {groupOptions.length > 0 && (
+          <SelectField
+            form={form}
+            name="payGroupId"
+            label={t('payGroups.group')}
+            options={groupOptions}
+          />
+        )}
         {suggestions.map((suggestion) => (
           <Row
             key={suggestion.kind}

@@ -36,7 +36,13 @@ export function NextPeriodRow({ payGroupId, period }: NextPeriodRowProps): React
       title={`${formatDay(period.start)} – ${formatDay(period.end)}`}
       subtitle={groupName ? `${groupName} · ${payday}` : payday}
       trailing={
-        <Button variant="tonal" label={t('payroll.periods.createNext')} isDisabled={!canWrite} requiresConnection onPress={handleCreate} />
+        <Button
+          variant="tonal"
+          label={t('payroll.periods.createNext')}
+          isDisabled={!canWrite}
+          requiresConnection
+          onPress={handleCreate}
+        />
       }
     />
   );

@@ -22,7 +22,9 @@ export function PeriodEditScreen({ route }: ScreenProps<'PayrollPeriodEdit'>): R
   const canWrite = useHasAccess({ payroll: 'write' });
   const updatePeriod = useUpdatePeriod(period.id);
   const form = useZodForm(
-    periodChangesSchema.check(createFieldCheck((changes) => findPeriodDateErrors({ start, end, ...changes }))),
+    periodChangesSchema.check(
+      createFieldCheck((changes) => findPeriodDateErrors({ start, end, ...changes })),
+    ),
     { paymentDate, attendanceCutoffDate },
   );
 
@@ -32,13 +34,19 @@ export function PeriodEditScreen({ route }: ScreenProps<'PayrollPeriodEdit'>): R
       subtitle={formatTitle(period)}
       form={form}
       isReadOnly={!canWrite}
-      summary={period.status === 'calculated' && <AppText variant="secondary">{t('payroll.periods.editSummary')}</AppText>}
+      summary={
+        period.status === 'calculated' && (
+          <AppText variant="secondary">{t('payroll.periods.editSummary')}</AppText>
+        )
+      }
       onSubmit={(fields) => updatePeriod.mutateAsync(getChangedFields(period, fields))}
     >
       <Section footnote={t('payroll.periods.paymentDateHint')}>
         <DateField form={form} name="paymentDate" label={t('payroll.periods.paymentDate')} />
       </Section>
-      {period.kind === 'ordinary' && <CutoffSection form={form} name="attendanceCutoffDate" start={start} end={end} />}
+      {period.kind === 'ordinary' && (
+        <CutoffSection form={form} name="attendanceCutoffDate" start={start} end={end} />
+      )}
     </FormScreen>
   );
 }

@@ -39,7 +39,10 @@ export function PeriodFilterBar({ filter, onChange }: PeriodFilterBarProps): Rea
         <OptionFilter
           label={t('payroll.periods.filters.status')}
           anyLabel={anyLabel}
-          options={periodStatuses.map((value) => ({ value, label: t(`payroll.periods.statuses.${value}`) }))}
+          options={periodStatuses.map((value) => ({
+            value,
+            label: t(`payroll.periods.statuses.${value}`),
+          }))}
           value={filter.status}
           onChange={(status) => onChange({ ...filter, status })}
         />

@@ -23,11 +23,14 @@ export function PeriodNotices({ period }: { period: PayrollPeriod }): ReactNode 
           message={t('payroll.periods.belowMinimumWage', { count: belowMinimumWageCount })}
           action={{
             label: t('payroll.periods.showLines'),
-            onPress: () => navigation.navigate('PayrollLineSearch', { periodId, filter: 'belowMinimumWage' }),
+            onPress: () =>
+              navigation.navigate('PayrollLineSearch', { periodId, filter: 'belowMinimumWage' }),
           }}
         />
       )}
-      {reopenReason && <Notice tone="info" message={t('payroll.periods.reopened', { reason: reopenReason })} />}
+      {reopenReason && (
+        <Notice tone="info" message={t('payroll.periods.reopened', { reason: reopenReason })} />
+      )}
       {period.lineCount > 0 && <ReviewSection period={period} />}
     </>
   );

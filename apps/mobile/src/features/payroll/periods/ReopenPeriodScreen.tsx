@@ -10,7 +10,10 @@ import { Notice } from '../../../ui/Notice';
 import { useReopenPeriod } from './queries';
 import { usePeriodTitle } from './usePeriodTitle';
 
-export function ReopenPeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriodReopen'>): ReactNode {
+export function ReopenPeriodScreen({
+  route,
+  navigation,
+}: ScreenProps<'PayrollPeriodReopen'>): ReactNode {
   const { period } = route.params;
   const { t } = useTranslation();
   const formatTitle = usePeriodTitle();
@@ -32,7 +35,12 @@ export function ReopenPeriodScreen({ route, navigation }: ScreenProps<'PayrollPe
     >
       <Notice tone="warning" message={t('payroll.periods.reopenWarning')} />
       <Section footnote={t('payroll.periods.reopenReasonHint')}>
-        <TextField form={form} name="reason" kind="note" label={t('payroll.periods.reopenReason')} />
+        <TextField
+          form={form}
+          name="reason"
+          kind="note"
+          label={t('payroll.periods.reopenReason')}
+        />
       </Section>
     </FormScreen>
   );

@@ -19,10 +19,21 @@ export function ReviewIssueScreen({ route }: ScreenProps<'PayrollReviewIssue'>):
     <Screen title={t(`payrollReview.issues.${issue}`)}>
       <PagedList
         query={useReviewedEmployees(periodId, issue)}
-        header={<Notice tone="neutral" message={openEmployee ? hint : `${hint} ${t('payrollReview.askSupervisor')}`} />}
-        renderRow={(employee) => <ReviewedEmployeeRow employee={employee} issue={issue} onOpen={openEmployee} />}
+        header={
+          <Notice
+            tone="neutral"
+            message={openEmployee ? hint : `${hint} ${t('payrollReview.askSupervisor')}`}
+          />
+        }
+        renderRow={(employee) => (
+          <ReviewedEmployeeRow employee={employee} issue={issue} onOpen={openEmployee} />
+        )}
         emptyState={
-          <EmptyState icon="check-circle-outline" title={t('payrollReview.resolvedTitle')} message={t('payrollReview.resolvedMessage')} />
+          <EmptyState
+            icon="check-circle-outline"
+            title={t('payrollReview.resolvedTitle')}
+            message={t('payrollReview.resolvedMessage')}
+          />
         }
       />
     </Screen>

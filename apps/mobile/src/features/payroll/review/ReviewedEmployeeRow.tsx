@@ -11,7 +11,11 @@ interface ReviewedEmployeeRowProps {
   onOpen: ((employee: ReviewedEmployee) => unknown) | undefined;
 }
 
-export function ReviewedEmployeeRow({ employee, issue, onOpen }: ReviewedEmployeeRowProps): ReactNode {
+export function ReviewedEmployeeRow({
+  employee,
+  issue,
+  onOpen,
+}: ReviewedEmployeeRowProps): ReactNode {
   const { name, employeeNumber, net, previousNet, dates } = employee;
   const { t } = useTranslation();
   const { formatDay, formatMoney } = useFormatter();
@@ -19,7 +23,10 @@ export function ReviewedEmployeeRow({ employee, issue, onOpen }: ReviewedEmploye
 
   const detail =
     issue === 'netChange' && net && previousNet
-      ? t('payrollReview.netChange', { previousNet: formatMoney(previousNet), net: formatMoney(net) })
+      ? t('payrollReview.netChange', {
+          previousNet: formatMoney(previousNet),
+          net: formatMoney(net),
+        })
       : dates.map(formatDay).join(', ');
   return (
     <Row

@@ -24,15 +24,20 @@ export const en = {
   },
   hints: {
     belowMinimumWage: 'Correct the wage and calculate again to approve.',
-    unpaidDays: "No period of the employee's pay group covers these days. Create one for them, or change the employee's group.",
-    underageOvertime: 'By their CURP, these employees are under 18 and may not work overtime (LFT art. 178).',
-    excessHours: 'A day or a week passes the legal maximum (LFT art. 68). The hours are paid all the same.',
+    unpaidDays:
+      "No period of the employee's pay group covers these days. Create one for them, or change the employee's group.",
+    underageOvertime:
+      'By their CURP, these employees are under 18 and may not work overtime (LFT art. 178).',
+    excessHours:
+      'A day or a week passes the legal maximum (LFT art. 68). The hours are paid all the same.',
     unresolvedAbsence: 'These days are deducted as absences. If one is corrected, calculate again.',
     unapprovedOvertime: 'This time is not paid until it is approved. Then calculate again.',
-    unreviewedCheckIn: 'Until its review, a check-in with a fake location does not count, and the others do.',
+    unreviewedCheckIn:
+      'Until its review, a check-in with a fake location does not count, and the others do.',
     netChange: "Compared with the employee's previous ordinary payslip.",
     shortfall: 'The pay or a legal cap did not allow all of the deductions.',
-    adjustment: 'Something changed after an earlier period was approved, and this one settles the difference.',
+    adjustment:
+      'Something changed after an earlier period was approved, and this one settles the difference.',
     entered: 'Someone entered these values in place of the calculated ones.',
     invalidClabe: 'Without a valid CLABE, the employee is left out of the bank file.',
     invalidNss: 'Without a valid NSS, the employee is left out of the IMSS files.',
@@ -67,15 +72,21 @@ export const es: typeof en = {
   },
   hints: {
     belowMinimumWage: 'Corrige el salario y vuelve a calcular para aprobar.',
-    unpaidDays: 'Ningún periodo de su grupo de pago cubre estos días. Crea uno para ellos o cambia a la persona de grupo.',
-    underageOvertime: 'Según su CURP son menores de 18 años y no pueden trabajar horas extra (LFT art. 178).',
-    excessHours: 'Un día o una semana rebasa el máximo legal (LFT art. 68). Las horas se pagan de todos modos.',
-    unresolvedAbsence: 'Estos días se descuentan como faltas. Si se corrige alguno, vuelve a calcular.',
+    unpaidDays:
+      'Ningún periodo de su grupo de pago cubre estos días. Crea uno para ellos o cambia a la persona de grupo.',
+    underageOvertime:
+      'Según su CURP son menores de 18 años y no pueden trabajar horas extra (LFT art. 178).',
+    excessHours:
+      'Un día o una semana rebasa el máximo legal (LFT art. 68). Las horas se pagan de todos modos.',
+    unresolvedAbsence:
+      'Estos días se descuentan como faltas. Si se corrige alguno, vuelve a calcular.',
     unapprovedOvertime: 'Este tiempo no se paga hasta que se apruebe. Después vuelve a calcular.',
-    unreviewedCheckIn: 'Hasta que se revise, una checada con ubicación simulada no cuenta y las demás sí.',
+    unreviewedCheckIn:
+      'Hasta que se revise, una checada con ubicación simulada no cuenta y las demás sí.',
     netChange: 'Comparado con su recibo ordinario anterior.',
     shortfall: 'El pago o un tope legal no alcanzó para todas las deducciones.',
-    adjustment: 'Algo cambió después de aprobar un periodo anterior y en este se salda la diferencia.',
+    adjustment:
+      'Algo cambió después de aprobar un periodo anterior y en este se salda la diferencia.',
     entered: 'Alguien capturó estos valores en lugar de los calculados.',
     invalidClabe: 'Sin una CLABE válida, la persona queda fuera del archivo del banco.',
     invalidNss: 'Sin un NSS válido, la persona queda fuera de los archivos del IMSS.',
