@@ -136,8 +136,9 @@ it('opens from Payroll for a user without attendance', async () => {
   await createApprovedLeave(company, { employee, type: 'unpaid', ...leavePeriod });
   await renderSignedInApp(await createMember(company, { payroll: 'read' }), company);
   await openSection('Payroll');
+  await pressButton('Payroll tools');
 
-  await pressButton('Time off');
+  await pressText('Time off');
   await pressText('All');
 
   expect(await screen.findByText(employee.name)).toBeVisible();
