@@ -7,7 +7,7 @@ import { fetchSqlPage } from '../../../database/pagination';
 
 const LOOKBACK_DAY_COUNT = 31;
 
-/** For each pay group that has any, the days through the period's end that none of its periods covers. */
+/** By pay group, the days through the period's end that none of its periods covers. */
 function selectGaps({ companyId, start, end }: PayrollPeriod): RawBuilder<unknown> {
   return sql`
     select
