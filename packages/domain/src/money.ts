@@ -8,6 +8,7 @@ export type Decimal = DecimalBase;
 export type DecimalValue = DecimalBase.Value;
 
 export const ZERO = new Decimal(0);
+export const ONE_CENTAVO = '0.01';
 
 export function roundHalfUp(value: Decimal, decimalCount: number): Decimal {
   // decimal.js copies and rounds even when nothing changes, which shows in a large payroll.

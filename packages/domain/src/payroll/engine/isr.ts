@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../calendar';
-import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
+import { Decimal, ONE_CENTAVO, roundMoney, serializeMoney, ZERO } from '../../money';
 import type { PeriodLength } from '../frequency';
 import type { Facts } from '../items/facts';
 import type { ParameterEntry } from '../parameters/schemas';
@@ -11,8 +11,6 @@ type Bracket = Record<keyof TaxBracket, Decimal>;
 
 /** The highest bracket comes first. */
 export type TaxTable = Bracket[];
-
-const ONE_CENTAVO = '0.01';
 
 /** Multiplies upper limits and fixed fees by `factor`, as SAT does to derive its period tables. */
 export function scaleTaxTable(brackets: TaxBracket[], factor: number): TaxTable {

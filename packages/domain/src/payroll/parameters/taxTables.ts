@@ -1,9 +1,8 @@
 import type { ErrorDescription, FieldErrors } from '../../errors';
-import { Decimal, serializeMoney, ZERO } from '../../money';
+import { Decimal, ONE_CENTAVO, serializeMoney, ZERO } from '../../money';
 import { applyPercent } from '../engine/arithmetic';
 import type { TaxBracket } from './taxBracket';
 
-const ONE_CENTAVO = '0.01';
 /** SAT's rounding leaves its own fixed fees a few centavos from the exact ones. */
 const FIXED_FEE_TOLERANCE = '0.10';
 

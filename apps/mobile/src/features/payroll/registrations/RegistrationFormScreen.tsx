@@ -1,4 +1,3 @@
-import { stateCodes, states } from '@workforce/domain/compliance/calendar/states';
 import { registrationFieldsSchema } from '@workforce/domain/payroll/registrations/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +12,12 @@ import { useZodForm } from '../../../ui/form/useZodForm';
 import { Row } from '../../../ui/layout/Row';
 import { Section } from '../../../ui/layout/Section';
 import { useHasAccess } from '../../companies/companyContext';
+import { stateOptions } from '../../compliance/stateOptions';
 import { useCreateRegistration, useUpdateRegistration } from './queries';
 
 const formSchema = registrationFieldsSchema.omit({ untaxedConcepts: true });
 const mainFormSchema = formSchema.extend({ number: z.string() });
 const emptyFields = { number: '', name: null, state: null, guideNumber: null };
-const stateOptions = stateCodes.map((code) => ({ value: code, label: states[code].name }));
 
 export function RegistrationFormScreen({
   route,

@@ -11,6 +11,7 @@ import type { Page, PageQuery } from '@workforce/domain/pagination';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { fetchPage } from '../../../database/pagination';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 
 export interface EmployeeVacation extends VacationRecords, NamedEmployment {
   employeeId: string;
@@ -24,13 +25,12 @@ export async function listVacationRecords(
   employeeIds: string[],
   excludedLeaveIds: string[] = [],
 ): Promise<EmployeeVacation[]> {
-  const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
   const timeZone = sql`(select time_zone from companies where id = ${companyId})`;
 
   function selectVacationDates(status: LeaveStatus): RawBuilder<LocalDate[]> {
     return sql`array(
       select date from leaves, unnest(counted_dates) as date
-      where ${isOwnRow} and type = 'vacation' and status = ${status}
+      where ${isEmployeeRow} and type = 'vacation' and status = ${status}
         and id <> all (${excludedLeaveIds}::uuid[]) and date >= employees.hire_date
     )`;
   }
@@ -42,7 +42,7 @@ export async function listVacationRecords(
       (select get_company_date(${companyId})) as today,
       (
         select coalesce(sum(day_count), 0) from vacation_adjustments
-        where ${isOwnRow} and date > get_previous_termination_date(employees)
+        where ${isEmployeeRow} and date > get_previous_termination_date(employees)
       ) as adjusted_days,
       ${selectVacationDates('approved')} as approved_dates,
       ${selectVacationDates('requested')} as requested_dates

@@ -9,6 +9,7 @@ import { addDays, type LocalDate } from '@workforce/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 import { listCompanyHolidays } from '../holidays/repository';
 
 export async function loadWorkCalendar(
@@ -26,8 +27,6 @@ export function selectEpochMinute(column: string): RawBuilder<number> {
   return sql`floor(date_part('epoch', ${sql.ref(column)}) / 60)::integer`;
 }
 
-const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
-
 /**
  * Work can continue into the day after `range`. The rest of its last week tells only whether that week
  * has a schedule, and so is left out if an earlier shift already does.
@@ -36,7 +35,7 @@ function selectLastShiftDate(range: DateRange): RawBuilder<LocalDate> {
   const { startDate, endDate } = expandToWeeks({ ...range, startDate: range.endDate });
   return sql`case when exists (
     select from shifts
-    where ${isOwnRow} and starts_at between ${`${addDays(startDate, -2)}T00:00Z`} and ${`${addDays(endDate, 3)}T00:00Z`}
+    where ${isEmployeeRow} and starts_at between ${`${addDays(startDate, -2)}T00:00Z`} and ${`${addDays(endDate, 3)}T00:00Z`}
       and date - greatest(${startDate}, employees.hire_date) >= 0
       and date - least(${range.endDate}, employees.termination_date) <= 0
     offset 0
@@ -64,14 +63,14 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
           ${selectEpochMinute('checkOutAt')} as "checkOutAt",
           away_minutes as "awayMinutes", is_adjusted as "isAdjusted"
         from shift_attendance
-        where ${isOwnRow} and starts_at between ${earliestInstant} and ${latestInstant}
+        where ${isEmployeeRow} and starts_at between ${earliestInstant} and ${latestInstant}
           and date - ${startDate}::date >= 0 and date - (${selectLastShiftDate(range)}) <= 0
         order by starts_at
       ) as shift
     ),
     'followsScheduledWeek', exists (
       select from shifts
-      where ${isOwnRow} and starts_at between ${`${addDays(startDate, -9)}T00:00Z`} and ${`${addDays(startDate, 2)}T00:00Z`}
+      where ${isEmployeeRow} and starts_at between ${`${addDays(startDate, -9)}T00:00Z`} and ${`${addDays(startDate, 2)}T00:00Z`}
         and ${startDate}::date - date between 1 and 7
       -- Keeps the planner from hashing the shifts of every employee instead.
       offset 0
@@ -87,7 +86,7 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
           where company_id = record.company_id and id = record.plant_id
           limit 1
         ) as plant
-        where ${isOwnRow} and shift_id is null and is_counted
+        where ${isEmployeeRow} and shift_id is null and is_counted
           and record.at between ${earliestInstant} and ${latestInstant}
         order by record.at, kind
       ) as check_in
@@ -104,13 +103,13 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
         where company_id = adjustment.company_id and id = adjustment.plant_id
       ) order by sequence_number desc), '[]')
       from attendance_adjustments as adjustment
-      where ${isOwnRow} and shift_id is null and date between ${startDate} and ${addDays(endDate, 1)}
+      where ${isEmployeeRow} and shift_id is null and date between ${startDate} and ${addDays(endDate, 1)}
     ),
     'leaves', (
       select coalesce(json_agg(leave), '[]') from (
         select type, counted_dates as "countedDates"
         from leaves
-        where ${isOwnRow} and status = 'approved'
+        where ${isEmployeeRow} and status = 'approved'
           -- The subtraction keeps the planner off the index of every employee's start_date.
           and end_date >= ${startDate} and ${endDate}::date - start_date >= 0
       ) as leave
@@ -119,7 +118,7 @@ export function selectAttendanceRecords(range: DateRange): RawBuilder<Attendance
       select coalesce(json_agg(decision), '[]') from (
         select date, proposed_minutes as "proposedMinutes", approved_minutes as "approvedMinutes"
         from overtime_decisions
-        where ${isOwnRow} and date between ${startDate} and ${endDate}
+        where ${isEmployeeRow} and date between ${startDate} and ${endDate}
         order by sequence_number desc
       ) as decision
     )

@@ -1,11 +1,10 @@
 import type { DateRange } from '@workforce/domain/attendance/results/workCalendar';
 import { addDays } from '@workforce/domain/calendar';
 import { sql, type Expression } from 'kysely';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 
 // Each condition is on the enclosing query's row of `employees`. A scalar subquery stays one lookup
 // in the employee's index, whatever the planner's statistics say.
-
-const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
 
 /** Employed on at least one day of the range. */
 export function matchEmployed({ startDate, endDate }: DateRange): Expression<boolean> {
@@ -13,7 +12,7 @@ export function matchEmployed({ startDate, endDate }: DateRange): Expression<boo
     (employees.hire_date <= ${endDate} and (employees.termination_date < ${startDate}) is not true)
     or (
       select true from past_employments
-      where ${isOwnRow} and hire_date <= ${endDate} and termination_date >= ${startDate}
+      where ${isEmployeeRow} and hire_date <= ${endDate} and termination_date >= ${startDate}
       limit 1
     )
   )`;
@@ -32,7 +31,7 @@ export function matchPlantEmployees(
   return sql<boolean>`(
     (
       select true from shifts
-      where ${isOwnRow} and plant_id = ${plantId}
+      where ${isEmployeeRow} and plant_id = ${plantId}
         and starts_at between ${earliestInstant} and ${latestInstant}
         and date - ${startDate}::date between 0 and ${endDate}::date - ${startDate}::date
       limit 1
@@ -41,7 +40,7 @@ export function matchPlantEmployees(
         select project_id from get_assignment_on_date(employees.company_id, employees.id, ${startDate})
         union all
         select project_id from project_assignments
-        where ${isOwnRow} and valid_from between ${startDate} and ${endDate}
+        where ${isEmployeeRow} and valid_from between ${startDate} and ${endDate}
       ) as assignment
       where project_id in (
         select id from projects where company_id = employees.company_id and plant_id = ${plantId}
@@ -49,13 +48,13 @@ export function matchPlantEmployees(
       limit 1
     ) or (
       select true from check_ins
-      where ${isOwnRow} and shift_id is null and plant_id = ${plantId}
+      where ${isEmployeeRow} and shift_id is null and plant_id = ${plantId}
         and at between ${earliestInstant} and ${latestInstant}
         and (at at time zone ${timeZone})::date between ${startDate} and ${endDate}
       limit 1
     ) or (
       select true from attendance_adjustments
-      where ${isOwnRow} and shift_id is null and plant_id = ${plantId}
+      where ${isEmployeeRow} and shift_id is null and plant_id = ${plantId}
         and date between ${startDate} and ${endDate}
       limit 1
     )

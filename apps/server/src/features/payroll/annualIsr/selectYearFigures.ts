@@ -3,14 +3,13 @@ import type { YearFigures } from '@workforce/domain/payroll/annualIsr/yearFigure
 import type { DateRange } from '@workforce/domain/payroll/frequency';
 import { sql, type RawBuilder } from 'kysely';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 import { matchLinesOfPeriods } from '../aguinaldo/selectUnworkedDays';
 import { selectWages } from '../lines/inputs/selectInputRows';
 import { isEmployedIn, selectEmployedDates, selectLinePeriod } from '../yearlyRuns/yearScope';
 import { matchAdjustmentEntries } from './entryRepository';
 
 export type FigureRow = YearFigures & { searchText: string };
-
-const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
 
 /**
  * A row for each month of payment. A line that covers days of the year and is paid in another only
@@ -74,7 +73,7 @@ export function selectYearFigures(companyId: string, year: number): RawBuilder<F
       ${selectEmployments()} as employments,
       ${selectWages()} as wages,
       ${selectWageZone(companyId, range)} as wage_zone,
-      (select true from own_return_notices where ${isOwnRow} and year = ${year}) is true as files_own_return,
+      (select true from own_return_notices where ${isEmployeeRow} and year = ${year}) is true as files_own_return,
       lower(
         ${selectEmployedDates(range)} - lines.paid_dates
           - datemultirange(daterange(${start}, coalesce(opening.as_of + 1, ${start})))
@@ -97,7 +96,7 @@ export function selectYearFigures(companyId: string, year: number): RawBuilder<F
         coalesce(sum(${sign} * total_amount), 0) as applied_amount,
         coalesce(sum(${sign} * paid_amount), 0) as paid_amount
       from payroll_entries
-      where ${isOwnRow} and ${matchAdjustmentEntries(year)}
+      where ${isEmployeeRow} and ${matchAdjustmentEntries(year)}
     ) as entries
     where company_id = ${companyId} and ${isEmployedIn(range)}
   `;

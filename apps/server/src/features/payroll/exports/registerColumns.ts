@@ -1,10 +1,6 @@
+import { isDeduction } from '@workforce/domain/payroll/engine/item';
 import { conceptLabels } from '@workforce/domain/payroll/items/conceptLabels';
-import {
-  concepts,
-  getItemKind,
-  satKeys,
-  type Concept,
-} from '@workforce/domain/payroll/items/concepts';
+import { concepts, satKeys, type Concept } from '@workforce/domain/payroll/items/concepts';
 import { getTotalDeductions, sumEarnings } from '@workforce/domain/payroll/items/totals';
 import { serializeMoney, sumValues } from '@workforce/domain/money';
 import type { OutputColumn } from '../../../spreadsheets/outputSheet';
@@ -35,10 +31,6 @@ function createConceptColumn(concept: Concept): RegisterColumn {
   return { ...column, isOptional: true };
 }
 
-function isDeduction(concept: Concept): boolean {
-  return getItemKind(concept) === 'deduction';
-}
-
 export const registerColumns: RegisterColumn[] = [
   { label: 'Número', type: 'identifier', width: 10, getValue: (line) => line.employeeNumber },
   { label: 'Nombre', type: 'text', width: 36, getValue: (line) => line.employeeName },
@@ -54,9 +46,9 @@ export const registerColumns: RegisterColumn[] = [
   { label: 'Días pagados', type: 'number', width: 14, getValue: (line) => line.daysWorked },
   { label: 'Salario diario', type: 'amount', width: 14, getValue: (line) => line.dailyWage },
   { label: 'SBC', type: 'amount', width: 12, getValue: (line) => line.sbc },
-  ...concepts.filter((concept) => !isDeduction(concept)).map(createConceptColumn),
+  ...concepts.filter((concept) => !isDeduction({ concept })).map(createConceptColumn),
   createSumColumn('Total de percepciones', (line) => line.gross),
-  ...concepts.filter(isDeduction).map(createConceptColumn),
+  ...concepts.filter((concept) => isDeduction({ concept })).map(createConceptColumn),
   createSumColumn('Total de deducciones', getTotalDeductions),
   createSumColumn('Neto', (line) => line.net),
   createSumColumn('Total gravado', (line) => sumEarnings(line.items, 'taxable')),

@@ -5,6 +5,7 @@ import { listBimesterStarts } from '@workforce/domain/payroll/imss/coverageRules
 import type { RegisteredSbc } from '@workforce/domain/payroll/imss/dueMovements';
 import type { InsuredEmployee } from '@workforce/domain/payroll/imss/insuredEmployee';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 import type { RelatedPeriod } from '../lines/inputs/relatedPeriods';
 import { selectVariableWage } from '../lines/inputs/selectHistory';
 import { selectAssignments, selectWages } from '../lines/inputs/selectInputRows';
@@ -24,8 +25,6 @@ export interface SourceQuery {
   columns: RawBuilder<unknown>;
 }
 
-export const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
-
 /** A movement follows from the coverage on its day and on the next or the previous one. */
 export function expandRange({ start, end }: DateRange): DateRange {
   return { start: addDays(start, -1), end: addDays(end, 1) };
@@ -37,7 +36,7 @@ const employments = sql`(
       employees.hire_date as "hireDate", employees.termination_date as "terminationDate",
       employees.termination_cause as "terminationCause"
     union all
-    select hire_date, termination_date, termination_cause from past_employments where ${isOwnRow}
+    select hire_date, termination_date, termination_cause from past_employments where ${isEmployeeRow}
   ) as employment
 )`;
 
@@ -46,7 +45,7 @@ const dailyAllowances = sql`(
     'concept', concept, 'startDate', start_date, 'endDate', end_date, 'amount', amount::text
   )), '[]')
   from payroll_entries
-  where ${isOwnRow} and concept = 'dailyAllowance'
+  where ${isEmployeeRow} and concept = 'dailyAllowance'
 )`;
 
 /** Correlated subqueries, because a join is planned as quadratic until a new roster is analyzed. */

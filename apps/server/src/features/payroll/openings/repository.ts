@@ -1,12 +1,11 @@
 import type { OpeningRecords, ResolvedOpening } from '@workforce/domain/payroll/openings/types';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 
 const resolvedOpening = sql<ResolvedOpening>`json_build_object(
   'asOf', as_of, 'givenFigures', given_figures, 'figures', derived_figures || given_figures
 )`;
-
-const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
 
 /** By employee id. Those of the whole company unless `employeeId` is given. */
 export async function getOpenings(
@@ -28,7 +27,7 @@ export async function listOpeningRecords(
   const { rows } = await sql<OpeningRecords>`
     select
       id as employee_id, hire_date,
-      least(hire_date, (select min(hire_date) from past_employments where ${isOwnRow})) as first_hire_date,
+      least(hire_date, (select min(hire_date) from past_employments where ${isEmployeeRow})) as first_hire_date,
       (
         select ${resolvedOpening} from payroll_openings
         where company_id = employees.company_id and id = employees.id
@@ -36,7 +35,7 @@ export async function listOpeningRecords(
       (
         select frequency from pay_groups
         where company_id = employees.company_id and id = coalesce((
-          select pay_group_id from pay_group_members where ${isOwnRow} order by valid_from desc limit 1
+          select pay_group_id from pay_group_members where ${isEmployeeRow} order by valid_from desc limit 1
         ), company_id)
       ) as frequency,
       (
@@ -45,19 +44,19 @@ export async function listOpeningRecords(
           where company_id = line.company_id and id = line.period_id
             and kind = 'ordinary' and status in ('approved', 'closed')
         ))
-        from payroll_lines as line where ${isOwnRow}
+        from payroll_lines as line where ${isEmployeeRow}
       ) as latest_as_of,
       array_to_json(array(
         select json_build_object('validFrom', valid_from, 'dailyWage', daily_wage::text)
-        from employee_wages where ${isOwnRow} order by valid_from desc
+        from employee_wages where ${isEmployeeRow} order by valid_from desc
       )) as wages,
       (
         select coalesce(sum(amount), 0) from payroll_entries
-        where ${isOwnRow} and concept = 'dailyAllowance' and end_date is null
+        where ${isEmployeeRow} and concept = 'dailyAllowance' and end_date is null
       ) as daily_allowance,
       (
         select coalesce(json_object_agg(bimester_start, daily_amount::text), '{}')
-        from variable_wages where ${isOwnRow}
+        from variable_wages where ${isEmployeeRow}
       ) as variable_wages
     from employees
     where company_id = ${companyId} and id = any (${employeeIds}::uuid[])

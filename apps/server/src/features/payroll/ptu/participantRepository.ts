@@ -13,6 +13,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { fetchSqlPage } from '../../../database/pagination';
 import { matchSearchWords } from '../../../database/search';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 import { matchLinesOfPeriods } from '../aguinaldo/selectUnworkedDays';
 import { BATCH_SIZE, isEmployedIn } from '../yearlyRuns/yearScope';
 import { selectYearRecords } from './selectYearRecords';
@@ -35,7 +36,6 @@ function selectParticipants(
   year: number,
 ): RawBuilder<ParticipantRow> {
   const range = getYearRange(year);
-  const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
   const isEarlierRun = sql<boolean>`
     kind = 'ptu' and status in ('approved', 'closed') and start_date < ${range.start}
     and start_date >= ${getYearRange(year - AVERAGE_YEAR_COUNT).start}
@@ -44,13 +44,13 @@ function selectParticipants(
     select id, search_text, json_build_object(
       'id', id, 'name', name, 'position', position,
       'ptuRole', coalesce(
-        (select ptu_role from ptu_settings where ${isOwnRow} and year <= ${year} order by year desc limit 1),
+        (select ptu_role from ptu_settings where ${isEmployeeRow} and year <= ${year} order by year desc limit 1),
         case
           when has_only_fixed_contracts(company_id, id, daterange(${range.start}, ${range.end}, '[]'))
           then 'temporary' else 'permanent'
         end
       ),
-      'enteredAverage', (select entered_average::text from ptu_settings where ${isOwnRow} and year = ${year}),
+      'enteredAverage', (select entered_average::text from ptu_settings where ${isEmployeeRow} and year = ${year}),
       'calculatedAverage', (
         select round(avg(gross), 2)::text from payroll_lines
         where ${matchLinesOfPeriods(companyId, isEarlierRun)}

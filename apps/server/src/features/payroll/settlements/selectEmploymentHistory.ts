@@ -1,6 +1,7 @@
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import type { EmploymentHistory } from '@workforce/domain/payroll/settlements/settlementInput';
 import { sql, type RawBuilder } from 'kysely';
+import { isEmployeeRow } from '../../employees/isEmployeeRow';
 import { selectAguinaldoHistory } from '../aguinaldo/selectAguinaldoHistory';
 
 /** Enough for 30 days of daily periods, with some that have no wage day. */
@@ -8,13 +9,11 @@ const MAX_VARIABLE_PAY_LINE_COUNT = 60;
 
 export type StoredHistory = Omit<EmploymentHistory, 'hireDate' | 'terminationDate'>;
 
-const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
-
 /** True if `date` belongs to the employment that ends on `end`, as the vacation balance assigns it. */
 function matchEmployment(date: RawBuilder<unknown>, end: string): RawBuilder<boolean> {
   return sql`(employees.hire_date <= ${end} or ${date} <= ${end}) and ${date} > (
     select coalesce(max(termination_date), '-infinity') from past_employments
-    where ${isOwnRow} and termination_date < ${end}
+    where ${isEmployeeRow} and termination_date < ${end}
   )`;
 }
 
@@ -25,11 +24,11 @@ function selectVacation({ end }: PayrollPeriod): RawBuilder<StoredHistory['vacat
       select (employees.created_at at time zone time_zone)::date from companies where id = employees.company_id
     ),
     'adjustedDays', (
-      select coalesce(sum(day_count), 0) from vacation_adjustments where ${isOwnRow} and ${isOfEmployment}
+      select coalesce(sum(day_count), 0) from vacation_adjustments where ${isEmployeeRow} and ${isOfEmployment}
     ),
     'approvedDates', array(
       select date from leaves, unnest(counted_dates) as date
-      where ${isOwnRow} and type = 'vacation' and status = 'approved' and date <= ${end} and ${isOfEmployment}
+      where ${isEmployeeRow} and type = 'vacation' and status = 'approved' and date <= ${end} and ${isOfEmployment}
       order by date
     )
   )`;
@@ -50,7 +49,7 @@ function selectVariablePayRecords({
           and start_date <= ${end} and (end_date >= ${wageStartDate}::date) is not true
         limit 1
       ) as period
-      where ${isOwnRow} and ${matchEmployment(sql`line.hire_date`, end)}
+      where ${isEmployeeRow} and ${matchEmployment(sql`line.hire_date`, end)}
       union all
       select as_of, bimester_variable_pay, bimester_wage_days from payroll_openings
       where company_id = employees.company_id and id = employees.id and ${matchEmployment(sql`as_of`, end)}

@@ -1,14 +1,12 @@
 import { getIsnDueDay } from '@workforce/domain/compliance/calendar/settings';
-import { stateCodes, states } from '@workforce/domain/compliance/calendar/states';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../../ui/form/SelectField';
 import { TextField } from '../../../../ui/form/TextField';
 import { Section } from '../../../../ui/layout/Section';
+import { stateOptions } from '../../stateOptions';
 import type { SettingsFieldsProps } from './settingsForm';
-
-const stateOptions = stateCodes.map((code) => ({ value: code, label: states[code].name }));
 
 export function PayrollTaxFields({ form }: SettingsFieldsProps): ReactNode {
   const { t } = useTranslation();

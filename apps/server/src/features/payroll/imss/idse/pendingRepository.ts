@@ -9,7 +9,8 @@ import { FIRST_SUPPORTED_DATE } from '@workforce/domain/payroll/parameters/legal
 import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { getToday } from '../../../companies/repository';
-import { isOwnRow, type SourceRow } from '../selectSources';
+import { isEmployeeRow } from '../../../employees/isEmployeeRow';
+import { type SourceRow } from '../selectSources';
 import { getImssSettings } from '../settingsRepository';
 import { loadCoverageRules, readInsuredBatches } from '../sourceRepository';
 
@@ -32,7 +33,7 @@ const filedMovements = sql`(
     where company_id = movement.company_id and id = batch_id and filed_date is not null
     limit 1
   ) as batch
-  where ${isOwnRow} and not is_rejected
+  where ${isEmployeeRow} and not is_rejected
 ) as filed_movements`;
 
 /** `startDate`, or the day after the earliest registered SBC that precedes it. */

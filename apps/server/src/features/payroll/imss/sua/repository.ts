@@ -10,7 +10,8 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { loadWorkCalendar, selectAttendanceRecords } from '../../../attendance/results/repository';
 import { withholdingNotices } from '../../../employees/infonavit/withholdingNotices';
-import { isOwnRow, type SourceRow } from '../selectSources';
+import { isEmployeeRow } from '../../../employees/isEmployeeRow';
+import { type SourceRow } from '../selectSources';
 import { readInsuredBatches } from '../sourceRepository';
 
 interface SuaColumns extends Pick<SuaSource, 'infonavitCredit' | 'notices' | 'sickLeaves'> {
@@ -28,7 +29,7 @@ function selectColumns(companyId: string, { month }: SuaScope): RawBuilder<unkno
         'start', start_date, 'end', end_date, 'kind', sick_leave_kind, 'certificateFolio', certificate_folio
       )), '[]')
       from leaves
-      where ${isOwnRow} and type = 'sick' and status = 'approved'
+      where ${isEmployeeRow} and type = 'sick' and status = 'approved'
         and end_date >= ${month.start} and start_date - ${month.start}::date >= 0
         and ${month.end}::date - start_date >= 0
     ) as sick_leaves,
@@ -38,7 +39,7 @@ function selectColumns(companyId: string, { month }: SuaScope): RawBuilder<unkno
         'paidDays', calculated -> 'daysWorked', 'daysWorked', entered -> 'daysWorked'
       )), '[]')
       from payroll_lines
-      where ${isOwnRow} and entered ->> 'daysWorked' is not null and period_id = any (array(
+      where ${isEmployeeRow} and entered ->> 'daysWorked' is not null and period_id = any (array(
         select id from payroll_periods
         where company_id = ${companyId} and wage_start_date <= ${month.end} and end_date >= ${month.start}
       ))
@@ -50,7 +51,7 @@ function selectColumns(companyId: string, { month }: SuaScope): RawBuilder<unkno
 function matchCandidates({ month, registrationId }: SuaScope): Expression<boolean> {
   return sql`(termination_date < ${month.start}) is not true and (
     employees.company_id = ${registrationId} or ${registrationId} = any (array(
-      select registration_id from registration_members where ${isOwnRow}
+      select registration_id from registration_members where ${isEmployeeRow}
     ))
   )`;
 }

@@ -3,6 +3,7 @@ import type { VariableWageSource } from '@workforce/domain/payroll/engine/lineIn
 import { monthTotalNames, yearTotalNames } from '@workforce/domain/payroll/engine/totals';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { isEmployeeRow } from '../../../employees/isEmployeeRow';
 import { getPreviousBimester, type PeriodGroups, type RelatedPeriod } from './relatedPeriods';
 import type { History } from './sourceRow';
 
@@ -27,14 +28,13 @@ export function matchOwnLines(periods: RelatedPeriod[]): Expression<boolean> {
       .filter(({ kind }) => (kind === 'settlement') === isSettlement)
       .map(({ id }) => id),
   );
-  const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
   // The subquery hides the ids from the planner. It would expect one line in a period that is newer
   // than its statistics, and scan that period's index for each employee.
   const hiddenIds = sql`(select ${sharedIds}::uuid[])::uuid[]`;
-  if (settlementIds.length === 0) return sql`${isOwnRow} and period_id = any (${hiddenIds})`;
+  if (settlementIds.length === 0) return sql`${isEmployeeRow} and period_id = any (${hiddenIds})`;
 
-  return sql`${isOwnRow} and period_id = any (${hiddenIds} || array(
-    select id from payroll_periods where ${isOwnRow} and (id = any (${settlementIds})) is true
+  return sql`${isEmployeeRow} and period_id = any (${hiddenIds} || array(
+    select id from payroll_periods where ${isEmployeeRow} and (id = any (${settlementIds})) is true
   ))`;
 }
 

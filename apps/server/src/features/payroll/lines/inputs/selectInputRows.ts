@@ -5,13 +5,12 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { selectAttendanceRecords } from '../../../attendance/results/repository';
 import { selectEmployments } from '../../../employees/employment/selectEmployments';
 import { withholdingNotices } from '../../../employees/infonavit/withholdingNotices';
+import { isEmployeeRow } from '../../../employees/isEmployeeRow';
 import { groupPeriods, type RelatedPeriod } from './relatedPeriods';
 import { getWageRange, selectPayableDates, type InputScope } from './scope';
 import { selectDueEntries } from './selectEntries';
 import { selectHistory, selectVariableWage } from './selectHistory';
 import type { SourceRow, TermSource, TimeSource } from './sourceRow';
-
-const isOwnRow = sql`company_id = employees.company_id and employee_id = employees.id`;
 
 /** Those of the enclosing query's row of `employees`, latest first. */
 export function selectWages(): RawBuilder<DatedWage[]> {
@@ -20,7 +19,7 @@ export function selectWages(): RawBuilder<DatedWage[]> {
       json_build_object('validFrom', valid_from, 'dailyWage', daily_wage::text) order by valid_from desc
     ), '[]')
     from employee_wages
-    where ${isOwnRow}
+    where ${isEmployeeRow}
   )`;
 }
 
@@ -31,7 +30,7 @@ export function selectAssignments(table: string, column: string): RawBuilder<Ass
       json_build_object('validFrom', valid_from, 'id', ${sql.ref(column)}) order by valid_from desc
     ), '[]')
     from ${sql.table(table)}
-    where ${isOwnRow}
+    where ${isEmployeeRow}
   )`;
 }
 
@@ -77,7 +76,7 @@ export function selectTermSource(
         'infonavit', infonavit::text, 'waivesAdjustment', waives_adjustment
       )
       from payroll_entered_values
-      where ${isOwnRow} and period_id = ${period.id}
+      where ${isEmployeeRow} and period_id = ${period.id}
     )
   )`;
 }
