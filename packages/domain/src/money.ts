@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { describeIssue } from './validation';
 
 /** 34 significant digits keep a product of amount, rate and days exact until it is rounded. */
-export const Decimal = DecimalBase.clone({ precision: 34 });
+export const Decimal = DecimalBase.set({ precision: 34 });
 export type Decimal = DecimalBase;
 export type DecimalValue = DecimalBase.Value;
 

@@ -6,7 +6,7 @@ import { calculateDayHours } from './dayHours';
 import type { DayResult, DayStatus } from './dayResult';
 import { listIncidents } from './incidents';
 import type { AttendanceRecords, EpochMinute, OvertimeDecision, ShiftRecord } from './records';
-import { isAttended, measureShiftTime, type ShiftTime } from './shiftTime';
+import { isAttended, measureShiftTime, type AttendedShift, type ShiftTime } from './shiftTime';
 import { adjustStays, pairCheckIns, type UnscheduledWork } from './unscheduledWork';
 import type { CalendarDay, WorkCalendar } from './workCalendar';
 
@@ -102,49 +102,65 @@ function calculateWeek(
   });
 }
 
+interface IndexedRecords {
+  records: AttendanceRecords;
+  attendedShifts: AttendedShift[];
+  shiftsByDate: Map<LocalDate, ShiftRecord[]>;
+  staysByDate: Map<LocalDate, UnscheduledWork[]>;
+}
+
+function indexRecords(records: AttendanceRecords): IndexedRecords {
+  const stays = pairCheckIns(records.unscheduledCheckIns);
+  return {
+    records,
+    attendedShifts: records.shifts.filter(isAttended),
+    shiftsByDate: groupItems(records.shifts, ({ date }) => date),
+    staysByDate: groupItems(stays, ({ checkIn }) => checkIn.date),
+  };
+}
+
+function listStays({ records, staysByDate }: IndexedRecords, date: LocalDate): UnscheduledWork[] {
+  const adjustment = records.unscheduledAdjustments.find(({ checkIn }) => checkIn.date === date);
+  return adjustStays(staysByDate.get(date) ?? [], adjustment, records.shifts);
+}
+
+function getRecordedDay(
+  index: IndexedRecords,
+  calendarDay: CalendarDay,
+  now: EpochMinute,
+): RecordedDay {
+  const { records, attendedShifts, shiftsByDate, staysByDate } = index;
+  const { date } = calendarDay;
+  const shifts = shiftsByDate.get(date) ?? [];
+  const hasStays = staysByDate.size > 0 || records.unscheduledAdjustments.length > 0;
+  return {
+    calendarDay,
+    shifts,
+    shiftTimes: shifts.filter(isAttended).map((shift) => {
+      const nextShift = attendedShifts.find(({ startsAt }) => startsAt >= shift.endsAt);
+      return measureShiftTime(shift, nextShift, now);
+    }),
+    unscheduledWork: hasStays ? listStays(index, date) : [],
+    nextDayStays: hasStays ? listStays(index, addDays(date, 1)) : [],
+    leaveType: records.leaves.find(({ countedDates }) => countedDates.includes(date))?.type,
+    decision: records.overtimeDecisions.find((decision) => decision.date === date),
+  };
+}
+
 /** One result for each date of `calendar` on which the employee is employed. */
 export function calculateDayResults(
   calendar: WorkCalendar,
   records: AttendanceRecords,
   now: EpochMinute,
 ): DayResult[] {
-  const shiftsByDate = groupItems(records.shifts, ({ date }) => date);
-  const staysByDate = groupItems(
-    pairCheckIns(records.unscheduledCheckIns),
-    ({ checkIn }) => checkIn.date,
-  );
-
-  const hasStays = staysByDate.size > 0 || records.unscheduledAdjustments.length > 0;
-  const attendedShifts = records.shifts.filter(isAttended);
-
-  function listStays(date: LocalDate): UnscheduledWork[] {
-    const adjustment = records.unscheduledAdjustments.find(({ checkIn }) => checkIn.date === date);
-    return adjustStays(staysByDate.get(date) ?? [], adjustment, records.shifts);
-  }
-
-  function getRecordedDay(calendarDay: CalendarDay): RecordedDay {
-    const { date } = calendarDay;
-    const shifts = shiftsByDate.get(date) ?? [];
-    return {
-      calendarDay,
-      shifts,
-      shiftTimes: shifts.filter(isAttended).map((shift) => {
-        const nextShift = attendedShifts.find(({ startsAt }) => startsAt >= shift.endsAt);
-        return measureShiftTime(shift, nextShift, now);
-      }),
-      unscheduledWork: hasStays ? listStays(date) : [],
-      nextDayStays: hasStays ? listStays(addDays(date, 1)) : [],
-      leaveType: records.leaves.find(({ countedDates }) => countedDates.includes(date))?.type,
-      decision: records.overtimeDecisions.find((decision) => decision.date === date),
-    };
-  }
-
+  const indexedRecords = indexRecords(records);
+  const { shiftsByDate } = indexedRecords;
   return calendar.weeks.flatMap((week, index) => {
     const followsScheduledWeek =
       calendar.weeks[index - 1]?.some(({ date }) => shiftsByDate.has(date)) ??
       records.followsScheduledWeek;
     const employedDays = week.filter(({ date }) => findEmployment(records.employments, date));
-    const days = employedDays.map(getRecordedDay);
+    const days = employedDays.map((day) => getRecordedDay(indexedRecords, day, now));
     return calculateWeek(days, calendar.endDate, followsScheduledWeek, now).filter(
       ({ date }) => date >= calendar.startDate,
     );

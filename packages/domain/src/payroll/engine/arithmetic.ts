@@ -1,6 +1,6 @@
 import { Decimal, ZERO } from '../../money';
 
-const ONE_PERCENT = new Decimal('0.01');
+export const ONE_PERCENT = new Decimal('0.01');
 
 /** Not rounded. */
 export function applyPercent(base: Decimal, percent: Decimal | number): Decimal {

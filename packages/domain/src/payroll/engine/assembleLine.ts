@@ -70,7 +70,7 @@ function sumTotals(
     subsidy: serializeMoney(isr.subsidy),
     netSubsidyApplied: serializeMoney(isr.netSubsidyApplied),
     exemptVacationPremium: serializeMoney(
-      sumExempt(items, 'vacationPremium').plus(revisedVacationExempt),
+      sumValues([sumExempt(items, 'vacationPremium'), revisedVacationExempt]),
     ),
     exemptAguinaldo: serializeMoney(sumExempt(items, 'aguinaldo')),
     exemptPtu: serializeMoney(sumExempt(items, 'ptu')),
@@ -143,7 +143,7 @@ export function assembleLine(
     infonavit: serializeMoney(withheld.infonavit),
     otherDeductions: serializeMoney(gross.minus(net).minus(sumValues(Object.values(withheld)))),
     net: serializeMoney(net),
-    shortfall: serializeMoney(pay.shortfall.plus(deductions.shortfall)),
+    shortfall: serializeMoney(sumValues([pay.shortfall, deductions.shortfall])),
     sbc: serializeMoney(pay.terms.sbc),
     unmetMinimumWage:
       underpaidDay && wagePay.daysWorked.gt(ZERO)
@@ -158,7 +158,6 @@ export function assembleLine(
       imss: serializeMoney(statutory.imss.amount),
       infonavit: serializeMoney(statutory.infonavit.amount),
     },
-    ...sumTotals(sumRevisedVacationExempt(pay, input), items, contributionDays, isr),
     input,
     timePay: sumTimePay(pay.timeEarnings),
     revisions: pay.revisions,
@@ -172,5 +171,6 @@ export function assembleLine(
     employerCost: serializeMoney(sumValues(Object.values(employerCosts))),
     projectDays: countProjectDays(input, days.length > 0 ? mapDaysToDates(days) : [lastDate]),
     expiredParameters: listExpiredParameters(rules, input, days, items),
+    ...sumTotals(sumRevisedVacationExempt(pay, input), items, contributionDays, isr),
   };
 }

@@ -2,7 +2,7 @@ import type { LocalDate } from '../../calendar';
 import { roundMoney, serializeMoney, type Decimal } from '../../money';
 import type { Facts } from '../items/facts';
 import type { ScalarParameterName } from '../parameters/schemas';
-import { applyPercent, calculateExcess } from './arithmetic';
+import { calculateExcess, ONE_PERCENT } from './arithmetic';
 import type { EmployedDay } from './employedDays';
 import type { Segment } from './segments';
 
@@ -53,6 +53,15 @@ export function hasSameContributionTerms(
   return hasSameParameters && (terms === first.terms || terms.sbc.equals(first.terms.sbc));
 }
 
+function countContributedDays(branch: Branch, days: EmployedDay[]): number {
+  const { byAbsence, bySickness } = suspensions[branch];
+  let dayCount = 0;
+  for (const { isImssAbsence, isSick } of days) {
+    if (!(byAbsence && isImssAbsence) && !(bySickness && isSick)) dayCount += 1;
+  }
+  return dayCount;
+}
+
 function getDailyBase(branch: Branch, { terms, parameters }: EmployedDay): Decimal {
   const { uma } = parameters.values;
   if (branch === 'fixedQuota') return uma;
@@ -61,18 +70,24 @@ function getDailyBase(branch: Branch, { terms, parameters }: EmployedDay): Decim
 }
 
 /** LSS art. 29: on calendar days. */
-export function calculateContribution<Name extends Branch>(
-  branch: Name,
+export function listContributions<Name extends Branch>(
+  names: readonly Name[],
   days: Segment<EmployedDay>,
-  percent: Decimal,
-): Contribution<Name> {
-  const { byAbsence, bySickness } = suspensions[branch];
-  const dayCount = days.filter(
-    (day) => !(byAbsence && day.isImssAbsence) && !(bySickness && day.isSick),
-  ).length;
-  const dailyBase = getDailyBase(branch, days[0]);
-  const amount = roundMoney(applyPercent(dailyBase.times(dayCount), percent));
-  return { branch, from: days[0].date, dailyBase, percent, dayCount, amount };
+  getPercent: (branch: Name) => Decimal,
+): Contribution<Name>[] {
+  const [firstDay] = days;
+  let base: { dailyBase: Decimal; dayCount: number; onePercent: Decimal } | undefined;
+  return names.map((branch) => {
+    const dailyBase = getDailyBase(branch, firstDay);
+    const dayCount = countContributedDays(branch, days);
+    // Most branches have the base of the one before them.
+    if (base?.dailyBase !== dailyBase || base.dayCount !== dayCount) {
+      base = { dailyBase, dayCount, onePercent: dailyBase.times(dayCount).times(ONE_PERCENT) };
+    }
+    const percent = getPercent(branch);
+    const amount = roundMoney(base.onePercent.times(percent));
+    return { branch, from: firstDay.date, dailyBase, percent, dayCount, amount };
+  });
 }
 
 export function describeContribution({ dailyBase, percent, dayCount }: Contribution): Facts {

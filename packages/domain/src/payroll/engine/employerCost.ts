@@ -5,8 +5,8 @@ import { employerOldAgeNames, employerPercentNames } from '../parameters/schemas
 import { applyPercent } from './arithmetic';
 import {
   branches,
-  calculateContribution,
   hasSameContributionTerms,
+  listContributions,
   type Branch,
   type Contribution,
 } from './contributions';
@@ -37,6 +37,14 @@ export interface EmployerCost {
 
 const percentNames = [...Object.values(employerPercentNames), ...employerOldAgeNames];
 
+function getWorkRiskPercent(
+  registrations: Registration[],
+  input: LineInput,
+  { date }: EmployedDay,
+): string {
+  return findRates(getRegistration(registrations, input, date), date)?.workRiskPercent ?? '0';
+}
+
 function getEmployerPercent(branch: Branch, day: EmployedDay, workRiskPercent: string): Decimal {
   const { values } = day.parameters;
   if (branch === 'workRisk') return new Decimal(workRiskPercent);
@@ -46,21 +54,23 @@ function getEmployerPercent(branch: Branch, day: EmployedDay, workRiskPercent: s
 
 /** LSS arts. 25, 71, 106, 107, 147, 168 and 211, and Ley del INFONAVIT art. 29-II. */
 function listEmployerContributions(
+  registrations: Registration[],
+  input: LineInput,
   days: EmployedDay[],
-  getWorkRiskPercent: (date: LocalDate) => string,
 ): Contribution[] {
   const segments = splitIntoSegments(
     days,
     (first, day) =>
       hasSameContributionTerms(first, day, percentNames) &&
       (day === days[0] || !day.date.endsWith('-01-01')) &&
-      getWorkRiskPercent(first.date) === getWorkRiskPercent(day.date),
+      getWorkRiskPercent(registrations, input, first) ===
+        getWorkRiskPercent(registrations, input, day),
   );
   return segments.flatMap((segment) => {
     const [firstDay] = segment;
-    const workRiskPercent = getWorkRiskPercent(firstDay.date);
-    return branches.map((branch) =>
-      calculateContribution(branch, segment, getEmployerPercent(branch, firstDay, workRiskPercent)),
+    const workRiskPercent = getWorkRiskPercent(registrations, input, firstDay);
+    return listContributions(branches, segment, (branch) =>
+      getEmployerPercent(branch, firstDay, workRiskPercent),
     );
   });
 }
@@ -89,22 +99,18 @@ export function calculateEmployerCost(
   input: LineInput,
   { days, items, registration }: { days: EmployedDay[]; items: Item[]; registration: Registration },
 ): EmployerCost {
-  function getWorkRiskPercent(date: LocalDate): string {
-    return findRates(getRegistration(registrations, input, date), date)?.workRiskPercent ?? '0';
-  }
-
   return {
-    contributions: listEmployerContributions(days, getWorkRiskPercent),
+    contributions: listEmployerContributions(registrations, input, days),
     employeeShare: listEmployeeContributions(days.filter(({ terms }) => terms.isMinimumWage)),
     stateTax: calculateStateTax(items, registration, paymentDate),
   };
 }
 
-export function sumEmployerCost(cost: EmployerCost): Record<EmployerCostName, string> {
-  function sumContributions(contributions: Contribution[]): string {
-    return serializeMoney(sumValues(contributions.map(({ amount }) => amount)));
-  }
+function sumContributions(contributions: Contribution[]): string {
+  return serializeMoney(sumValues(contributions.map(({ amount }) => amount)));
+}
 
+export function sumEmployerCost(cost: EmployerCost): Record<EmployerCostName, string> {
   const amounts = {
     employeeShare: sumContributions(cost.employeeShare),
     stateTax: serializeMoney(cost.stateTax.amount),

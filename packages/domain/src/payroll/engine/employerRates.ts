@@ -1,10 +1,14 @@
-import { Decimal, roundHalfUp } from '../../money';
+import { memoize } from '../../memoize';
+import { Decimal } from '../../money';
 import { employerOldAgeNames } from '../parameters/schemas';
 import type { ParameterValues } from '../parameters/validity';
 
 /** The highest SBC of each band, in UMA. The last band has no limit. */
-const OLD_AGE_BAND_LIMITS = ['1.50', '2.00', '2.50', '3.00', '3.50', '4.00'].map(
-  (limit) => new Decimal(limit),
+const OLD_AGE_BAND_LIMITS = ['1.50', '2.00', '2.50', '3.00', '3.50', '4.00'];
+
+/** In pesos, the lowest SBC that rounds to more UMA than each limit. */
+const listNextBandStarts = memoize((uma: Decimal): Decimal[] =>
+  OLD_AGE_BAND_LIMITS.map((limit) => Decimal.add(limit, '0.005').times(uma)),
 );
 
 const [minimumWageName, ...bandNames] = employerOldAgeNames;
@@ -16,7 +20,6 @@ export function getEmployerOldAgePercent(
 ): Decimal {
   if (sbc.lte(minimumWage)) return values[minimumWageName];
 
-  const sbcInUma = roundHalfUp(sbc.dividedBy(values.uma), 2);
-  const bandIndex = OLD_AGE_BAND_LIMITS.findIndex((limit) => sbcInUma.lte(limit));
+  const bandIndex = listNextBandStarts(values.uma).findIndex((start) => sbc.lt(start));
   return values[bandNames[bandIndex] ?? 'employerOldAgeOver4UmaPercent'];
 }

@@ -1,4 +1,5 @@
 import { Decimal, roundMoney, serializeMoney, ZERO } from '../../money';
+import type { Concept } from '../items/concepts';
 import { isPaidDay } from './employedDays';
 import { calculateDueAmount, createEntryItem, selectEntries } from './entryAmounts';
 import { getSavingsFundLimit, getWelfareLimit } from './exemptions';
@@ -96,10 +97,19 @@ export function calculateEntryEarnings(context: EarningContext): Item[] {
   return items.filter(({ amount }) => !amount.isZero());
 }
 
+const offsetConcepts: Partial<Record<Concept, Concept>> = {
+  groceryVouchers: 'paidInVouchers',
+  savingsFund: 'employerSavingsDeposit',
+};
+
+export function isPaidInCash({ concept }: Item): boolean {
+  return offsetConcepts[concept] === undefined;
+}
+
 /** Vouchers and the employer's savings deposit are income, and do not reach the bank account. */
 export function listNonCashOffsets(earnings: Item[]): Item[] {
   return earnings.flatMap(({ concept, amount }) => {
-    if (concept === 'groceryVouchers') return createUntaxedItem('paidInVouchers', amount, {});
-    return concept === 'savingsFund' ? createUntaxedItem('employerSavingsDeposit', amount, {}) : [];
+    const offsetConcept = offsetConcepts[concept];
+    return offsetConcept ? createUntaxedItem(offsetConcept, amount, {}) : [];
   });
 }

@@ -1,3 +1,4 @@
+import { memoize } from '../../memoize';
 import { Decimal, roundMoney, ZERO } from '../../money';
 import { DAYS_PER_YEAR, TAX_DAYS_PER_MONTH } from '../dayCounts';
 import { applyPercent, calculateExcess } from './arithmetic';
@@ -20,9 +21,9 @@ export function calculateMonthlyUma(uma: Decimal): Decimal {
   return roundMoney(uma.times(TAX_DAYS_PER_MONTH));
 }
 
-function calculateAnnualUma(uma: Decimal): Decimal {
-  return calculateMonthlyUma(uma).times(MONTHS_PER_YEAR);
-}
+const calculateAnnualUma = memoize((uma: Decimal) =>
+  calculateMonthlyUma(uma).times(MONTHS_PER_YEAR),
+);
 
 /** LISR art. 93-I: the limit that a week's overtime, rest-day and holiday pay share. */
 export function getWeeklyLimit(uma: Decimal): Decimal {

@@ -27,9 +27,11 @@ export function listExpiredParameters(
   items: Item[],
 ): ExpiredParameter[] {
   return mergeExpiredParameters([
-    ...days.flatMap((day) =>
-      day.parameters.expired.filter(({ name }) => isNeededOnDay(name, input, day)),
-    ),
+    ...days
+      .filter(({ parameters }) => parameters.expired.length > 0)
+      .flatMap((day) =>
+        day.parameters.expired.filter(({ name }) => isNeededOnDay(name, input, day)),
+      ),
     ...paymentParameters.expired.filter(
       ({ name }) =>
         (input.appliesSubsidy && subsidyNames.includes(name)) ||

@@ -1,16 +1,23 @@
 import { serializeMoney, sumValues } from '../../money';
 import { imssBranches, type ImssBranch } from '../items/facts';
 import {
-  calculateContribution,
   describeContribution,
   hasSameContributionTerms,
+  listContributions,
   type Contribution,
 } from './contributions';
 import type { EmployedDay } from './employedDays';
 import { createUntaxedItem, type Item } from './item';
 import { splitIntoSegments } from './segments';
 
-const percentNames = imssBranches.map((branch) => `${branch}Percent` as const);
+const percentNamesByBranch = {
+  excessOver3Uma: 'excessOver3UmaPercent',
+  cashBenefits: 'cashBenefitsPercent',
+  pensionersMedical: 'pensionersMedicalPercent',
+  disabilityAndLife: 'disabilityAndLifePercent',
+  oldAge: 'oldAgePercent',
+} as const;
+const percentNames = Object.values(percentNamesByBranch);
 
 /** LSS arts. 25, 106, 107, 147 and 168: the employee's share for `days`. */
 export function listEmployeeContributions(days: EmployedDay[]): Contribution<ImssBranch>[] {
@@ -18,8 +25,10 @@ export function listEmployeeContributions(days: EmployedDay[]): Contribution<Ims
     hasSameContributionTerms(first, day, percentNames),
   );
   return segments.flatMap((segment) =>
-    imssBranches.map((branch) =>
-      calculateContribution(branch, segment, segment[0].parameters.values[`${branch}Percent`]),
+    listContributions(
+      imssBranches,
+      segment,
+      (branch) => segment[0].parameters.values[percentNamesByBranch[branch]],
     ),
   );
 }
@@ -39,10 +48,9 @@ export function calculateImss(days: EmployedDay[]): Item {
       .map((contribution) => ({
         name: contribution.branch,
         amount: serializeMoney(contribution.amount),
-        facts: {
-          ...(isSplit && { from: contribution.from }),
-          ...describeContribution(contribution),
-        },
+        facts: isSplit
+          ? { from: contribution.from, ...describeContribution(contribution) }
+          : describeContribution(contribution),
       })),
   });
 }

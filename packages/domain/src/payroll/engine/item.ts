@@ -71,12 +71,13 @@ export function sumTaxableIncome(items: Item[]): Decimal {
 
 export function serializeItem(item: Item): PayItem {
   const { concept, facts, parts, entry } = item;
+  const amount = serializeMoney(item.amount);
   return {
     concept,
     kind: getItemKind(concept),
     satKey: satKeys[concept],
-    amount: serializeMoney(item.amount),
-    taxable: serializeMoney(item.taxable),
+    amount,
+    taxable: item.taxable === item.amount ? amount : serializeMoney(item.taxable),
     exempt: serializeMoney(getExempt(item)),
     facts,
     parts,

@@ -10,7 +10,7 @@ import {
 import { calculateExcess } from './arithmetic';
 import { calculateDeductionCaps, type DeductionCaps } from './deductionCaps';
 import { createEntryItem, selectEntries } from './entryAmounts';
-import { calculateEntryEarnings, listNonCashOffsets } from './entryEarnings';
+import { calculateEntryEarnings, isPaidInCash, listNonCashOffsets } from './entryEarnings';
 import { getYearlyLimit } from './exemptions';
 import { isDeduction, sumAmounts, sumExempt, sumTaxableIncome, type Item } from './item';
 import type { LineInput, Revision } from './lineInput';
@@ -95,12 +95,12 @@ export function calculatePay(
   const earnings = [
     ...timeEarnings.items,
     ...(adjustment && !recovery ? [adjustment] : []),
-    ...calculateEntryEarnings({ ...timeEarnings, input, terms, uma }),
+    ...calculateEntryEarnings({ input, terms, uma, ...timeEarnings }),
     ...extras.earnings,
   ];
 
   // Recoveries come before ISR, so they take at most the taxable pay in cash.
-  const cashEarnings = earnings.filter((item) => listNonCashOffsets([item]).length === 0);
+  const cashEarnings = earnings.filter(isPaidInCash);
   const recoveries = withholdDeductions(
     [...(recovery ? [recovery] : []), ...listOverpayments(input)],
     extras.isFinalPay ? sumAmounts(cashEarnings) : sumTaxableIncome(cashEarnings),

@@ -1,4 +1,5 @@
 import { getVacationDays } from '../../attendance/leaves/vacationDays';
+import { memoize } from '../../memoize';
 import { Decimal, roundHalfUp, roundMoney, ZERO } from '../../money';
 import { DAYS_PER_YEAR } from '../dayCounts';
 import type { ParameterValues } from '../parameters/validity';
@@ -27,8 +28,16 @@ export function calculateExactFactor(serviceYear: number, benefits: Benefits): D
   return premiumDays.plus(benefits.aguinaldoDays).plus(DAYS_PER_YEAR).dividedBy(DAYS_PER_YEAR);
 }
 
+/** By service year. A period's employees share its benefits. */
+const getKnownFactors = memoize((_benefits: Benefits) => new Map<number, Decimal>());
+
 export function calculateIntegrationFactor(serviceYear: number, benefits: Benefits): Decimal {
-  return roundHalfUp(calculateExactFactor(serviceYear, benefits), FACTOR_DECIMAL_COUNT);
+  const factors = getKnownFactors(benefits);
+  const factor =
+    factors.get(serviceYear) ??
+    roundHalfUp(calculateExactFactor(serviceYear, benefits), FACTOR_DECIMAL_COUNT);
+  factors.set(serviceYear, factor);
+  return factor;
 }
 
 /** LSS art. 30-I. */

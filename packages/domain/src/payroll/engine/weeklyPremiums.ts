@@ -10,7 +10,8 @@ import { splitOvertime, type OvertimeDay } from './overtime';
 /** The least common multiple of 480, 450 and 420, so that a week's pay needs one division. */
 const COMMON_SHIFT_MINUTES = 50_400;
 const MINUTES_PER_HOUR = 60;
-const HOUR_DECIMAL_COUNT = 4;
+/** Hours are shown with four decimals. */
+const HOUR_FRACTION_COUNT = 10_000;
 
 type CountMinutes = (day: OvertimeDay) => number;
 
@@ -140,7 +141,9 @@ function calculateCoveredPays(
 }
 
 function serializeHours(minutes: number): string {
-  return String(Number((minutes / MINUTES_PER_HOUR).toFixed(HOUR_DECIMAL_COUNT)));
+  return String(
+    Math.round((minutes * HOUR_FRACTION_COUNT) / MINUTES_PER_HOUR) / HOUR_FRACTION_COUNT,
+  );
 }
 
 /** A value that differs among the week's days is left out. */

@@ -61,9 +61,13 @@ export const earningConcepts = Object.keys(earningKeys) as EarningConcept[];
 export const itemKinds = ['earning', 'otherPayment', 'deduction'] as const;
 export type ItemKind = (typeof itemKinds)[number];
 
+const kindsByConcept = new Map<string, ItemKind>([
+  ...earningConcepts.map((concept) => [concept, 'earning'] as const),
+  ...Object.keys(otherPaymentKeys).map((concept) => [concept, 'otherPayment'] as const),
+]);
+
 export function getItemKind(concept: Concept): ItemKind {
-  if (concept in earningKeys) return 'earning';
-  return concept in otherPaymentKeys ? 'otherPayment' : 'deduction';
+  return kindsByConcept.get(concept) ?? 'deduction';
 }
 
 /** LISR art. 95 taxes these apart from the month's income. */

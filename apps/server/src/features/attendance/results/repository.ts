@@ -11,6 +11,7 @@ import type { CompanyContext } from '../../../database/context';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
 import { isEmployeeRow } from '../../employees/isEmployeeRow';
 import { listCompanyHolidays } from '../holidays/repository';
+import { parseRecords, type StoredRecords } from './storedRecords';
 
 export async function loadWorkCalendar(
   context: Pick<CompanyContext, 'db' | 'companyId'>,
@@ -46,27 +47,23 @@ function selectLastShiftDate(range: DateRange): RawBuilder<LocalDate> {
  * The records of the enclosing query's row of `employees`, in the weeks of `range`. Correlated
  * subqueries on the employee's indexes stay linear whatever the planner's statistics say.
  */
-export function selectAttendanceRecords(range: DateRange): RawBuilder<AttendanceRecords> {
+export function selectAttendanceRecords(range: DateRange): RawBuilder<StoredRecords> {
   const { startDate, endDate } = expandToWeeks(range);
   // Covers every time zone, and work that continues from the day before or into the day after.
   const earliestInstant = `${addDays(startDate, -2)}T00:00Z`;
   const latestInstant = `${addDays(endDate, 3)}T00:00Z`;
   return sql`json_build_object(
     'employments', ${selectEmployments()},
-    'shifts', (
-      select coalesce(json_agg(shift), '[]') from (
-        select
-          id, plant_id as "plantId", date, left(start_time::text, 5) as start,
-          left(end_time::text, 5) as end, breaks, ${selectEpochMinute('startsAt')} as "startsAt",
-          ${selectEpochMinute('endsAt')} as "endsAt", status,
-          ${selectEpochMinute('checkInAt')} as "checkInAt",
-          ${selectEpochMinute('checkOutAt')} as "checkOutAt",
-          away_minutes as "awayMinutes", is_adjusted as "isAdjusted"
-        from shift_attendance
-        where ${isEmployeeRow} and starts_at between ${earliestInstant} and ${latestInstant}
-          and date - ${startDate}::date >= 0 and date - (${selectLastShiftDate(range)}) <= 0
-        order by starts_at
-      ) as shift
+    'shifts', array(
+      select json_build_array(
+        id, plant_id, date, left(start_time::text, 5), left(end_time::text, 5), breaks,
+        ${selectEpochMinute('startsAt')}, ${selectEpochMinute('endsAt')}, status,
+        ${selectEpochMinute('checkInAt')}, ${selectEpochMinute('checkOutAt')}, away_minutes, is_adjusted
+      )
+      from shift_attendance
+      where ${isEmployeeRow} and starts_at between ${earliestInstant} and ${latestInstant}
+        and date - ${startDate}::date >= 0 and date - (${selectLastShiftDate(range)}) <= 0
+      order by starts_at
     ),
     'followsScheduledWeek', exists (
       select from shifts
@@ -130,12 +127,13 @@ export async function listAttendanceRecords(
   employeeIds: string[],
   range: DateRange,
 ): Promise<{ employeeId: string; records: AttendanceRecords }[]> {
-  return db
+  const rows = await db
     .selectFrom('employees')
     .select(['id as employeeId', selectAttendanceRecords(range).as('records')])
     .where('companyId', '=', companyId)
     .where(sql<boolean>`id = any (${employeeIds})`)
     .execute();
+  return rows.map(({ employeeId, records }) => ({ employeeId, records: parseRecords(records) }));
 }
 
 export interface PlantLabel {

@@ -1,7 +1,4 @@
-import {
-  getEpochMinute,
-  type AttendanceRecords,
-} from '@workforce/domain/attendance/results/records';
+import { getEpochMinute } from '@workforce/domain/attendance/results/records';
 import { getWeekStart } from '@workforce/domain/calendar';
 import { summarizeAttendance } from '@workforce/domain/payroll/attendance/summarizeAttendance';
 import { mergeAbsenceDates, type EnteredLine } from '@workforce/domain/payroll/imss/sua/incidents';
@@ -9,13 +6,14 @@ import type { SuaScope, SuaSource } from '@workforce/domain/payroll/imss/sua/sou
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { loadWorkCalendar, selectAttendanceRecords } from '../../../attendance/results/repository';
+import { parseRecords, type StoredRecords } from '../../../attendance/results/storedRecords';
 import { withholdingNotices } from '../../../employees/infonavit/withholdingNotices';
 import { isEmployeeRow } from '../../../employees/isEmployeeRow';
 import { type SourceRow } from '../selectSources';
 import { readInsuredBatches } from '../sourceRepository';
 
 interface SuaColumns extends Pick<SuaSource, 'infonavitCredit' | 'notices' | 'sickLeaves'> {
-  records: AttendanceRecords;
+  records: StoredRecords;
   enteredLines: EnteredLine[];
 }
 
@@ -87,7 +85,7 @@ export async function* readSuaBatches(
   };
   for await (const rows of readInsuredBatches<SuaColumns>(context, query)) {
     yield rows.map((row) => {
-      const { absenceDates } = summarizeAttendance(attendanceScope, row.records);
+      const { absenceDates } = summarizeAttendance(attendanceScope, parseRecords(row.records));
       return { ...row, absenceDates: mergeAbsenceDates(absenceDates, row.enteredLines) };
     });
   }

@@ -1,5 +1,4 @@
 // Worker threads import this module, so it must not import the database's.
-import type { AttendanceRecords } from '@workforce/domain/attendance/results/records';
 import type { LocalDate } from '@workforce/domain/calendar';
 import {
   clampToEmployment,
@@ -24,6 +23,11 @@ import {
 } from '@workforce/domain/payroll/lineSchemas';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { getWageZone, type WageZones } from '@workforce/domain/payroll/wageZones';
+import {
+  parseRecords,
+  parseShift,
+  type StoredRecords,
+} from '../../../attendance/results/storedRecords';
 
 /** The columns of a line that are not calculated. */
 export type LineHeader = Omit<PayrollLine, keyof LineAmounts> & { searchText: string };
@@ -38,7 +42,7 @@ export interface History extends Pick<
 /** What the revision of a final period reads again. */
 export interface TimeSource extends Pick<LineInput, 'employments' | 'payableRanges' | 'wages'> {
   /** Null if the period pays no wages. */
-  records: AttendanceRecords | null;
+  records: StoredRecords | null;
 }
 
 /** The rest, which a revision takes from the approved line. */
@@ -82,7 +86,9 @@ export function createTimeInput(
   { employments, payableRanges, wages, records }: TimeSource,
 ): Pick<LineInput, 'employments' | 'payableRanges' | 'wages' | 'attendance'> {
   const attendance =
-    attendanceScope && records ? summarizeAttendance(attendanceScope, records) : NO_ATTENDANCE;
+    attendanceScope && records
+      ? summarizeAttendance(attendanceScope, parseRecords(records))
+      : NO_ATTENDANCE;
   return { employments, payableRanges, wages, attendance };
 }
 
@@ -90,9 +96,9 @@ export function createInput(shared: SharedInput, time: TimeSource, terms: TermSo
   const { period, wageZones } = shared;
   const { employments, payableRanges, wages, attendance } = createTimeInput(shared, time);
   const { notices, history, projects } = terms;
-  const paidShifts = (time.records?.shifts ?? []).filter(({ date }) =>
-    payableRanges.some(({ start, end }) => start <= date && date <= end),
-  );
+  const paidShifts = (time.records?.shifts ?? [])
+    .map(parseShift)
+    .filter(({ date }) => payableRanges.some(({ start, end }) => start <= date && date <= end));
   const lastDate = clampToEmployment(getEmployment(period, time), period.end);
   return {
     employments,
