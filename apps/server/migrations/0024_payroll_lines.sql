@@ -65,13 +65,19 @@ create table payroll_lines (
   -- With the period's `rule_source`, everything from which the line was calculated.
   input json not null,
   primary key (company_id, id),
-  unique (company_id, employee_id, period_id),
+  -- The included columns are those that later periods add up, so a sum reads none of the wide rows.
+  unique (employee_id, period_id, company_id) include (
+    exempt_vacation_premium, exempt_aguinaldo, exempt_ptu, exempt_welfare, exempt_savings_fund,
+    variable_pay, wage_days
+  ),
   foreign key (company_id, period_id) references payroll_periods on delete cascade,
   foreign key (company_id, employee_id) references employees,
   check (gross = round(days_worked * daily_wage, 2) + other_earnings),
   check (net = gross - imss - isr - infonavit - other_deductions)
 ) with (toast_tuple_target = 4000);
-create index on payroll_lines (company_id, period_id, search_text, employee_id);
+-- Neither index starts with the company, so a lookup can leave it out of its index conditions, and
+-- thereby rule out the primary key. On a small table the planner cannot tell the three apart.
+create index on payroll_lines (period_id, company_id, search_text, employee_id);
 
 -- With the target above, a line fits in its row. Writing it takes a third of the time that the
 -- default compression and a TOAST table do.

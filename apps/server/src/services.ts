@@ -14,6 +14,9 @@ import { createTokenSigner, type TokenSigner } from './http/tokenSigner';
 
 const REQUEST_CONNECTION_COUNT = 16;
 const AUXILIARY_CONNECTION_COUNT = 5;
+const SNAPSHOT_CONNECTION_COUNT = 4;
+/** A large payroll waits for those of other companies, which hold a connection for all their rows. */
+const SNAPSHOT_CONNECTION_TIMEOUT_MS = 10 * 60_000;
 
 /** What an entry point hands to the server. */
 export interface ServiceOptions {
@@ -56,6 +59,12 @@ export function createServices(options: ServiceOptions): Services {
   const { databaseUrl, publicUrl, appUrl, clock, mailer, pushSender, logger } = options;
   const requestPool = createPool(databaseUrl, REQUEST_CONNECTION_COUNT, logger);
   const auxiliaryPool = createPool(databaseUrl, AUXILIARY_CONNECTION_COUNT, logger);
+  const snapshotPool = createPool(
+    databaseUrl,
+    SNAPSHOT_CONNECTION_COUNT,
+    logger,
+    SNAPSHOT_CONNECTION_TIMEOUT_MS,
+  );
   const db = createDatabase((query) => requestPool.query(query));
   const { publishChanges, flushChanges } = createChangePublisher(auxiliaryPool, logger);
 
@@ -68,12 +77,13 @@ export function createServices(options: ServiceOptions): Services {
     logger,
     db,
     auxiliaryPool,
-    transactions: createTransactions(requestPool, clock, publishChanges),
+    transactions: createTransactions({ requestPool, snapshotPool }, clock, publishChanges),
     fileStore: createEncryptedFileStore(options.fileStore, options.fileEncryptionKey),
     rateLimiter: createRateLimiter(auxiliaryPool),
     tokenSigner: createTokenSigner(options.tokenSecret, clock),
     async close() {
       await requestPool.end();
+      await snapshotPool.end();
       await flushChanges();
       await auxiliaryPool.end();
     },

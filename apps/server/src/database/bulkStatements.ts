@@ -4,12 +4,29 @@ import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import Cursor from 'pg-cursor';
 
+/** What a transaction sees of committed data, for other connections to read until it ends. */
+export interface Snapshot {
+  id: string;
+  /** The tables that the transaction has written so far. The snapshot lacks those writes. */
+  changedEntities: string[];
+}
+
 /** Statements that stream their rows. Until one ends, its transaction accepts no other. */
 export interface BulkStatements {
   /** The only column of `query`, as unparsed text. PostgreSQL runs one batch ahead of the caller. */
   readTextBatches(query: CompiledQuery, batchSize: number): AsyncGenerator<string[]>;
   /** `query` is a `COPY … FROM STDIN`, which a table with row-level security rejects. */
   copyRows(query: CompiledQuery, chunks: AsyncIterable<Buffer>): Promise<void>;
+  exportSnapshot(): Promise<Snapshot>;
+  /**
+   * `readTextBatches` for all `queries` at once, each on another connection, as the same user. It is
+   * the exception to the rule above: the transaction accepts statements meanwhile.
+   */
+  readSnapshotBatches(
+    snapshotId: string,
+    queries: CompiledQuery[],
+    batchSize: number,
+  ): AsyncGenerator<string[]>;
 }
 
 const textTypes = { getTypeParser: () => String } as pg.CustomTypesConfig;

@@ -19,11 +19,16 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  maxConnections: number,
+  logger: Logger,
+  timeoutMs = CONNECTION_TIMEOUT_MS,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs,
     types: createTypeParsers(),
   });
 

@@ -1,4 +1,3 @@
-import { brotliCompressSync, constants } from 'node:zlib';
 import type { LineResult } from '@workforce/domain/payroll/engine/assembleLine';
 import type { ExpiredParameter } from '@workforce/domain/payroll/parameters/schemas';
 import { mergeExpiredParameters } from '@workforce/domain/payroll/parameters/validity';
@@ -7,10 +6,10 @@ import type { LineHeader } from './inputs/sourceRow';
 
 export type CalculatedLine = LineHeader & LineResult;
 
-/** Lines that wait to be saved. A line takes about 5 KB as text, and 0.7 KB here. */
+/** Lines that wait to be saved. A line takes about 5 KB. */
 export interface LineBatch {
   lineCount: number;
-  /** Brotli-compressed `COPY` text with the columns of `lineColumnTypes`. */
+  /** `COPY` text with the columns of `lineColumnTypes`. */
   data: Uint8Array;
   expiredParameters: ExpiredParameter[];
 }
@@ -75,8 +74,6 @@ export const lineColumnTypes = {
 
 const columns = Object.entries(lineColumnTypes) as [name: keyof CalculatedLine, type: string][];
 
-const compressionOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
-
 function serializeValue(value: unknown, type: string): string | null {
   if (value === null || value === undefined) return null;
   if (type === 'json' || type === 'jsonb') return JSON.stringify(value);
@@ -84,16 +81,19 @@ function serializeValue(value: unknown, type: string): string | null {
 }
 
 export function packLines(lines: Iterable<CalculatedLine>): LineBatch {
-  const rows: string[] = [];
+  const rows: Buffer[] = [];
   const expiredParameters: ExpiredParameter[] = [];
   for (const line of lines) {
-    rows.push(serializeCopyRow(columns.map(([name, type]) => serializeValue(line[name], type))));
+    rows.push(
+      Buffer.from(
+        serializeCopyRow(columns.map(([name, type]) => serializeValue(line[name], type))),
+      ),
+    );
     expiredParameters.push(...line.expiredParameters);
   }
   return {
     lineCount: rows.length,
-    // The copy drops the larger buffer of which the result is a view.
-    data: new Uint8Array(brotliCompressSync(rows.join(''), compressionOptions)),
+    data: Buffer.concat(rows),
     expiredParameters: mergeExpiredParameters(expiredParameters),
   };
 }

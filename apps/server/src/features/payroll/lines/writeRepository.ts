@@ -1,10 +1,6 @@
-import { promisify } from 'node:util';
-import { brotliDecompress } from 'node:zlib';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { lineColumnTypes, valueColumnTypes, type LineBatch } from './lineBatch';
-
-const decompressData = promisify(brotliDecompress);
 
 function joinColumns(columnTypes: Record<string, string>, prefix = ''): RawBuilder<unknown> {
   return sql.join(Object.keys(columnTypes).map((name) => sql.ref(prefix + name)));
@@ -28,10 +24,11 @@ export async function discardCachedPlans({ db }: CompanyContext): Promise<void> 
 /** Writes only the lines that are new or have changed. */
 export async function upsertLines(
   { db, bulk, companyId }: CompanyContext,
-  batches: LineBatch[],
+  batches: Iterable<LineBatch> | AsyncIterable<LineBatch>,
 ): Promise<void> {
-  async function* decompressBatches(): AsyncGenerator<Buffer> {
-    for (const { data } of batches) yield decompressData(data, { chunkSize: 2 ** 19 });
+  async function* readChunks(): AsyncGenerator<Buffer> {
+    for await (const { data } of batches)
+      yield Buffer.from(data.buffer, data.byteOffset, data.length);
   }
 
   const columns = joinColumns(lineColumnTypes);
@@ -40,7 +37,7 @@ export async function upsertLines(
     create temporary table new_lines with (toast_tuple_target = 8160)
     as select ${columns} from payroll_lines with no data
   `.execute(db);
-  await bulk.copyRows(sql`copy new_lines from stdin`.compile(db), decompressBatches());
+  await bulk.copyRows(sql`copy new_lines from stdin`.compile(db), readChunks());
   await sql`
     insert into payroll_lines (company_id, ${columns})
     select ${companyId}, * from new_lines

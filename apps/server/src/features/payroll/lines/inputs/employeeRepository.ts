@@ -30,6 +30,7 @@ export async function listAllEmployeeIds(
     .select('id')
     .where('companyId', '=', companyId)
     .where(condition)
+    .orderBy('id')
     .execute();
   return employees.map(({ id }) => id);
 }

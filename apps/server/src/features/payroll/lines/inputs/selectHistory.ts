@@ -18,6 +18,12 @@ const openingMonthColumns = {
 };
 
 /**
+ * `is true` keeps the planner off the primary key. A scan of it that was planned for a small table
+ * would visit, for each employee, all the lines that Calculate has written since.
+ */
+const isEmployeeLine = sql`employee_id = employees.id and (company_id = employees.company_id) is true`;
+
+/**
  * Each period id costs a lookup for each employee. Settlements are therefore found by employee,
  * because a company has about as many as former employees.
  */
@@ -28,12 +34,14 @@ export function matchOwnLines(periods: RelatedPeriod[]): Expression<boolean> {
       .filter(({ kind }) => (kind === 'settlement') === isSettlement)
       .map(({ id }) => id),
   );
+  if (calculatedPeriods.length === 0) return sql`false`;
+
   // The subquery hides the ids from the planner. It would expect one line in a period that is newer
   // than its statistics, and scan that period's index for each employee.
   const hiddenIds = sql`(select ${sharedIds}::uuid[])::uuid[]`;
-  if (settlementIds.length === 0) return sql`${isEmployeeRow} and period_id = any (${hiddenIds})`;
+  if (settlementIds.length === 0) return sql`${isEmployeeLine} and period_id = any (${hiddenIds})`;
 
-  return sql`${isEmployeeRow} and period_id = any (${hiddenIds} || array(
+  return sql`${isEmployeeLine} and period_id = any (${hiddenIds} || array(
     select id from payroll_periods where ${isEmployeeRow} and (id = any (${settlementIds})) is true
   ))`;
 }

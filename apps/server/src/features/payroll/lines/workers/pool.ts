@@ -1,14 +1,16 @@
 import { availableParallelism } from 'node:os';
-import pMap from 'p-map';
+import { pMapIterable } from 'p-map';
 import { Piscina } from 'piscina';
 import type { LineBatch } from '../lineBatch';
 import type { OrdinarySetup } from '../ordinaryLines';
 import type { LineTask } from './task';
 
-/** Two keep up with the one PostgreSQL backend that reads their rows, and each takes over 100 MB. */
+/** A third is no faster on four cores, which PostgreSQL shares, and each takes about 100 MB. */
 const THREAD_COUNT = Math.min(2, availableParallelism());
 /** Lets PostgreSQL read ahead while the threads start. */
-const MAX_PENDING_TASK_COUNT = 16;
+const MAX_RUNNING_TASK_COUNT = 10;
+/** Lets the threads continue while a partition is inserted. */
+const MAX_PENDING_BATCH_COUNT = 30;
 
 /** Shared by all calculations. It starts a thread only for a task. */
 const pool = new Piscina<LineTask, LineBatch>({
@@ -17,21 +19,20 @@ const pool = new Piscina<LineTask, LineBatch>({
   minThreads: 0,
   maxThreads: THREAD_COUNT,
   concurrentTasksPerWorker: 2,
-  // Approve often follows Calculate, and then finds the engine compiled.
-  idleTimeout: 60_000,
+  // V8 takes about as long to compile the engine in a new thread as to calculate 10,000 lines.
+  idleTimeout: Infinity,
   // On Linux, requests get a busy core first.
-  niceIncrement: 5,
+  niceIncrement: 10,
   recordTiming: false,
-  // A quarter of the default, which keeps 100,000 employees under 600 MB.
-  resourceLimits: { maxYoungGenerationSizeMb: 12 },
 });
 
-export async function calculateInThreads(
+export function calculateInThreads(
   setup: OrdinarySetup,
-  rowBatches: AsyncGenerator<string[]>,
-  onBatch: (batch: LineBatch) => void,
-): Promise<void> {
-  await pMap(rowBatches, async (rows) => onBatch(await pool.run({ setup, rows })), {
-    concurrency: MAX_PENDING_TASK_COUNT,
+  rowBatches: AsyncIterable<string[]>,
+): AsyncIterable<LineBatch> {
+  return pMapIterable(rowBatches, (rows) => pool.run({ setup, rows }), {
+    preserveOrder: false,
+    concurrency: MAX_RUNNING_TASK_COUNT,
+    backpressure: MAX_PENDING_BATCH_COUNT,
   });
 }
