@@ -14,17 +14,19 @@ language sql stable as $$
       where company_id = employee.company_id and employee_id = employee.id
     )
     * case when target_pay_group_id is null then '{(,)}' else (
-      select coalesce(range_agg(group_dates), '{}')
-      from (
-        select pay_group_id, daterange(valid_from, lead(valid_from) over (order by valid_from))
-        from (
-          select employee.company_id, '-infinity'::date
-          union all
-          select pay_group_id, valid_from from pay_group_members
-          where company_id = employee.company_id and employee_id = employee.id
-        ) as memberships (pay_group_id, valid_from)
-      ) as memberships (pay_group_id, group_dates)
-      where pay_group_id = target_pay_group_id
+      select
+        coalesce(range_agg(daterange(valid_from, (
+          select min(valid_from) from pay_group_members
+          where company_id = member.company_id and employee_id = member.employee_id
+            and valid_from > member.valid_from
+        ))) filter (where pay_group_id = target_pay_group_id), '{}')
+        -- Until their first move, everyone is in the main group, which has the company's id.
+        + case
+          when target_pay_group_id = employee.company_id then datemultirange(daterange(null, min(valid_from)))
+          else '{}'
+        end
+      from pay_group_members as member
+      where company_id = employee.company_id and employee_id = employee.id
     ) - (
       select coalesce(range_agg(daterange(wage_start_date, end_date, '[]')), '{}')
       from payroll_periods

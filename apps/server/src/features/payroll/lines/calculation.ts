@@ -49,9 +49,7 @@ export async function recalculateLines(
   reportProgress?.({ doneCount, totalCount });
   await discardCachedPlans(context);
   const calculation = { period, employeeIds, source };
-  for await (const batches of calculatePartitions(context, calculation, onBatch)) {
-    await upsertLines(context, batches);
-  }
+  await upsertLines(context, calculatePartitions(context, calculation, onBatch));
   if (period.status !== 'draft') await deleteOtherLines(context, period.id, employeeIds);
   await updateRuleSource(context, period.id, source);
   await updatePeriodSummary(context, period.id, mergeExpiredParameters(expiredParameters));

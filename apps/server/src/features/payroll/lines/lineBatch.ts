@@ -14,6 +14,9 @@ export interface LineBatch {
   expiredParameters: ExpiredParameter[];
 }
 
+/** The lines that one statement writes. */
+export type Partition = LineBatch[] | AsyncIterable<LineBatch>;
+
 /** The columns that a recalculation rewrites. */
 export const valueColumnTypes = {
   employeeName: 'text',

@@ -1,6 +1,6 @@
 import type { CompanyContext } from '../../../database/context';
 import { matchEmployeeIds } from './inputs/scope';
-import { packLines, type LineBatch } from './lineBatch';
+import { packLines, type LineBatch, type Partition } from './lineBatch';
 import type { Calculation } from './lineCalculator';
 import { lineCalculators } from './lineCalculators';
 import { splitEvenly } from './splitEvenly';
@@ -10,8 +10,6 @@ export const MIN_PARTITIONED_LINE_COUNT = 500;
 /** Fixed, so that the number of statements does not grow with the head-count. */
 const PARTITION_COUNT = 20;
 
-/** The lines that one statement writes. */
-type Partition = LineBatch[] | AsyncIterable<LineBatch>;
 type OnBatch = (batch: LineBatch) => void;
 
 async function calculateOnEventLoop(

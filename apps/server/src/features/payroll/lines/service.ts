@@ -98,7 +98,7 @@ export async function updateLine(
   const line = await previewLine(context, period, employeeId);
   if (period.status === 'calculated') {
     const expiredParameters = [...period.expiredParameters, ...line.expiredParameters];
-    await upsertLines(context, [packLines([line])]);
+    await upsertLines(context, [[packLines([line])]]);
     await updatePeriodSummary(context, periodId, mergeExpiredParameters(expiredParameters));
   }
   return line;

@@ -53,12 +53,16 @@ interface SumSource {
   isOpeningIncluded: Expression<boolean>;
 }
 
-function selectSums({ columns, periods, isOpeningIncluded }: SumSource): RawBuilder<unknown> {
+/** `otherFields` are further keys and values of the resulting object. */
+function selectSums<Sums>(
+  { columns, periods, isOpeningIncluded }: SumSource,
+  otherFields: Expression<unknown>[] = [],
+): RawBuilder<Sums> {
   const sums = columns.map(
     ([name]) => sql`${sql.lit(name)}, coalesce(sum(${sql.ref(name)}), 0)::text`,
   );
   return sql`(
-    select json_build_object(${sql.join(sums)})
+    select json_build_object(${sql.join([...sums, ...otherFields])})
     from (
       select ${sql.join(columns.map(([name]) => sql.ref(name)))}
       from payroll_lines
@@ -100,7 +104,7 @@ export function selectVariableWage(
   periods: RelatedPeriod[],
 ): RawBuilder<VariableWageSource> {
   const { start, end } = getPreviousBimester(bimesterStart);
-  const sums = selectSums({
+  const source: SumSource = {
     columns: [
       ['variablePay', 'bimesterVariablePay'],
       ['wageDays', 'bimesterWageDays'],
@@ -109,13 +113,12 @@ export function selectVariableWage(
       ({ kind, paymentDate }) => kind === 'ordinary' && paymentDate >= start && paymentDate <= end,
     ),
     isOpeningIncluded: sql`as_of between ${start} and ${end}`,
-  });
-  return sql`${sums}::jsonb || jsonb_build_object(
-    'bimesterStart', ${bimesterStart}::text,
-    'enteredAmount', (
-      select daily_amount::text from variable_wages
-      where company_id = employees.company_id and employee_id = employees.id
-        and bimester_start = ${bimesterStart}
-    )
+  };
+  const enteredAmount = sql`(
+    select daily_amount::text from variable_wages where ${isEmployeeRow} and bimester_start = ${bimesterStart}
   )`;
+  return selectSums(source, [
+    sql`'bimesterStart', ${bimesterStart}::text`,
+    sql`'enteredAmount', ${enteredAmount}`,
+  ]);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { pMapIterable } from 'p-map';
 import { Piscina } from 'piscina';
@@ -30,7 +31,8 @@ export function calculateInThreads(
   setup: OrdinarySetup,
   rowBatches: AsyncIterable<string[]>,
 ): AsyncIterable<LineBatch> {
-  return pMapIterable(rowBatches, (rows) => pool.run({ setup, rows }), {
+  const calculationId = randomUUID();
+  return pMapIterable(rowBatches, (rows) => pool.run({ calculationId, setup, rows }), {
     preserveOrder: false,
     concurrency: MAX_RUNNING_TASK_COUNT,
     backpressure: MAX_PENDING_BATCH_COUNT,
