@@ -25,9 +25,13 @@ export function serializeMoney(amount: DecimalValue): string {
   if (amount === ZERO) return '0.00';
 
   // `toFixed(2)` would copy and round the amount again, and a payroll line has about 100 amounts.
-  const text = roundMoney(typeof amount === 'object' ? amount : new Decimal(amount)).toFixed();
+  const value = typeof amount === 'object' ? amount : new Decimal(amount);
+  const text = value.toFixed();
   const pointIndex = text.indexOf('.');
-  return pointIndex < 0 ? `${text}.00` : text.padEnd(pointIndex + '.00'.length, '0');
+  if (pointIndex < 0) return `${text}.00`;
+
+  const length = pointIndex + '.00'.length;
+  return text.length > length ? serializeMoney(roundMoney(value)) : text.padEnd(length, '0');
 }
 
 /** A non-negative amount that fits `numeric(14, 2)`, normalized to two decimals. */

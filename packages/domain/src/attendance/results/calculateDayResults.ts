@@ -155,14 +155,14 @@ export function calculateDayResults(
 ): DayResult[] {
   const indexedRecords = indexRecords(records);
   const { shiftsByDate } = indexedRecords;
-  return calendar.weeks.flatMap((week, index) => {
+  const results: DayResult[] = [];
+  for (const [index, week] of calendar.weeks.entries()) {
     const followsScheduledWeek =
       calendar.weeks[index - 1]?.some(({ date }) => shiftsByDate.has(date)) ??
       records.followsScheduledWeek;
     const employedDays = week.filter(({ date }) => findEmployment(records.employments, date));
     const days = employedDays.map((day) => getRecordedDay(indexedRecords, day, now));
-    return calculateWeek(days, calendar.endDate, followsScheduledWeek, now).filter(
-      ({ date }) => date >= calendar.startDate,
-    );
-  });
+    results.push(...calculateWeek(days, calendar.endDate, followsScheduledWeek, now));
+  }
+  return results.filter(({ date }) => date >= calendar.startDate);
 }

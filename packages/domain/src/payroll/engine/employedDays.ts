@@ -45,16 +45,18 @@ export function listEmployedDays(periodDays: PeriodDay[], input: LineInput): Emp
   const { absenceDates, sickDates } = input.attendance;
   const days = listServiceDays(periodDays, input);
   const segments = splitIntoSegments(days, (first, day) => hasSameWageTerms(input, first, day));
-  return segments.flatMap((segment) => {
+  const employedDays: EmployedDay[] = [];
+  for (const segment of segments) {
     const terms = getWageTerms(input, segment[0]);
-    return segment.map(({ date, bimester, parameters }) => {
+    for (const { date, bimester, parameters } of segment) {
       const isAbsent = absenceDates.includes(date);
       const isImssAbsence =
         isAbsent && countMonthToDateAbsences(input, date) <= MAX_IMSS_ABSENCES_PER_MONTH;
       const isSick = sickDates.includes(date);
-      return { date, bimester, parameters, terms, isAbsent, isImssAbsence, isSick };
-    });
-  });
+      employedDays.push({ date, bimester, parameters, terms, isAbsent, isImssAbsence, isSick });
+    }
+  }
+  return employedDays;
 }
 
 export function isPaidDay({ isAbsent, isSick }: EmployedDay): boolean {

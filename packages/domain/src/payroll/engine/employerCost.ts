@@ -66,13 +66,17 @@ function listEmployerContributions(
       getWorkRiskPercent(registrations, input, first) ===
         getWorkRiskPercent(registrations, input, day),
   );
-  return segments.flatMap((segment) => {
+  const contributions: Contribution[] = [];
+  for (const segment of segments) {
     const [firstDay] = segment;
     const workRiskPercent = getWorkRiskPercent(registrations, input, firstDay);
-    return listContributions(branches, segment, (branch) =>
-      getEmployerPercent(branch, firstDay, workRiskPercent),
+    contributions.push(
+      ...listContributions(branches, segment, (branch) =>
+        getEmployerPercent(branch, firstDay, workRiskPercent),
+      ),
     );
-  });
+  }
+  return contributions;
 }
 
 /** Each state's tax law: its rate on the earnings that it taxes, less the pay that is taken back. */

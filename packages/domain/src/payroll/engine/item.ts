@@ -61,12 +61,11 @@ export function sumExempt(items: Item[], ...concepts: Concept[]): Decimal {
 
 /** The base of the period's ISR, which leaves out severance payments. */
 export function sumTaxableIncome(items: Item[]): Decimal {
-  return items
-    .filter(({ concept, taxable }) => !taxable.isZero() && !severanceConcepts.includes(concept))
-    .reduce(
-      (sum, item) => (isDeduction(item) ? sum.minus(item.taxable) : sum.plus(item.taxable)),
-      ZERO,
-    );
+  return sumValues(
+    items
+      .filter(({ concept, taxable }) => !taxable.isZero() && !severanceConcepts.includes(concept))
+      .map((item) => (isDeduction(item) ? item.taxable.negated() : item.taxable)),
+  );
 }
 
 export function serializeItem(item: Item): PayItem {

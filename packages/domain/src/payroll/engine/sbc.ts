@@ -1,6 +1,6 @@
 import { getVacationDays } from '../../attendance/leaves/vacationDays';
 import { memoize } from '../../memoize';
-import { Decimal, roundHalfUp, roundMoney, ZERO } from '../../money';
+import { Decimal, roundHalfUp, roundMoney, sumValues, ZERO } from '../../money';
 import { DAYS_PER_YEAR } from '../dayCounts';
 import type { ParameterValues } from '../parameters/validity';
 import { applyPercent, calculateExcess } from './arithmetic';
@@ -46,7 +46,7 @@ export function calculateFixedWage(
   factor: Decimal,
   dailyAllowance: Decimal = ZERO,
 ): Decimal {
-  return roundMoney(dailyWage.times(factor).plus(dailyAllowance));
+  return roundMoney(sumValues([dailyWage.times(factor), dailyAllowance]));
 }
 
 /** LSS art. 30-II: the previous bimester's variable pay over its days with earned wage. */

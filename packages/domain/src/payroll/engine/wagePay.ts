@@ -52,6 +52,9 @@ function calculateAverageWage(
   extraDays: number,
   workDays: number,
 ): Decimal {
+  const [firstSegment] = segments;
+  if (firstSegment && segments.length === 1) return firstSegment[0].terms.dailyWage;
+
   const paidShares = segments.map((days) => {
     const baseDays = days.length + (days === segments.at(-1) ? extraDays : 0);
     return { wage: days[0].terms.dailyWage, weight: countPaidUnits(days, baseDays, workDays) };
