@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { Decimal } from '../../money';
-import { employerCostNames } from '../engine/employerCost';
+import { employerCostNames } from '../engine/employerCostNames';
 import { allocateToProjects, sumCosts } from './allocation';
 
 function createGroup(amount, projectDays) {

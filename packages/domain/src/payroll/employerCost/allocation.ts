@@ -1,6 +1,6 @@
 import { groupItems } from '../../groupItems';
 import { Decimal, roundMoney, serializeMoney, sumValues } from '../../money';
-import { employerCostNames, type EmployerCostName } from '../engine/employerCost';
+import { employerCostNames, type EmployerCostName } from '../engine/employerCostNames';
 import type { CostSummary, CostTotals } from './schemas';
 
 export type CostAmounts = Pick<CostTotals, 'gross' | 'costs'>;

@@ -1,5 +1,5 @@
 import type { Labels } from '../../language';
-import type { EmployerCostName } from '../engine/employerCost';
+import type { EmployerCostName } from '../engine/employerCostNames';
 import { partLabels } from '../items/factLabels';
 
 export const employerCostLabels: Labels<EmployerCostName> = {

@@ -1,7 +1,9 @@
 import { Decimal, serializeMoney } from '../../money';
+import { listRevisedParts } from '../engine/contributionAdjustment';
 import type { Contribution } from '../engine/contributions';
 import { listEmployedDays } from '../engine/employedDays';
-import { calculateEmployerCost, employerCostNames } from '../engine/employerCost';
+import { calculateEmployerCost } from '../engine/employerCost';
+import { employerCostNames } from '../engine/employerCostNames';
 import { applyEnteredDays } from '../engine/enteredDays';
 import { createUntaxedItem } from '../engine/item';
 import type { LineInput } from '../engine/lineInput';
@@ -58,7 +60,8 @@ export function explainLineCost(rules: PeriodRules, line: StoredLineCost): LineC
       name === 'employeeShare'
         ? cost.employeeShare.map(describePart)
         : ownParts.filter((part) => part.name === name);
-    return { name, amount: line.costs[name], parts: parts.filter(isCharged) };
+    const revisedParts = listRevisedParts(input.revisions, name);
+    return { name, amount: line.costs[name], parts: parts.filter(isCharged), revisedParts };
   });
   return { ...sumCosts([line]), items: costItems.filter(isCharged) };
 }

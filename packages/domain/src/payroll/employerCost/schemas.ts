@@ -3,7 +3,8 @@ import { monthSchema } from '../../compliance/months';
 import { languageSchema } from '../../language';
 import { idSchema } from '../../text';
 import { describeIssue } from '../../validation';
-import { employerCostNames } from '../engine/employerCost';
+import { employerCostNames } from '../engine/employerCostNames';
+import { itemPartSchema } from '../items/schemas';
 
 /** One period, or every calculated period whose payment date is in `month`. */
 export const costScopeSchema = z
@@ -52,6 +53,8 @@ const costItemSchema = z.object({
   name: z.enum(employerCostNames),
   amount: z.string(),
   parts: z.array(costPartSchema),
+  /** The differences of earlier periods. With `parts`, they add up to the amount. */
+  revisedParts: z.array(itemPartSchema),
 });
 export type CostItem = z.infer<typeof costItemSchema>;
 

@@ -11,6 +11,7 @@ function createRevision(amount, fields = {}) {
     exempt: '0.00',
     exemptVacationPremium: '0.00',
     variablePay: '0.00',
+    contributions: {},
     isWageLower: false,
     ...fields,
   };
@@ -81,3 +82,21 @@ it("exempts a late vacation premium only up to what is left of the year's 15 UMA
   expect(findItem(line, 'retroactivePay').exempt).toBe('159.65');
   expect(line.exemptVacationPremium).toBe('259.65');
 });
+
+it.each([
+  ['2026-12-15', '10.00', '10.00'],
+  ['2026-11-30', '10.00', undefined],
+  ['2026-11-30', '-10.00', '-10.00'],
+])(
+  'for a period that ended on %s, settles an IMSS difference of %s as %s',
+  (end, amount, expected) => {
+    const contributions = { imss: { owedAmount: '150.00', amount } };
+
+    const line = calculateTestLine({
+      revisions: [createRevision('300.00', { end, contributions })],
+    });
+
+    const part = findItem(line, 'imss').parts.find(({ name }) => name === 'revisedPeriod');
+    expect(part?.amount).toBe(expected);
+  },
+);

@@ -1,8 +1,9 @@
 import { Decimal, serializeMoney, sumValues, ZERO } from '../../money';
+import type { DateRange } from '../frequency';
 import type { ItemPart } from '../items/schemas';
 import { calculateExcess } from './arithmetic';
 import { createEarning, type Item } from './item';
-import type { LineInput, Revision, TimePay } from './lineInput';
+import type { Difference, LineInput, Revision, TimePay } from './lineInput';
 
 /** The revisions that the line pays or takes back. */
 export function listAppliedRevisions(revisions: Revision[], { entered }: LineInput): Revision[] {
@@ -30,7 +31,11 @@ export function limitVacationExemption(revisions: Revision[], remainingLimit: De
   });
 }
 
-function describeRevision({ start, end, amount, owedAmount }: Revision, sign: number): ItemPart {
+export function describeDifference(
+  { start, end }: DateRange,
+  { amount, owedAmount }: Difference,
+  sign: number,
+): ItemPart {
   const paidAmount = serializeMoney(Decimal.sub(owedAmount, amount));
   return {
     name: 'revisedPeriod',
@@ -53,7 +58,9 @@ export function calculateAdjustment(revisions: Revision[]): Item | undefined {
   const details = {
     exempt: sumRevisions(revisions, 'exempt').times(sign).clamp(ZERO, amount),
     variablePay: sumRevisions(revisions, 'variablePay'),
-    parts: revisions.map((revision) => describeRevision(revision, sign)),
+    parts: revisions
+      .filter((revision) => !new Decimal(revision.amount).isZero())
+      .map((revision) => describeDifference(revision, revision, sign)),
   };
   if (sign > 0) return createEarning('retroactivePay', amount, details);
 

@@ -3,9 +3,12 @@ import { serializeMoney, sumValues, ZERO, type Decimal } from '../../money';
 import { severanceConcepts, type Concept } from '../items/concepts';
 import type { LineAmounts } from '../lineSchemas';
 import type { ExpiredParameter } from '../parameters/schemas';
+import { listAppliedRevisions } from './adjustment';
+import { adjustEmployerCosts, adjustWithholding } from './contributionAdjustment';
 import { calculateDeductions } from './deductions';
 import { isPaidDay, mapDaysToDates, type EmployedDay } from './employedDays';
-import { calculateEmployerCost, sumEmployerCost, type EmployerCostName } from './employerCost';
+import { calculateEmployerCost, sumEmployerCost } from './employerCost';
+import type { EmployerCostName } from './employerCostNames';
 import { applyEnteredDays } from './enteredDays';
 import { listExpiredParameters } from './expiredParameters';
 import { calculateImss } from './imss';
@@ -108,12 +111,15 @@ export function assembleLine(
 ): LineResult {
   const { days, wagePay } = pay.timeEarnings;
   const contributionDays = applyEnteredDays(days, input, wagePay);
-  const imss = calculateImss(contributionDays);
-  const infonavit = calculateInfonavit(input.credit, contributionDays, wagePay.amount);
-  const statutory = { isr: isr.item, imss, infonavit: infonavit.item };
-  const deductions = calculateDeductions(rules, input, pay, statutory);
+  const credit = calculateInfonavit(input.credit, contributionDays, wagePay.amount);
+  const revisions = listAppliedRevisions(pay.revisions, input);
+  const imss = adjustWithholding('imss', calculateImss(contributionDays), revisions);
+  const infonavit = adjustWithholding('infonavit', credit.item, revisions);
+  const statutory = { isr: isr.item, imss: imss.item, infonavit: infonavit.item };
+  const payItems = [...pay.items, ...imss.refunds, ...infonavit.refunds];
+  const deductions = calculateDeductions(rules, input, { ...pay, items: payItems }, statutory);
 
-  const allItems = [...pay.items, ...deductions.items];
+  const allItems = [...payItems, ...deductions.items];
   const paymentItems = allItems.filter((item) => !isDeduction(item));
   const items = [...paymentItems, ...allItems.filter(isDeduction)];
   const gross = sumAmounts(paymentItems);
@@ -126,9 +132,8 @@ export function assembleLine(
 
   const lastDate = days.at(-1)?.date ?? pay.terms.date;
   const registration = getRegistration(rules.registrations, input, lastDate);
-  const employerCosts = sumEmployerCost(
-    calculateEmployerCost(rules, input, { days: contributionDays, items, registration }),
-  );
+  const cost = calculateEmployerCost(rules, input, { days: contributionDays, items, registration });
+  const employerCosts = adjustEmployerCosts(sumEmployerCost(cost), pay.revisions);
   const underpaidDay = days.find(
     ({ terms }) => terms.isMinimumWage && terms.dailyWage.lt(terms.minimumWage),
   );
@@ -163,7 +168,7 @@ export function assembleLine(
     revisions: pay.revisions,
     carriedDebt: serializeMoney(pay.carriedDebt),
     entryAmounts: mapEntryAmounts(items),
-    insuredBimesters: infonavit.insuredBimesters,
+    insuredBimesters: credit.insuredBimesters,
     exceedsMaximum: input.attendance.exceedsMaximum,
     registrationId: registration.id,
     employerReg: registration.number,

@@ -4,13 +4,14 @@ import type { Facts } from '../items/facts';
 import type { ScalarParameterName } from '../parameters/schemas';
 import { calculateExcess, ONE_PERCENT } from './arithmetic';
 import type { EmployedDay } from './employedDays';
+import type { Branch } from './employerCostNames';
 import type { Segment } from './segments';
 
 /** LSS art. 106-II. */
 const EXCESS_THRESHOLD_IN_UMA = 3;
 
 /** LSS art. 31, and Ley del INFONAVIT art. 29: the unpaid days that suspend each branch. */
-const suspensions = {
+const suspensions: Record<Branch, { byAbsence: boolean; bySickness: boolean }> = {
   fixedQuota: { byAbsence: false, bySickness: true },
   excessOver3Uma: { byAbsence: false, bySickness: true },
   cashBenefits: { byAbsence: false, bySickness: true },
@@ -22,9 +23,6 @@ const suspensions = {
   retirement: { byAbsence: true, bySickness: false },
   housing: { byAbsence: true, bySickness: false },
 };
-
-export type Branch = keyof typeof suspensions;
-export const branches = Object.keys(suspensions) as Branch[];
 
 /** `dailyBase` × `percent` × `dayCount`, rounded, for one branch and payer. */
 export interface Contribution<Name extends Branch = Branch> {

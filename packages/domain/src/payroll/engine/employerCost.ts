@@ -3,14 +3,9 @@ import { Decimal, roundMoney, serializeMoney, sumValues, ZERO } from '../../mone
 import type { EarningConcept } from '../items/concepts';
 import { employerOldAgeNames, employerPercentNames } from '../parameters/schemas';
 import { applyPercent } from './arithmetic';
-import {
-  branches,
-  hasSameContributionTerms,
-  listContributions,
-  type Branch,
-  type Contribution,
-} from './contributions';
+import { hasSameContributionTerms, listContributions, type Contribution } from './contributions';
 import type { EmployedDay } from './employedDays';
+import { branches, type Branch, type EmployerCostName } from './employerCostNames';
 import { getEmployerOldAgePercent } from './employerRates';
 import { listEmployeeContributions } from './imss';
 import { isEarning, sumAmounts, type Item } from './item';
@@ -18,10 +13,6 @@ import type { LineInput } from './lineInput';
 import type { PeriodRules } from './periodRules';
 import { findRates, getRegistration, type Registration } from './registrations';
 import { splitIntoSegments } from './segments';
-
-/** `housing` is INFONAVIT's 5%, and `employeeShare` what LSS art. 36 shifts to the employer. */
-export const employerCostNames = [...branches, 'employeeShare', 'stateTax'] as const;
-export type EmployerCostName = (typeof employerCostNames)[number];
 
 export interface StateTax {
   base: Decimal;

@@ -5,6 +5,7 @@ import type { WageZone } from '../../projects/plantSchemas';
 import type { DateRange } from '../frequency';
 import type { EntryConcept } from '../items/concepts';
 import type { EnteredValues } from '../lineSchemas';
+import type { EmployerCostName } from './employerCostNames';
 import type { MonthToDate, YearToDate } from './totals';
 
 export interface DatedWage {
@@ -83,10 +84,22 @@ export interface TimePay {
   variablePay: string;
 }
 
-/** By how much the time pay that a final period owes today differs from what has been paid for it. */
-export interface Revision extends TimePay, DateRange {
-  periodId: string;
+/** The deductions that follow the days and the wage, and that a revision therefore corrects. */
+export const withholdingNames = ['imss', 'infonavit'] as const;
+export type WithholdingName = (typeof withholdingNames)[number];
+export type ContributionName = WithholdingName | EmployerCostName;
+
+/** What a final period owes today, and by how much that exceeds what has been settled for it. */
+export interface Difference {
   owedAmount: string;
+  amount: string;
+}
+
+/** By how much the time pay that a final period owes today differs from what has been paid for it. */
+export interface Revision extends TimePay, DateRange, Difference {
+  periodId: string;
+  /** Only those that differ. */
+  contributions: Partial<Record<ContributionName, Difference>>;
   /** The line was paid at a higher wage than the employee has for those days now. */
   isWageLower: boolean;
   /** Compared with the period's line and its earlier revisions. */

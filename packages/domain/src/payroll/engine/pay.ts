@@ -8,6 +8,7 @@ import {
   sumRevisions,
 } from './adjustment';
 import { calculateExcess } from './arithmetic';
+import { omitLateImss } from './contributionAdjustment';
 import { calculateDeductionCaps, type DeductionCaps } from './deductionCaps';
 import { createEntryItem, selectEntries } from './entryAmounts';
 import { calculateEntryEarnings, isPaidInCash, listNonCashOffsets } from './entryEarnings';
@@ -26,7 +27,7 @@ export interface Pay {
   terms: WageTerms;
   /** Earnings and other payments, and the deductions that take some of them back. */
   items: Item[];
-  /** Those of the input, within the yearly exemption. Also those that the clerk has waived. */
+  /** Those of the input, within the legal limits. Also those that the clerk has waived. */
   revisions: Revision[];
   /** What those deductions have left of each cap. */
   caps: DeductionCaps;
@@ -89,7 +90,7 @@ export function calculatePay(
   const timeEarnings = calculateTimeEarnings(rules, input);
   const terms = timeEarnings.days.at(-1)?.terms ?? getFinalTerms(rules, input);
   const { uma } = rules.paymentParameters.values;
-  const revisions = limitRevisions(input, timeEarnings, terms, uma);
+  const revisions = omitLateImss(rules, limitRevisions(input, timeEarnings, terms, uma));
   const adjustment = calculateAdjustment(listAppliedRevisions(revisions, input));
   const recovery = adjustment && isDeduction(adjustment) ? adjustment : undefined;
   const earnings = [

@@ -34,8 +34,15 @@ const entries = fc
     ),
   );
 
+const difference = fc.record({
+  owedAmount: fc.constant('900.00'),
+  amount: createAmount(-800, 800),
+});
+
 const revision = fc.record({
   periodId: fc.constant('earlier'),
+  end: fc.constantFrom('2025-12-31', '2026-12-31'),
+  contributions: fc.record({ imss: difference, infonavit: difference }, { requiredKeys: [] }),
   owedAmount: fc.constant('9000.00'),
   amount: createAmount(-8000, 3000),
   exempt: createAmount(-500, 500),

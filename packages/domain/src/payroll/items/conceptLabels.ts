@@ -32,6 +32,8 @@ export const conceptLabels: Labels<Concept> = {
   separationPayment: { en: 'Separation payment', es: 'Gratificación por separación' },
   reimbursement: { en: 'Reimbursement', es: 'Reembolso' },
   isrCredit: { en: 'ISR credit', es: 'ISR a favor' },
+  imssRefund: { en: 'IMSS refund', es: 'Devolución de IMSS' },
+  infonavitRefund: { en: 'INFONAVIT refund', es: 'Devolución de INFONAVIT' },
   paidInVouchers: { en: 'Paid in vouchers', es: 'Pagado en vales' },
   employerSavingsDeposit: {
     en: 'Savings fund, employer deposit',

@@ -27,7 +27,12 @@ const earningKeys = {
 } as const;
 
 /** Catalog `TipoOtroPago`. These are part of the gross, and are not income. */
-const otherPaymentKeys = { reimbursement: '999', isrCredit: '004' } as const;
+const otherPaymentKeys = {
+  reimbursement: '999',
+  isrCredit: '004',
+  imssRefund: '999',
+  infonavitRefund: '009',
+} as const;
 
 /** Catalog `TipoDeduccion`, in the order in which they are withheld. */
 const deductionKeys = {

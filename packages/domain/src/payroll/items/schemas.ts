@@ -7,13 +7,13 @@ const factsSchema: z.ZodType<Facts, Facts> = z.record(
   z.union([z.string(), z.array(z.string())]),
 );
 
-const partSchema = z.object({
+export const itemPartSchema = z.object({
   name: z.enum(partNames),
   /** Signed. Null for a part that only describes a stretch of days. */
   amount: z.string().nullable(),
   facts: factsSchema,
 });
-export type ItemPart = z.infer<typeof partSchema>;
+export type ItemPart = z.infer<typeof itemPartSchema>;
 
 /** One row of a payslip. */
 export const payItemSchema = z.object({
@@ -27,7 +27,7 @@ export const payItemSchema = z.object({
   exempt: z.string(),
   facts: factsSchema,
   /** They add up to the amount, before an entered value or a limit of the pay replaces it. */
-  parts: z.array(partSchema).optional(),
+  parts: z.array(itemPartSchema).optional(),
   entryId: z.string().optional(),
   description: z.string().optional(),
 });

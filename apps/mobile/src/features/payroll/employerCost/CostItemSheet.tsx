@@ -6,6 +6,7 @@ import { AmountGroup, AmountLine } from '../../../ui/AmountLine';
 import { Section } from '../../../ui/layout/Section';
 import { ExplanationSheet } from '../lines/explanations/ExplanationSheet';
 import { FactLines } from '../lines/explanations/FactLines';
+import { PartGroup } from '../lines/explanations/PartGroup';
 
 const summaryNames: Partial<
   Record<CostItem['name'], 'fixedQuota' | 'excessOver3Uma' | 'employeeShare' | 'stateTax'>
@@ -54,11 +55,14 @@ export function CostItemSheet({
       <Section>
         {item.parts.map((part) => (
           <AmountGroup key={`${part.name}/${part.from}`}>
-            {item.parts.length > 1 && (
+            {item.parts.length + item.revisedParts.length > 1 && (
               <AmountLine label={t(`employerCost.names.${part.name}`)} amount={part.amount} />
             )}
             <FactLines facts={getFacts(part)} />
           </AmountGroup>
+        ))}
+        {item.revisedParts.map((part, index) => (
+          <PartGroup key={index} part={part} itemFacts={{}} />
         ))}
       </Section>
     </ExplanationSheet>

@@ -1,6 +1,6 @@
 import { serializeMoney, sumValues } from '@workforce/domain/money';
 import type { CostTotals } from '@workforce/domain/payroll/employerCost/schemas';
-import { employerCostNames } from '@workforce/domain/payroll/engine/employerCost';
+import { employerCostNames } from '@workforce/domain/payroll/engine/employerCostNames';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountGroup, AmountLine } from '../../../ui/AmountLine';

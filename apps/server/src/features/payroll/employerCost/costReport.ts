@@ -3,7 +3,7 @@ import { groupItems } from '@workforce/domain/groupItems';
 import { sumCosts } from '@workforce/domain/payroll/employerCost/allocation';
 import { costTotalLabels, employerCostLabels } from '@workforce/domain/payroll/employerCost/labels';
 import type { CostExport } from '@workforce/domain/payroll/employerCost/schemas';
-import { employerCostNames } from '@workforce/domain/payroll/engine/employerCost';
+import { employerCostNames } from '@workforce/domain/payroll/engine/employerCostNames';
 import type { CompanyContext } from '../../../database/context';
 import type { Services } from '../../../services';
 import { writeReport, type ReportRow } from '../../compliance/exports/writeReport';

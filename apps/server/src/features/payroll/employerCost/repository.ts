@@ -3,7 +3,7 @@ import { NotFoundError } from '@workforce/domain/errors';
 import type { CostGroup } from '@workforce/domain/payroll/employerCost/allocation';
 import type { StoredLineCost } from '@workforce/domain/payroll/employerCost/lineCost';
 import type { CostScope } from '@workforce/domain/payroll/employerCost/schemas';
-import { employerCostNames } from '@workforce/domain/payroll/engine/employerCost';
+import { employerCostNames } from '@workforce/domain/payroll/engine/employerCostNames';
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { getPeriod, selectPeriods } from '../periods/repository';

@@ -1,4 +1,4 @@
-import type { EmployerCostName } from '@workforce/domain/payroll/engine/employerCost';
+import type { EmployerCostName } from '@workforce/domain/payroll/engine/employerCostNames';
 import { sql, type RawBuilder } from 'kysely';
 
 /** An aggregate over `payroll_lines`. */

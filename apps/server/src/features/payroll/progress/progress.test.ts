@@ -14,14 +14,14 @@ async function fetchProgress(company, period) {
   return (await getBody(requestProgress(company.owner, period))).progress;
 }
 
-/** Blocks `action` at `table` until it shows progress, and returns that once the action has ended. */
-async function observeProgress({ company, period }, action, table) {
+/** Blocks a request at `table` until it shows progress, and returns that once the request has ended. */
+async function observeRequest(table, sendRequest, readProgress) {
   const { pendingResponse, progress } = await testServer.services.transactions.runAsSystem(
     async ({ db }) => {
       await sql`lock table ${sql.table(table)}`.execute(db);
       return {
-        pendingResponse: sendPeriodAction(company.owner, period, action),
-        progress: await vi.waitUntil(() => fetchProgress(company, period), { timeout: 20_000 }),
+        pendingResponse: sendRequest(),
+        progress: await vi.waitUntil(readProgress, { timeout: 20_000 }),
       };
     },
   );
@@ -29,10 +29,30 @@ async function observeProgress({ company, period }, action, table) {
   return progress;
 }
 
+function observeProgress({ company, period }, action, table) {
+  return observeRequest(
+    table,
+    () => sendPeriodAction(company.owner, period, action),
+    () => fetchProgress(company, period),
+  );
+}
+
 it.each(['calculate', 'approve'])('shows no line as done while %s reads', async (action) => {
   const payroll = await createPayroll({ status: 'calculated' });
 
   const progress = await observeProgress(payroll, action, 'payroll_entries');
+
+  expect(progress).toEqual({ doneCount: 0, totalCount: 1 });
+});
+
+it('shows no employee as done while the SUA export reads', async () => {
+  const { company } = await createPayroll();
+
+  const progress = await observeRequest(
+    'payroll_lines',
+    () => company.owner.post('/exports/sua', { registrationId: company.id, month: '2027-01' }),
+    async () => (await getBody(company.owner.get('/exports/sua/progress'))).progress,
+  );
 
   expect(progress).toEqual({ doneCount: 0, totalCount: 1 });
 });

@@ -34,6 +34,9 @@ export const en: Record<Concept, string> = {
   reimbursement: 'Money paid back for an expense. It is not income, and pays no tax.',
   isrCredit:
     "More ISR was withheld over the year than was due. It comes back in each payslip, up to that payslip's ISR.",
+  imssRefund: 'An earlier payslip withheld more IMSS than was due, and it comes back here.',
+  infonavitRefund:
+    'An earlier payslip withheld more for the credit than was due, and it comes back here.',
   paidInVouchers: 'The part of the pay that is handed over as vouchers and not as money.',
   employerSavingsDeposit: "The company's contribution, which goes into the savings fund.",
   unworkedTime:
@@ -87,6 +90,8 @@ export const es: typeof en = {
   reimbursement: 'La devolución de un gasto. No es ingreso y no paga impuesto.',
   isrCredit:
     'En el año se retuvo más ISR del que correspondía. Se devuelve en cada recibo, hasta el ISR de ese recibo.',
+  imssRefund: 'En un recibo anterior se retuvo más IMSS del que correspondía, y aquí se devuelve.',
+  infonavitRefund: 'En un recibo anterior se descontó de más para el crédito, y aquí se devuelve.',
   paidInVouchers: 'La parte del pago que se entrega en vales y no en dinero.',
   employerSavingsDeposit: 'La aportación de la empresa, que se deposita en el fondo de ahorro.',
   unworkedTime:

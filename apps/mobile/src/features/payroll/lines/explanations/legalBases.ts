@@ -28,6 +28,8 @@ export const legalBases: Record<Concept, string | null> = {
   separationPayment: null,
   reimbursement: null,
   isrCredit: 'LISR art. 97',
+  imssRefund: null,
+  infonavitRefund: null,
   paidInVouchers: null,
   employerSavingsDeposit: 'LISR art. 27-XI',
   unworkedTime: null,

@@ -1,4 +1,8 @@
-import type { Revision } from '@workforce/domain/payroll/engine/lineInput';
+import {
+  withholdingNames,
+  type Revision,
+  type WithholdingName,
+} from '@workforce/domain/payroll/engine/lineInput';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
@@ -57,6 +61,12 @@ function hasChange({ id }: PayrollPeriod): Expression<boolean> {
   )`;
 }
 
+/** `name` if `line` withheld another amount than the calculated one, and otherwise null. */
+function selectIfFixed(name: WithholdingName): Expression<unknown> {
+  const withheld = sql.ref(`line.${name}`);
+  return sql`case when ${withheld} <> (line.calculated ->> ${sql.lit(name)})::numeric then ${sql.lit(name)} end`;
+}
+
 /** `payingPeriods` are the periods whose lines may already hold a revision of `period`. */
 function selectRevisionSource(
   period: PayrollPeriod,
@@ -68,6 +78,7 @@ function selectRevisionSource(
       'time', ${selectTimeSource(period)},
       'approvedInput', line.input,
       'terms', case when line.input is null then ${selectTermSource(period, precedingPeriods)} end,
+      'fixedWithholdings', array_remove(array[${sql.join(withholdingNames.map(selectIfFixed))}], null),
       'payments', array(
         select line.time_pay where line.input is not null
         union all
@@ -76,7 +87,7 @@ function selectRevisionSource(
       )
     )
     from (select) as one_row left join (
-      select input, time_pay from payroll_lines where ${matchOwnLines([period])}
+      select input, time_pay, imss, infonavit, calculated from payroll_lines where ${matchOwnLines([period])}
     ) as line on true
   )`;
 }

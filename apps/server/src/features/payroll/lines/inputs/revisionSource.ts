@@ -1,7 +1,7 @@
 // Worker threads import this module, so it must not import the database's.
-import type { LineInput, Revision, TimePay } from '@workforce/domain/payroll/engine/lineInput';
+import type { LineInput, Revision } from '@workforce/domain/payroll/engine/lineInput';
 import { derivePeriodRules, type RuleSource } from '@workforce/domain/payroll/engine/periodRules';
-import { calculateRevision } from '@workforce/domain/payroll/engine/revisions';
+import { calculateRevision, type PaymentHistory } from '@workforce/domain/payroll/engine/revisions';
 import {
   createInput,
   createTimeInput,
@@ -15,9 +15,8 @@ export interface RevisedPeriod extends SharedInput {
   source: RuleSource;
 }
 
-type RevisionSource = { time: TimeSource; payments: TimePay[] } & (
-  { approvedInput: LineInput; terms: null } | { approvedInput: null; terms: TermSource }
-);
+type RevisionSource = { time: TimeSource } & Omit<PaymentHistory, 'approvedInput'> &
+  ({ approvedInput: LineInput; terms: null } | { approvedInput: null; terms: TermSource });
 
 /** One element for each revised period. It is null if the employee has no change in that period. */
 export type RevisionSources = (RevisionSource | null)[];
