@@ -1,4 +1,4 @@
-import { memoize } from '../../memoize';
+import { memoizeByObject } from '../../memoizeByObject';
 import { Decimal } from '../../money';
 import { employerOldAgeNames } from '../parameters/schemas';
 import type { ParameterValues } from '../parameters/validity';
@@ -7,7 +7,7 @@ import type { ParameterValues } from '../parameters/validity';
 const OLD_AGE_BAND_LIMITS = ['1.50', '2.00', '2.50', '3.00', '3.50', '4.00'];
 
 /** In pesos, the lowest SBC that rounds to more UMA than each limit. */
-const listNextBandStarts = memoize((uma: Decimal): Decimal[] =>
+const listNextBandStarts = memoizeByObject((uma: Decimal): Decimal[] =>
   OLD_AGE_BAND_LIMITS.map((limit) => Decimal.add(limit, '0.005').times(uma)),
 );
 

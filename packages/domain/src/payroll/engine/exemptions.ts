@@ -1,4 +1,4 @@
-import { memoize } from '../../memoize';
+import { memoizeByObject } from '../../memoizeByObject';
 import { Decimal, roundMoney, ZERO } from '../../money';
 import { DAYS_PER_YEAR, TAX_DAYS_PER_MONTH } from '../dayCounts';
 import { applyPercent, calculateExcess } from './arithmetic';
@@ -21,7 +21,7 @@ export function calculateMonthlyUma(uma: Decimal): Decimal {
   return roundMoney(uma.times(TAX_DAYS_PER_MONTH));
 }
 
-const calculateAnnualUma = memoize((uma: Decimal) =>
+const calculateAnnualUma = memoizeByObject((uma: Decimal) =>
   calculateMonthlyUma(uma).times(MONTHS_PER_YEAR),
 );
 

@@ -1,5 +1,5 @@
 import { getVacationDays } from '../../attendance/leaves/vacationDays';
-import { memoize } from '../../memoize';
+import { memoizeByObject } from '../../memoizeByObject';
 import { Decimal, roundHalfUp, roundMoney, sumValues, ZERO } from '../../money';
 import { DAYS_PER_YEAR } from '../dayCounts';
 import type { ParameterValues } from '../parameters/validity';
@@ -29,7 +29,7 @@ export function calculateExactFactor(serviceYear: number, benefits: Benefits): D
 }
 
 /** By service year. A period's employees share its benefits. */
-const getKnownFactors = memoize((_benefits: Benefits) => new Map<number, Decimal>());
+const getKnownFactors = memoizeByObject((_benefits: Benefits) => new Map<number, Decimal>());
 
 export function calculateIntegrationFactor(serviceYear: number, benefits: Benefits): Decimal {
   const factors = getKnownFactors(benefits);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
 import { getBody } from '../../../../test/client';
 import { createMember, createTestCompany } from '../../../../test/factories/companies';
+import { createImssCompany, createInsuredEmployee } from '../../../../test/factories/imss';
 import { createPayroll, sendPeriodAction } from '../../../../test/factories/payroll';
 import { queryAsSystem } from '../../../../test/sql';
 import { testServer } from '../../../../test/testServer';
@@ -46,7 +47,8 @@ it.each(['calculate', 'approve'])('shows no line as done while %s reads', async 
 });
 
 it('shows no employee as done while the SUA export reads', async () => {
-  const { company } = await createPayroll();
+  const company = await createImssCompany();
+  await createInsuredEmployee(company);
 
   const progress = await observeRequest(
     'payroll_lines',

@@ -55,6 +55,7 @@ async function readContent(
   };
   const totalCount = await countSuaCandidates(context, scope);
   let doneCount = 0;
+  reportProgress({ doneCount, totalCount });
   for await (const employees of readSuaBatches(context, scope)) {
     for (const employee of employees) {
       const { employeeId, employeeName, employeeNumber } = employee;

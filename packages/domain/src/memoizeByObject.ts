@@ -1,5 +1,5 @@
 /** Calls `derive` once for each object, which must not change afterwards. */
-export function memoize<Key extends object, Value extends object>(
+export function memoizeByObject<Key extends object, Value extends object>(
   derive: (key: Key) => Value,
 ): (key: Key) => Value {
   const valuesByKey = new WeakMap<Key, Value>();
