@@ -5,6 +5,7 @@ import { sql, type IsolationLevel } from 'kysely';
 import pg from 'pg';
 import type { Clock } from '../adapters/clock';
 import type { Caller, CompanyContext, SystemContext, UserContext } from './context';
+import { createLoadMonitor } from './loadMonitor';
 import type { SnapshotSource } from './snapshotReads';
 import { parseChanges } from './trackedChanges';
 import { withTransactionDatabase } from './transactionDatabase';
@@ -102,10 +103,13 @@ export function createTransactions(
   clock: Clock,
   publishChanges: (changes: ChangeEvent[]) => void,
 ): Transactions {
+  const loadMonitor = createLoadMonitor();
+
   async function runTransaction<Result>(
     scope: Partial<CompanyScope>,
     work: (context: SystemContext, access: CallerAccess) => Promise<Result>,
   ): Promise<Result> {
+    if (scope.userId) loadMonitor.recordRequest();
     const client = await requestPool.connect();
     let isConnectionBroken = false;
     try {
@@ -113,6 +117,7 @@ export function createTransactions(
       const access = await beginTransaction(client, [createBeginStatement(scope)], scope, now);
       const snapshotSource: SnapshotSource = {
         pool: snapshotPool,
+        loadMonitor,
         beginTransaction: (reader, snapshotId) =>
           beginTransaction(reader, listImportStatements(snapshotId), scope, now),
       };

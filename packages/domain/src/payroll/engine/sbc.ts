@@ -29,7 +29,7 @@ export function calculateExactFactor(serviceYear: number, benefits: Benefits): D
 }
 
 /** By service year. A period's employees share its benefits. */
-const getKnownFactors = memoizeByObject((_benefits: Benefits) => new Map<number, Decimal>());
+const getKnownFactors = memoizeByObject<Benefits, Map<number, Decimal>>(() => new Map());
 
 export function calculateIntegrationFactor(serviceYear: number, benefits: Benefits): Decimal {
   const factors = getKnownFactors(benefits);
