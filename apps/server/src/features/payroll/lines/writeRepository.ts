@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
+import { createIdArray } from './inputs/scope';
 import { lineColumnTypes, valueColumnTypes, type Partition } from './lineBatch';
 
 function joinColumns(columnTypes: Record<string, string>, prefix = ''): RawBuilder<unknown> {
@@ -60,6 +61,6 @@ export async function deleteOtherLines(
 ): Promise<void> {
   await sql`
     delete from payroll_lines
-    where company_id = ${companyId} and period_id = ${periodId} and employee_id <> all (${employeeIds})
+    where company_id = ${companyId} and period_id = ${periodId} and employee_id <> all (${createIdArray(employeeIds)})
   `.execute(db);
 }

@@ -25,14 +25,14 @@ export async function listAllEmployeeIds(
   { db, companyId }: CompanyContext,
   { condition }: InputScope,
 ): Promise<string[]> {
-  const employees = await db
+  // One value, because 100,000 rows would hold the event loop for a tenth of a second.
+  const { ids } = await db
     .selectFrom('employees')
-    .select('id')
+    .select(sql<string[]>`coalesce(json_agg(id order by id), '[]')`.as('ids'))
     .where('companyId', '=', companyId)
     .where(condition)
-    .orderBy('id')
-    .execute();
-  return employees.map(({ id }) => id);
+    .executeTakeFirstOrThrow();
+  return ids;
 }
 
 /** Works for a draft too, whose lines are not stored. */

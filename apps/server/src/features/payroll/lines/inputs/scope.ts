@@ -25,6 +25,11 @@ export function hasPayableDay(period: PayrollPeriod): Expression<boolean> {
   return sql`(select not isempty(payable_dates) from ${selectPayableDates(period)})`;
 }
 
+/** `ids` must be UUIDs. pg would escape each element of an array, which is slow for a large roster. */
+export function createIdArray(ids: string[]): RawBuilder<string[]> {
+  return sql`${`{${ids.join()}}`}::uuid[]`;
+}
+
 export function matchEmployeeIds(employeeIds: string[]): Expression<boolean> {
-  return sql`employees.id = any (${employeeIds})`;
+  return sql`employees.id = any (${createIdArray(employeeIds)})`;
 }
