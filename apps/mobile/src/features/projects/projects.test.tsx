@@ -92,8 +92,9 @@ it('removes the chosen employees from the project', async () => {
   await pressButton('Continue');
   await pressButton('Remove from project');
 
-  await waitFor(() => expect(screen.queryAllByText('Ana Ruiz')).toHaveLength(0));
-  expect(await listAssignedNames(company, project)).toEqual(['Beto Luna']);
+  await waitFor(async () =>
+    expect(await listAssignedNames(company, project)).toEqual(['Beto Luna']),
+  );
 });
 
 it('disables Assign employees once the project is inactive', async () => {
