@@ -29,6 +29,12 @@ export interface BulkStatements {
   ): AsyncGenerator<string[]>;
 }
 
+/**
+ * For a transaction that writes or evicts many pages. Otherwise the operating system writes hundreds
+ * of megabytes at once, and every commit waits for them.
+ */
+export const STEADY_WRITEBACK_STATEMENT = `set local backend_flush_after = '256kB'`;
+
 const textTypes = { getTypeParser: () => String } as pg.CustomTypesConfig;
 
 /** A cursor that has sent its last message waits forever if the connection is then lost. */

@@ -2,6 +2,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection compiles every policy and function again, just when requests are queuing. */
+const IDLE_TIMEOUT_MS = 600_000;
 
 /** `pg.types.builtins` has no array types. */
 const arrayTypeIds: Record<'text' | 'date', number> = { text: 1009, date: 1182 };
@@ -29,6 +31,7 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: timeoutMs,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     types: createTypeParsers(),
   });
 

@@ -1,19 +1,13 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { setTimeout } from 'node:timers/promises';
 import type { CompiledQuery } from 'kysely';
 import type pg from 'pg';
 import { readTextBatches, type Snapshot } from './bulkStatements';
-import type { LoadMonitor } from './loadMonitor';
 import { parseChanges } from './trackedChanges';
-
-/** After each batch. At full speed, a payroll takes the cores and the disk that check-ins wait for. */
-const BUSY_DELAY_MS = 120;
 
 /** The connections on which a transaction's snapshot is read. */
 export interface SnapshotSource {
   pool: pg.Pool;
-  loadMonitor: LoadMonitor;
   /** Begins a transaction with the user and the time of the one that exported `snapshotId`. */
   beginTransaction(client: pg.PoolClient, snapshotId: string): Promise<unknown>;
 }
@@ -27,7 +21,7 @@ export async function exportSnapshot(client: pg.PoolClient): Promise<Snapshot> {
 }
 
 async function* readSnapshot(
-  { pool, loadMonitor, beginTransaction }: SnapshotSource,
+  { pool, beginTransaction }: SnapshotSource,
   snapshotId: string,
   query: CompiledQuery,
   batchSize: number,
@@ -35,10 +29,7 @@ async function* readSnapshot(
   const client = await pool.connect();
   try {
     await beginTransaction(client, snapshotId);
-    for await (const batch of readTextBatches(client, query, batchSize)) {
-      yield batch;
-      if (loadMonitor.isBusy()) await setTimeout(BUSY_DELAY_MS);
-    }
+    yield* readTextBatches(client, query, batchSize);
   } finally {
     await client.query('rollback').then(
       () => client.release(),

@@ -40,6 +40,6 @@ export const ordinaryCalculator: LineCalculator = {
     const scope = { period, condition: matchEmployeeIds(employeeIds) };
     const { setup, details } = await prepareRows(context, scope, source);
     const rowBatches = await readSnapshotRows(context, { period, employeeIds }, details);
-    return rowBatches && calculateInThreads(setup, rowBatches);
+    return rowBatches && calculateInThreads(setup, rowBatches, context.throttle);
   },
 };

@@ -7,8 +7,11 @@ import { splitEvenly } from './splitEvenly';
 
 /** Fewer lines take less time than starting a worker thread. */
 export const MIN_PARTITIONED_LINE_COUNT = 500;
-/** Fixed, so that the number of statements does not grow with the head-count. */
-const PARTITION_COUNT = 20;
+/**
+ * Fixed, so that the number of statements does not grow with the head-count. Each costs about 3 ms,
+ * and with fewer, one INSERT of a large period fills the disk queue in which check-ins commit.
+ */
+const PARTITION_COUNT = 50;
 
 type OnBatch = (batch: LineBatch) => void;
 

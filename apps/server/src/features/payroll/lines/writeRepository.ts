@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { STEADY_WRITEBACK_STATEMENT } from '../../../database/bulkStatements';
 import type { CompanyContext } from '../../../database/context';
 import { createIdArray } from './inputs/scope';
 import { lineColumnTypes, valueColumnTypes, type Partition } from './lineBatch';
@@ -33,6 +34,7 @@ export async function upsertLines(
   partitions: Iterable<Partition> | AsyncIterable<Partition>,
 ): Promise<void> {
   const columns = joinColumns(lineColumnTypes);
+  await sql.raw(STEADY_WRITEBACK_STATEMENT).execute(db);
   // COPY cannot write to a table with row-level security. The target keeps these rows uncompressed.
   await sql`
     create temporary table new_lines with (toast_tuple_target = 8160)
