@@ -94,3 +94,41 @@ create policy manage_by_level on variable_wages
   using (company_id = any ((select get_permitted_company_ids('{payroll}', 'write'))::uuid[]));
 grant select, insert, update (daily_amount), delete on variable_wages to workforce_app;
 call enable_audit('variable_wages');
+
+create function get_previous_bimester(bimester_start date) returns daterange
+language sql immutable
+return daterange((bimester_start - interval '2 months')::date, bimester_start);
+
+-- LSS art. 30-II: what gives the variable part of an employee's SBC in one bimester. Variable pay
+-- belongs to the bimester in which it is paid. Null `counted_period_ids` means every period. The
+-- planner inlines it.
+create function get_variable_wage_source(
+  target_company_id uuid, target_employee_id uuid, target_bimester_start date, counted_period_ids uuid[]
+) returns table (entered_amount numeric, variable_pay numeric, wage_days bigint)
+language sql stable as $$
+  select
+    (
+      select daily_amount from variable_wages
+      where company_id = target_company_id and employee_id = target_employee_id
+        and bimester_start = target_bimester_start
+    ),
+    coalesce(sum(variable_pay), 0),
+    coalesce(sum(wage_days), 0)
+  from (
+    select variable_pay, wage_days
+    from payroll_lines
+    -- `is true` keeps the planner off the primary key.
+    where employee_id = target_employee_id and (company_id = target_company_id) is true
+      and period_id = any (array(
+        select id from payroll_periods
+        where company_id = target_company_id and kind = 'ordinary'
+          and payment_date <@ get_previous_bimester(target_bimester_start)
+          and (id = any (counted_period_ids)) is not false
+      ))
+    union all
+    select bimester_variable_pay, bimester_wage_days
+    from payroll_openings
+    where company_id = target_company_id and id = target_employee_id
+      and as_of <@ get_previous_bimester(target_bimester_start)
+  ) as amounts
+$$;

@@ -67,27 +67,9 @@ language sql stable security definer set search_path = public, pg_temp as $$
       where (company_id, employee_id) = (target_company_id, target_employee_id)
         and concept = 'dailyAllowance' and daterange(start_date, end_date, '[]') @> target_date
     ),
-    (
-      select daily_amount from variable_wages
-      where (company_id, employee_id) = (target_company_id, target_employee_id)
-        and bimester_start = target_bimester_start
-    ),
-    sums.*
+    source.*
   from companies,
-    daterange((target_bimester_start - interval '2 months')::date, target_bimester_start) as earned_dates,
-    lateral (
-      select coalesce(sum(variable_pay), 0), coalesce(sum(wage_days), 0)
-      from (
-        select variable_pay, wage_days
-        from payroll_lines as line
-        join payroll_periods as period on (period.company_id, period.id) = (line.company_id, period_id)
-        where (line.company_id, line.employee_id) = (target_company_id, target_employee_id)
-          and kind = 'ordinary' and payment_date <@ earned_dates
-        union all
-        select bimester_variable_pay, bimester_wage_days from payroll_openings
-        where (company_id, id) = (target_company_id, target_employee_id) and as_of <@ earned_dates
-      ) as amounts
-    ) as sums
+    get_variable_wage_source(target_company_id, target_employee_id, target_bimester_start, null) as source
   where companies.id = target_company_id
     and target_company_id = any (get_permitted_company_ids('{employees,payroll}', 'read'))
 $$;

@@ -3,7 +3,8 @@ import { getYear, getYearRange } from '@workforce/domain/payroll/aguinaldo/worke
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type RawBuilder } from 'kysely';
 import { matchPrecedingPeriods } from '../lines/inputs/relatedPeriods';
-import { matchLinesOfPeriods, selectUnworkedDays } from './selectUnworkedDays';
+import { matchLinesOfPeriods } from '../lines/inputs/employeeLines';
+import { selectUnworkedDays } from './selectUnworkedDays';
 
 /** The last day of the employment before the one that `end` falls in or follows. */
 function selectPreviousTermination(end: string): RawBuilder<string> {

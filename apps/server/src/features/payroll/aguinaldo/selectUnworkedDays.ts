@@ -2,29 +2,9 @@ import type { LocalDate } from '@workforce/domain/calendar';
 import type { UnworkedDays } from '@workforce/domain/payroll/aguinaldo/workedDays';
 import type { DateRange } from '@workforce/domain/payroll/frequency';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { matchLinesOfPeriods } from '../lines/inputs/employeeLines';
 
 // Each of these reads the rows of the enclosing query's row of `employees`.
-
-/**
- * A condition on `payroll_lines`: the employee's lines in the periods that match `periodCondition`.
- * Settlements are looked up by employee, because a company has about as many as former employees.
- */
-export function matchLinesOfPeriods(
-  companyId: string,
-  periodCondition: Expression<boolean>,
-): RawBuilder<boolean> {
-  return sql`
-    company_id = employees.company_id and employee_id = employees.id and period_id = any (
-      array(
-        select id from payroll_periods
-        where company_id = ${companyId} and employee_id is null and ${periodCondition}
-      ) || array(
-        select id from payroll_periods
-        where company_id = employees.company_id and employee_id = employees.id and ${periodCondition}
-      )
-    )
-  `;
-}
 
 export function selectLeaveDates(
   { start, end }: DateRange,

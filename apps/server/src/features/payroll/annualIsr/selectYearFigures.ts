@@ -4,7 +4,7 @@ import type { DateRange } from '@workforce/domain/payroll/frequency';
 import { sql, type RawBuilder } from 'kysely';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
 import { isEmployeeRow } from '../../employees/isEmployeeRow';
-import { matchLinesOfPeriods } from '../aguinaldo/selectUnworkedDays';
+import { matchLinesOfPeriods } from '../lines/inputs/employeeLines';
 import { selectWages } from '../lines/inputs/selectInputRows';
 import { isEmployedIn, selectEmployedDates, selectLinePeriod } from '../yearlyRuns/yearScope';
 import { matchAdjustmentEntries } from './entryRepository';

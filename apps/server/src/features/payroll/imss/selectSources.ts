@@ -6,9 +6,8 @@ import type { RegisteredSbc } from '@workforce/domain/payroll/imss/dueMovements'
 import type { InsuredEmployee } from '@workforce/domain/payroll/imss/insuredEmployee';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { isEmployeeRow } from '../../employees/isEmployeeRow';
-import type { RelatedPeriod } from '../lines/inputs/relatedPeriods';
-import { selectVariableWage } from '../lines/inputs/selectHistory';
 import { selectAssignments, selectWages } from '../lines/inputs/selectInputRows';
+import { selectVariableWage } from '../lines/inputs/selectVariableWage';
 
 export interface SourceRow extends CoverageSource, InsuredEmployee {
   employeeId: string;
@@ -52,10 +51,9 @@ const dailyAllowances = sql`(
 export function selectSources<Row>(
   companyId: string,
   { range, condition, columns }: SourceQuery,
-  periods: RelatedPeriod[],
 ): RawBuilder<Row> {
   const variableWages = listBimesterStarts(expandRange(range)).map((start) =>
-    selectVariableWage(start, periods),
+    selectVariableWage(companyId, start),
   );
   return sql`
     select

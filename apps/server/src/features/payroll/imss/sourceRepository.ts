@@ -7,7 +7,6 @@ import {
 import { sql } from 'kysely';
 import type { CompanyContext } from '../../../database/context';
 import { streamBatches } from '../../../database/streamRows';
-import type { RelatedPeriod } from '../lines/inputs/relatedPeriods';
 import { loadWageZones } from '../lines/inputs/wageZoneRepository';
 import { listParameterEntries } from '../parameters/repository';
 import { expandRange, selectSources, type SourceQuery, type SourceRow } from './selectSources';
@@ -24,16 +23,6 @@ export async function loadCoverageRules(
     wageZones: await loadWageZones(context),
   };
   return createCoverageRules(company, await listParameterEntries(context), expandRange(range));
-}
-
-function listPeriods({ db, companyId }: CompanyContext): Promise<RelatedPeriod[]> {
-  return db
-    .selectFrom('payrollPeriods')
-    .select(['id', 'kind', 'payGroupId', 'status', 'paymentDate'])
-    .select(['startDate as start', 'endDate as end'])
-    .where('companyId', '=', companyId)
-    .where('kind', '=', 'ordinary')
-    .execute();
 }
 
 async function listFixedTerms(
@@ -53,7 +42,7 @@ export async function* readInsuredBatches<Columns>(
   query: SourceQuery,
 ): AsyncGenerator<(SourceRow & Columns)[]> {
   const { db, companyId } = context;
-  const sources = selectSources<SourceRow & Columns>(companyId, query, await listPeriods(context));
+  const sources = selectSources<SourceRow & Columns>(companyId, query);
   for await (const rows of streamBatches(db, sources, BATCH_SIZE)) {
     const terms = await listFixedTerms(
       context,

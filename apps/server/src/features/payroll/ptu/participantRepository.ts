@@ -14,7 +14,7 @@ import type { CompanyContext } from '../../../database/context';
 import { fetchSqlPage } from '../../../database/pagination';
 import { matchSearchWords } from '../../../database/search';
 import { isEmployeeRow } from '../../employees/isEmployeeRow';
-import { matchLinesOfPeriods } from '../aguinaldo/selectUnworkedDays';
+import { matchLinesOfPeriods } from '../lines/inputs/employeeLines';
 import { BATCH_SIZE, isEmployedIn } from '../yearlyRuns/yearScope';
 import { selectYearRecords } from './selectYearRecords';
 

@@ -3,11 +3,11 @@ import type { YearRecords } from '@workforce/domain/payroll/ptu/yearWork';
 import { sql, type RawBuilder } from 'kysely';
 import { selectEmployments } from '../../employees/employment/selectEmployments';
 import {
-  matchLinesOfPeriods,
   selectApprovedRevisions,
   selectLeaveDates,
   selectUnworkedDays,
 } from '../aguinaldo/selectUnworkedDays';
+import { matchLinesOfPeriods } from '../lines/inputs/employeeLines';
 import { selectWages } from '../lines/inputs/selectInputRows';
 import { selectLinePeriod } from '../yearlyRuns/yearScope';
 

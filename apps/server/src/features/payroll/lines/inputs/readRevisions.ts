@@ -7,6 +7,7 @@ import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression } from 'kysely';
 import type { CompanyContext } from '../../../../database/context';
 import { getStoredRuleSource, selectPeriods } from '../../periods/repository';
+import { matchOwnLines } from './employeeLines';
 import { loadSharedInput, readInputBatches } from './readInputBatches';
 import { listPrecedingPeriods, type RelatedPeriod } from './relatedPeriods';
 import {
@@ -16,7 +17,6 @@ import {
   type RevisionSources,
 } from './revisionSource';
 import type { InputScope } from './scope';
-import { matchOwnLines } from './selectHistory';
 import { selectTermSource, selectTimeSource } from './selectInputRows';
 
 export interface RevisionPlan {

@@ -1,4 +1,4 @@
-import { addCalendarMonths, addDays, type LocalDate } from '@workforce/domain/calendar';
+import { addCalendarMonths } from '@workforce/domain/calendar';
 import { getBimester } from '@workforce/domain/payroll/engine/periodRules';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type RawBuilder } from 'kysely';
@@ -6,7 +6,7 @@ import type { CompanyContext } from '../../../../database/context';
 
 export type RelatedPeriod = Pick<
   PayrollPeriod,
-  'id' | 'kind' | 'payGroupId' | 'status' | 'start' | 'end' | 'paymentDate'
+  'id' | 'kind' | 'payGroupId' | 'employeeId' | 'status' | 'start' | 'end' | 'paymentDate'
 >;
 
 /** The other periods whose lines a period's lines depend on. */
@@ -52,7 +52,7 @@ export async function listPrecedingPeriods(
 ): Promise<RelatedPeriod[]> {
   return db
     .selectFrom('payrollPeriods')
-    .select(['id', 'kind', 'payGroupId', 'status', 'paymentDate'])
+    .select(['id', 'kind', 'payGroupId', 'employeeId', 'status', 'paymentDate'])
     .select(['startDate as start', 'endDate as end'])
     .where('companyId', '=', companyId)
     .where(matchPrecedingPeriods(period))
@@ -73,12 +73,4 @@ export function groupPeriods(
     sameYear: precedingPeriods.filter(({ paymentDate }) => paymentDate.startsWith(year)),
     nearby: precedingPeriods.filter(({ start, end }) => end >= firstDate && start < lastDate),
   };
-}
-
-/** The first and last day of the bimester before the one that starts on `bimesterStart`. */
-export function getPreviousBimester(bimesterStart: LocalDate): {
-  start: LocalDate;
-  end: LocalDate;
-} {
-  return { start: addCalendarMonths(bimesterStart, -2), end: addDays(bimesterStart, -1) };
 }

@@ -1,8 +1,8 @@
 import type { PayEntry } from '@workforce/domain/payroll/engine/lineInput';
 import { isFinalStatus, type PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { matchOwnLines } from './employeeLines';
 import type { RelatedPeriod } from './relatedPeriods';
-import { matchOwnLines } from './selectHistory';
 
 /** A run that pays no wages withholds only the alimony that is a percentage of all income. */
 function matchDueEntries(period: PayrollPeriod, openPeriods: RelatedPeriod[]): Expression<boolean> {

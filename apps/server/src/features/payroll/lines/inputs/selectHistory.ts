@@ -1,10 +1,8 @@
-import type { LocalDate } from '@workforce/domain/calendar';
-import type { VariableWageSource } from '@workforce/domain/payroll/engine/lineInput';
 import { monthTotalNames, yearTotalNames } from '@workforce/domain/payroll/engine/totals';
 import type { PayrollPeriod } from '@workforce/domain/payroll/periodSchemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { isEmployeeRow } from '../../../employees/isEmployeeRow';
-import { getPreviousBimester, type PeriodGroups, type RelatedPeriod } from './relatedPeriods';
+import { matchOwnLines } from './employeeLines';
+import type { PeriodGroups, RelatedPeriod } from './relatedPeriods';
 import type { History } from './sourceRow';
 
 // Each of these reads the other lines of the enclosing query's row of `employees`.
@@ -17,35 +15,6 @@ const openingMonthColumns = {
   netSubsidyApplied: 'monthSubsidyApplied',
 };
 
-/**
- * `is true` keeps the planner off the primary key. A scan of it that was planned for a small table
- * would visit, for each employee, all the lines that Calculate has written since.
- */
-const isEmployeeLine = sql`employee_id = employees.id and (company_id = employees.company_id) is true`;
-
-/**
- * Each period id costs a lookup for each employee. Settlements are therefore found by employee,
- * because a company has about as many as former employees.
- */
-export function matchOwnLines(periods: RelatedPeriod[]): Expression<boolean> {
-  const calculatedPeriods = periods.filter(({ status }) => status !== 'draft');
-  const [settlementIds = [], sharedIds] = [true, false].map((isSettlement) =>
-    calculatedPeriods
-      .filter(({ kind }) => (kind === 'settlement') === isSettlement)
-      .map(({ id }) => id),
-  );
-  if (calculatedPeriods.length === 0) return sql`false`;
-
-  // The subquery hides the ids from the planner. It would expect one line in a period that is newer
-  // than its statistics, and scan that period's index for each employee.
-  const hiddenIds = sql`(select ${sharedIds}::uuid[])::uuid[]`;
-  if (settlementIds.length === 0) return sql`${isEmployeeLine} and period_id = any (${hiddenIds})`;
-
-  return sql`${isEmployeeLine} and period_id = any (${hiddenIds} || array(
-    select id from payroll_periods where ${isEmployeeRow} and (id = any (${settlementIds})) is true
-  ))`;
-}
-
 interface SumSource {
   /** By the name of a line's column, the column of `payroll_openings` that adds to it. */
   columns: [name: string, openingColumn: string][];
@@ -53,16 +22,12 @@ interface SumSource {
   isOpeningIncluded: Expression<boolean>;
 }
 
-/** `otherFields` are further keys and values of the resulting object. */
-function selectSums<Sums>(
-  { columns, periods, isOpeningIncluded }: SumSource,
-  otherFields: Expression<unknown>[] = [],
-): RawBuilder<Sums> {
+function selectSums({ columns, periods, isOpeningIncluded }: SumSource): RawBuilder<unknown> {
   const sums = columns.map(
     ([name]) => sql`${sql.lit(name)}, coalesce(sum(${sql.ref(name)}), 0)::text`,
   );
   return sql`(
-    select json_build_object(${sql.join([...sums, ...otherFields])})
+    select json_build_object(${sql.join(sums)})
     from (
       select ${sql.join(columns.map(([name]) => sql.ref(name)))}
       from payroll_lines
@@ -96,29 +61,4 @@ export function selectHistory(
     'otherAbsenceDates', array(select unnest(absence_dates) from payroll_lines where ${isNearby} order by 1),
     'insuredBimesters', array(select unnest(insured_bimesters) from payroll_lines where ${isNearby} order by 1)
   )`;
-}
-
-/** The variable pay belongs to the bimester in which one of `periods` pays it. */
-export function selectVariableWage(
-  bimesterStart: LocalDate,
-  periods: RelatedPeriod[],
-): RawBuilder<VariableWageSource> {
-  const { start, end } = getPreviousBimester(bimesterStart);
-  const source: SumSource = {
-    columns: [
-      ['variablePay', 'bimesterVariablePay'],
-      ['wageDays', 'bimesterWageDays'],
-    ],
-    periods: periods.filter(
-      ({ kind, paymentDate }) => kind === 'ordinary' && paymentDate >= start && paymentDate <= end,
-    ),
-    isOpeningIncluded: sql`as_of between ${start} and ${end}`,
-  };
-  const enteredAmount = sql`(
-    select daily_amount::text from variable_wages where ${isEmployeeRow} and bimester_start = ${bimesterStart}
-  )`;
-  return selectSums(source, [
-    sql`'bimesterStart', ${bimesterStart}::text`,
-    sql`'enteredAmount', ${enteredAmount}`,
-  ]);
 }

@@ -9,7 +9,8 @@ import { isEmployeeRow } from '../../../employees/isEmployeeRow';
 import { groupPeriods, type RelatedPeriod } from './relatedPeriods';
 import { getWageRange, selectPayableDates, type InputScope } from './scope';
 import { selectDueEntries } from './selectEntries';
-import { selectHistory, selectVariableWage } from './selectHistory';
+import { selectHistory } from './selectHistory';
+import { selectVariableWage } from './selectVariableWage';
 import type { SourceRow, TermSource, TimeSource } from './sourceRow';
 
 /** Those of the enclosing query's row of `employees`, latest first. */
@@ -59,7 +60,7 @@ export function selectTermSource(
     [period.wageStartDate ?? period.end, period.end].map((date) => getBimester(date).start),
   );
   const variableWages = [...bimesterStarts].map((start) =>
-    selectVariableWage(start, precedingPeriods),
+    selectVariableWage(period.companyId, start, precedingPeriods),
   );
   return sql`json_build_object(
     'workDaysPerWeek', work_days_per_week,
