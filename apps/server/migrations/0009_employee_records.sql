@@ -44,16 +44,22 @@ grant select, insert, update (
 ) on employee_identities to workforce_app;
 call enable_audit('employee_identities');
 
--- Other terms with a later start date are a new notice, and the old ones still apply before it. Any
--- other change corrects the current notice, except a start after its suspension, which resumes it.
+-- Other terms or another number with a later start date are a new notice, and the old ones still apply
+-- before it. Any other change corrects the current notice, except a start after its suspension, which
+-- resumes it.
 create function keep_earlier_infonavit_notices() returns trigger
 language plpgsql as $$
 declare
   notices jsonb := old.earlier_infonavit_notices;
+  is_new_credit constant boolean := new.infonavit_credit <> old.infonavit_credit
+    and new.infonavit_start_date > coalesce(old.infonavit_start_date, '-infinity');
+  old_credit constant jsonb :=
+    case when is_new_credit then jsonb_build_object('creditNumber', old.infonavit_credit) else '{}' end;
 begin
   if (old.infonavit_credit_type, old.infonavit_credit_value)
     <> (new.infonavit_credit_type, new.infonavit_credit_value)
     or new.infonavit_start_date >= old.infonavit_suspension_date
+    or is_new_credit
   then
     notices := jsonb_build_object(
       'type', old.infonavit_credit_type,
@@ -66,7 +72,7 @@ begin
     new.infonavit_suspension_date := null;
   end if;
 
-  select coalesce(jsonb_agg(notice order by position), '[]') into new.earlier_infonavit_notices
+  select coalesce(jsonb_agg(old_credit || notice order by position), '[]') into new.earlier_infonavit_notices
   from jsonb_array_elements(notices) with ordinality as elements (notice, position)
   where new.infonavit_credit_type is not null
     and coalesce((notice ->> 'startDate')::date, '-infinity') < new.infonavit_start_date;

@@ -6,6 +6,8 @@ create table imss_profiles (
   id uuid not null,
   -- The UMF.
   family_clinic integer check (family_clinic between 1 and 999),
+  postal_code text check (postal_code ~ '^[0-9]{5}$'),
+  occupation text,
   -- Null means by the contract.
   worker_type text
     check (worker_type in ('permanent', 'temporaryUrban', 'temporaryConstruction', 'temporaryRural')),
@@ -19,8 +21,8 @@ create policy select_by_level on imss_profiles for select
   using (company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'read'))::uuid[]));
 create policy manage_by_level on imss_profiles
   using (company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'write'))::uuid[]));
-grant select, insert, update (family_clinic, worker_type, work_schedule) on imss_profiles
-  to workforce_app;
+grant select, insert, update (family_clinic, postal_code, occupation, worker_type, work_schedule)
+  on imss_profiles to workforce_app;
 call enable_audit('imss_profiles');
 
 -- Otherwise a hire date that is corrected to an earlier day would start in the main registration.

@@ -20,6 +20,8 @@ export function createImssSource(fields = {}) {
     rfc: 'GODE561231GR8',
     workDaysPerWeek: 6,
     familyClinic: 35,
+    postalCode: '06600',
+    occupation: 'Albañil de obra',
     workerType: null,
     workSchedule: 'full',
     fixedTermRanges: [],

@@ -106,6 +106,7 @@ export const en = {
     INVALID_RFC: 'An RFC has 12 or 13 characters.',
     INVALID_CURP: 'A CURP has 18 characters.',
     INVALID_NSS: 'An NSS has 11 digits.',
+    INVALID_POSTAL_CODE: 'A postal code has 5 digits.',
     INVALID_CLABE: 'A CLABE has 18 digits.',
   },
 };
@@ -212,6 +213,7 @@ export const es: typeof en = {
     INVALID_RFC: 'El RFC tiene 12 o 13 caracteres.',
     INVALID_CURP: 'La CURP tiene 18 caracteres.',
     INVALID_NSS: 'El NSS tiene 11 dígitos.',
+    INVALID_POSTAL_CODE: 'El código postal tiene 5 dígitos.',
     INVALID_CLABE: 'La CLABE tiene 18 dígitos.',
   },
 };

@@ -32,6 +32,8 @@ export const imssEntities = {
     fields: {
       id: 'employee',
       familyClinic: 'number',
+      postalCode: 'text',
+      occupation: 'text',
       workerType: 'workerType',
       workSchedule: 'workSchedule',
     },

@@ -16,6 +16,8 @@ export const withholdingNoticeSchema = z.object({
   startDate: z.string().nullable(),
   /** The first day without withholding, from a suspension notice. */
   suspensionDate: z.string().nullish(),
+  /** Only if a later notice is for another credit. Otherwise it is `infonavitCredit`. */
+  creditNumber: z.string().optional(),
 });
 export type WithholdingNotice = z.infer<typeof withholdingNoticeSchema>;
 

@@ -78,6 +78,8 @@ export const fieldLabels = {
   expiredParameters: 'audit.fields.expiredParameters',
   expiresAt: 'audit.fields.expiresAt',
   familyClinic: 'imss.profile.familyClinic',
+  occupation: 'imss.profile.occupation',
+  postalCode: 'imss.profile.postalCode',
   filedDate: 'taxCalendar.filing.date',
   folio: 'invoices.fields.folio',
   foreignTaxId: 'compliance.diot.fields.foreignTaxId',

@@ -54,6 +54,11 @@ export function getScheduleCode({ workSchedule, workDaysPerWeek }: InsuredEmploy
   return isReducedWeek ? String(workDaysPerWeek) : '0';
 }
 
+/** Fixed or mixed, because everyone has a daily wage. */
+export function getSalaryTypeCode(hasVariableWage: boolean): string {
+  return hasVariableWage ? '2' : '0';
+}
+
 export function findNssProblem({ nss }: InsuredEmployee): LeftOutReason | null {
   if (!nss) return 'missingNss';
   return isLikelyTypo('nss', nss) ? 'invalidNss' : null;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { AccessRule } from '../../access';
+import { createTextSchema } from '../../text';
+import { describeIssue } from '../../validation';
 
 export const imssProfileWriteRule: AccessRule = {
   anyOf: [{ employees: 'write' }, { payroll: 'write' }],
@@ -19,6 +21,16 @@ export const workSchedules = ['full', 'reducedWeek', 'reducedDay'] as const;
 export const imssProfileSchema = z.object({
   /** The family clinic (UMF). */
   familyClinic: z.number().int().min(1).max(999).nullable(),
+  /** Of the employee's home. */
+  postalCode: z
+    .string()
+    .trim()
+    .refine(
+      (text) => /^\d{5}$/.test(text),
+      describeIssue('INVALID_POSTAL_CODE', 'must have 5 digits'),
+    )
+    .nullable(),
+  occupation: createTextSchema(60).nullable(),
   /** Null means by the contract. */
   workerType: z.enum(workerTypes).nullable(),
   workSchedule: z.enum(workSchedules),
@@ -27,6 +39,8 @@ export type ImssProfile = z.infer<typeof imssProfileSchema>;
 
 export const DEFAULT_IMSS_PROFILE: ImssProfile = {
   familyClinic: null,
+  postalCode: null,
+  occupation: null,
   workerType: null,
   workSchedule: 'full',
 };

@@ -121,7 +121,7 @@ export const batchSchema = groupKeySchema.extend({
 });
 export type Batch = z.infer<typeof batchSchema>;
 
-export const suaFileNames = ['aseg', 'movt', 'cred', 'incap'] as const;
+export const suaFileNames = ['aseg', 'afil', 'movt', 'cred', 'incap'] as const;
 export type SuaFileName = (typeof suaFileNames)[number];
 
 export const suaRequestSchema = z.object({

@@ -16,6 +16,7 @@ export const en = {
     isExtendedHint: 'Turn it on if your SUA rejects that of 164.',
     files: {
       aseg: 'Employees',
+      afil: 'Their personal data',
       movt: 'Movements and absences',
       cred: 'INFONAVIT credits',
       incap: 'Sick leave',
@@ -70,6 +71,7 @@ export const es: typeof en = {
     isExtendedHint: 'Actívalo si tu SUA rechaza el de 164.',
     files: {
       aseg: 'Trabajadores',
+      afil: 'Datos afiliatorios',
       movt: 'Movimientos y ausentismos',
       cred: 'Créditos INFONAVIT',
       incap: 'Incapacidades',

@@ -14,6 +14,7 @@ import {
   findNssProblem,
   findWageProblem,
   formatImssDate,
+  getSalaryTypeCode,
   getScheduleCode,
   getWorkerTypeCode,
   listAsciiNames,
@@ -67,14 +68,14 @@ export function findIdseProblem(
   return type === 'termination' ? null : (findCurpProblem(employee) ?? findWageProblem(employee));
 }
 
-/** Positions 104 to 118. The salary type is 0, fixed, or 2, mixed: everyone has a daily wage. */
+/** Positions 104 to 118. */
 function formatSalaryFields(employee: InsuredEmployee, movement: Movement): string {
   if (movement.sbc === null) return formatDigitField(0, 15);
   return [
     formatAmountField(movement.sbc, 6),
     formatBlankField(6),
     getWorkerTypeCode(employee, movement.date),
-    movement.hasVariableWage ? '2' : '0',
+    getSalaryTypeCode(movement.hasVariableWage),
     getScheduleCode(employee),
   ].join('');
 }

@@ -6,6 +6,7 @@ import { movementCodes } from '../idse/records';
 import { findCurpProblem, findNameProblem, findWageProblem } from '../insuredEmployee';
 import type { Movement } from '../movements';
 import { findCredit, findCreditProblem, listRehireCreditEntries } from './credits';
+import { listPersonalFields } from './personalData';
 import { listEmployeeFields, listMovementFields } from './records';
 import { isInsuredOn, type SuaEntry, type SuaScope, type SuaSource } from './source';
 
@@ -20,11 +21,18 @@ function listEarlierHireDates(scope: SuaScope, source: SuaSource, date: LocalDat
     .sort();
 }
 
-/** `termsDate` is the day whose credit the record has. */
-function createEnrollmentEntry(
+interface EnrollmentTerms {
+  hireDate: LocalDate;
+  sbc: string;
+  hasVariableWage: boolean;
+  /** The day whose credit the record has. */
+  termsDate: LocalDate;
+}
+
+function listEnrollmentEntries(
   source: SuaSource,
-  { hireDate, sbc, termsDate }: { hireDate: LocalDate; sbc: string; termsDate: LocalDate },
-): SuaEntry {
+  { hireDate, sbc, hasVariableWage, termsDate }: EnrollmentTerms,
+): SuaEntry[] {
   const credit = findCredit(source, termsDate);
   const noticeDate = credit?.notice.startDate ?? hireDate;
   const datedCredit = credit && { ...credit, date: noticeDate > hireDate ? noticeDate : hireDate };
@@ -34,9 +42,12 @@ function createEnrollmentEntry(
     findNameProblem(source) ??
     findWageProblem(source) ??
     (credit && findCreditProblem(credit));
-  const listFields = (): string[] =>
-    listEmployeeFields(source, { hireDate, sbc, credit: datedCredit });
-  return { fileName: 'aseg', date: hireDate, problem, listFields };
+  const entry = { date: hireDate, problem };
+  const enrollment = { hireDate, sbc, credit: datedCredit };
+  return [
+    { ...entry, fileName: 'aseg', listFields: () => listEmployeeFields(source, enrollment) },
+    { ...entry, fileName: 'afil', listFields: () => listPersonalFields(source, hasVariableWage) },
+  ];
 }
 
 /** The employee as they stood on the day before the month, if the month continues that. */
@@ -49,7 +60,8 @@ function listOpeningEnrollments(scope: SuaScope, source: SuaSource): SuaEntry[] 
   if (!isInsured || !coverage || !hireDate) return [];
 
   const sbc = serializeMoney(coverage.terms.sbc);
-  return [createEnrollmentEntry(source, { hireDate, sbc, termsDate })];
+  const hasVariableWage = !coverage.terms.variableWage.isZero();
+  return listEnrollmentEntries(source, { hireDate, sbc, hasVariableWage, termsDate });
 }
 
 function isKnownToSua(scope: SuaScope, source: SuaSource, date: LocalDate): boolean {
@@ -62,10 +74,10 @@ function isKnownToSua(scope: SuaScope, source: SuaSource, date: LocalDate): bool
 }
 
 function listMovementEntries(scope: SuaScope, source: SuaSource, movement: Movement): SuaEntry[] {
-  const { type, date, sbc } = movement;
+  const { type, date, sbc, hasVariableWage } = movement;
   if (type === 'cancellation') return [];
   if (type === 'hire' && sbc !== null && !isKnownToSua(scope, source, date)) {
-    return [createEnrollmentEntry(source, { hireDate: date, sbc, termsDate: date })];
+    return listEnrollmentEntries(source, { hireDate: date, sbc, hasVariableWage, termsDate: date });
   }
 
   const entry: SuaEntry = {
@@ -77,7 +89,7 @@ function listMovementEntries(scope: SuaScope, source: SuaSource, movement: Movem
   return type === 'hire' ? [entry, ...listRehireCreditEntries(source, date)] : [entry];
 }
 
-/** A first hire is a record of aseg.txt. Rehires, salary changes and terminations are movements. */
+/** A first hire is in aseg.txt and afil.txt. Rehires, salary changes and terminations are movements. */
 export function listAffiliationEntries(scope: SuaScope, source: SuaSource): SuaEntry[] {
   const { rules, month, registrationId } = scope;
   const openingMovements = listOpeningMovements(source, rules, source.opening);

@@ -11,11 +11,15 @@ import {
 } from './records';
 import { isInsuredOn, type SuaEntry, type SuaScope, type SuaSource } from './source';
 
+function getCreditNumber(source: SuaSource, notice: WithholdingNotice): string {
+  return normalizeIdentifier(notice.creditNumber ?? source.infonavitCredit ?? '');
+}
+
 /** The credit that is withheld on `date`. */
 export function findCredit(source: SuaSource, date: LocalDate): DatedCredit | null {
   const notice = findNotice(source, date);
   if (!notice) return null;
-  return { number: normalizeIdentifier(source.infonavitCredit ?? ''), notice, date };
+  return { number: getCreditNumber(source, notice), notice, date };
 }
 
 export function findCreditProblem({ number, notice }: DatedCredit): LeftOutReason | null {
@@ -28,15 +32,22 @@ function createCreditEntry(code: string, credit: DatedCredit): SuaEntry {
   return { fileName: 'cred', date: credit.date, problem: findCreditProblem(credit), listFields };
 }
 
-function getStartCode({ notices }: SuaSource, notice: WithholdingNotice, date: LocalDate): string {
-  const isFirstDay = notice.startDate === date && notice === notices.at(-1);
+function getStartCode(source: SuaSource, { number, notice, date }: DatedCredit): string {
+  const firstNotice = source.notices.findLast((other) => getCreditNumber(source, other) === number);
+  const isFirstDay = notice.startDate === date && notice === firstNotice;
   return isFirstDay ? creditMovementCodes.start : creditMovementCodes.restart;
+}
+
+function getChangeCode(previous: DatedCredit, current: DatedCredit): string {
+  if (previous.number !== current.number) return creditMovementCodes.numberChange;
+  const isSameType = previous.notice.type === current.notice.type;
+  return isSameType ? creditMovementCodes.valueChange : creditMovementCodes.typeChange;
 }
 
 /** A termination stops the credit in SUA, so a rehire on `date` starts it again. */
 export function listRehireCreditEntries(source: SuaSource, date: LocalDate): SuaEntry[] {
   const credit = findCredit(source, date);
-  return credit ? [createCreditEntry(getStartCode(source, credit.notice, date), credit)] : [];
+  return credit ? [createCreditEntry(getStartCode(source, credit), credit)] : [];
 }
 
 function findNoticeEntry(scope: SuaScope, source: SuaSource, date: LocalDate): SuaEntry | null {
@@ -45,10 +56,8 @@ function findNoticeEntry(scope: SuaScope, source: SuaSource, date: LocalDate): S
   if (!current) {
     return previous && createCreditEntry(creditMovementCodes.suspension, { ...previous, date });
   }
-  if (!previous) return createCreditEntry(getStartCode(source, current.notice, date), current);
-
-  const isSameType = previous.notice.type === current.notice.type;
-  return createCreditEntry(creditMovementCodes[isSameType ? 'valueChange' : 'typeChange'], current);
+  const code = previous ? getChangeCode(previous, current) : getStartCode(source, current);
+  return createCreditEntry(code, current);
 }
 
 /** The notices that take effect in the month, after the employee's first insured day. */

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createImssRules, createImssSource, MAIN_ID, readPositions } from '../../../../test/imss';
 import { listDates } from '../../../calendar';
+import { calculateCheckDigit } from '../../../identifiers';
+import { DEFAULT_IMSS_PROFILE } from '../profileSchemas';
 import { listSuaRecords } from './employeeRecords';
 
 const month = { start: '2027-01-01', end: '2027-01-31' };
@@ -43,6 +45,52 @@ describe('listSuaRecords', () => {
     };
 
     expect(readPositions(listTexts('aseg', credit)[0], layout)).toEqual(layout);
+  });
+
+  it('writes afil.txt', () => {
+    const layout = {
+      '1-22': 'Y541234510812345678903',
+      '23-27': '06600',
+      '28-35': '27041956',
+      '36-60': 'VERACRUZ'.padEnd(25),
+      '61-62': '30',
+      '63-65': '035',
+      '66-77': 'ALBA/IL DE O',
+      '78-82': 'F00\r\n',
+    };
+
+    expect(readPositions(listTexts('afil', {})[0], layout)).toEqual(layout);
+  });
+
+  it('writes afil.txt without an IMSS profile', () => {
+    const layout = { '23-27': '00000', '63-77': '000'.padEnd(15) };
+
+    expect(readPositions(listTexts('afil', DEFAULT_IMSS_PROFILE)[0], layout)).toEqual(layout);
+  });
+
+  it.each([
+    ['HEGG560427HCL', 'COAHUILA', '05', 'M'],
+    ['HEGG560427MDF', 'CIUDAD DE MEXICO', '09', 'F'],
+    ['HEGG560427HZS', 'ZACATECAS', '32', 'M'],
+    ['HEGG560427XNE', 'EXTRANJERO', '33', ' '],
+  ])('takes the birthplace and the sex from the CURP %s', (prefix, name, number, sex) => {
+    const curp = `${prefix}RRL0${calculateCheckDigit('curp', `${prefix}RRL0`)}`;
+    const layout = { '36-62': name.padEnd(25) + number, '78': sex };
+
+    expect(readPositions(listTexts('afil', { curp })[0], layout)).toEqual(layout);
+  });
+
+  it.each([
+    ['replaces another', null, '20'],
+    ['follows a suspended one', '2026-06-01', '15'],
+  ])('writes a credit that %s', (_, suspensionDate, expectedCode) => {
+    const terms = { type: 'percentage', value: '20' };
+    const credit = createCredit(
+      { ...terms, startDate: '2027-01-20' },
+      { ...terms, startDate: null, suspensionDate, creditNumber: '1900000001' },
+    );
+
+    expect(listTexts('cred', credit)[0].slice(22, 42)).toBe(`1912345678${expectedCode}20012027`);
   });
 
   it('writes one surname, and no credit', () => {

@@ -6,7 +6,7 @@ import { listNoticeEntries } from './credits';
 import { listAbsenceEntries, listSickLeaveEntries } from './incidents';
 import type { SuaEntry, SuaScope, SuaSource } from './source';
 
-const recordLengths = { movt: 49, cred: 52, incap: 57 };
+const recordLengths = { afil: 80, movt: 49, cred: 52, incap: 57 };
 const EXTENDED_RECORD_LENGTH = 168;
 
 export interface SuaRecords {

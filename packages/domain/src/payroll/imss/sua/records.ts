@@ -19,7 +19,7 @@ import {
   type InsuredEmployee,
 } from '../insuredEmployee';
 
-const ENYE_REPLACEMENT = '/';
+export const ENYE_REPLACEMENT = '/';
 const CREDIT_VALUE_WIDTH = 8;
 export const CERTIFICATE_WIDTH = 8;
 export const DAY_COUNT_WIDTH = 2;
@@ -39,6 +39,7 @@ export const creditMovementCodes = {
   restart: '17',
   typeChange: '18',
   valueChange: '19',
+  numberChange: '20',
 };
 
 /** Branch, risk type, consequence and control. A leave records no more than its kind. */

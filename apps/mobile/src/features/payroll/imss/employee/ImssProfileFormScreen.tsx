@@ -44,6 +44,16 @@ export function ImssProfileFormScreen({ route }: ScreenProps<'ImssProfileForm'>)
           label={t('imss.profile.familyClinic')}
         />
       </Section>
+      <Section footnote={t('imss.profile.personalDataHint')}>
+        <TextField
+          form={form}
+          name="postalCode"
+          kind="digits"
+          isNullable
+          label={t('imss.profile.postalCode')}
+        />
+        <TextField form={form} name="occupation" isNullable label={t('imss.profile.occupation')} />
+      </Section>
       <Section title={t('imss.profile.workerType')}>
         {[null, ...workerTypes].map((type) => (
           <Row

@@ -1,3 +1,4 @@
+import { DEFAULT_IMSS_PROFILE } from '@workforce/domain/payroll/imss/profileSchemas';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../../../test/client';
@@ -38,7 +39,7 @@ describe('IDSE batches', () => {
     const { company, employee } = await createPendingHire();
     await createContract(company, employee, { start: hireDate, end: '2027-03-31' });
     const clerk = await createMember(company, { payroll: 'write' });
-    const profile = { familyClinic: 35, workerType: null, workSchedule: 'full' };
+    const profile = { ...DEFAULT_IMSS_PROFILE, familyClinic: 35 };
     await getBody(clerk.put(`/employees/${employee.id}/imss-profile`, profile));
 
     const batch = await getBody(sendBatch({ ...company, owner: clerk }, 'hire'));

@@ -48,8 +48,8 @@ async function readContent(
   reportProgress: ReportProgress,
 ): Promise<SuaContent> {
   const content: SuaContent = {
-    texts: { aseg: '', movt: '', cred: '', incap: '' },
-    recordCounts: { aseg: 0, movt: 0, cred: 0, incap: 0 },
+    texts: { aseg: '', afil: '', movt: '', cred: '', incap: '' },
+    recordCounts: { aseg: 0, afil: 0, movt: 0, cred: 0, incap: 0 },
     leftOut: [],
     leftOutCount: 0,
   };

@@ -1,3 +1,4 @@
+import { DEFAULT_IMSS_PROFILE } from '@workforce/domain/payroll/imss/profileSchemas';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { anonymousClient, getBody } from '../../../../../test/client';
@@ -44,6 +45,7 @@ describe('POST /exports/sua', () => {
 
     expect((await exportSua(company)).files).toEqual({
       'aseg.txt': [expect.stringContaining('110120270041972')],
+      'afil.txt': [expect.stringContaining('27041990NUEVO LEON')],
     });
     expect((await exportSua(company, { includesAllEmployees: true })).recordCounts.aseg).toBe(2);
   });
@@ -120,6 +122,7 @@ describe('POST /exports/sua', () => {
     });
     expect((await exportSua(company, { registrationId: registration.id })).files).toEqual({
       'aseg.txt': [expect.stringContaining('110120270041972')],
+      'afil.txt': [expect.stringContaining('27041990NUEVO LEON')],
     });
   });
 
@@ -137,6 +140,43 @@ describe('POST /exports/sua', () => {
       '19123456781505012027201234560N',
       '19123456781620012027201234560N',
     ]);
+  });
+
+  it("writes the IMSS profile's postal code and occupation in afil.txt", async () => {
+    const company = await createImssCompany();
+    const { id } = await createInsuredEmployee(company, { hireDate: '2027-01-11' });
+    const profile = { ...DEFAULT_IMSS_PROFILE, postalCode: '06600', occupation: 'Soldadora' };
+    await getBody(company.owner.put(`/employees/${id}/imss-profile`, profile));
+
+    expect((await exportSua(company)).files['afil.txt']).toEqual([
+      expect.stringMatching(/^06600.+SOLDADORA {3}F00$/),
+    ]);
+  });
+
+  describe('a credit whose terms changed on 5 January', () => {
+    async function exportCreditsAfter(changes) {
+      const company = await createImssCompany();
+      const { id } = await createInsuredEmployee(company, createCreditFields('percentage', '20'));
+      const notice = { infonavitCreditValue: '25', infonavitStartDate: '2027-01-05' };
+      await getBody(company.owner.patch(`/employees/${id}`, notice));
+      await getBody(company.owner.patch(`/employees/${id}`, changes));
+      return (await exportSua(company)).files['cred.txt'].map((record) => record.slice(0, 20));
+    }
+
+    it('changes its number from a later start date', async () => {
+      const changes = { infonavitCredit: '1900000002', infonavitStartDate: '2027-01-20' };
+
+      expect(await exportCreditsAfter(changes)).toEqual([
+        '19123456781905012027',
+        '19000000022020012027',
+      ]);
+    });
+
+    it('has a corrected number in all its notices', async () => {
+      expect(await exportCreditsAfter({ infonavitCredit: '1900000002' })).toEqual([
+        '19000000021905012027',
+      ]);
+    });
   });
 
   it('lists an employee without a CURP as left out, and writes none of their records', async () => {
