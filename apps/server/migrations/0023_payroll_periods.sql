@@ -3,11 +3,12 @@
 create table payroll_periods (
   company_id uuid not null references companies,
   id uuid not null,
-  kind text not null default 'ordinary' check (kind in ('ordinary', 'aguinaldo', 'ptu', 'settlement')),
+  kind text not null default 'ordinary'
+    check (kind in ('ordinary', 'aguinaldo', 'ptu', 'settlement', 'supplement')),
   pay_group_id uuid check (pay_group_id is not null or kind <> 'ordinary'),
   -- That of the group when the period was created.
   frequency text,
-  employee_id uuid check ((employee_id is not null) = (kind = 'settlement')),
+  employee_id uuid check ((employee_id is not null) = (kind in ('settlement', 'supplement'))),
   start_date date not null,
   end_date date not null,
   payment_date date not null,

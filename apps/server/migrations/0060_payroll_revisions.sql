@@ -9,7 +9,7 @@ return (period).end_date + 2 > get_company_date((period).company_id);
 create function settle_payroll_changes() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  if new.kind not in ('ordinary', 'settlement') then
+  if new.kind not in ('ordinary', 'settlement', 'supplement') then
     return null;
   end if;
 
@@ -64,6 +64,10 @@ begin
   select company_id, (revision ->> 'periodId')::uuid, employee_id
   from payroll_lines, jsonb_array_elements(revisions) as revision
   where company_id = new.company_id and period_id = new.id
+    -- A supplement always revises its settlement, and no other period does.
+    and (revision ->> 'periodId')::uuid = any (array(
+      select id from payroll_periods where company_id = new.company_id and kind = 'ordinary'
+    ))
   on conflict do nothing;
   return null;
 end $$;

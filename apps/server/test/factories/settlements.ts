@@ -50,3 +50,12 @@ export async function createSettledEmployee(fields = {}) {
   await terminateEmployee(company, employee, defaultFields.terminationDate);
   return { company, employee, settlement: await createSettlement(company, employee, fields) };
 }
+
+export function sendSupplement(client, settlement) {
+  return sendPeriodAction(client, settlement, 'prepare-supplement');
+}
+
+/** The period, which is calculated. */
+export function prepareSupplement(company, settlement) {
+  return getBody(sendSupplement(company.owner, settlement));
+}

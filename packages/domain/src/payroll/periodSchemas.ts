@@ -15,7 +15,8 @@ export const MAX_PERIOD_DAY_COUNT = 31;
 export const periodStatuses = ['draft', 'calculated', 'approved', 'closed'] as const;
 export type PeriodStatus = (typeof periodStatuses)[number];
 
-export const periodKinds = ['ordinary', 'aguinaldo', 'ptu', 'settlement'] as const;
+/** A supplement pays a former employee what became known after their settlement. */
+export const periodKinds = ['ordinary', 'aguinaldo', 'ptu', 'settlement', 'supplement'] as const;
 export type PeriodKind = (typeof periodKinds)[number];
 
 export const periodTransitions: Transitions<PeriodStatus> = {
@@ -120,7 +121,7 @@ export const periodSchema = periodDatesSchema.extend({
   payGroupId: z.string().nullable(),
   /** That of its group when the period was created. */
   frequency: z.enum(payFrequencies).nullable(),
-  /** Only a settlement has one. */
+  /** Only a settlement and a supplement have one. */
   employeeId: z.string().nullable(),
   /** The period pays the wages from this day through `end`. Null if it pays none. */
   wageStartDate: z.string().nullable(),

@@ -1,11 +1,10 @@
-import { countDays } from '../../calendar';
+import { countDays, type LocalDate } from '../../calendar';
 import { Decimal, serializeMoney, sumValues, ZERO } from '../../money';
 import type { ItemPart } from '../items/schemas';
 import { describeDifference } from './adjustment';
 import { employerCostNames, type EmployerCostName } from './employerCostNames';
 import { createUntaxedItem, type Item } from './item';
 import type { ContributionName, Revision, WithholdingName } from './lineInput';
-import type { PeriodRules } from './periodRules';
 
 /** LSS art. 38: the employer bears what it failed to withhold beyond four weeks of contributions. */
 const MAX_LATE_IMSS_DAY_COUNT = 28;
@@ -16,12 +15,8 @@ export function hasDifference({ amount, contributions }: Revision): boolean {
   return !new Decimal(amount).isZero() || Object.keys(contributions).length > 0;
 }
 
-/** Leaves out the IMSS that is too late to withhold. A refund is never too late. */
-export function omitLateImss(
-  { days, paymentDate }: PeriodRules,
-  revisions: Revision[],
-): Revision[] {
-  const firstDate = days[0]?.date ?? paymentDate;
+/** Leaves out the IMSS that is too late to withhold from `firstDate` on. A refund is never too late. */
+export function omitLateImss(firstDate: LocalDate, revisions: Revision[]): Revision[] {
   return revisions
     .map((revision) => {
       const { imss, ...contributions } = revision.contributions;

@@ -90,7 +90,8 @@ export function calculatePay(
   const timeEarnings = calculateTimeEarnings(rules, input);
   const terms = timeEarnings.days.at(-1)?.terms ?? getFinalTerms(rules, input);
   const { uma } = rules.paymentParameters.values;
-  const revisions = omitLateImss(rules, limitRevisions(input, timeEarnings, terms, uma));
+  const firstDate = rules.days[0]?.date ?? rules.paymentDate;
+  const revisions = omitLateImss(firstDate, limitRevisions(input, timeEarnings, terms, uma));
   const adjustment = calculateAdjustment(listAppliedRevisions(revisions, input));
   const recovery = adjustment && isDeduction(adjustment) ? adjustment : undefined;
   const earnings = [

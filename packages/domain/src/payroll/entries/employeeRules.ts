@@ -17,6 +17,8 @@ export interface EmployeeStanding {
   debtBalance: string;
   /** The latest approved or closed period that pays the employee's wages. */
   lastFinalPeriod: DateRange | null;
+  /** It pays the amounts that are due once. */
+  hasOpenSupplement: boolean;
 }
 
 export function getTotalField({ amount, totalAmount }: EntryTerms): 'amount' | 'totalAmount' {
@@ -40,9 +42,13 @@ export function findDebtErrors(
 
 /** A final period does not pay a recurring entry afterwards. The next period pays any other. */
 export function findStartErrors(
-  { startDate, totalAmount }: EntryTerms,
-  { employeeId, employeeName, terminationDate, lastFinalPeriod }: EmployeeStanding,
+  { startDate, amount, totalAmount }: EntryTerms,
+  standing: EmployeeStanding,
 ): FieldErrors {
+  const { employeeId, employeeName, terminationDate, lastFinalPeriod } = standing;
+  const isDueOnce = totalAmount !== null && amount === totalAmount;
+  if (terminationDate && isDueOnce && standing.hasOpenSupplement) return {};
+
   const paidThrough = lastFinalPeriod?.end ?? '';
   if (terminationDate && (terminationDate < startDate || terminationDate <= paidThrough)) {
     const detail = `no open period pays employee ${employeeId}, who left on ${terminationDate}`;

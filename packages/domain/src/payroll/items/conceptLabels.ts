@@ -70,4 +70,5 @@ export const periodKindLabels: Labels<PeriodKind> = {
   aguinaldo: { en: 'Aguinaldo', es: 'Aguinaldo' },
   ptu: { en: 'Profit sharing (PTU)', es: 'Reparto de utilidades (PTU)' },
   settlement: { en: 'Final settlement', es: 'Finiquito' },
+  supplement: { en: 'Supplementary pay', es: 'Pago complementario' },
 };

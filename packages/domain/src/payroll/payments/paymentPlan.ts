@@ -61,6 +61,7 @@ const payeesByKind: Record<PeriodKind, string> = {
   aguinaldo: 'Aguinaldo',
   ptu: 'PTU',
   settlement: 'Finiquito',
+  supplement: 'Complemento de finiquito',
 };
 
 /** In Spanish, like the bank statement that it is reconciled with. It never names an employee. */

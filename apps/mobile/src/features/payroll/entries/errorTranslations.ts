@@ -8,7 +8,8 @@ export const en = {
   ENTRY_END_BEFORE_START: 'The last day cannot be before the first.',
   DEBT_EXCEEDS_MONTHLY_WAGE:
     '{{employeeName}} would owe {{debt}}. The law allows at most one month’s wage, {{limit}}.',
-  EMPLOYEE_HAS_LEFT: '{{employeeName}} left on {{date}}, and no open period would include this.',
+  EMPLOYEE_HAS_LEFT:
+    '{{employeeName}} left on {{date}}, and no open period would include this. After their settlement, prepare supplementary pay first.',
   STARTS_IN_FINAL_PERIOD:
     'The payroll of {{employeeName}} is already approved for this date. Start on {{date}} or later, and add the earlier periods as a separate amount.',
   ENDS_IN_FINAL_PERIOD: 'Payroll is approved through {{date}}, and those periods no longer change.',
@@ -28,7 +29,7 @@ export const es: typeof en = {
   DEBT_EXCEEDS_MONTHLY_WAGE:
     '{{employeeName}} debería {{debt}}. La ley permite como máximo un mes de salario, {{limit}}.',
   EMPLOYEE_HAS_LEFT:
-    '{{employeeName}} causó baja el {{date}} y ningún periodo abierto lo incluiría.',
+    '{{employeeName}} causó baja el {{date}} y ningún periodo abierto lo incluiría. Después de su finiquito, prepara primero un pago complementario.',
   STARTS_IN_FINAL_PERIOD:
     'La nómina de {{employeeName}} ya está aprobada en esta fecha. Empieza el {{date}} o después, y agrega lo anterior como un importe aparte.',
   ENDS_IN_FINAL_PERIOD: 'La nómina está aprobada hasta el {{date}} y esos periodos ya no cambian.',

@@ -28,6 +28,9 @@ export function PeriodNotices({ period }: { period: PayrollPeriod }): ReactNode 
           }}
         />
       )}
+      {period.kind === 'supplement' && (
+        <Notice tone="info" message={t('payrollSettlements.supplement.notice')} />
+      )}
       {reopenReason && (
         <Notice tone="info" message={t('payroll.periods.reopened', { reason: reopenReason })} />
       )}

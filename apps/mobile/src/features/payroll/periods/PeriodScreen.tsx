@@ -14,6 +14,7 @@ import { useLines } from '../lines/queries';
 import { PaymentRow } from '../payments/PaymentRow';
 import { useRefreshReview } from '../review/queries';
 import { SettlementOptionsSection } from '../settlements/SettlementOptionsSection';
+import { SupplementSection } from '../settlements/SupplementSection';
 import { YearlyRunSummary } from '../yearlyRuns/YearlyRunSummary';
 import { PeriodActions } from './PeriodActions';
 import { PeriodNotices } from './PeriodNotices';
@@ -75,6 +76,9 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
               <Section>
                 <PaymentRow periodId={periodId} />
               </Section>
+            )}
+            {period.kind === 'settlement' && isFinalStatus(period.status) && (
+              <SupplementSection settlementId={periodId} />
             )}
             {period.status === 'calculated' && <PeriodNotices period={period} />}
           </>

@@ -18,6 +18,7 @@ import { useCompanyApi } from '../../companies/companyContext';
 
 const EMPLOYEE_PATH = '/companies/{companyId}/employees/{id}';
 const OPTIONS_PATH = '/companies/{companyId}/payroll-periods/{id}/settlement';
+const SUPPLEMENT_PATH = '/companies/{companyId}/payroll-periods/{id}/prepare-supplement';
 const employmentEntities = ['employees', 'past_employments', 'payroll_periods'] as const;
 
 export function usePendingSettlements(): PagedQuery<EndedEmployment> {
@@ -105,4 +106,10 @@ export function useUpdateSettlementOptions(
   const { api, companyId } = useCompanyApi();
   const params = { path: { companyId, id } };
   return useMutation({ mutationFn: (body) => getData(api.PUT(OPTIONS_PATH, { params, body })) });
+}
+
+export function usePrepareSupplement(id: string): UseMutationResult<PayrollPeriod, Error, void> {
+  const { api, companyId } = useCompanyApi();
+  const params = { path: { companyId, id } };
+  return useMutation({ mutationFn: () => getData(api.POST(SUPPLEMENT_PATH, { params })) });
 }

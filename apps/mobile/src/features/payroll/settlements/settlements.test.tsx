@@ -5,7 +5,7 @@ import {
   fetchEmployee,
   terminateEmployee,
 } from '@workforce/server/test/factories/employees';
-import { createSettlement } from '@workforce/server/test/factories/settlements';
+import { approvePeriod, createSettlement } from '@workforce/server/test/factories/settlements';
 import { openEmployee } from '../../../../test/employees';
 import {
   fillField,
@@ -97,4 +97,16 @@ it("changes the terms of the settlement that the employee's record opens", async
   await pressText('Ana Ruiz');
 
   expect(await screen.findByText('$18,000.00')).toBeVisible(); // 12 × 3 × 500
+});
+
+it('prepares supplementary pay from an approved settlement', async () => {
+  const { company, employee } = await createFormerEmployee();
+  const settlement = await createSettlement(company, employee, { terminationDate: '2026-06-30' });
+  await approvePeriod(company, settlement);
+  await openEmployee(company, employee);
+  await pressText('Final settlement');
+
+  await pressButton('Prepare supplementary pay');
+
+  expect(await screen.findByText(/^It has what changed since the settlement/)).toBeVisible();
 });

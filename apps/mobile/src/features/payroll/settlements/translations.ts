@@ -37,6 +37,12 @@ export const en = {
   includesWages: 'With the wages for {{dates}}',
   includesNoWages: 'No day of wages is pending',
   shortfall: '{{amount}} of the deductions cannot be withheld and remains owed.',
+  supplement: {
+    prepare: 'Prepare supplementary pay',
+    hint: 'For overtime, corrected absences or a commission that came in after this settlement.',
+    notice:
+      'It has what changed since the settlement. To add a bonus or commission, open the line and tap +.',
+  },
   errors: {
     SETTLEMENT_EXISTS: 'This employment already has a settlement. You can open it in Payroll.',
     SETTLEMENT_IS_FINAL:
@@ -84,6 +90,12 @@ export const es: typeof en = {
   includesWages: 'Con el sueldo del {{dates}}',
   includesNoWages: 'Sin días de sueldo pendientes',
   shortfall: 'No se pueden retener {{amount}} de las deducciones, que quedan como adeudo.',
+  supplement: {
+    prepare: 'Preparar pago complementario',
+    hint: 'Para horas extra, faltas corregidas o una comisión que llegaron después de este finiquito.',
+    notice:
+      'Trae lo que cambió desde el finiquito. Para agregar un bono o una comisión, abre el recibo y toca +.',
+  },
   errors: {
     SETTLEMENT_EXISTS: 'Esta baja ya tiene finiquito. Puedes abrirlo en Nómina.',
     SETTLEMENT_IS_FINAL:

@@ -23,7 +23,13 @@ export async function getStandings(
       (
         select json_build_object('start', start_date, 'end', end_date)
         from get_last_final_period(company_id, employees.id)
-      ) as last_final_period
+      ) as last_final_period,
+      (
+        select true from payroll_periods
+        where company_id = employees.company_id and employee_id = employees.id and kind = 'supplement'
+          and end_date = employees.termination_date and status in ('draft', 'calculated')
+        limit 1
+      ) is true as has_open_supplement
     from employees
     where company_id = ${companyId} and id = any (${employeeIds}::uuid[])
   `.execute(db);

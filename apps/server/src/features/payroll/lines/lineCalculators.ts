@@ -2,6 +2,7 @@ import type { PayrollPeriod, PeriodKind } from '@workforce/domain/payroll/period
 import { aguinaldoCalculator } from '../aguinaldo/aguinaldoCalculator';
 import { ptuCalculator } from '../ptu/ptuCalculator';
 import { settlementCalculator } from '../settlements/settlementCalculator';
+import { supplementCalculator } from '../settlements/supplements/supplementCalculator';
 import type { InputScope } from './inputs/scope';
 import type { LineCalculator } from './lineCalculator';
 import { ordinaryCalculator } from './ordinaryCalculator';
@@ -13,6 +14,7 @@ export const lineCalculators: Record<PeriodKind, LineCalculator> = {
   ptu: ptuCalculator,
 
   settlement: settlementCalculator,
+  supplement: supplementCalculator,
 };
 
 /** Everyone who gets a line in `period`. */

@@ -70,7 +70,7 @@ function assertDaysFitPeriod(period: PayrollPeriod, { daysWorked }: LineChanges)
 }
 
 function assertChangesFitKind({ kind }: PayrollPeriod, changes: LineChanges): void {
-  if (kind !== 'aguinaldo' && kind !== 'ptu') return;
+  if (kind === 'ordinary' || kind === 'settlement') return;
 
   const name = (['daysWorked', 'imss', 'infonavit'] as const).find((field) => changes[field]);
   if (name) {

@@ -12,6 +12,7 @@ import { companyParamsSchema, recordParamsSchema, type Api } from '../../../http
 import { listEmployeeSettlements, listPendingSettlements } from './employmentRepository';
 import { getSettlementTerms } from './repository';
 import { createSettlement, previewSettlement, updateSettlement } from './service';
+import { prepareSupplement } from './supplements/service';
 
 const employmentListSchema = {
   querystring: pageQuerySchema,
@@ -65,5 +66,11 @@ export function registerSettlementRoutes(api: Api): void {
       response: { 200: periodSchema },
     },
     handler: ({ context, params, body }) => updateSettlement(context, params.id, body),
+  });
+
+  api.post('/companies/:companyId/payroll-periods/:id/prepare-supplement', {
+    config: { access: { payroll: 'write' } },
+    schema: { params: recordParamsSchema, response: { 200: periodSchema } },
+    handler: ({ context, params }) => prepareSupplement(context, params.id),
   });
 }

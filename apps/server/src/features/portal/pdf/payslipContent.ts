@@ -9,6 +9,7 @@ const titles: Record<PeriodKind, string> = {
   aguinaldo: 'Recibo de aguinaldo',
   ptu: 'Recibo de reparto de utilidades',
   settlement: 'Recibo de finiquito',
+  supplement: 'Recibo de pago complementario',
 };
 
 const frequencyLabels: Record<Frequency, string> = {
@@ -34,7 +35,7 @@ export function formatPeriod({
   end,
 }: Pick<Payslip, 'kind' | 'start' | 'end'>): string {
   if (kind === 'ordinary') return `Del ${formatDate(start)} al ${formatDate(end)}`;
-  return kind === 'settlement'
+  return kind === 'settlement' || kind === 'supplement'
     ? `Baja el ${formatDate(end)}`
     : `Ejercicio ${start.slice(0, 'YYYY'.length)}`;
 }

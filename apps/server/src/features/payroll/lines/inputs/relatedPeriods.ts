@@ -18,15 +18,14 @@ export interface PeriodGroups {
 }
 
 /**
- * A condition on `payroll_periods`: paid before `period`, or final. For a settlement, an open period
- * does not count if it may hold a line from before the termination, which it will not pay.
+ * A condition on `payroll_periods`: paid before `period`, or final. For a settlement or a supplement, an
+ * open period does not count if it may hold a line from before the termination, which it will not pay.
  */
 export function matchPrecedingPeriods(period: PayrollPeriod): RawBuilder<boolean> {
-  const { id, kind, start, end, paymentDate } = period;
-  const isSuperseded =
-    kind === 'settlement'
-      ? sql`kind = 'ordinary' and end_date >= ${start} or kind = 'aguinaldo' and payment_date >= ${end}`
-      : sql`false`;
+  const { id, employeeId, start, end, paymentDate } = period;
+  const isSuperseded = employeeId
+    ? sql`kind = 'ordinary' and end_date >= ${start} or kind = 'aguinaldo' and payment_date >= ${end}`
+    : sql`false`;
   return sql`id <> ${id} and (
     (payment_date, start_date, id) < (${paymentDate}, ${start}, ${id}) and not (${isSuperseded})
     or status in ('approved', 'closed')
@@ -35,7 +34,7 @@ export function matchPrecedingPeriods(period: PayrollPeriod): RawBuilder<boolean
 
 /** Leaves out the settlements of those who have no line in `period`, which can be thousands. */
 function matchRelevantPeriods({ kind, employeeId, start }: PayrollPeriod): RawBuilder<boolean> {
-  if (kind === 'settlement') return sql`(employee_id is null or employee_id = ${employeeId})`;
+  if (employeeId) return sql`(employee_id is null or employee_id = ${employeeId})`;
   if (kind !== 'ordinary') return sql`true`;
   return sql`(employee_id is null or end_date >= ${start} or end_date < (
     select hire_date from employees where company_id = payroll_periods.company_id and id = employee_id

@@ -13,6 +13,8 @@ import {
 /** A final period that is calculated again, without its cutoff date. */
 export interface RevisedPeriod extends SharedInput {
   source: RuleSource;
+  /** Only of a settlement, whose dates do not give it. */
+  wageDayCount?: number;
 }
 
 type RevisionSource = { time: TimeSource } & Omit<PaymentHistory, 'approvedInput'> &
@@ -34,10 +36,10 @@ export function createRevisionCalculator(
   periods: RevisedPeriod[],
   changeInput: ChangeInput = (input) => input,
 ): (sources: RevisionSources) => Revision[] {
-  const revisions = periods.map((shared) => ({
-    shared,
-    rules: derivePeriodRules(shared.period, shared.source),
-  }));
+  const revisions = periods.map((shared) => {
+    const rules = derivePeriodRules(shared.period, shared.source);
+    return { shared, rules: { ...rules, baseDays: shared.wageDayCount ?? rules.baseDays } };
+  });
   return (sources) =>
     revisions.flatMap(({ shared, rules }, index) => {
       const source = sources[index];

@@ -13,7 +13,7 @@ function matchDueEntries(period: PayrollPeriod, openPeriods: RelatedPeriod[]): E
   }
 
   // No payslip follows a settlement, so it also takes the totals that are dated after it.
-  if (kind === 'settlement') {
+  if (kind === 'settlement' || kind === 'supplement') {
     return sql`(end_date < ${start}) is not true and (start_date <= ${end}
       or total_amount is not null and (employees.hire_date <= ${end} or start_date < employees.hire_date))`;
   }

@@ -1,0 +1,182 @@
+import { describe, expect, it } from 'vitest';
+import { getBody } from '../../../../../test/client';
+import { markShiftWorked } from '../../../../../test/factories/attendance';
+import { createMember } from '../../../../../test/factories/companies';
+import { terminateEmployee } from '../../../../../test/factories/employees';
+import { sendReopening } from '../../../../../test/factories/payGroups';
+import { createPeriod, fetchLines } from '../../../../../test/factories/payroll';
+import { createPayrollFixture } from '../../../../../test/factories/payrollAttendance';
+import { createEntry } from '../../../../../test/factories/payrollEntries';
+import {
+  approvePeriod,
+  createSettledEmployee,
+  createSettlement,
+  fetchAmounts,
+  prepareSupplement,
+  sendSupplement,
+} from '../../../../../test/factories/settlements';
+
+async function createApprovedSettlement() {
+  const fixture = await createSettledEmployee();
+  await approvePeriod(fixture.company, fixture.settlement);
+  return fixture;
+}
+
+/** December is an approved period, and the settlement pays 1 to 12 January. Both deduct `date`. */
+async function settleWithAbsence(date) {
+  const { company, employee, addShift } = await createPayrollFixture();
+  const shift = await addShift({ date });
+  await createPeriod(company, { start: '2026-12-16', end: '2026-12-31', status: 'approved' });
+  await terminateEmployee(company, employee, '2027-01-12');
+  const settlement = await approvePeriod(company, await createSettlement(company, employee));
+  return { company, employee, settlement, correctAbsence: () => markShiftWorked(company, shift) };
+}
+
+it("is paid today, and has the employee's line", async () => {
+  const { company, employee, settlement } = await createApprovedSettlement();
+
+  expect(await prepareSupplement(company, settlement)).toMatchObject({
+    kind: 'supplement',
+    status: 'calculated',
+    employeeId: employee.id,
+    end: '2027-01-12',
+    paymentDate: '2027-01-12',
+    lineCount: 1,
+  });
+});
+
+it('pays nothing if nothing has changed', async () => {
+  const { company, settlement } = await createApprovedSettlement();
+
+  expect(await prepareSupplement(company, settlement)).toMatchObject({
+    grossTotal: '0.00',
+    netTotal: '0.00',
+    employerCostTotal: '0.00',
+  });
+});
+
+it('pays nothing for a settlement whose 28 calendar days count for 27', async () => {
+  const { company, employee } = await createPayrollFixture();
+  await createPeriod(company, { start: '2026-12-01', end: '2026-12-15', status: 'approved' });
+  await terminateEmployee(company, employee, '2027-01-12');
+  const settlement = await approvePeriod(company, await createSettlement(company, employee));
+
+  const [line] = await fetchLines(company, await prepareSupplement(company, settlement));
+
+  expect(line).toMatchObject({ gross: '0.00', shortfall: '0.00' });
+});
+
+describe.each([
+  ['an approved period', '2026-12-22'],
+  ["the settlement's own days", '2027-01-05'],
+])('an absence in %s that is corrected after the settlement', (_, date) => {
+  it('is paid back with its share of the rest day', async () => {
+    const { company, employee, settlement, correctAbsence } = await settleWithAbsence(date);
+    await correctAbsence();
+
+    const supplement = await prepareSupplement(company, settlement);
+
+    const { retroactivePay } = await fetchAmounts(company, supplement, employee);
+    expect(retroactivePay).toBe('466.67'); // 400 × 7 / 6
+  });
+
+  it('is paid only once', async () => {
+    const { company, settlement, correctAbsence } = await settleWithAbsence(date);
+    await correctAbsence();
+    await approvePeriod(company, await prepareSupplement(company, settlement));
+
+    expect((await prepareSupplement(company, settlement)).grossTotal).toBe('0.00');
+  });
+
+  it('is still paid once after Reopen', async () => {
+    const { company, settlement, correctAbsence } = await settleWithAbsence(date);
+    await correctAbsence();
+    const supplement = await approvePeriod(company, await prepareSupplement(company, settlement));
+    await getBody(sendReopening(company.owner, supplement));
+
+    expect((await approvePeriod(company, supplement)).grossTotal).toBe('466.67');
+  });
+});
+
+it.each([
+  ['2027-01-12', '7.34'], // 0.625% and 1.125% of 419.72, each rounded
+  ['2027-02-15', '0.00'],
+])("when paid on %s, withholds %s of December's IMSS", async (paymentDate, expectedImss) => {
+  const { company, settlement, correctAbsence } = await settleWithAbsence('2026-12-22');
+  await correctAbsence();
+  const { id } = await prepareSupplement(company, settlement);
+
+  const { body } = await company.owner.patch(`/payroll-periods/${id}`, { paymentDate });
+
+  expect(body.imssTotal).toBe(expectedImss);
+});
+
+it('keeps the settlement whose days it has adjusted from being reopened', async () => {
+  const { company, settlement, correctAbsence } = await settleWithAbsence('2027-01-05');
+  await correctAbsence();
+  await approvePeriod(company, await prepareSupplement(company, settlement));
+
+  const { body } = await sendReopening(company.owner, settlement);
+
+  expect(body.code).toBe('PERIOD_ALREADY_ADJUSTED');
+});
+
+describe('a commission that is entered after the settlement', () => {
+  const commission = { concept: 'commission', amount: '20000.00', startDate: '2027-01-12' };
+
+  it('withholds what the settlement would have withheld for it', async () => {
+    const onTime = await createSettledEmployee();
+    await createEntry(onTime.company, onTime.employee, commission);
+    const expected = await approvePeriod(onTime.company, onTime.settlement);
+    const { company, employee, settlement } = await createApprovedSettlement();
+    const supplement = await prepareSupplement(company, settlement);
+    await createEntry(company, employee, commission);
+
+    const { isrTotal, grossTotal } = await approvePeriod(company, supplement);
+
+    expect(grossTotal).toBe('20000.00');
+    expect(Number(isrTotal) + Number(settlement.isrTotal)).toBeCloseTo(Number(expected.isrTotal));
+  });
+
+  it('is not paid again by the next supplement', async () => {
+    const { company, employee, settlement } = await createApprovedSettlement();
+    const supplement = await prepareSupplement(company, settlement);
+    await createEntry(company, employee, commission);
+    await approvePeriod(company, supplement);
+
+    expect((await prepareSupplement(company, settlement)).grossTotal).toBe('0.00');
+  });
+
+  it('is rejected without an open supplement', async () => {
+    const { company, employee } = await createApprovedSettlement();
+
+    await expect(createEntry(company, employee, commission)).rejects.toThrow('EMPLOYEE_HAS_LEFT');
+  });
+});
+
+it('returns one supplement for two requests at once', async () => {
+  const { company, settlement } = await createApprovedSettlement();
+
+  const [first, second] = await Promise.all([
+    prepareSupplement(company, settlement),
+    prepareSupplement(company, settlement),
+  ]);
+
+  expect(second.id).toBe(first.id);
+});
+
+it('rejects a settlement that is not approved', async () => {
+  const { company, settlement } = await createSettledEmployee();
+
+  expect((await sendSupplement(company.owner, settlement)).body.code).toBe('PERIOD_NOT_APPROVED');
+});
+
+it.each([
+  ['read', 403],
+  ['write', 200],
+])('responds to payroll: %s with %i', async (level, expectedStatus) => {
+  const { company, settlement } = await createApprovedSettlement();
+  const member = await createMember(company, { payroll: level });
+
+  expect((await sendSupplement(member, settlement)).status).toBe(expectedStatus);
+});
