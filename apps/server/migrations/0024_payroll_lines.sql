@@ -39,6 +39,7 @@ create table payroll_lines (
   -- The employee's other lines depend on these. `LineResult` describes them.
   taxable numeric(18, 2) not null,
   taxable_severance numeric(18, 2) not null,
+  ordinary_isr numeric(18, 2) not null,
   tax_days numeric not null,
   subsidy numeric(18, 2) not null,
   net_subsidy_applied numeric(18, 2) not null,

@@ -7,7 +7,6 @@ create table imss_profiles (
   -- The UMF.
   family_clinic integer check (family_clinic between 1 and 999),
   postal_code text check (postal_code ~ '^[0-9]{5}$'),
-  occupation text,
   -- Null means by the contract.
   worker_type text
     check (worker_type in ('permanent', 'temporaryUrban', 'temporaryConstruction', 'temporaryRural')),
@@ -21,7 +20,7 @@ create policy select_by_level on imss_profiles for select
   using (company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'read'))::uuid[]));
 create policy manage_by_level on imss_profiles
   using (company_id = any ((select get_permitted_company_ids('{employees,payroll}', 'write'))::uuid[]));
-grant select, insert, update (family_clinic, postal_code, occupation, worker_type, work_schedule)
+grant select, insert, update (family_clinic, postal_code, worker_type, work_schedule)
   on imss_profiles to workforce_app;
 call enable_audit('imss_profiles');
 

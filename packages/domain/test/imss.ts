@@ -21,7 +21,7 @@ export function createImssSource(fields = {}) {
     workDaysPerWeek: 6,
     familyClinic: 35,
     postalCode: '06600',
-    occupation: 'Albañil de obra',
+    position: 'Albañil de obra',
     workerType: null,
     workSchedule: 'full',
     fixedTermRanges: [],

@@ -7,7 +7,7 @@ import { useAppStatus, useIsConnected } from '../device/hooks';
 import { ALL_COMPANIES, createQueryClient } from './queryClient';
 
 /** Change it when the shape of a response changes: a cache with another version is discarded. */
-const CACHE_VERSION = '7';
+const CACHE_VERSION = '8';
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 // The default drops a query whose last refetch failed, although it still has data.

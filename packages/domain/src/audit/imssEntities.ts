@@ -33,7 +33,6 @@ export const imssEntities = {
       id: 'employee',
       familyClinic: 'number',
       postalCode: 'text',
-      occupation: 'text',
       workerType: 'workerType',
       workSchedule: 'workSchedule',
     },

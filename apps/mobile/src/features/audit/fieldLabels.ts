@@ -78,7 +78,6 @@ export const fieldLabels = {
   expiredParameters: 'audit.fields.expiredParameters',
   expiresAt: 'audit.fields.expiresAt',
   familyClinic: 'imss.profile.familyClinic',
-  occupation: 'imss.profile.occupation',
   postalCode: 'imss.profile.postalCode',
   filedDate: 'taxCalendar.filing.date',
   folio: 'invoices.fields.folio',

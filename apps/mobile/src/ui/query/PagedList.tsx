@@ -18,6 +18,8 @@ interface PagedListProps<Item> {
   emptyState: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
+  /** Follows the rows that are loaded. */
+  footer?: ReactNode;
   /** Consecutive items with the same key share an inset group. By default all share one. */
   getGroup?: (item: Item) => { key: string; title?: string };
 }
@@ -28,6 +30,7 @@ export function PagedList<Item extends { id: string }>({
   renderRow,
   emptyState,
   header,
+  footer,
   getGroup = () => ({ key: '' }),
 }: PagedListProps<Item>): ReactNode {
   const { colors } = useAppTheme();
@@ -71,7 +74,12 @@ export function PagedList<Item extends { id: string }>({
           <QueryView query={query}>{() => emptyState}</QueryView>
         </View>
       }
-      ListFooterComponent={pagedQuery && <NextPageStatus query={pagedQuery} />}
+      ListFooterComponent={
+        <>
+          {pagedQuery && <NextPageStatus query={pagedQuery} />}
+          {footer}
+        </>
+      }
       onEndReached={() =>
         pagedQuery?.hasNextPage && pagedQuery.fetchNextPage({ cancelRefetch: false })
       }

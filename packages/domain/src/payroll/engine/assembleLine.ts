@@ -4,6 +4,7 @@ import { severanceConcepts, type Concept } from '../items/concepts';
 import type { LineAmounts } from '../lineSchemas';
 import type { ExpiredParameter } from '../parameters/schemas';
 import { listAppliedRevisions } from './adjustment';
+import { calculateExcess } from './arithmetic';
 import { adjustEmployerCosts, adjustWithholding } from './contributionAdjustment';
 import { calculateDeductions } from './deductions';
 import { isPaidDay, mapDaysToDates, type EmployedDay } from './employedDays';
@@ -64,11 +65,14 @@ function sumTotals(
   items: Item[],
   days: EmployedDay[],
   isr: IsrWithholding,
-): Omit<LineTotals, 'isr'> {
+): LineTotals {
   const severanceItems = items.filter(({ concept }) => severanceConcepts.includes(concept));
   return {
     taxable: serializeMoney(sumTaxableIncome(items)),
     taxableSeverance: serializeMoney(sumValues(severanceItems.map(({ taxable }) => taxable))),
+    ordinaryIsr: serializeMoney(
+      calculateExcess(sumConcept(items, 'isr'), isr.severanceTax ?? ZERO),
+    ),
     taxDays: isr.taxDays.toFixed(),
     subsidy: serializeMoney(isr.subsidy),
     netSubsidyApplied: serializeMoney(isr.netSubsidyApplied),

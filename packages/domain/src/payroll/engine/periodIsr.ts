@@ -15,6 +15,8 @@ export interface IsrWithholding {
   subsidy: Decimal;
   /** The part of `subsidy` that reduced the tax, less the subsidy that the line reverses. */
   netSubsidyApplied: Decimal;
+  /** The part of `item` that is on severance pay. */
+  severanceTax?: Decimal;
 }
 
 /** LISR art. 96: nothing is withheld from an employee whose only taxable pay is the minimum wage. */

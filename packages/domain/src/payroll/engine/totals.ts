@@ -1,7 +1,7 @@
 /** Summed over the employee's other lines that are paid in the same month. */
 export const monthTotalNames = [
   'taxable',
-  'isr',
+  'ordinaryIsr',
   'taxDays',
   'subsidy',
   'netSubsidyApplied',
@@ -20,8 +20,9 @@ export type MonthToDate = Record<(typeof monthTotalNames)[number], string>;
 export type YearToDate = Record<(typeof yearTotalNames)[number], string>;
 
 /**
- * The figures of a line that later calculations add up. `taxable` leaves out `taxableSeverance`.
- * `netSubsidyApplied` is the subsidy that reduced a tax, less what has been reversed.
+ * The figures of a line that later calculations add up. `taxable` leaves out `taxableSeverance`,
+ * and `ordinaryIsr` the tax on it. `netSubsidyApplied` is the subsidy that reduced a tax, less what has
+ * been reversed.
  */
 export interface LineTotals extends MonthToDate, YearToDate {
   taxableSeverance: string;

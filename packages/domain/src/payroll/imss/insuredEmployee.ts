@@ -14,6 +14,7 @@ const MAX_REDUCED_WEEK_DAY_COUNT = 5;
 
 export interface InsuredEmployee extends NameParts, ImssProfile {
   employeeNumber: string;
+  position: string | null;
   nss: string | null;
   curp: string | null;
   rfc: string | null;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { AccessRule } from '../../access';
-import { createTextSchema } from '../../text';
 import { describeIssue } from '../../validation';
 
 export const imssProfileWriteRule: AccessRule = {
@@ -30,7 +29,6 @@ export const imssProfileSchema = z.object({
       describeIssue('INVALID_POSTAL_CODE', 'must have 5 digits'),
     )
     .nullable(),
-  occupation: createTextSchema(60).nullable(),
   /** Null means by the contract. */
   workerType: z.enum(workerTypes).nullable(),
   workSchedule: z.enum(workSchedules),
@@ -40,7 +38,6 @@ export type ImssProfile = z.infer<typeof imssProfileSchema>;
 export const DEFAULT_IMSS_PROFILE: ImssProfile = {
   familyClinic: null,
   postalCode: null,
-  occupation: null,
   workerType: null,
   workSchedule: 'full',
 };

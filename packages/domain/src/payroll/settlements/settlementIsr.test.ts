@@ -19,7 +19,7 @@ it('applies no subsidy if another employer does', () => {
 });
 
 it("adds the month's earlier income, takes back its subsidy and subtracts its ISR", () => {
-  const monthToDate = { taxable: '5000.00', isr: '100.00', netSubsidyApplied: '250.00' };
+  const monthToDate = { taxable: '5000.00', ordinaryIsr: '100.00', netSubsidyApplied: '250.00' };
 
   const line = calculateTestSettlement({ monthToDate });
 
@@ -28,7 +28,7 @@ it("adds the month's earlier income, takes back its subsidy and subtracts its IS
 });
 
 it('refunds nothing if the month has withheld more than its tax', () => {
-  expect(calculateTestSettlement({ monthToDate: { isr: '500.00' } }).isr).toBe('0.00');
+  expect(calculateTestSettlement({ monthToDate: { ordinaryIsr: '500.00' } }).isr).toBe('0.00');
 });
 
 it.each([
@@ -53,7 +53,7 @@ it('keeps items, totals and net consistent for any settlement', () => {
     isFixedTerm: fc.boolean(),
     wageDayCount: fc.nat(30),
     balanceDays: fc.integer({ min: -30, max: 60 }),
-    monthToDate: fc.record({ taxable: amounts, isr: amounts }),
+    monthToDate: fc.record({ taxable: amounts, ordinaryIsr: amounts }),
     payEntries: amounts.map((amount) => [
       createPayEntry('loan', { amount, totalAmount: '9000.00' }),
     ]),

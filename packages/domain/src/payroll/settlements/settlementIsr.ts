@@ -43,7 +43,7 @@ function calculateOrdinaryIsr(
   const isEligible = appliesSubsidy && monthIncome.lte(subsidyRule.monthlyIncomeCap);
   const subsidy = isEligible ? roundMoney(subsidyRule.monthlyAmount) : ZERO;
   const subsidyApplied = Decimal.min(subsidy, tax);
-  const earlierIsr = Decimal.min(monthToDate.isr, tax.minus(subsidyApplied));
+  const earlierIsr = Decimal.min(monthToDate.ordinaryIsr, tax.minus(subsidyApplied));
 
   return {
     parts: [
@@ -56,7 +56,9 @@ function calculateOrdinaryIsr(
         incomeCap: serializeMoney(subsidyRule.monthlyIncomeCap),
         monthlySubsidy: serializeMoney(subsidy),
       }),
-      ...listNonZeroPart('withheldEarlier', earlierIsr.negated(), { paidAmount: monthToDate.isr }),
+      ...listNonZeroPart('withheldEarlier', earlierIsr.negated(), {
+        paidAmount: monthToDate.ordinaryIsr,
+      }),
     ],
     taxDays: calculateExcess(TAX_DAYS_PER_MONTH, new Decimal(monthToDate.taxDays)),
     subsidy: calculateExcess(subsidy, new Decimal(monthToDate.subsidy)),
@@ -85,5 +87,6 @@ export function calculateSettlementIsr(
     ...listNonZeroPart('severanceTax', severanceTax.amount, severanceTax.facts),
   ];
   const amount = sumValues(parts.map((part) => part.amount ?? 0));
-  return { ...totals, item: createUntaxedItem('isr', amount, { parts }) };
+  const item = createUntaxedItem('isr', amount, { parts });
+  return { ...totals, item, severanceTax: severanceTax.amount };
 }

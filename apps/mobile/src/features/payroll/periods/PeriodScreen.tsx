@@ -77,11 +77,12 @@ export function PeriodScreen({ route, navigation }: ScreenProps<'PayrollPeriod'>
                 <PaymentRow periodId={periodId} />
               </Section>
             )}
-            {period.kind === 'settlement' && isFinalStatus(period.status) && (
-              <SupplementSection settlementId={periodId} />
-            )}
             {period.status === 'calculated' && <PeriodNotices period={period} />}
           </>
+        }
+        footer={
+          period.kind === 'settlement' &&
+          isFinalStatus(period.status) && <SupplementSection settlementId={periodId} />
         }
         emptyState={
           <EmptyState

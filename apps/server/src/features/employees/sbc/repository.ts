@@ -31,7 +31,7 @@ export async function getImssProfile(
 ): Promise<ImssProfile> {
   const profile = await db
     .selectFrom('imssProfiles')
-    .select(['familyClinic', 'postalCode', 'occupation', 'workerType', 'workSchedule'])
+    .select(['familyClinic', 'postalCode', 'workerType', 'workSchedule'])
     .where('companyId', '=', companyId)
     .where('id', '=', employeeId)
     .$castTo<ImssProfile>()

@@ -59,7 +59,7 @@ export function selectSources<Row>(
     select
       employees.id as employee_id, name as employee_name, employee_number, search_text,
       given_names, paternal_surname, maternal_surname, nss, curp, rfc, work_days_per_week,
-      family_clinic, postal_code, occupation, worker_type, coalesce(work_schedule, 'full') as work_schedule,
+      position, family_clinic, postal_code, worker_type, coalesce(work_schedule, 'full') as work_schedule,
       ${employments} as employments,
       ${selectWages()} as wages,
       ${dailyAllowances} as entries,

@@ -43,6 +43,7 @@ export const valueColumnTypes = {
   exceedsMaximum: 'boolean',
   taxable: 'numeric',
   taxableSeverance: 'numeric',
+  ordinaryIsr: 'numeric',
   taxDays: 'numeric',
   subsidy: 'numeric',
   netSubsidyApplied: 'numeric',

@@ -62,10 +62,11 @@ describe('listSuaRecords', () => {
     expect(readPositions(listTexts('afil', {})[0], layout)).toEqual(layout);
   });
 
-  it('writes afil.txt without an IMSS profile', () => {
+  it('writes afil.txt without an IMSS profile or a position', () => {
+    const fields = { ...DEFAULT_IMSS_PROFILE, position: null };
     const layout = { '23-27': '00000', '63-77': '000'.padEnd(15) };
 
-    expect(readPositions(listTexts('afil', DEFAULT_IMSS_PROFILE)[0], layout)).toEqual(layout);
+    expect(readPositions(listTexts('afil', fields)[0], layout)).toEqual(layout);
   });
 
   it.each([

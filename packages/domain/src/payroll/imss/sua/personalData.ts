@@ -69,7 +69,7 @@ export function listPersonalFields(employee: InsuredEmployee, hasVariableWage: b
     formatNameField(convertToAscii(birthplace.name), 25),
     formatDigitField(birthplace.number, 2),
     formatDigitField(employee.familyClinic ?? 0, 3),
-    formatNameField(convertToAscii(employee.occupation, ENYE_REPLACEMENT), 12),
+    formatNameField(convertToAscii(employee.position, ENYE_REPLACEMENT), 12),
     sexCodes[curp.charAt(10)] ?? formatBlankField(1),
     getSalaryTypeCode(hasVariableWage),
     '0',

@@ -44,7 +44,7 @@ export function ImssProfileFormScreen({ route }: ScreenProps<'ImssProfileForm'>)
           label={t('imss.profile.familyClinic')}
         />
       </Section>
-      <Section footnote={t('imss.profile.personalDataHint')}>
+      <Section footnote={t('imss.profile.postalCodeHint')}>
         <TextField
           form={form}
           name="postalCode"
@@ -52,7 +52,6 @@ export function ImssProfileFormScreen({ route }: ScreenProps<'ImssProfileForm'>)
           isNullable
           label={t('imss.profile.postalCode')}
         />
-        <TextField form={form} name="occupation" isNullable label={t('imss.profile.occupation')} />
       </Section>
       <Section title={t('imss.profile.workerType')}>
         {[null, ...workerTypes].map((type) => (

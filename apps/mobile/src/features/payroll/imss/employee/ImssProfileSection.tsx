@@ -11,7 +11,7 @@ interface ImssProfileSectionProps {
 }
 
 export function ImssProfileSection(props: ImssProfileSectionProps): ReactNode {
-  const { familyClinic, postalCode, occupation, workerType, workSchedule } = props.profile;
+  const { familyClinic, postalCode, workerType, workSchedule } = props.profile;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openForm = (): void => navigation.navigate('ImssProfileForm', props);
@@ -26,11 +26,6 @@ export function ImssProfileSection(props: ImssProfileSectionProps): ReactNode {
       <Row
         title={t('imss.profile.postalCode')}
         value={postalCode ?? t('registrations.notSet')}
-        onPress={openForm}
-      />
-      <Row
-        title={t('imss.profile.occupation')}
-        value={occupation ?? t('registrations.notSet')}
         onPress={openForm}
       />
       <Row

@@ -142,10 +142,13 @@ describe('POST /exports/sua', () => {
     ]);
   });
 
-  it("writes the IMSS profile's postal code and occupation in afil.txt", async () => {
+  it("writes the position and the IMSS profile's postal code in afil.txt", async () => {
     const company = await createImssCompany();
-    const { id } = await createInsuredEmployee(company, { hireDate: '2027-01-11' });
-    const profile = { ...DEFAULT_IMSS_PROFILE, postalCode: '06600', occupation: 'Soldadora' };
+    const { id } = await createInsuredEmployee(company, {
+      hireDate: '2027-01-11',
+      position: 'Soldadora',
+    });
+    const profile = { ...DEFAULT_IMSS_PROFILE, postalCode: '06600' };
     await getBody(company.owner.put(`/employees/${id}/imss-profile`, profile));
 
     expect((await exportSua(company)).files['afil.txt']).toEqual([

@@ -9,7 +9,7 @@ import type { History } from './sourceRow';
 
 const openingMonthColumns = {
   taxable: 'monthTaxable',
-  isr: 'monthIsr',
+  ordinaryIsr: 'monthIsr',
   taxDays: 'monthTaxDays',
   subsidy: 'monthSubsidy',
   netSubsidyApplied: 'monthSubsidyApplied',

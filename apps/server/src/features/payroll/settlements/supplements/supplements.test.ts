@@ -16,8 +16,8 @@ import {
   sendSupplement,
 } from '../../../../../test/factories/settlements';
 
-async function createApprovedSettlement() {
-  const fixture = await createSettledEmployee();
+async function createApprovedSettlement(fields = {}) {
+  const fixture = await createSettledEmployee(fields);
   await approvePeriod(fixture.company, fixture.settlement);
   return fixture;
 }
@@ -124,11 +124,14 @@ it('keeps the settlement whose days it has adjusted from being reopened', async 
 describe('a commission that is entered after the settlement', () => {
   const commission = { concept: 'commission', amount: '20000.00', startDate: '2027-01-12' };
 
-  it('withholds what the settlement would have withheld for it', async () => {
-    const onTime = await createSettledEmployee();
+  it.each([
+    ['a resignation', {}],
+    ['taxed severance pay', { separationPayment: '90000.00' }],
+  ])('withholds what the settlement of %s would have withheld for it', async (_, fields) => {
+    const onTime = await createSettledEmployee(fields);
     await createEntry(onTime.company, onTime.employee, commission);
     const expected = await approvePeriod(onTime.company, onTime.settlement);
-    const { company, employee, settlement } = await createApprovedSettlement();
+    const { company, employee, settlement } = await createApprovedSettlement(fields);
     const supplement = await prepareSupplement(company, settlement);
     await createEntry(company, employee, commission);
 
