@@ -33,8 +33,8 @@ function createCreditEntry(code: string, credit: DatedCredit): SuaEntry {
 }
 
 function getStartCode(source: SuaSource, { number, notice, date }: DatedCredit): string {
-  const firstNotice = source.notices.findLast((other) => getCreditNumber(source, other) === number);
-  const isFirstDay = notice.startDate === date && notice === firstNotice;
+  const notices = source.notices.filter((other) => getCreditNumber(source, other) === number);
+  const isFirstDay = notice.startDate === date && notice === notices.at(-1);
   return isFirstDay ? creditMovementCodes.start : creditMovementCodes.restart;
 }
 
