@@ -117,3 +117,20 @@ create trigger delete_obsolete_settlement after update of termination_date, term
     and (old.termination_date, old.termination_cause) is distinct from (new.termination_date, new.termination_cause)
   )
   execute function delete_obsolete_settlement();
+
+-- A supplement follows a final settlement, whose termination therefore can no longer change.
+create function assert_no_supplement() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (
+    select from payroll_periods
+    where (company_id, employee_id, end_date, kind) = (new.company_id, new.employee_id, new.end_date, 'supplement')
+  ) then
+    raise exception 'SETTLEMENT_HAS_SUPPLEMENT' using detail = format('settlement %s has a supplement', new.id);
+  end if;
+  return null;
+end $$;
+
+create trigger assert_no_supplement after update of status on payroll_periods
+  for each row when (new.kind = 'settlement' and old.status = 'approved' and new.status = 'calculated')
+  execute function assert_no_supplement();

@@ -45,6 +45,8 @@ export const en = {
   },
   errors: {
     SETTLEMENT_EXISTS: 'This employment already has a settlement. You can open it in Payroll.',
+    SETTLEMENT_HAS_SUPPLEMENT:
+      'This settlement has supplementary pay. Delete that first, or make the correction there.',
     SETTLEMENT_IS_FINAL:
       'The settlement for this termination is approved. Have Payroll reopen it first or, if it was paid, register a rehire.',
     TERMINATION_NOT_RECORDED: 'The termination has changed. Open the employee’s record again.',
@@ -98,6 +100,8 @@ export const es: typeof en = {
   },
   errors: {
     SETTLEMENT_EXISTS: 'Esta baja ya tiene finiquito. Puedes abrirlo en Nómina.',
+    SETTLEMENT_HAS_SUPPLEMENT:
+      'Este finiquito tiene un pago complementario. Elimínalo primero o haz ahí la corrección.',
     SETTLEMENT_IS_FINAL:
       'El finiquito de esta baja ya está aprobado. Pide a Nómina que lo reabra o, si ya se pagó, registra un reingreso.',
     TERMINATION_NOT_RECORDED: 'La baja cambió. Vuelve a abrir el expediente del empleado.',

@@ -111,14 +111,21 @@ it.each([
   expect(body.imssTotal).toBe(expectedImss);
 });
 
-it('keeps the settlement whose days it has adjusted from being reopened', async () => {
-  const { company, settlement, correctAbsence } = await settleWithAbsence('2027-01-05');
-  await correctAbsence();
-  await approvePeriod(company, await prepareSupplement(company, settlement));
+it('keeps its settlement from being reopened', async () => {
+  const { company, settlement } = await createApprovedSettlement();
+  await prepareSupplement(company, settlement);
 
   const { body } = await sendReopening(company.owner, settlement);
 
-  expect(body.code).toBe('PERIOD_ALREADY_ADJUSTED');
+  expect(body.code).toBe('SETTLEMENT_HAS_SUPPLEMENT');
+});
+
+it('lets its settlement be reopened once it is deleted', async () => {
+  const { company, settlement } = await createApprovedSettlement();
+  const { id } = await prepareSupplement(company, settlement);
+  await getBody(company.owner.delete(`/payroll-periods/${id}`));
+
+  expect((await sendReopening(company.owner, settlement)).body.status).toBe('calculated');
 });
 
 describe('a commission that is entered after the settlement', () => {
