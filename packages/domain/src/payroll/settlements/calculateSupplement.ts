@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../calendar';
 import { assembleLine, type LineResult } from '../engine/assembleLine';
 import { omitLateImss } from '../engine/contributionAdjustment';
 import type { LineInput } from '../engine/lineInput';
@@ -13,7 +14,7 @@ import { calculateSettlementIsr } from './settlementIsr';
 export function calculateSupplement(
   rules: PeriodRules,
   storedInput: LineInput,
-  terminationDate: string,
+  terminationDate: LocalDate,
 ): LineResult {
   const input = {
     ...storedInput,

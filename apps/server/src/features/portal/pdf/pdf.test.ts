@@ -122,6 +122,7 @@ it.each([
   ['aguinaldo', 'Recibo de aguinaldo Ejercicio 2027'],
   ['ptu', 'Recibo de reparto de utilidades Ejercicio 2027'],
   ['settlement', 'Recibo de finiquito Baja el 15/01/2027'],
+  ['supplement', 'Recibo de pago complementario Baja el 15/01/2027'],
 ])('is titled by the kind %s', async (kind, expectedTitle) => {
   const { text } = await extractText(await renderChangedPayslip({ kind }), { mergePages: true });
 

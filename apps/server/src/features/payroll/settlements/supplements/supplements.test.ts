@@ -4,6 +4,7 @@ import { markShiftWorked } from '../../../../../test/factories/attendance';
 import { createMember } from '../../../../../test/factories/companies';
 import { terminateEmployee } from '../../../../../test/factories/employees';
 import { sendReopening } from '../../../../../test/factories/payGroups';
+import { sendPaymentRequest } from '../../../../../test/factories/payments';
 import { createPeriod, fetchLines } from '../../../../../test/factories/payroll';
 import { createPayrollFixture } from '../../../../../test/factories/payrollAttendance';
 import { createEntry } from '../../../../../test/factories/payrollEntries';
@@ -15,6 +16,7 @@ import {
   prepareSupplement,
   sendSupplement,
 } from '../../../../../test/factories/settlements';
+import { createBankAccount } from '../../../../../test/factories/treasury';
 
 async function createApprovedSettlement(fields = {}) {
   const fixture = await createSettledEmployee(fields);
@@ -32,7 +34,7 @@ async function settleWithAbsence(date) {
   return { company, employee, settlement, correctAbsence: () => markShiftWorked(company, shift) };
 }
 
-it("is paid today, and has the employee's line", async () => {
+it("is a calculated period of the settlement's employee", async () => {
   const { company, employee, settlement } = await createApprovedSettlement();
 
   expect(await prepareSupplement(company, settlement)).toMatchObject({
@@ -162,6 +164,17 @@ describe('a commission that is entered after the settlement', () => {
 
     await expect(createEntry(company, employee, commission)).rejects.toThrow('EMPLOYEE_HAS_LEFT');
   });
+});
+
+it('requests its net total from treasury', async () => {
+  const { company, settlement, correctAbsence } = await settleWithAbsence('2027-01-05');
+  await createBankAccount(company);
+  await correctAbsence();
+  const supplement = await approvePeriod(company, await prepareSupplement(company, settlement));
+
+  const { body } = await sendPaymentRequest(company.owner, supplement);
+
+  expect(body.disbursements).toMatchObject([{ amount: supplement.netTotal }]);
 });
 
 it('returns one supplement for two requests at once', async () => {
